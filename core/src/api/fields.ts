@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { DISCIPLINES } from '../disciplines';
+import { LIMITS } from '../limits';
+import { LOCALES } from '../locales';
+import type { FieldCode } from './errors';
+
+/** Tells a missing value from a wrong one. */
+export const orRequired = (code: FieldCode = 'invalid') => ({
+  error: ({ input }: { input?: unknown }) => (input == null || input === '' ? 'required' : code),
+});
+
+/** Counts as people do, so an emoji is one character. */
+export const characterCount = (text: string) => Array.from(text).length;
+
+// Control characters, halves of a surrogate pair and Unicode's own line breaks.
+const UNPRINTABLE = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]/u;
+const VISIBLE = /[^\s\p{Cf}]/u;
+
+/** One line of text that is not blank. */
+export const lineSchema = (maxLength: number = LIMITS.nameLength) =>
+  z
+    .string(orRequired())
+    .trim()
+    .refine((text) => VISIBLE.test(text), 'required')
+    .refine((text) => !UNPRINTABLE.test(text), 'forbidden_character')
+    .refine((text) => characterCount(text) <= maxLength, 'too_long');
+
+/** Free text of several lines, possibly empty. */
+export const paragraphSchema = z
+  .string(orRequired())
+  .overwrite((text) => text.replace(/\r\n?|[\u2028\u2029]/g, '\n').trim())
+  .refine((text) => !UNPRINTABLE.test(text.replace(/[\n\t]/g, '')), 'forbidden_character')
+  .refine((text) => characterCount(text) <= LIMITS.notesLength, 'too_long');
+
+export const integerSchema = ({ min, max }: { min: number; max: number }, code: FieldCode = 'out_of_range') =>
+  z.int(orRequired()).min(min, code).max(max, code);
+
+/** A whole number in a query string. `1e1`, `0x10` and blanks are refused rather than coerced. */
+export const queryInteger = (schema: z.ZodType<number, number>) =>
+  z.string().regex(/^\d+$/).transform(Number).pipe(schema);
+
+export const idSchema = z.guid(orRequired()).toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const daySchema = z.iso.date(orRequired('invalid_day')).regex(/^(19|2\d)/, 'invalid_day');
+export const instantSchema = z.union(
+  [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+  orRequired(),
+);
+
+export const latitudeSchema = z.number(orRequired()).min(-90, 'out_of_range').max(90, 'out_of_range');
+export const longitudeSchema = z.number(orRequired()).min(-180, 'out_of_range').max(180, 'out_of_range');
+export const radiusKmSchema = integerSchema(LIMITS.radiusKm);
+export const localeSchema = z.enum(LOCALES, orRequired());
+
+export const disciplineSchema = z.enum(DISCIPLINES, orRequired());
+export const disciplinesSchema = z
+  .array(disciplineSchema, orRequired())
+  .min(1, 'required')
+  .overwrite((chosen) => [...new Set(chosen)]);
+export const commaSeparatedDisciplinesSchema = z
+  .string(orRequired())
+  .trim()
+  .min(1, 'required')
+  .transform((text) => text.split(',').map((name) => name.trim()))
+  .pipe(disciplinesSchema);

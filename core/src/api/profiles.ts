@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { MINUTES_PER_DAY } from '../time';
+import { certificationSchema } from './certifications';
+import {
+  disciplineSchema,
+  disciplinesSchema,
+  integerSchema,
+  latitudeSchema,
+  lineSchema,
+  localeSchema,
+  longitudeSchema,
+  orRequired,
+  radiusKmSchema,
+} from './fields';
+import { phoneSchema } from './phone';
+import { addressSchema } from './places';
+import { classSummarySchema } from './requests';
+
+export const VERIFICATION_STATUSES = ['none', 'pending', 'verified', 'rejected'] as const;
+export type VerificationStatus = (typeof VERIFICATION_STATUSES)[number];
+
+const roleSchema = z.enum(['instructor', 'reviewer']);
+export type Role = z.infer<typeof roleSchema>;
+
+/** Weekday 0 is Sunday, and `endMin` is exclusive. */
+export const slotSchema = z
+  .object({
+    weekday: integerSchema({ min: 0, max: 6 }),
+    startMin: integerSchema({ min: 0, max: MINUTES_PER_DAY - 1 }),
+    endMin: integerSchema({ min: 1, max: MINUTES_PER_DAY }),
+  })
+  .refine((slot) => slot.startMin < slot.endMin, { path: ['endMin'], error: 'ends_before_start' });
+export type Slot = z.infer<typeof slotSchema>;
+
+export const availabilitySchema = z.object({
+  available: z.boolean(orRequired()),
+  slots: z.array(slotSchema, orRequired()).max(LIMITS.slots, 'too_long'),
+});
+export type Availability = z.infer<typeof availabilitySchema>;
+
+export const profileEditSchema = z.object({
+  firstName: lineSchema(),
+  lastName: lineSchema(),
+  phone: phoneSchema,
+  disciplines: disciplinesSchema,
+  baseLabel: addressSchema,
+  baseLat: latitudeSchema,
+  baseLng: longitudeSchema,
+  radiusKm: radiusKmSchema.default(LIMITS.radiusKm.initial),
+  locale: localeSchema,
+});
+export type ProfileEdit = z.infer<typeof profileEditSchema>;
+
+/** The two switches concern new classes only: news of one's own classes always gets through. */
+export const preferencesSchema = z
+  .object({ locale: localeSchema, alertBanners: z.boolean(), alertEmails: z.boolean() })
+  .partial();
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const profileSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  firstName: z.string(),
+  lastName: z.string(),
+  phone: z.string().nullable(),
+  photoUrl: z.string().nullable(),
+  disciplines: z.array(disciplineSchema),
+  baseLabel: z.string(),
+  baseLat: z.number(),
+  baseLng: z.number(),
+  radiusKm: z.number(),
+  available: z.boolean(),
+  verificationStatus: z.enum(VERIFICATION_STATUSES),
+  role: roleSchema,
+  locale: localeSchema,
+  alertBanners: z.boolean(),
+  alertEmails: z.boolean(),
+  pushToken: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+/** A class, not yet over, that one covers or has posted and not cancelled. */
+export const commitmentSchema = classSummarySchema.extend({ kind: z.enum(['cover', 'request']) });
+export type Commitment = z.infer<typeof commitmentSchema>;
+
+export const meSchema = z.object({
+  userId: z.string(),
+  email: z.string(),
+  role: roleSchema,
+  hasPassword: z.boolean(),
+  profile: profileSchema.nullable(),
+  certifications: z.array(certificationSchema),
+  slots: z.array(slotSchema),
+  commitments: z.array(commitmentSchema),
+  unreadCount: z.number(),
+});
+export type Me = z.infer<typeof meSchema>;

@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { payCentsSchema } from '../money';
+import {
+  commaSeparatedDisciplinesSchema,
+  daySchema,
+  disciplineSchema,
+  idSchema,
+  instantSchema,
+  integerSchema,
+  latitudeSchema,
+  lineSchema,
+  longitudeSchema,
+  paragraphSchema,
+  queryInteger,
+  radiusKmSchema,
+} from './fields';
+import { pageQuerySchema } from './lists';
+import { addressSchema, PRECISIONS } from './places';
+
+export const REQUEST_STATUSES = ['open', 'covered', 'cancelled', 'expired'] as const;
+export type RequestStatus = (typeof REQUEST_STATUSES)[number];
+
+/** Why a claim is refused, in the order in which the reasons are tried. */
+export const COVER_BLOCKS = [
+  'own_request',
+  'already_covered',
+  'request_closed',
+  'not_verified',
+  'not_certified',
+  'unavailable',
+  'overlap',
+] as const;
+export type CoverBlock = (typeof COVER_BLOCKS)[number];
+
+/** What names a class in a line of text: in an alert, a mail or an overlap message. */
+export const classSummarySchema = z.object({
+  id: z.string(),
+  discipline: disciplineSchema,
+  venueName: z.string(),
+  city: z.string(),
+  startsAt: z.string(),
+  durationMin: z.number(),
+  timeZone: z.string(),
+  payCents: z.number(),
+});
+export type ClassSummary = z.infer<typeof classSummarySchema>;
+
+export const cardSchema = classSummarySchema.extend({
+  version: z.number(),
+  distanceM: z.number(),
+  precision: z.enum(PRECISIONS),
+  currency: z.literal('EUR'),
+  mine: z.boolean(),
+});
+export type Card = z.infer<typeof cardSchema>;
+
+export const requestDetailSchema = cardSchema.extend({
+  status: z.enum(REQUEST_STATUSES),
+  venueAddress: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  notes: z.string().nullable(),
+  createdAt: z.string(),
+  coveredAt: z.string().nullable(),
+  cancelledAt: z.string().nullable(),
+  /** Null once the requester has deleted their account. */
+  requester: z.object({ firstName: z.string(), photoUrl: z.string().nullable() }).nullable(),
+  coverBlock: z.enum(COVER_BLOCKS).nullable(),
+  /** The viewer is the substitute, or was when the class was cancelled. */
+  myCover: z.boolean(),
+  substitute: z
+    .object({
+      firstName: z.string(),
+      lastName: z.string(),
+      photoUrl: z.string().nullable(),
+      certifiedDisciplines: z.array(disciplineSchema),
+    })
+    .nullable(),
+  contact: z.object({ email: z.string(), phone: z.string().nullable() }).nullable(),
+});
+export type RequestDetail = z.infer<typeof requestDetailSchema>;
+
+export const postedRequestSchema = requestDetailSchema.extend({ alertedCount: z.number().nullable() });
+export type PostedRequest = z.infer<typeof postedRequestSchema>;
+
+/** The start's distance from now is checked apart (`startFault`), since a retried post skips it. */
+export const newRequestSchema = z.object({
+  id: idSchema,
+  venueName: lineSchema(),
+  venueAddress: addressSchema,
+  city: lineSchema(),
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  discipline: disciplineSchema,
+  startsAt: instantSchema,
+  durationMin: integerSchema(LIMITS.durationMin, 'duration_out_of_range'),
+  payCents: payCentsSchema,
+  notes: paragraphSchema.nullish().transform((text) => (text ? text : null)),
+  precision: z.enum(PRECISIONS).default('number'),
+});
+export type NewRequest = z.infer<typeof newRequestSchema>;
+
+export const browseQuerySchema = pageQuerySchema
+  .extend({
+    radiusKm: queryInteger(radiusKmSchema).optional(),
+    discipline: commaSeparatedDisciplinesSchema.optional(),
+    from: daySchema.optional(),
+    to: daySchema.optional(),
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'ends_before_start' });
+export type BrowseQuery = z.infer<typeof browseQuerySchema>;
+
+export const REQUEST_SEGMENTS = ['open', 'covered', 'past', 'cancelled'] as const;
+export type RequestSegment = (typeof REQUEST_SEGMENTS)[number];
+export const myRequestsQuerySchema = pageQuerySchema.extend({
+  segment: z.enum(REQUEST_SEGMENTS).default('open'),
+});
+
+export const COVER_PERIODS = ['upcoming', 'past'] as const;
+export type CoverPeriod = (typeof COVER_PERIODS)[number];
+export const myCoversQuerySchema = pageQuerySchema.extend({
+  when: z.enum(COVER_PERIODS).default('upcoming'),
+});

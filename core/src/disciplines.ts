@@ -1,0 +1,11 @@
+export const DISCIPLINES = [
+  'spinning',
+  'yoga',
+  'pilates',
+  'hiit',
+  'zumba',
+  'body_pump',
+  'aqua',
+  'other',
+] as const;
+export type Discipline = (typeof DISCIPLINES)[number];
