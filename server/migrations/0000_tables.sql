@@ -1,0 +1,120 @@
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"request_id" uuid,
+	"certification_id" uuid,
+	"read_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "certifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"discipline" text NOT NULL,
+	"number" text NOT NULL,
+	"issuer" text NOT NULL,
+	"expires_on" date NOT NULL,
+	"file_id" uuid NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"reject_reason" text,
+	"reviewed_by" uuid,
+	"reviewed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"media_type" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "availability_slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"weekday" smallint NOT NULL,
+	"start_min" smallint NOT NULL,
+	"end_min" smallint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"first_name" text NOT NULL,
+	"last_name" text NOT NULL,
+	"phone" text,
+	"photo_id" uuid,
+	"disciplines" text[] NOT NULL,
+	"base_label" text NOT NULL,
+	"base_lat" double precision NOT NULL,
+	"base_lng" double precision NOT NULL,
+	"radius_km" smallint NOT NULL,
+	"available" boolean DEFAULT true NOT NULL,
+	"verification_status" text DEFAULT 'none' NOT NULL,
+	"locale" text NOT NULL,
+	"alert_banners" boolean DEFAULT true NOT NULL,
+	"alert_emails" boolean DEFAULT true NOT NULL,
+	"push_token" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "profiles_userId_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"requester_id" uuid,
+	"substitute_id" uuid,
+	"status" text DEFAULT 'open' NOT NULL,
+	"venue_name" text NOT NULL,
+	"venue_address" text NOT NULL,
+	"city" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"precision" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"discipline" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"duration_min" smallint NOT NULL,
+	"pay_cents" integer NOT NULL,
+	"currency" text DEFAULT 'EUR' NOT NULL,
+	"notes" text,
+	"covered_at" timestamp (3) with time zone,
+	"cancelled_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "requests_status" CHECK ("requests"."status" in ('open', 'covered', 'cancelled', 'expired'))
+);
+--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_certification_id_certifications_id_fk" FOREIGN KEY ("certification_id") REFERENCES "public"."certifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certifications" ADD CONSTRAINT "certifications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certifications" ADD CONSTRAINT "certifications_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certifications" ADD CONSTRAINT "certifications_reviewed_by_users_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "availability_slots" ADD CONSTRAINT "availability_slots_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_photo_id_files_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_requester_id_profiles_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_substitute_id_profiles_id_fk" FOREIGN KEY ("substitute_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "notifications_by_profile" ON "notifications" USING btree ("profile_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "certifications_by_profile" ON "certifications" USING btree ("profile_id","discipline","status","expires_on");--> statement-breakpoint
+CREATE INDEX "certifications_by_file" ON "certifications" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "certifications_by_reviewer" ON "certifications" USING btree ("reviewed_by");--> statement-breakpoint
+CREATE INDEX "certifications_pending" ON "certifications" USING btree ("created_at","id") WHERE "certifications"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "files_by_owner" ON "files" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "slots_by_profile" ON "availability_slots" USING btree ("profile_id","weekday","start_min","end_min");--> statement-breakpoint
+CREATE INDEX "profiles_by_photo" ON "profiles" USING btree ("photo_id");--> statement-breakpoint
+CREATE INDEX "requests_by_requester" ON "requests" USING btree ("requester_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "requests_by_substitute" ON "requests" USING btree ("substitute_id","starts_at","id");

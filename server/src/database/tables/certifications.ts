@@ -1,0 +1,38 @@
+import { CERTIFICATION_STATUSES, DISCIPLINES } from '@releve/core';
+import { sql } from 'drizzle-orm';
+import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, randomId } from '../columns';
+import { users } from './accounts';
+import { files } from './files';
+import { profiles } from './profiles';
+
+export const certifications = pgTable(
+  'certifications',
+  {
+    id: randomId(),
+    profileId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    discipline: text({ enum: DISCIPLINES }).notNull(),
+    number: text().notNull(),
+    issuer: text().notNull(),
+    expiresOn: date().notNull(),
+    fileId: uuid()
+      .notNull()
+      .references(() => files.id, { onDelete: 'cascade' }),
+    status: text({ enum: CERTIFICATION_STATUSES }).notNull().default('pending'),
+    rejectReason: text(),
+    reviewedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    reviewedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('certifications_by_profile').on(table.profileId, table.discipline, table.status, table.expiresOn),
+    index('certifications_by_file').on(table.fileId),
+    index('certifications_by_reviewer').on(table.reviewedBy),
+    index('certifications_pending')
+      .on(table.createdAt, table.id)
+      .where(sql`${table.status} = 'pending'`),
+  ],
+);
+export type CertificationRow = typeof certifications.$inferSelect;

@@ -1,0 +1,48 @@
+import { DISCIPLINES, LOCALES, VERIFICATION_STATUSES } from '@releve/core';
+import { boolean, doublePrecision, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, randomId } from '../columns';
+import { users } from './accounts';
+import { files } from './files';
+
+export const profiles = pgTable(
+  'profiles',
+  {
+    id: randomId(),
+    userId: uuid()
+      .notNull()
+      .unique()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    firstName: text().notNull(),
+    lastName: text().notNull(),
+    phone: text(),
+    photoId: uuid().references(() => files.id, { onDelete: 'set null' }),
+    disciplines: text({ enum: DISCIPLINES }).array().notNull(),
+    baseLabel: text().notNull(),
+    baseLat: doublePrecision().notNull(),
+    baseLng: doublePrecision().notNull(),
+    radiusKm: smallint().notNull(),
+    available: boolean().notNull().default(true),
+    verificationStatus: text({ enum: VERIFICATION_STATUSES }).notNull().default('none'),
+    locale: text({ enum: LOCALES }).notNull(),
+    alertBanners: boolean().notNull().default(true),
+    alertEmails: boolean().notNull().default(true),
+    pushToken: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index('profiles_by_photo').on(table.photoId)],
+);
+export type ProfileRow = typeof profiles.$inferSelect;
+
+export const availabilitySlots = pgTable(
+  'availability_slots',
+  {
+    id: randomId(),
+    profileId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    weekday: smallint().notNull(),
+    startMin: smallint().notNull(),
+    endMin: smallint().notNull(),
+  },
+  (table) => [index('slots_by_profile').on(table.profileId, table.weekday, table.startMin, table.endMin)],
+);

@@ -1,0 +1,19 @@
+import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
+import type { Viewer } from '../accounts/viewer';
+import type { Services } from '../services';
+
+/** Who may call a route. Without a word, only a signed-in account that has a profile. */
+export type Access = 'anyone' | 'account' | 'instructor' | 'reviewer';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    /** Set before validation on every route whose access is not `anyone`. */
+    viewer: Viewer;
+  }
+}
+
+/** A subject's routes. */
+export type Routes = FastifyPluginCallbackZod<{ services: Services }>;
