@@ -1,0 +1,84 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { cp, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { build } from 'esbuild';
+import { glob } from 'tinyglobby';
+import manifest from '../package.json';
+import { EXPO_ENV, ROOT, run } from './programs';
+
+const DIST = join(ROOT, 'dist');
+const NOT_SHIPPED = [
+  '**/node_modules',
+  '**/*.test.*',
+  '**/*.tsbuildinfo',
+  '*/test',
+  'app/{ios,android,dist}',
+];
+
+async function buildServer() {
+  await rm(join(DIST, 'chunks'), { recursive: true, force: true });
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: ['server/src/cli.ts'],
+    outdir: DIST,
+    chunkNames: 'chunks/[name]-[hash]',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(manifest.dependencies),
+  });
+  await rm(join(DIST, 'migrations'), { recursive: true, force: true });
+  await cp(join(ROOT, 'server/migrations'), join(DIST, 'migrations'), { recursive: true });
+}
+
+async function buildWeb() {
+  // Exported aside, so that a failed build leaves the last good one in place.
+  const draft = join(DIST, 'web.draft');
+  await run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', draft], {
+    cwd: join(ROOT, 'app'),
+    env: EXPO_ENV,
+    stdio: ['ignore', process.stderr, 'inherit'],
+  });
+  for (const file of await glob('**/*.{js,css,ttf}', { cwd: draft, absolute: true })) {
+    const content = await readFile(file);
+    await writeFile(`${file}.gz`, gzipSync(content, { level: 9 }));
+    await writeFile(
+      `${file}.br`,
+      brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    );
+  }
+  await rm(join(DIST, 'web'), { recursive: true, force: true });
+  await rename(draft, join(DIST, 'web'));
+}
+
+const TARGETS = [
+  { name: 'server', output: 'cli.js', sources: ['core', 'server'], build: buildServer },
+  { name: 'web', output: 'web/index.html', sources: ['core', 'app'], build: buildWeb },
+];
+
+async function fingerprint(folders: string[]): Promise<string> {
+  const patterns = [...folders.map((folder) => `${folder}/**`), 'package-lock.json', 'scripts/build.ts'];
+  const hash = createHash('sha256');
+  for (const file of (await glob(patterns, { cwd: ROOT, ignore: NOT_SHIPPED })).sort()) {
+    hash.update(file).update(await readFile(join(ROOT, file)));
+  }
+  return hash.digest('hex');
+}
+
+const asked = process.argv.slice(2);
+await mkdir(DIST, { recursive: true });
+for (const target of TARGETS.filter(({ name }) => asked.length === 0 || asked.includes(name))) {
+  const stamp = join(DIST, `${target.name}.stamp`);
+  const current = await fingerprint(target.sources);
+  const isFresh =
+    existsSync(join(DIST, target.output)) && existsSync(stamp) && (await readFile(stamp, 'utf8')) === current;
+  if (isFresh) continue;
+  // On standard error, because `npm pack` runs this and its callers read the file's name from standard output.
+  console.error(`Building the ${target.name} bundle…`);
+  await target.build();
+  await writeFile(stamp, current);
+}
