@@ -1,0 +1,30 @@
+import { describe, expect, it } from 'vitest';
+import { dateText, dayText, distanceText, hoursText, payText } from './display';
+
+const plain = (text) => text.replace(/\s/g, ' ');
+
+describe('display', () => {
+  it('writes pay as each language does, with cents only when there are some', () => {
+    expect([payText(3550, 'fr'), payText(4000, 'fr'), payText(3550, 'en')].map(plain)).toEqual([
+      '35,50 €',
+      '40 €',
+      '€35.50',
+    ]);
+  });
+
+  it('keeps a decimal only for short distances', () => {
+    expect(
+      [distanceText(2340, 'fr'), distanceText(2340, 'en'), distanceText(23_600, 'fr')].map(plain),
+    ).toEqual(['2,3 km', '2.3 km', '24 km']);
+  });
+
+  it("shows a class in its venue's zone", () => {
+    const lesson = { startsAt: '2027-06-14T22:30:00Z', durationMin: 45, timeZone: 'Europe/Paris' };
+    expect(dateText(lesson.startsAt, lesson.timeZone, 'fr', 'long')).toBe('mardi 15 juin');
+    expect(hoursText(lesson, 'en')).toBe('00:30–01:15');
+  });
+
+  it('shows a calendar day unshifted', () => {
+    expect(dayText('2027-06-30', 'en', 'withYear')).toBe('30 June 2027');
+  });
+});
