@@ -6,12 +6,22 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "alert_counts" (
+	"profile_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"sent" smallint NOT NULL,
+	CONSTRAINT "alert_counts_profile_id_day_pk" PRIMARY KEY("profile_id","day")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"profile_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"request_id" uuid,
+	"request_version" integer,
 	"certification_id" uuid,
+	"mail_due_at" timestamp (3) with time zone,
 	"read_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -96,6 +106,7 @@ CREATE TABLE "requests" (
 	CONSTRAINT "requests_status" CHECK ("requests"."status" in ('open', 'covered', 'cancelled', 'expired'))
 );
 --> statement-breakpoint
+ALTER TABLE "alert_counts" ADD CONSTRAINT "alert_counts_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_certification_id_certifications_id_fk" FOREIGN KEY ("certification_id") REFERENCES "public"."certifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -108,7 +119,12 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_photo_id_files_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_requester_id_profiles_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_substitute_id_profiles_id_fk" FOREIGN KEY ("substitute_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "notifications_by_profile" ON "notifications" USING btree ("profile_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_by_profile" ON "notifications" USING btree ("profile_id","position");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("profile_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_by_request" ON "notifications" USING btree ("request_id","request_version");--> statement-breakpoint
+CREATE INDEX "notifications_to_mail" ON "notifications" USING btree ("mail_due_at") WHERE "notifications"."mail_due_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_still_open_notice" ON "notifications" USING btree ("request_id") WHERE "notifications"."kind" = 'still_open';--> statement-breakpoint
+CREATE UNIQUE INDEX "one_notice_per_certification" ON "notifications" USING btree ("certification_id","kind") WHERE "notifications"."certification_id" is not null;--> statement-breakpoint
 CREATE INDEX "certifications_by_profile" ON "certifications" USING btree ("profile_id","discipline","status","expires_on");--> statement-breakpoint
 CREATE INDEX "certifications_by_file" ON "certifications" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "certifications_by_reviewer" ON "certifications" USING btree ("reviewed_by");--> statement-breakpoint

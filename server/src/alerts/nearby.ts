@@ -1,0 +1,32 @@
+import { dayIn, HOUR_MS, MINUTE_MS } from '@releve/core';
+import type { Queries } from '../database/database';
+import type { RequestRow } from '../database/tables/requests';
+import { publish } from '../realtime/events';
+import { classSummaryOf } from '../requests/classSummary';
+import { insertAlerts } from './nearbyRepository';
+
+const URGENT_WITHIN_MS = 12 * HOUR_MS;
+/** Time for those with the app open to read the alert, or take the class, before anyone is mailed. */
+const MAIL_DELAY_MS = 2 * MINUTE_MS;
+
+/** Alerts everyone who could cover a class just posted or reopened, and says how many they are. */
+export async function alertNearby(tx: Queries, request: RequestRow, now: Date, withdrawnBy?: string) {
+  const urgent = request.startsAt.getTime() - now.getTime() <= URGENT_WITHIN_MS;
+  const alerted = await insertAlerts(tx, {
+    request,
+    exceptId: withdrawnBy ?? null,
+    countedOn: dayIn(now, request.timeZone),
+    mailDueAt: urgent ? now : new Date(now.getTime() + MAIL_DELAY_MS),
+    createdAt: now,
+  });
+  if (alerted > 0) {
+    await publish(tx, {
+      type: 'alerts.sent',
+      request: classSummaryOf(request),
+      requestVersion: request.version,
+      venue: { lat: request.lat, lng: request.lng },
+      createdAt: now.toISOString(),
+    });
+  }
+  return alerted;
+}

@@ -1,0 +1,64 @@
+import { dayIn, EARTH_RADIUS_M, LIMITS, weekPositionIn, type Day } from '@releve/core';
+import { sql } from 'drizzle-orm';
+import { rowsOf, type Queries } from '../database/database';
+import { metresFrom } from '../database/distance';
+import type { RequestRow } from '../database/tables/requests';
+
+// Rounded down, so that the cheap tests on latitude never turn away someone whom haversine would accept.
+const KM_PER_DEGREE = Math.floor((EARTH_RADIUS_M / 1000) * (Math.PI / 180));
+const FARTHEST_DEGREES = LIMITS.radiusKm.max / KM_PER_DEGREE;
+
+interface Round {
+  request: RequestRow;
+  exceptId: string | null;
+  countedOn: Day;
+  mailDueAt: Date;
+  createdAt: Date;
+}
+
+/**
+ * Chooses the recipients, counts the alert against their daily cap and writes their notifications.
+ * Profiles and counters are locked in id order: in any other, concurrent posts deadlock.
+ */
+export async function insertAlerts(
+  tx: Queries,
+  { request, exceptId, countedOn, mailDueAt, createdAt }: Round,
+) {
+  const { weekday, minuteOfDay } = weekPositionIn(request.startsAt, request.timeZone);
+  const [written] = await rowsOf<{ count: number }>(
+    tx,
+    sql`
+      with eligible as (
+        select p.id from profiles p
+        where p.available and p.verification_status = 'verified'
+          and p.base_lat between ${request.lat - FARTHEST_DEGREES} and ${request.lat + FARTHEST_DEGREES}
+          and abs(p.base_lat - ${request.lat}) * ${KM_PER_DEGREE} <= p.radius_km
+          and ${metresFrom(request, sql`p.base_lat`, sql`p.base_lng`)} <= p.radius_km * 1000
+          and p.id is distinct from ${request.requesterId} and p.id is distinct from ${exceptId}
+          and exists (
+            select from certifications c
+            where c.profile_id = p.id and c.discipline = ${request.discipline} and c.status = 'approved'
+              and c.expires_on >= ${dayIn(request.startsAt, request.timeZone)})
+          and exists (
+            select from availability_slots s
+            where s.profile_id = p.id and s.weekday = ${weekday}
+              and s.start_min <= ${minuteOfDay} and s.end_min > ${minuteOfDay})
+        order by p.id
+        for key share of p
+      ), counted as (
+        insert into alert_counts (profile_id, day, sent)
+        select id, ${countedOn}::date, 1 from eligible order by id
+        on conflict (profile_id, day) do update set sent = alert_counts.sent + 1
+          where alert_counts.sent < ${LIMITS.alertsPerDay}
+        returning profile_id
+      ), written as (
+        insert into notifications (profile_id, kind, request_id, request_version, mail_due_at, created_at)
+        select profile_id, 'new_nearby', ${request.id}::uuid, ${request.version}::int,
+          ${mailDueAt.toISOString()}::timestamptz, ${createdAt.toISOString()}::timestamptz
+        from counted
+        returning 1
+      )
+      select count(*)::int as count from written`,
+  );
+  return written?.count ?? 0;
+}
