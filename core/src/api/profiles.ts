@@ -69,6 +69,8 @@ export const profileSchema = z.object({
   baseLabel: z.string(),
   baseLat: z.number(),
   baseLng: z.number(),
+  /** The IANA zone of the base. */
+  timeZone: z.string(),
   radiusKm: z.number(),
   available: z.boolean(),
   verificationStatus: z.enum(VERIFICATION_STATUSES),
