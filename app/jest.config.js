@@ -1,0 +1,27 @@
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  '@hookform',
+  'phosphor-react-native',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/nativeMocks.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/freshStart.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+// A screen's first render compiles React Native, which is slow on a cold cache.
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

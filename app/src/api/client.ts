@@ -1,0 +1,61 @@
+import type { Tokens } from '@releve/core';
+import type { AxiosRequestConfig } from 'axios';
+import { endSession, onSignOut, setTokens, useSession } from '../stores/session';
+import { ApiError, refusalCodeOf } from './failure';
+import { send } from './transport';
+
+export const bearer = (accessToken: string) => ({ Authorization: `Bearer ${accessToken}` });
+
+export const exchangeRefreshToken = ({ refreshToken }: Tokens) =>
+  send<Tokens>({ method: 'POST', url: '/auth/refresh', data: { refreshToken } });
+
+export const isUnauthenticated = (error: unknown) =>
+  refusalCodeOf(error) === 'unauthenticated' || refusalCodeOf(error) === 'invalid_credentials';
+
+/** Runs a call for the signed-in account, whose outcome is thrown away if that account leaves meanwhile. */
+async function asCurrentAccount<Answer>(call: (tokens: Tokens) => Promise<Answer>): Promise<Answer> {
+  const { tokens, generation } = useSession.getState();
+  if (!tokens) throw new ApiError({ kind: 'abandoned' });
+  return call(tokens).finally(() => {
+    if (useSession.getState().generation !== generation) throw new ApiError({ kind: 'abandoned' });
+  });
+}
+
+/** Only the server's refusal ends a session: a slow or lost answer signs nobody out. */
+function endSessionIfRefused(error: unknown): never {
+  if (isUnauthenticated(error)) endSession();
+  throw error;
+}
+
+let renewal: Promise<void> | null = null;
+onSignOut(() => (renewal = null));
+
+/** Gets a new access token. Callers that ask together share one refresh. */
+export function renewTokens(): Promise<void> {
+  const shared = (renewal ??= asCurrentAccount(exchangeRefreshToken).then(setTokens, endSessionIfRefused));
+  return shared.finally(() => {
+    if (renewal === shared) renewal = null;
+  });
+}
+
+/** Makes a call with the access token, and once more with a new one if the server refuses it. */
+export async function withAccessToken<Answer>(call: (token: string) => Promise<Answer>): Promise<Answer> {
+  const attempt = () => asCurrentAccount(({ accessToken }) => call(accessToken));
+  const firstTokens = useSession.getState().tokens;
+  try {
+    return await attempt();
+  } catch (error) {
+    if (refusalCodeOf(error) !== 'unauthenticated') throw error;
+  }
+  if (useSession.getState().tokens === firstTokens) await renewTokens();
+  return attempt().catch((error: unknown) => {
+    if (refusalCodeOf(error) === 'unauthenticated') endSession();
+    throw error;
+  });
+}
+
+/** Calls the API as the signed-in account. Throws `ApiError`. */
+export const callApi = <Answer>(
+  config: Omit<AxiosRequestConfig, 'headers'> & { headers?: Record<string, string> },
+) =>
+  withAccessToken((token) => send<Answer>({ ...config, headers: { ...config.headers, ...bearer(token) } }));

@@ -1,0 +1,29 @@
+import type { ErrorCode, FieldCode } from '@releve/core';
+import { t } from 'i18next';
+
+export type ApiFailure =
+  /** The server did not answer. What was sent may still have reached it. */
+  | { kind: 'offline' }
+  | { kind: 'timeout' }
+  /** The caller aborted, or the account signed out meanwhile. */
+  | { kind: 'abandoned' }
+  | { kind: 'refused'; code: ErrorCode; fields?: Record<string, FieldCode> };
+
+export class ApiError extends Error {
+  constructor(readonly failure: ApiFailure) {
+    super(failure.kind === 'refused' ? failure.code : failure.kind);
+  }
+}
+
+export const failureOf = (error: unknown): ApiFailure =>
+  error instanceof ApiError ? error.failure : { kind: 'refused', code: 'internal' };
+
+export function refusalCodeOf(error: unknown): ErrorCode | null {
+  const failure = failureOf(error);
+  return failure.kind === 'refused' ? failure.code : null;
+}
+
+export function failureText(error: unknown): string {
+  const failure = failureOf(error);
+  return failure.kind === 'refused' ? t(`errors.${failure.code}`) : t(`failures.${failure.kind}`);
+}

@@ -1,0 +1,46 @@
+import NetInfo from '@react-native-community/netinfo';
+import { SECOND_MS } from '@releve/core';
+import { AppState } from 'react-native';
+import { useConnection } from '../stores/connection';
+import { send } from './transport';
+
+const FIRST_PAUSE_MS = SECOND_MS;
+const LONGEST_PAUSE_MS = 10 * SECOND_MS;
+
+/** Asks the server for a sign of life. As with any call, the outcome lands in the connection store. */
+export async function checkConnection() {
+  await send({ url: '/health' }).catch(() => undefined);
+}
+
+/** Keeps the connection store true without a gesture. Returns the function that stops watching. */
+export function watchConnection() {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const keepChecking = (pauseMs: number) => {
+    timer = setTimeout(() => {
+      keepChecking(Math.min(2 * pauseMs, LONGEST_PAUSE_MS));
+      void checkConnection();
+    }, pauseMs);
+  };
+  const follow = ({ online }: { online: boolean }) => {
+    clearTimeout(timer);
+    if (!online) keepChecking(FIRST_PAUSE_MS);
+  };
+  follow(useConnection.getState());
+  const stopFollowing = useConnection.subscribe(follow);
+
+  // Left to itself, NetInfo polls a Google address. The radio is only a hint to ask our own server.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const stopRadio = NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected !== useConnection.getState().online) void checkConnection();
+  });
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active' && !useConnection.getState().online) void checkConnection();
+  });
+
+  return () => {
+    clearTimeout(timer);
+    stopFollowing();
+    stopRadio();
+    foreground.remove();
+  };
+}

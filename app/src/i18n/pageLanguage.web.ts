@@ -1,0 +1,5 @@
+import type { Locale } from '@releve/core';
+
+export function declarePageLanguage(locale: Locale) {
+  document.documentElement.lang = locale;
+}

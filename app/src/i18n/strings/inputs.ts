@@ -1,0 +1,19 @@
+export const en = {
+  choose: 'Choose',
+  kilometres: '{{km}} km',
+  addressPlaceholder: 'Street and town',
+  suggestions: 'Suggested addresses',
+  townCentre: 'Placed at the centre of {{city}}, so distances are approximate.',
+  showPassword: 'Show what I typed',
+  hidePassword: 'Hide what I typed',
+};
+
+export const fr: typeof en = {
+  choose: 'Choisir',
+  kilometres: '{{km}} km',
+  addressPlaceholder: 'Rue et ville',
+  suggestions: 'Adresses proposées',
+  townCentre: 'Position retenue : centre de la commune ({{city}}). Les distances seront approximatives.',
+  showPassword: 'Afficher ma saisie',
+  hidePassword: 'Masquer ma saisie',
+};

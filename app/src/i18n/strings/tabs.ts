@@ -1,0 +1,15 @@
+export const en = {
+  Browse: 'Browse',
+  Post: 'Post',
+  MyRequests: 'My requests',
+  MyCovers: 'My covers',
+  Settings: 'Settings',
+};
+
+export const fr: typeof en = {
+  Browse: 'Explorer',
+  Post: 'Publier',
+  MyRequests: 'Demandes',
+  MyCovers: 'Remplas',
+  Settings: 'Réglages',
+};

@@ -1,0 +1,42 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { RequestSegment } from '@releve/core';
+
+export type TabRoutes = {
+  Browse: undefined;
+  /** `repeatId` names a request of one's own from which to fill the form. */
+  Post: { repeatId?: string } | undefined;
+  /** Just after a post, `alertedCount` is missing when the server does not tell its author. */
+  MyRequests: { segment?: RequestSegment; postedId?: string; alertedCount?: number } | undefined;
+  MyCovers: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Request: { id: string };
+  Inbox: undefined;
+  ProfileEdit: undefined;
+  Certifications: undefined;
+  CertificationNew: undefined;
+  Availability: undefined;
+  Password: undefined;
+  Credits: undefined;
+  ReviewQueue: undefined;
+  ReviewDocument: { id: string };
+};
+
+export type StackProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  StackProps<'Tabs'>
+>;
+
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- how React Navigation learns the routes */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,64 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { meSchema, tokensSchema, type Me, type Tokens } from '@releve/core';
+import { create } from 'zustand';
+import { getSecret, removeSecret, setSecret } from './secureStorage';
+import { bestEffort, parseStored } from './stored';
+
+export const ACCOUNT_KEY_PREFIX = 'account:';
+const ME_KEY = `${ACCOUNT_KEY_PREFIX}me`;
+const TOKENS_KEY = 'tokens';
+
+interface Session {
+  tokens: Tokens | null;
+  /** Null while signed out, and between a first sign-in and the server's description of the account. */
+  me: Me | null;
+  /** Rises at each sign-out, which tells an answer meant for the previous account. */
+  generation: number;
+}
+
+export const useSession = create<Session>(() => ({ tokens: null, me: null, generation: 0 }));
+
+export function useMe(): Me {
+  const me = useSession((session) => session.me);
+  if (!me) throw new Error('useMe is for screens that are shown once signed in.');
+  return me;
+}
+
+export function setTokens(tokens: Tokens) {
+  useSession.setState({ tokens });
+  void bestEffort(setSecret(TOKENS_KEY, JSON.stringify(tokens)));
+}
+
+export function setMe(me: Me) {
+  useSession.setState({ me });
+  void bestEffort(AsyncStorage.setItem(ME_KEY, JSON.stringify(me)));
+}
+
+/** Lets a store that holds an account's data empty itself when that account leaves. */
+export const onSignOut = (reset: () => void) =>
+  useSession.subscribe((session, previous) => {
+    if (session.generation !== previous.generation) reset();
+  });
+
+async function eraseStoredAccount() {
+  const keys = await AsyncStorage.getAllKeys();
+  const accountKeys = keys.filter((key) => key.startsWith(ACCOUNT_KEY_PREFIX));
+  if (accountKeys.length > 0) await AsyncStorage.multiRemove(accountKeys);
+}
+
+/** Forgets the account on this device. */
+export function endSession() {
+  useSession.setState(({ generation }) => ({ tokens: null, me: null, generation: generation + 1 }));
+  void bestEffort(removeSecret(TOKENS_KEY));
+  void bestEffort(eraseStoredAccount());
+}
+
+export async function restoreSession() {
+  const [tokens, me] = await Promise.all([
+    parseStored(getSecret(TOKENS_KEY), tokensSchema),
+    parseStored(AsyncStorage.getItem(ME_KEY), meSchema),
+  ]);
+  if (tokens) useSession.setState({ tokens, me });
+  // The app may have been closed halfway through a sign-out.
+  else await bestEffort(eraseStoredAccount());
+}

@@ -1,0 +1,4 @@
+export * from './lettering';
+export * from './metrics';
+export * from './palettes';
+export * from './usePalette';
