@@ -1,0 +1,34 @@
+export const en = {
+  channel: 'Classes and covers',
+  titles: {
+    new_nearby: 'New class nearby',
+    covered: 'Your class is covered',
+    cancelled: 'Class cancelled',
+    withdrawn: 'Your substitute withdrew',
+    still_open: 'Your class is not covered yet',
+    certification_reviewed: 'Certification reviewed',
+    certification_expiring: 'Certification expiring soon',
+    approved: 'Certification approved',
+    rejected: 'Certification rejected',
+  },
+  approved: 'You can now cover {{discipline}} classes.',
+  expiring: 'Your {{discipline}} certification ends on {{day}}. Add the new one to keep covering.',
+};
+
+export const fr: typeof en = {
+  channel: 'Cours et remplacements',
+  titles: {
+    new_nearby: 'Nouveau remplacement près de chez vous',
+    covered: 'Votre remplacement est pourvu',
+    cancelled: 'Remplacement annulé',
+    withdrawn: 'Désistement sur votre cours',
+    still_open: 'Toujours personne pour votre cours',
+    certification_reviewed: 'Certification examinée',
+    certification_expiring: 'Votre certification expire bientôt',
+    approved: 'Certification validée',
+    rejected: 'Certification refusée',
+  },
+  approved: 'Vous pouvez maintenant assurer des remplacements en {{discipline}}.',
+  expiring:
+    'Votre certification {{discipline}} expire le {{day}}. Ajoutez la nouvelle pour continuer à remplacer.',
+};
