@@ -91,10 +91,13 @@ CREATE TABLE "requests" (
 	"city" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
+	"fine_cell" integer NOT NULL,
+	"coarse_cell" integer NOT NULL,
 	"precision" text NOT NULL,
 	"time_zone" text NOT NULL,
 	"discipline" text NOT NULL,
 	"starts_at" timestamp (3) with time zone NOT NULL,
+	"starts_on" date NOT NULL,
 	"ends_at" timestamp (3) with time zone NOT NULL,
 	"duration_min" smallint NOT NULL,
 	"pay_cents" integer NOT NULL,
@@ -104,6 +107,13 @@ CREATE TABLE "requests" (
 	"cancelled_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "requests_status" CHECK ("requests"."status" in ('open', 'covered', 'cancelled', 'expired'))
+);
+--> statement-breakpoint
+CREATE TABLE "withdrawals" (
+	"profile_id" uuid NOT NULL,
+	"request_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	CONSTRAINT "withdrawals_profile_id_request_id_pk" PRIMARY KEY("profile_id","request_id")
 );
 --> statement-breakpoint
 ALTER TABLE "alert_counts" ADD CONSTRAINT "alert_counts_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -119,6 +129,8 @@ ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_photo_id_files_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_requester_id_profiles_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_substitute_id_profiles_id_fk" FOREIGN KEY ("substitute_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "withdrawals" ADD CONSTRAINT "withdrawals_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "withdrawals" ADD CONSTRAINT "withdrawals_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "notifications_by_profile" ON "notifications" USING btree ("profile_id","position");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("profile_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_by_request" ON "notifications" USING btree ("request_id","request_version");--> statement-breakpoint
@@ -128,9 +140,14 @@ CREATE UNIQUE INDEX "one_notice_per_certification" ON "notifications" USING btre
 CREATE INDEX "certifications_by_profile" ON "certifications" USING btree ("profile_id","discipline","status","expires_on");--> statement-breakpoint
 CREATE INDEX "certifications_by_file" ON "certifications" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "certifications_by_reviewer" ON "certifications" USING btree ("reviewed_by");--> statement-breakpoint
+CREATE INDEX "certifications_by_expiry" ON "certifications" USING btree ("expires_on") WHERE "certifications"."status" = 'approved';--> statement-breakpoint
 CREATE INDEX "certifications_pending" ON "certifications" USING btree ("created_at","id") WHERE "certifications"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "files_by_owner" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "slots_by_profile" ON "availability_slots" USING btree ("profile_id","weekday","start_min","end_min");--> statement-breakpoint
 CREATE INDEX "profiles_by_photo" ON "profiles" USING btree ("photo_id");--> statement-breakpoint
+CREATE INDEX "profiles_to_alert" ON "profiles" USING btree ("base_lat","base_lng","radius_km") WHERE "profiles"."available" and "profiles"."verification_status" = 'verified';--> statement-breakpoint
 CREATE INDEX "requests_by_requester" ON "requests" USING btree ("requester_id","starts_at","id");--> statement-breakpoint
-CREATE INDEX "requests_by_substitute" ON "requests" USING btree ("substitute_id","starts_at","id");
+CREATE INDEX "requests_cancelled_by_requester" ON "requests" USING btree ("requester_id","starts_at","id") WHERE "requests"."status" = 'cancelled';--> statement-breakpoint
+CREATE INDEX "requests_by_posting" ON "requests" USING btree ("requester_id","created_at");--> statement-breakpoint
+CREATE INDEX "requests_by_substitute" ON "requests" USING btree ("substitute_id","starts_at","id") WHERE "requests"."substitute_id" is not null;--> statement-breakpoint
+CREATE INDEX "requests_open_by_start" ON "requests" USING btree ("starts_at") WHERE "requests"."status" = 'open';

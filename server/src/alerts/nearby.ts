@@ -1,9 +1,10 @@
-import { dayIn, HOUR_MS, MINUTE_MS } from '@releve/core';
+import { dayIn, HOUR_MS, MINUTE_MS, shiftDay } from '@releve/core';
 import type { Queries } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
 import { publish } from '../realtime/events';
 import { classSummaryOf } from '../requests/classSummary';
-import { insertAlerts } from './nearbyRepository';
+import type { Services } from '../services';
+import { deleteCountsBefore, insertAlerts } from './nearbyRepository';
 
 const URGENT_WITHIN_MS = 12 * HOUR_MS;
 /** Time for those with the app open to read the alert, or take the class, before anyone is mailed. */
@@ -24,9 +25,12 @@ export async function alertNearby(tx: Queries, request: RequestRow, now: Date, w
       type: 'alerts.sent',
       request: classSummaryOf(request),
       requestVersion: request.version,
-      venue: { lat: request.lat, lng: request.lng },
       createdAt: now.toISOString(),
     });
   }
   return alerted;
 }
+
+/** No zone is still on the day before UTC's yesterday. */
+export const forgetOldCounts = ({ database, now }: Services) =>
+  deleteCountsBefore(database.queries, shiftDay(dayIn(now(), 'UTC'), -1));

@@ -1,7 +1,8 @@
 import { dayIn, EARTH_RADIUS_M, LIMITS, weekPositionIn, type Day } from '@releve/core';
-import { sql } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import { rowsOf, type Queries } from '../database/database';
 import { metresFrom } from '../database/distance';
+import { alertCounts, notifications } from '../database/tables/alerts';
 import type { RequestRow } from '../database/tables/requests';
 
 // Rounded down, so that the cheap tests on latitude never turn away someone whom haversine would accept.
@@ -61,4 +62,15 @@ export async function insertAlerts(
       select count(*)::int as count from written`,
   );
   return written?.count ?? 0;
+}
+
+/** The notifications of one round of alerts: only these record a version. */
+export const alertedProfiles = (queries: Queries, requestId: string, requestVersion: number) =>
+  queries
+    .select({ id: notifications.id, profileId: notifications.profileId })
+    .from(notifications)
+    .where(and(eq(notifications.requestId, requestId), eq(notifications.requestVersion, requestVersion)));
+
+export async function deleteCountsBefore(queries: Queries, day: Day) {
+  await queries.delete(alertCounts).where(lt(alertCounts.day, day));
 }

@@ -21,7 +21,6 @@ export interface AlertsSent {
   type: 'alerts.sent';
   request: ClassSummary;
   requestVersion: number;
-  venue: Point;
   createdAt: string;
 }
 

@@ -30,6 +30,9 @@ export const certifications = pgTable(
     index('certifications_by_profile').on(table.profileId, table.discipline, table.status, table.expiresOn),
     index('certifications_by_file').on(table.fileId),
     index('certifications_by_reviewer').on(table.reviewedBy),
+    index('certifications_by_expiry')
+      .on(table.expiresOn)
+      .where(sql`${table.status} = 'approved'`),
     index('certifications_pending')
       .on(table.createdAt, table.id)
       .where(sql`${table.status} = 'pending'`),

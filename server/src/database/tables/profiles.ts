@@ -1,4 +1,5 @@
 import { DISCIPLINES, LOCALES, VERIFICATION_STATUSES } from '@releve/core';
+import { sql } from 'drizzle-orm';
 import { boolean, doublePrecision, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../columns';
 import { users } from './accounts';
@@ -29,7 +30,12 @@ export const profiles = pgTable(
     pushToken: text(),
     createdAt: instant().notNull(),
   },
-  (table) => [index('profiles_by_photo').on(table.photoId)],
+  (table) => [
+    index('profiles_by_photo').on(table.photoId),
+    index('profiles_to_alert')
+      .on(table.baseLat, table.baseLng, table.radiusKm)
+      .where(sql`${table.available} and ${table.verificationStatus} = 'verified'`),
+  ],
 );
 export type ProfileRow = typeof profiles.$inferSelect;
 

@@ -1,0 +1,131 @@
+import {
+  clientMessageSchema,
+  CLOSE_UNAUTHENTICATED,
+  HEARTBEAT_MS,
+  SECOND_MS,
+  type ClientMessage,
+} from '@releve/core';
+import type { WebSocket } from '@fastify/websocket';
+import { authenticate } from '../accounts/authenticate';
+import type { Viewer } from '../accounts/viewer';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { encode, type Delivery, type Subscriber } from './deliveries';
+
+export const CLOSE_GOING_AWAY = 1001;
+export const CLOSE_TRY_AGAIN = 1013;
+const CLOSE_BAD_MESSAGE = 1008;
+
+const AUTH_WITHIN_MS = 5 * SECOND_MS;
+/** On top of what the kernel holds for a reader, which is far more. */
+const MAX_UNSENT_BYTES = 64 * 1024;
+const MAX_WAITING_STEPS = 1000;
+
+type Step = () => Promise<unknown> | undefined;
+
+function parseMessage(text: string): ClientMessage | undefined {
+  try {
+    return clientMessageSchema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * One app's socket. Its messages and the events that it hears are handled strictly in turn: while its
+ * account is being read, the rest waits. So nothing is judged by a stale base, or reaches a revoked token.
+ */
+export class Connection implements Subscriber {
+  watchedKm: number | null = null;
+  private token = '';
+  private viewer: Viewer | null = null;
+  /** Null unless a step is in progress. */
+  private waiting: Step[] | null = null;
+  private readonly openedAt: number;
+  private lastHeartbeatAt: number;
+
+  constructor(
+    private readonly socket: WebSocket,
+    private readonly services: Services,
+  ) {
+    this.openedAt = this.lastHeartbeatAt = services.now().getTime();
+    socket.on('message', (data: Buffer) => this.inTurn(() => this.answer(parseMessage(data.toString()))));
+  }
+
+  hear(delivery: Delivery) {
+    this.inTurn(() => (this.viewer ? delivery(this, this.viewer) : undefined));
+  }
+
+  send(text: string) {
+    this.socket.send(text);
+    this.dropIfNotReading();
+  }
+
+  async reload() {
+    this.viewer = await authenticate(this.services, this.token);
+    return this.viewer;
+  }
+
+  /** Applies whatever has fallen due. */
+  tick(now: Date) {
+    const time = now.getTime();
+    if (!this.viewer) {
+      const overdue = !this.waiting && time - this.openedAt >= AUTH_WITHIN_MS;
+      if (overdue) this.socket.close(CLOSE_UNAUTHENTICATED, 'Send "auth" within 5 seconds.');
+    } else if (time >= this.viewer.tokenExpiresAt.getTime()) {
+      this.socket.close(CLOSE_UNAUTHENTICATED, 'The token has expired.');
+    } else if (time - this.lastHeartbeatAt >= HEARTBEAT_MS) {
+      this.lastHeartbeatAt = time;
+      this.send(encode({ type: 'heartbeat', now: now.toISOString() }));
+    }
+    // Answers to pings are written without passing through `send`.
+    this.dropIfNotReading();
+  }
+
+  close(code: number, reason: string) {
+    this.socket.close(code, reason);
+  }
+
+  private async answer(message: ClientMessage | undefined) {
+    if (message?.type === 'auth') this.token = message.token;
+    else if (!this.viewer)
+      return this.close(CLOSE_UNAUTHENTICATED, 'The first message must be a valid "auth".');
+    if (!message) return this.close(CLOSE_BAD_MESSAGE, 'Send "auth" or "watch", with a radius of 1 to 100.');
+
+    this.watchedKm = message.radiusKm ?? this.watchedKm;
+    // Also for `watch`, which may overtake the event of the change of base that prompted it.
+    const { instructor } = await this.reload();
+    this.send(encode({ type: 'ready', radiusKm: instructor && (this.watchedKm ?? instructor.radiusKm) }));
+  }
+
+  private inTurn(step: Step) {
+    if (this.socket.readyState !== this.socket.OPEN) return;
+    if (this.waiting) {
+      if (this.waiting.push(step) > MAX_WAITING_STEPS) this.close(CLOSE_TRY_AGAIN, 'Too far behind.');
+      return;
+    }
+    const inProgress = step();
+    if (inProgress) void this.holdUntil(inProgress);
+  }
+
+  private async holdUntil(inProgress: Promise<unknown>) {
+    const held: Step[] = [];
+    this.waiting = held;
+    await inProgress.catch((error: unknown) => this.fail(error));
+    this.waiting = null;
+    for (const step of held) this.inTurn(step);
+  }
+
+  /** Only a refused token may be reported as one: the app answers that by renewing it, or signing out. */
+  private fail(error: unknown) {
+    if (error instanceof Refusal && error.code === 'unauthenticated') {
+      return this.close(CLOSE_UNAUTHENTICATED, 'The token is not valid.');
+    }
+    this.services.log.warn({ err: error }, 'A socket was closed because its account could not be read');
+    this.close(CLOSE_TRY_AGAIN, 'The account could not be read.');
+  }
+
+  private dropIfNotReading() {
+    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
+  }
+}

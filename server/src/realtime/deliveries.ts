@@ -1,0 +1,89 @@
+import { isWithinRadius, metresBetween, type Notice, type ServerMessage } from '@releve/core';
+import type { Viewer } from '../accounts/viewer';
+import type { AlertsSent, LiveEvent, RequestChanged } from './events';
+
+/** A signed-in socket, as an event sees it. */
+export interface Subscriber {
+  /** Null while it follows the profile's radius. */
+  readonly watchedKm: number | null;
+  send: (text: string) => void;
+  /** Reads the token's account again, and closes the socket if the token no longer holds. */
+  reload: () => Promise<unknown>;
+}
+
+/** What one event does to one socket. It is prepared once, then run for every socket of the process. */
+export type Delivery = (subscriber: Subscriber, viewer: Viewer) => Promise<unknown> | undefined;
+
+export const encode = (message: ServerMessage) => JSON.stringify(message);
+
+const ME_CHANGED = encode({ type: 'me.changed' });
+const REVIEW_CHANGED = encode({ type: 'review.changed' });
+
+/** Serialises the shared part of a message once; the function returned adds one viewer's own fields. */
+function completing(type: ServerMessage['type'], key: string, shared: object) {
+  const head = JSON.stringify({ type, [key]: shared }).slice(0, -'}}'.length);
+  return (ownFields: string) => `${head},${ownFields}}}`;
+}
+
+function requestMessage({ status, card }: RequestChanged): (distanceM: number, mine: boolean) => string {
+  if (status === 'open') {
+    const complete = completing('request.new', 'request', card);
+    return (distanceM, mine) => complete(`"distanceM":${distanceM},"mine":${String(mine)}`);
+  }
+  const type = status === 'covered' ? 'request.covered' : 'request.cancelled';
+  const text = encode({ type, id: card.id, version: card.version });
+  return () => text;
+}
+
+function requestDelivery(event: RequestChanged): Delivery {
+  const messageFor = requestMessage(event);
+  return (subscriber, { instructor }) => {
+    if (!instructor) return;
+    const mine = instructor.id === event.requesterId;
+    const isParty = mine || instructor.id === event.substituteId;
+    const distanceM = metresBetween(instructor.base, event.venue);
+    if (isParty || isWithinRadius(distanceM, subscriber.watchedKm ?? instructor.radiusKm)) {
+      subscriber.send(messageFor(distanceM, mine));
+    }
+    // Their commitments have changed.
+    if (isParty) subscriber.send(ME_CHANGED);
+  };
+}
+
+/** `noticeIds` maps each recipient's profile to their own notification. */
+export function alertsDelivery({ request, createdAt }: AlertsSent, noticeIds: Map<string, string>): Delivery {
+  const shared: Omit<Notice, 'id' | 'profileId'> = {
+    kind: 'new_nearby',
+    requestId: request.id,
+    request,
+    certification: null,
+    readAt: null,
+    createdAt,
+  };
+  const complete = completing('notification.new', 'notification', shared);
+  return (subscriber, { instructor }) => {
+    const id = instructor && noticeIds.get(instructor.id);
+    if (id) subscriber.send(complete(`"id":"${id}","profileId":"${instructor.id}"`));
+  };
+}
+
+export function deliveryOf(event: Exclude<LiveEvent, AlertsSent>): Delivery {
+  switch (event.type) {
+    case 'request.changed':
+      return requestDelivery(event);
+    case 'notice.sent':
+      return (subscriber, { instructor }) => {
+        if (instructor?.id !== event.notice.profileId) return;
+        subscriber.send(encode({ type: 'notification.new', notification: event.notice }));
+      };
+    case 'account.changed':
+      return (subscriber, { userId }) =>
+        userId === event.userId ? subscriber.reload().then(() => subscriber.send(ME_CHANGED)) : undefined;
+    case 'sessions.ended':
+      return (subscriber, { userId }) => (userId === event.userId ? subscriber.reload() : undefined);
+    case 'review.changed':
+      return (subscriber, { role }) => {
+        if (role === 'reviewer') subscriber.send(REVIEW_CHANGED);
+      };
+  }
+}

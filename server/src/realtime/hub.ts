@@ -1,0 +1,75 @@
+import type { WebSocket } from '@fastify/websocket';
+import { alertedProfiles } from '../alerts/nearbyRepository';
+import type { ChannelListener } from '../database/database';
+import type { Services } from '../services';
+import { CLOSE_GOING_AWAY, CLOSE_TRY_AGAIN, Connection } from './connection';
+import { alertsDelivery, deliveryOf, type Delivery } from './deliveries';
+import type { AlertsSent, LiveEvent } from './events';
+
+/** One timer serves every socket's deadlines and heartbeats. */
+const TICK_MS = 250;
+const NOT_LISTENING = 'Live updates are interrupted.';
+
+/** The sockets of one process. It keeps none while it could miss an event, so their apps know to resync. */
+export class Hub implements ChannelListener {
+  private readonly connections = new Set<Connection>();
+  private readonly timer = setInterval(() => this.tick(), TICK_MS).unref();
+  private listening = false;
+
+  constructor(private readonly services: Services) {}
+
+  accept(socket: WebSocket) {
+    if (!this.listening) return socket.close(CLOSE_TRY_AGAIN, NOT_LISTENING);
+    const connection = new Connection(socket, this.services);
+    this.connections.add(connection);
+    socket.on('close', () => this.connections.delete(connection));
+  }
+
+  onListening() {
+    this.listening = true;
+  }
+
+  onLost() {
+    this.listening = false;
+    this.closeAll(CLOSE_TRY_AGAIN, NOT_LISTENING);
+  }
+
+  onMessage(payload: string) {
+    if (this.connections.size === 0) return;
+    this.forward(payload).catch((error: unknown) => {
+      this.services.log.warn({ err: error }, 'Sockets were closed because an event could not be forwarded');
+      this.closeAll(CLOSE_TRY_AGAIN, NOT_LISTENING);
+    });
+  }
+
+  stop() {
+    clearInterval(this.timer);
+    this.listening = false;
+    this.closeAll(CLOSE_GOING_AWAY, 'The server is stopping.');
+  }
+
+  /** Only alerts wait for a read. Everything else goes out at once, and so in the order of commits. */
+  private async forward(payload: string) {
+    const event = JSON.parse(payload) as LiveEvent;
+    const delivery = event.type === 'alerts.sent' ? await this.readAlerts(event) : deliveryOf(event);
+    for (const connection of this.connections) connection.hear(delivery);
+  }
+
+  private async readAlerts(event: AlertsSent): Promise<Delivery> {
+    const rows = await alertedProfiles(
+      this.services.database.queries,
+      event.request.id,
+      event.requestVersion,
+    );
+    return alertsDelivery(event, new Map(rows.map(({ profileId, id }) => [profileId, id])));
+  }
+
+  private tick() {
+    const now = this.services.now();
+    for (const connection of this.connections) connection.tick(now);
+  }
+
+  private closeAll(code: number, reason: string) {
+    for (const connection of this.connections) connection.close(code, reason);
+  }
+}
