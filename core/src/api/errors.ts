@@ -20,6 +20,7 @@ export const ERROR_STATUS = {
   already_covered: 409,
   request_closed: 410,
   already_reviewed: 410,
+  outdated: 412,
   too_large: 413,
   unsupported_file: 415,
   id_in_use: 422,

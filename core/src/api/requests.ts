@@ -101,6 +101,12 @@ export const newRequestSchema = z.object({
 });
 export type NewRequest = z.infer<typeof newRequestSchema>;
 
+/**
+ * A claim or a withdrawal may name the version of the class that its sender was looking at. A copy held up
+ * on the network then cannot undo what the sender has done since.
+ */
+export const seenVersionSchema = z.object({ version: queryInteger(z.int().min(1)).optional() });
+
 export const browseQuerySchema = pageQuerySchema
   .extend({
     radiusKm: queryInteger(radiusKmSchema).optional(),

@@ -38,11 +38,17 @@ export function isCertifiedFor(
 export const findOverlap = <Held extends TimeSpan>(lesson: TimeSpan, commitments: readonly Held[]) =>
   commitments.find((held) => spansOverlap(held, lesson));
 
-/** Why this person cannot cover this class, or null. It explains the button and refuses the claim alike. */
-export function coverBlockFor(lesson: ClassToCover, claimant: Claimant, now: Date): CoverBlock | null {
+/** Why the class itself is out of someone's reach, whatever their standing, or null. */
+export function classBlockFor(lesson: ClassToCover, now: Date): CoverBlock | null {
   if (lesson.mine) return 'own_request';
   if (lesson.status === 'covered') return lesson.myCover ? null : 'already_covered';
-  if (lesson.status !== 'open' || hasStarted(lesson, now)) return 'request_closed';
+  return lesson.status !== 'open' || hasStarted(lesson, now) ? 'request_closed' : null;
+}
+
+/** Why this person cannot cover this class, or null. It explains the button and refuses the claim alike. */
+export function coverBlockFor(lesson: ClassToCover, claimant: Claimant, now: Date): CoverBlock | null {
+  const classBlock = classBlockFor(lesson, now);
+  if (classBlock || lesson.status === 'covered') return classBlock;
   if (claimant.verificationStatus !== 'verified') return 'not_verified';
   if (!isCertifiedFor(lesson, claimant.certifications)) return 'not_certified';
   if (!claimant.available) return 'unavailable';

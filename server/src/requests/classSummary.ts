@@ -1,4 +1,4 @@
-import type { ClassSummary } from '@releve/core';
+import type { Card, ClassSummary } from '@releve/core';
 import type { RequestRow } from '../database/tables/requests';
 
 export const classSummaryOf = (request: Pick<RequestRow, keyof ClassSummary>): ClassSummary => ({
@@ -10,4 +10,12 @@ export const classSummaryOf = (request: Pick<RequestRow, keyof ClassSummary>): C
   durationMin: request.durationMin,
   timeZone: request.timeZone,
   payCents: request.payCents,
+});
+
+/** The part of a card that is the same for every viewer. */
+export const commonCardOf = (request: RequestRow): Omit<Card, 'distanceM' | 'mine'> => ({
+  ...classSummaryOf(request),
+  version: request.version,
+  precision: request.precision,
+  currency: request.currency,
 });

@@ -1,5 +1,17 @@
 import { DISCIPLINES, PRECISIONS, REQUEST_STATUSES } from '@releve/core';
-import { check, doublePrecision, index, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, isOneOf } from '../columns';
 import { profiles } from './profiles';
 
@@ -18,10 +30,15 @@ export const requests = pgTable(
     city: text().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
+    /** The venue's place on Browse's two grids. */
+    fineCell: integer().notNull(),
+    coarseCell: integer().notNull(),
     precision: text({ enum: PRECISIONS }).notNull(),
     timeZone: text().notNull(),
     discipline: text({ enum: DISCIPLINES }).notNull(),
     startsAt: instant().notNull(),
+    /** The day of the start, at the venue. */
+    startsOn: date().notNull(),
     endsAt: instant().notNull(),
     durationMin: smallint().notNull(),
     payCents: integer().notNull(),
@@ -36,7 +53,32 @@ export const requests = pgTable(
   (table) => [
     check('requests_status', isOneOf(table.status, REQUEST_STATUSES)),
     index('requests_by_requester').on(table.requesterId, table.startsAt, table.id),
-    index('requests_by_substitute').on(table.substituteId, table.startsAt, table.id),
+    index('requests_cancelled_by_requester')
+      .on(table.requesterId, table.startsAt, table.id)
+      .where(sql`${table.status} = 'cancelled'`),
+    index('requests_by_posting').on(table.requesterId, table.createdAt),
+    index('requests_by_substitute')
+      .on(table.substituteId, table.startsAt, table.id)
+      .where(sql`${table.substituteId} is not null`),
+    index('requests_open_by_start')
+      .on(table.startsAt)
+      .where(sql`${table.status} = 'open'`),
   ],
 );
 export type RequestRow = typeof requests.$inferSelect;
+
+/** Each person's latest withdrawal from a class, by which a late copy of an earlier call is recognised. */
+export const withdrawals = pgTable(
+  'withdrawals',
+  {
+    profileId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    requestId: uuid()
+      .notNull()
+      .references(() => requests.id, { onDelete: 'cascade' }),
+    /** The request's version as the withdrawal left it. */
+    version: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.profileId, table.requestId] })],
+);

@@ -1,0 +1,47 @@
+import { DAY_MS, DISCIPLINES, epochMs, HOUR_MS, type BrowseQuery, type Card, type Page } from '@releve/core';
+import type { Instructor } from '../accounts/viewer';
+import type { Queries } from '../database/database';
+import { pageOf, positionOf } from '../paging';
+import type { Services } from '../services';
+import { cardsInCells, type Search } from './browseRepository';
+
+/** No venue's clock is further than this from UTC. */
+const WIDEST_OFFSET_MS = 14 * HOUR_MS;
+const FIRST_DAY = '1970-01-01';
+const LAST_DAY = '2999-12-31';
+const BEFORE_ALL = { at: new Date(0), rank: 0, id: '00000000-0000-0000-0000-000000000000' };
+
+function searchOf(viewer: Instructor, query: BrowseQuery, now: Date): Search {
+  const { radiusKm = viewer.radiusKm, discipline = DISCIPLINES, from = FIRST_DAY, to = LAST_DAY } = query;
+  const after = positionOf(query.cursor) ?? BEFORE_ALL;
+  const earliest = Math.max(now.getTime() + 1, after.at.getTime(), epochMs(from) - WIDEST_OFFSET_MS);
+  return {
+    viewerId: viewer.id,
+    lat: viewer.base.lat,
+    lng: viewer.base.lng,
+    radiusKm,
+    disciplines: discipline,
+    from,
+    to,
+    earliest: new Date(earliest).toISOString(),
+    latest: new Date(epochMs(to) + DAY_MS + WIDEST_OFFSET_MS).toISOString(),
+    afterStart: after.at.toISOString(),
+    afterMetres: after.rank,
+    afterId: after.id,
+    count: query.limit + 1,
+  };
+}
+
+export async function browseRequests(
+  { database, now }: Services,
+  viewer: Instructor,
+  query: BrowseQuery,
+  findCards: (queries: Queries, search: Search) => Promise<Card[]> = cardsInCells,
+): Promise<Page<Card>> {
+  const cards = await findCards(database.queries, searchOf(viewer, query, now()));
+  return pageOf(cards, query.limit, ({ startsAt, distanceM, id }) => ({
+    at: new Date(startsAt),
+    rank: distanceM,
+    id,
+  }));
+}

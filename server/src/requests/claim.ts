@@ -1,0 +1,55 @@
+import type { CoverBlock } from '@releve/core';
+import type { Instructor } from '../accounts/viewer';
+import { notify } from '../alerts/notify';
+import { lockProfile } from '../profiles/repository';
+import { publish, requestChanged } from '../realtime/events';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { readCoverBlock } from './coverBlock';
+import { detailOf } from './detail';
+import { lockRequest, markCovered, withdrawalVersion } from './repository';
+
+const EXPLANATIONS: Record<CoverBlock, string> = {
+  own_request: 'This is your own request.',
+  already_covered: 'Someone else covers this class.',
+  request_closed: 'This class is cancelled or has started.',
+  not_verified: 'Your profile is not verified.',
+  not_certified: 'You hold no certification for this discipline on that day.',
+  unavailable: 'You are marked as unavailable.',
+  overlap: 'You have another class at that time.',
+};
+
+export const coverRefusal = (block: CoverBlock) => new Refusal(block, EXPLANATIONS[block]);
+
+/**
+ * The request's lock lets one person win a class, and the profile's stops one person from winning two that
+ * overlap. The rules read after both locks: a statement that waited for one still sees the older state.
+ */
+export async function claimRequest(
+  services: Services,
+  claimant: Instructor,
+  id: string,
+  seenVersion?: number,
+) {
+  const request = await services.database.transaction(async (tx) => {
+    await lockProfile(tx, claimant.id);
+    const locked = await lockRequest(tx, id);
+    const now = services.now();
+
+    const block = await readCoverBlock(tx, locked, claimant.id, now);
+    if (block) throw coverRefusal(block);
+    if (locked.substituteId === claimant.id) return locked;
+    if (seenVersion !== undefined && seenVersion < locked.version) {
+      const withdrawnAt = (await withdrawalVersion(tx, id, claimant.id)) ?? 0;
+      if (seenVersion < withdrawnAt) throw new Refusal('outdated', 'You withdrew after sending this claim.');
+    }
+
+    const covered = await markCovered(tx, id, claimant.id, now);
+    if (!covered) throw coverRefusal('already_covered');
+    await publish(tx, requestChanged(covered));
+    if (covered.requesterId)
+      await notify(tx, covered.requesterId, { kind: 'covered', request: covered }, now);
+    return covered;
+  });
+  return detailOf(services, claimant, request);
+}

@@ -1,0 +1,9 @@
+import { publish } from '../realtime/events';
+import type { Services } from '../services';
+import { markExpired } from './repository';
+
+/** Only tidying: every rule and query compares a class's start with the clock. */
+export const expireStartedRequests = ({ database, now }: Services) =>
+  database.transaction(async (tx) => {
+    for (const userId of await markExpired(tx, now())) await publish(tx, { type: 'account.changed', userId });
+  });

@@ -1,0 +1,130 @@
+import { and, desc, eq, gt, inArray, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
+import type { Queries } from '../database/database';
+import { notifications } from '../database/tables/alerts';
+import { profiles } from '../database/tables/profiles';
+import { requests, withdrawals, type RequestRow } from '../database/tables/requests';
+import { Refusal } from '../refusal';
+
+export type RequestValues = typeof requests.$inferInsert;
+
+const nextVersion = sql`${requests.version} + 1`;
+
+const byId = (queries: Queries, id: string) => queries.select().from(requests).where(eq(requests.id, id));
+
+function found([request]: RequestRow[]): RequestRow {
+  if (!request) throw new Refusal('not_found', 'There is no such request.');
+  return request;
+}
+
+export const findRequest = async (queries: Queries, id: string) => (await byId(queries, id)).at(0);
+
+export const readRequest = async (queries: Queries, id: string) => found(await byId(queries, id));
+
+/** Taken after the caller's profile lock. Like that one, it lets notifications refer to the row meanwhile. */
+export const lockRequest = async (tx: Queries, id: string) => found(await byId(tx, id).for('no key update'));
+
+export const lockRequestsInvolving = (tx: Queries, profileId: string) =>
+  tx
+    .select()
+    .from(requests)
+    .where(or(eq(requests.requesterId, profileId), eq(requests.substituteId, profileId)))
+    .orderBy(requests.id)
+    .for('no key update');
+
+/** Undefined when the id is taken. */
+export const insertRequest = async (tx: Queries, values: RequestValues) =>
+  (await tx.insert(requests).values(values).onConflictDoNothing().returning()).at(0);
+
+/** When this person made their `nth` latest post, if that was after `since`. */
+export async function nthLatestPostAt(queries: Queries, profileId: string, nth: number, since: Date) {
+  const [post] = await queries
+    .select({ createdAt: requests.createdAt })
+    .from(requests)
+    .where(and(eq(requests.requesterId, profileId), gt(requests.createdAt, since)))
+    .orderBy(desc(requests.createdAt))
+    .offset(nth - 1)
+    .limit(1);
+  return post?.createdAt;
+}
+
+export const countAlertedAtPosting = (queries: Queries, id: string) =>
+  queries.$count(
+    notifications,
+    and(
+      eq(notifications.requestId, id),
+      eq(notifications.requestVersion, 1),
+      eq(notifications.kind, 'new_nearby'),
+    ),
+  );
+
+/** Undefined unless the class was still open. */
+export async function markCovered(tx: Queries, id: string, substituteId: string, now: Date) {
+  const [covered] = await tx
+    .update(requests)
+    .set({ status: 'covered', substituteId, coveredAt: now, version: nextVersion })
+    .where(and(eq(requests.id, id), eq(requests.status, 'open'), isNull(requests.substituteId)))
+    .returning();
+  return covered;
+}
+
+const change = async (tx: Queries, id: string, values: Partial<RequestValues>) =>
+  found(
+    await tx
+      .update(requests)
+      .set({ ...values, version: nextVersion })
+      .where(eq(requests.id, id))
+      .returning(),
+  );
+
+export const markCancelled = (tx: Queries, id: string, now: Date) =>
+  change(tx, id, { status: 'cancelled', cancelledAt: now });
+
+export async function markWithdrawn(tx: Queries, id: string, profileId: string) {
+  const reopened = await change(tx, id, { status: 'open', substituteId: null, coveredAt: null });
+  const { version } = reopened;
+  await tx
+    .insert(withdrawals)
+    .values({ profileId, requestId: id, version })
+    .onConflictDoUpdate({ target: [withdrawals.profileId, withdrawals.requestId], set: { version } });
+  return reopened;
+}
+
+/** The version that this person's latest withdrawal from the class produced, if they ever withdrew. */
+export async function withdrawalVersion(queries: Queries, id: string, profileId: string) {
+  const [withdrawal] = await queries
+    .select({ version: withdrawals.version })
+    .from(withdrawals)
+    .where(and(eq(withdrawals.profileId, profileId), eq(withdrawals.requestId, id)));
+  return withdrawal?.version;
+}
+
+export async function eraseNotesOf(tx: Queries, profileId: string) {
+  await tx
+    .update(requests)
+    .set({ notes: null, version: nextVersion })
+    .where(and(eq(requests.requesterId, profileId), isNotNull(requests.notes)));
+}
+
+/** Returns the requesters' accounts. It skips locked rows, so it waits for nobody and cannot deadlock. */
+export async function markExpired(tx: Queries, now: Date): Promise<string[]> {
+  const started = tx
+    .select({ id: requests.id })
+    .from(requests)
+    .where(and(eq(requests.status, 'open'), lte(requests.startsAt, now)))
+    .for('no key update', { skipLocked: true });
+  const expired = tx
+    .$with('expired')
+    .as(
+      tx
+        .update(requests)
+        .set({ status: 'expired', version: nextVersion })
+        .where(inArray(requests.id, started))
+        .returning({ requesterId: requests.requesterId }),
+    );
+  const accounts = await tx
+    .with(expired)
+    .selectDistinct({ userId: profiles.userId })
+    .from(expired)
+    .innerJoin(profiles, eq(profiles.id, expired.requesterId));
+  return accounts.map(({ userId }) => userId);
+}

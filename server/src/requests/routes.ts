@@ -1,0 +1,71 @@
+import {
+  browseQuerySchema,
+  cardSchema,
+  idParamsSchema,
+  myCoversQuerySchema,
+  myRequestsQuerySchema,
+  newRequestSchema,
+  pageSchema,
+  postedRequestSchema,
+  requestDetailSchema,
+  seenVersionSchema,
+} from '@releve/core';
+import { instructorOf } from '../accounts/viewer';
+import type { Routes } from '../http/routes';
+import { browseRequests } from './browse';
+import { claimRequest } from './claim';
+import { showRequest } from './detail';
+import { listMyClasses } from './myClasses';
+import { postRequest } from './post';
+import { cancelRequest, withdrawFromRequest } from './release';
+
+const oneRequest = { params: idParamsSchema, response: { 200: requestDetailSchema } };
+const oneRequestAsSeen = { ...oneRequest, querystring: seenVersionSchema };
+const manyRequests = { response: { 200: pageSchema(requestDetailSchema) } };
+
+export const requestRoutes: Routes = (app, { services }, done) => {
+  app.get(
+    '/requests',
+    { schema: { querystring: browseQuerySchema, response: { 200: pageSchema(cardSchema) } } },
+    ({ viewer, query }) => browseRequests(services, instructorOf(viewer), query),
+  );
+
+  app.post(
+    '/requests',
+    { schema: { body: newRequestSchema, response: { 200: postedRequestSchema, 201: postedRequestSchema } } },
+    async ({ viewer, body }, reply) => {
+      const { created, request } = await postRequest(services, instructorOf(viewer), body);
+      return reply.code(created ? 201 : 200).send(request);
+    },
+  );
+
+  app.get('/requests/:id', { schema: oneRequest }, ({ viewer, params }) =>
+    showRequest(services, instructorOf(viewer), params.id),
+  );
+
+  app.post('/requests/:id/claim', { schema: oneRequestAsSeen }, ({ viewer, params, query }) =>
+    claimRequest(services, instructorOf(viewer), params.id, query.version),
+  );
+
+  app.post('/requests/:id/withdraw', { schema: oneRequestAsSeen }, ({ viewer, params, query }) =>
+    withdrawFromRequest(services, instructorOf(viewer), params.id, query.version),
+  );
+
+  app.post('/requests/:id/cancel', { schema: oneRequest }, ({ viewer, params }) =>
+    cancelRequest(services, instructorOf(viewer), params.id),
+  );
+
+  app.get(
+    '/me/requests',
+    { schema: { ...manyRequests, querystring: myRequestsQuerySchema } },
+    ({ viewer, query }) => listMyClasses(services, instructorOf(viewer), `${query.segment} requests`, query),
+  );
+
+  app.get(
+    '/me/covers',
+    { schema: { ...manyRequests, querystring: myCoversQuerySchema } },
+    ({ viewer, query }) => listMyClasses(services, instructorOf(viewer), `${query.when} covers`, query),
+  );
+
+  done();
+};
