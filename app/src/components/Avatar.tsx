@@ -1,0 +1,42 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { Image, View } from 'react-native';
+import { Avatar as PaperAvatar } from 'react-native-paper';
+import { readFileAsDataUrl } from '../api/files';
+import { corners, lettering, usePalette } from '../theme';
+
+interface Props {
+  name: string;
+  photoUrl: string | null;
+  size?: number;
+}
+
+/** A photo, or the name's first letter until it has loaded. It always stands beside the name in words. */
+export function Avatar({ name, photoUrl, size = 44 }: Props) {
+  const palette = usePalette();
+  // A new photo gets a new path, so one that has loaded never goes stale.
+  const { data: uri } = useQuery({
+    queryKey: ['photo', photoUrl],
+    queryFn: photoUrl === null ? skipToken : () => readFileAsDataUrl(photoUrl),
+    staleTime: Infinity,
+  });
+  const [initial = ''] = name.trim();
+  return (
+    <View aria-hidden>
+      {uri === undefined ? (
+        <PaperAvatar.Text
+          size={size}
+          label={initial.toUpperCase()}
+          color={palette.accent}
+          labelStyle={{ fontFamily: lettering.heading.fontFamily }}
+          style={{ backgroundColor: palette.tints.accent }}
+        />
+      ) : (
+        <Image
+          testID="photo"
+          source={{ uri }}
+          style={{ width: size, height: size, borderRadius: corners.round }}
+        />
+      )}
+    </View>
+  );
+}

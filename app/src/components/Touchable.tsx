@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+interface Props extends Pick<
+  PressableProps,
+  'role' | 'testID' | 'aria-label' | 'aria-checked' | 'aria-selected' | 'aria-busy' | 'aria-valuetext'
+> {
+  onPress: () => void;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Anything that can be tapped: a button unless told otherwise, with the platform's pressed state. */
+export function Touchable({ role = 'button', onPress, children, ...props }: Props) {
+  return (
+    <TouchableRipple {...props} role={role} borderless onPress={() => onPress()}>
+      <>{children}</>
+    </TouchableRipple>
+  );
+}

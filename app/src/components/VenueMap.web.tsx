@@ -1,0 +1,2 @@
+/** react-native-maps has no web build. */
+export const VenueMap = () => null;

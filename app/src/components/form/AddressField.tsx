@@ -1,0 +1,88 @@
+import type { Place } from '@releve/core';
+import { useState } from 'react';
+import type { FieldPathByValue, FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { space, TOUCH_TARGET } from '../../theme';
+import { Icon } from '../Icon';
+import { RowGroup } from '../Rows';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useField, type FieldProps } from './Field';
+import { InputFrame } from './InputFrame';
+import { TextBox } from './TextBox';
+import type { TypedAddress } from './typedAddress';
+import { usePlaceSuggestions } from './usePlaceSuggestions';
+
+export function AddressField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  label,
+  hint,
+}: FieldProps<Values, FieldPathByValue<Values, TypedAddress>, Parsed> & { label: string; hint?: string }) {
+  const { t } = useTranslation();
+  const { ref, value, onChange, onBlur, error } = useField({ control, name });
+  const { text, place }: TypedAddress = value;
+  // An address that the form came with needs no suggestions.
+  const [hasTyped, setHasTyped] = useState(false);
+  const suggestions = usePlaceSuggestions(hasTyped && !place ? text : '');
+
+  const type = (typed: string) => {
+    setHasTyped(true);
+    onChange({ text: typed, place: null });
+  };
+  const choose = (chosen: Place) => {
+    Keyboard.dismiss();
+    onChange({ text: chosen.label, place: chosen });
+  };
+
+  return (
+    <>
+      <InputFrame
+        label={label}
+        hint={place?.precision === 'town' ? t('inputs.townCentre', { city: place.city }) : hint}
+        error={error}
+      >
+        <TextBox
+          ref={ref}
+          label={label}
+          value={text}
+          onChangeText={type}
+          onBlur={onBlur}
+          invalid={error !== undefined}
+          placeholder={t('inputs.addressPlaceholder')}
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      </InputFrame>
+      {suggestions.length > 0 && (
+        <View role="group" aria-label={t('inputs.suggestions')}>
+          <RowGroup>
+            {suggestions.map((suggestion) => (
+              <Touchable
+                key={`${suggestion.label} ${suggestion.lat}`}
+                onPress={() => choose(suggestion)}
+                style={styles.suggestion}
+              >
+                <Icon name="address" ink="accent" weight="duotone" />
+                <Text style={styles.words}>{suggestion.label}</Text>
+              </Touchable>
+            ))}
+          </RowGroup>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestion: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,25 @@
+import { lettering, usePalette } from '../../theme';
+import { pickerBoxStyle, type PickerBoxProps } from './pickerShape';
+
+export function PickerBox({ mode, label, onChange, invalid, ...range }: PickerBoxProps) {
+  const palette = usePalette();
+  return (
+    <input
+      {...range}
+      type={mode}
+      aria-label={label}
+      aria-invalid={invalid}
+      onChange={(event) => onChange(event.target.value)}
+      style={{
+        ...pickerBoxStyle(palette, invalid),
+        width: '100%',
+        boxSizing: 'border-box',
+        borderStyle: 'solid',
+        fontFamily: lettering.body.fontFamily,
+        fontSize: lettering.body.fontSize,
+        color: palette.text,
+        colorScheme: palette.isDark ? 'dark' : 'light',
+      }}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { FieldPathByValue, FieldValues } from 'react-hook-form';
+import { useField, type FieldProps } from './Field';
+import { InputFrame } from './InputFrame';
+import { TextBox, type TextBoxProps } from './TextBox';
+
+export function TextField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  hint,
+  ...box
+}: FieldProps<Values, FieldPathByValue<Values, string | null | undefined>, Parsed> &
+  TextBoxProps & { hint?: string }) {
+  const { ref, value, onChange, onBlur, error } = useField({ control, name });
+  return (
+    <InputFrame label={box.label} hint={hint} error={error}>
+      <TextBox
+        {...box}
+        ref={ref}
+        value={value ?? ''}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        invalid={error !== undefined}
+      />
+    </InputFrame>
+  );
+}

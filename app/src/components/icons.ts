@@ -1,0 +1,73 @@
+import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
+import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
+import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
+import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
+import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
+import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
+import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
+
+export const ICONS = {
+  add: PlusIcon,
+  address: MapPinIcon,
+  back: ArrowLeftIcon,
+  bell: BellIcon,
+  browse: CompassIcon,
+  calendar: CalendarBlankIcon,
+  camera: CameraIcon,
+  cancelled: XCircleIcon,
+  certificate: CertificateIcon,
+  check: CheckIcon,
+  chevron: CaretRightIcon,
+  clock: ClockIcon,
+  close: XIcon,
+  confirmed: CheckCircleIcon,
+  covers: CalendarCheckIcon,
+  directions: NavigationArrowIcon,
+  document: FileTextIcon,
+  filters: SlidersHorizontalIcon,
+  hide: EyeSlashIcon,
+  info: InfoIcon,
+  language: TranslateIcon,
+  mail: EnvelopeSimpleIcon,
+  offline: WifiSlashIcon,
+  password: LockKeyIcon,
+  person: UserIcon,
+  phone: PhoneIcon,
+  post: PlusCircleIcon,
+  requests: MegaphoneIcon,
+  settings: GearSixIcon,
+  show: EyeIcon,
+  signOut: SignOutIcon,
+  trash: TrashIcon,
+  verified: SealCheckIcon,
+  warning: WarningIcon,
+};
+
+export type IconName = keyof typeof ICONS;
