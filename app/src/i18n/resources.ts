@@ -1,24 +1,42 @@
 import type { Locale } from '@releve/core';
 import * as alerts from './strings/alerts';
+import * as availability from './strings/availability';
 import * as browse from './strings/browse';
+import * as certifications from './strings/certifications';
 import * as common from './strings/common';
 import * as errors from './strings/errors';
 import * as failures from './strings/failures';
 import * as fields from './strings/fields';
+import * as inbox from './strings/inbox';
 import * as inputs from './strings/inputs';
+import * as myClasses from './strings/myClasses';
+import * as password from './strings/password';
+import * as profile from './strings/profile';
 import * as request from './strings/request';
+import * as review from './strings/review';
+import * as settings from './strings/settings';
 import * as tabs from './strings/tabs';
+import * as uploads from './strings/uploads';
 
 export const stringsIn = (locale: Locale) => ({
   alerts: alerts[locale],
+  availability: availability[locale],
   browse: browse[locale],
+  certifications: certifications[locale],
   common: common[locale],
   errors: errors[locale],
   failures: failures[locale],
   fields: fields[locale],
+  inbox: inbox[locale],
   inputs: inputs[locale],
+  myClasses: myClasses[locale],
+  password: password[locale],
+  profile: profile[locale],
   request: request[locale],
+  review: review[locale],
+  settings: settings[locale],
   tabs: tabs[locale],
+  uploads: uploads[locale],
 });
 
 export type Strings = ReturnType<typeof stringsIn>;

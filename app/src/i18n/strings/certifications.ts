@@ -1,0 +1,76 @@
+export const en = {
+  title: 'Certifications',
+  add: 'Add a certification',
+  renew: 'Renew',
+  sendAgain: 'Send a new document',
+  empty: 'No certification yet',
+  emptyHint: 'Add a diploma or a licence. Once it is approved, you can cover classes in its discipline.',
+  status: { pending: 'Pending review', approved: 'Approved', rejected: 'Rejected', expired: 'Expired' },
+  verification: {
+    none: 'Not verified',
+    pending: 'Pending review',
+    verified: 'Verified',
+    rejected: 'Rejected',
+  },
+  banner: {
+    none: 'Add a certification to cover classes. You can already post your own.',
+    pending: 'You can cover classes as soon as your certification is approved.',
+    rejectedTitle: 'Certification rejected',
+  },
+  reference: '{{issuer}} · No. {{number}}',
+  validUntil: 'Valid until {{day}}',
+  expiredOn: 'Expired on {{day}}',
+  reason: 'Reason: {{reason}}',
+  form: {
+    intro:
+      'A reviewer checks each document. Other instructors see only the disciplines you are certified in.',
+    disciplines: 'Disciplines it covers',
+    number: 'Certification number',
+    issuer: 'Issuer',
+    issuerHint: 'The federation, school or brand that awarded it.',
+    expiresOn: 'Expiry date',
+    document: 'Document (photo or PDF)',
+    submit: 'Submit for review',
+  },
+};
+
+export const fr: typeof en = {
+  title: 'Certifications',
+  add: 'Ajouter une certification',
+  renew: 'Renouveler',
+  sendAgain: 'Envoyer un autre justificatif',
+  empty: 'Aucune certification',
+  emptyHint:
+    'Ajoutez un diplôme ou une licence. Après validation, vous pourrez faire des remplacements dans cette discipline.',
+  status: {
+    pending: 'En cours de vérification',
+    approved: 'Validée',
+    rejected: 'Refusée',
+    expired: 'Expirée',
+  },
+  verification: {
+    none: 'Profil non vérifié',
+    pending: 'En cours de vérification',
+    verified: 'Profil vérifié',
+    rejected: 'Certification refusée',
+  },
+  banner: {
+    none: 'Ajoutez une certification pour faire des remplacements. Vous pouvez déjà publier vos cours.',
+    pending: 'Vous pourrez faire des remplacements dès que votre certification sera validée.',
+    rejectedTitle: 'Certification refusée',
+  },
+  reference: '{{issuer}} · n°\u00a0{{number}}',
+  validUntil: 'Valable jusqu’au {{day}}',
+  expiredOn: 'Expirée le {{day}}',
+  reason: 'Motif\u00a0: {{reason}}',
+  form: {
+    intro: 'Chaque justificatif est vérifié. Les autres coachs ne voient que vos disciplines validées.',
+    disciplines: 'Disciplines concernées',
+    number: 'Numéro de la certification',
+    issuer: 'Organisme',
+    issuerHint: 'La fédération, l’école ou la marque qui l’a délivrée.',
+    expiresOn: 'Date d’expiration',
+    document: 'Justificatif (photo ou PDF)',
+    submit: 'Envoyer pour vérification',
+  },
+};

@@ -1,0 +1,53 @@
+export const en = {
+  requestsTitle: 'My requests',
+  coversTitle: 'My covers',
+  segments: { open: 'Open', covered: 'Covered', past: 'Past', cancelled: 'Cancelled' },
+  periods: { upcoming: 'Upcoming', past: 'Past' },
+  noRequests: {
+    open: 'No open requests',
+    covered: 'No covered classes coming up',
+    past: 'No past requests',
+    cancelled: 'No cancelled requests',
+  },
+  noRequestsHint: 'When you cannot teach a class, post it and follow it here.',
+  noCovers: { upcoming: 'No upcoming covers', past: 'No past covers' },
+  noCoversHint: 'The classes you cover are listed here, with their pay.',
+  post: 'Post a class',
+  browse: 'See classes nearby',
+  postAgain: 'Post again',
+  posted: {
+    title: 'Request posted',
+    notified_one: '{{count}} instructor was notified.',
+    notified_other: '{{count}} instructors were notified.',
+    nobody: 'No instructor nearby could be notified, but it is listed for those who browse.',
+    listed: 'It is listed for instructors nearby.',
+    notCovered: 'The class is not covered yet: you will be told as soon as it is.',
+  },
+};
+
+export const fr: typeof en = {
+  requestsTitle: 'Mes demandes',
+  coversTitle: 'Mes remplacements',
+  segments: { open: 'En cours', covered: 'Pourvues', past: 'Passées', cancelled: 'Annulées' },
+  periods: { upcoming: 'À venir', past: 'Passés' },
+  noRequests: {
+    open: 'Aucune demande en cours',
+    covered: 'Aucune demande pourvue à venir',
+    past: 'Aucune demande passée',
+    cancelled: 'Aucune demande annulée',
+  },
+  noRequestsHint: 'Un cours que vous ne pouvez pas assurer\u00a0? Publiez-le et suivez-le ici.',
+  noCovers: { upcoming: 'Aucun remplacement à venir', past: 'Aucun remplacement passé' },
+  noCoversHint: 'Vous retrouverez ici les cours que vous assurez, avec leur tarif.',
+  post: 'Publier un cours',
+  browse: 'Voir les cours à proximité',
+  postAgain: 'Publier à nouveau',
+  posted: {
+    title: 'Demande publiée',
+    notified_one: '{{count}} coach a reçu une alerte.',
+    notified_other: '{{count}} coachs ont reçu une alerte.',
+    nobody: 'Aucun coach des environs n’a pu être alerté, mais votre demande est visible dans la liste.',
+    listed: 'Elle est visible par les coachs des environs.',
+    notCovered: 'Le remplacement n’est pas encore pourvu\u00a0: nous vous prévenons dès qu’il l’est.',
+  },
+};

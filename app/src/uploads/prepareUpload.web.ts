@@ -1,0 +1,4 @@
+import type { PickedAsset, Upload } from './upload';
+
+export const prepareUpload = ({ uri, name, file }: PickedAsset): Promise<Upload> =>
+  file ? Promise.resolve({ uri, name, size: file.size, part: file }) : Promise.reject(new Error('No file'));
