@@ -1,13 +1,15 @@
-import type { Claimant } from '@releve/core';
-import { and, eq } from 'drizzle-orm';
+import type { Claimant, Slot } from '@releve/core';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
+import { users } from '../database/tables/accounts';
 import { certifications } from '../database/tables/certifications';
-import { profiles, type ProfileRow } from '../database/tables/profiles';
+import { availabilitySlots, profiles, type ProfileRow } from '../database/tables/profiles';
 import { Refusal } from '../refusal';
 
-export type Standing = Omit<Claimant, 'commitments'>;
+type NewProfile = typeof profiles.$inferInsert;
+type Standing = Omit<Claimant, 'commitments'>;
 
-const profileGone = () => new Refusal('unauthenticated', 'This account has been deleted.');
+const accountGone = () => new Refusal('unauthenticated', 'This account has been deleted.');
 
 /**
  * Whatever uses or changes someone's right to claim takes this lock first, before any request's.
@@ -15,7 +17,7 @@ const profileGone = () => new Refusal('unauthenticated', 'This account has been 
  */
 export async function lockProfile(tx: Queries, id: string): Promise<ProfileRow> {
   const [profile] = await tx.select().from(profiles).where(eq(profiles.id, id)).for('no key update');
-  if (!profile) throw profileGone();
+  if (!profile) throw accountGone();
   return profile;
 }
 
@@ -37,7 +39,57 @@ export async function standingOf(queries: Queries, id: string): Promise<Standing
       and(eq(certifications.profileId, profiles.id), eq(certifications.status, 'approved')),
     )
     .where(eq(profiles.id, id));
-  if (!rows[0]) throw profileGone();
+  if (!rows[0]) throw accountGone();
   const { verificationStatus, available } = rows[0];
   return { verificationStatus, available, certifications: rows.flatMap((row) => row.certification ?? []) };
+}
+
+export async function findAccount(queries: Queries, userId: string) {
+  const [account] = await queries
+    .select({ hasPassword: sql<boolean>`${users.passwordHash} is not null`, profile: profiles })
+    .from(users)
+    .leftJoin(profiles, eq(profiles.userId, users.id))
+    .where(eq(users.id, userId));
+  if (!account) throw accountGone();
+  return account;
+}
+
+/** Holds off a deletion of the account, where there may be no profile to lock yet. */
+export async function holdAccount(tx: Queries, userId: string): Promise<void> {
+  const [held] = await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('key share');
+  if (!held) throw accountGone();
+}
+
+/** The new profile's id, or undefined when the account already has one. */
+export async function insertProfile(tx: Queries, profile: NewProfile): Promise<string | undefined> {
+  const [inserted] = await tx
+    .insert(profiles)
+    .values(profile)
+    .onConflictDoNothing({ target: profiles.userId })
+    .returning({ id: profiles.id });
+  return inserted?.id;
+}
+
+/** The update takes the same lock as `lockProfile`. */
+export async function updateProfile(
+  tx: Queries,
+  userId: string,
+  changes: Partial<NewProfile>,
+): Promise<void> {
+  await tx.update(profiles).set(changes).where(eq(profiles.userId, userId));
+}
+
+export function slotsOf(queries: Queries, profileId: string): Promise<Slot[]> {
+  const { weekday, startMin, endMin } = availabilitySlots;
+  return queries
+    .select({ weekday, startMin, endMin })
+    .from(availabilitySlots)
+    .where(eq(availabilitySlots.profileId, profileId))
+    .orderBy(weekday, startMin);
+}
+
+export async function replaceSlots(tx: Queries, profileId: string, slots: readonly Slot[]): Promise<void> {
+  await tx.delete(availabilitySlots).where(eq(availabilitySlots.profileId, profileId));
+  if (slots.length > 0)
+    await tx.insert(availabilitySlots).values(slots.map((slot) => ({ ...slot, profileId })));
 }

@@ -1,0 +1,62 @@
+import {
+  certificationSchema,
+  certificationUploadSchema,
+  idParamsSchema,
+  pageQuerySchema,
+  pageSchema,
+  pendingCertificationSchema,
+  rejectionSchema,
+} from '@releve/core';
+import { z } from 'zod';
+import { acceptUploads, MULTIPART, uploadedFileSchema } from '../files/upload';
+import type { Routes } from '../http/routes';
+import { uploadCertification } from './operations';
+import { approveCertification, rejectCertification, reviewQueue } from './review';
+
+const config = { access: 'reviewer' } as const;
+const decision = { params: idParamsSchema, response: { 200: certificationSchema } };
+
+export const certificationRoutes: Routes = (app, { services }, done) => {
+  acceptUploads(app);
+
+  app.post(
+    '/me/certifications',
+    {
+      schema: {
+        summary: 'Submit a certification for review',
+        consumes: MULTIPART,
+        body: certificationUploadSchema.extend({ file: uploadedFileSchema }),
+        response: { 201: z.object({ items: z.array(certificationSchema) }) },
+      },
+    },
+    async ({ viewer, body }, reply) =>
+      reply.code(201).send({ items: await uploadCertification(services, viewer, body, body.file) }),
+  );
+
+  app.get(
+    '/review/certifications',
+    {
+      config,
+      schema: {
+        summary: 'Certifications awaiting review, oldest first',
+        querystring: pageQuerySchema,
+        response: { 200: pageSchema(pendingCertificationSchema) },
+      },
+    },
+    ({ viewer, query }) => reviewQueue(services, viewer, query),
+  );
+
+  app.post(
+    '/review/certifications/:id/approve',
+    { config, schema: { summary: 'Approve a certification', ...decision } },
+    ({ viewer, params }) => approveCertification(services, viewer, params.id),
+  );
+
+  app.post(
+    '/review/certifications/:id/reject',
+    { config, schema: { summary: 'Reject a certification', ...decision, body: rejectionSchema } },
+    ({ viewer, params, body }) => rejectCertification(services, viewer, params.id, body.reason),
+  );
+
+  done();
+};

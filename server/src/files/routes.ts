@@ -1,0 +1,25 @@
+import { idParamsSchema } from '@releve/core';
+import type { Routes } from '../http/routes';
+import { PDF } from './content';
+import { openFile } from './operations';
+
+export const fileRoutes: Routes = (app, { services }, done) => {
+  app.get(
+    '/files/:id',
+    { config: { access: 'account' }, schema: { summary: 'A photo or a document', params: idParamsSchema } },
+    async (request, reply) => {
+      const { purpose, mediaType, content } = await openFile(services, request.viewer, request.params.id);
+      return reply
+        .type(mediaType)
+        .headers({
+          // A PDF is kept as it came, so it must never run as a page of this origin.
+          'content-disposition': `attachment; filename="${purpose}.${mediaType === PDF ? 'pdf' : 'jpg'}"`,
+          'content-security-policy': "default-src 'none'; sandbox",
+          // A new photo gets a new id.
+          'cache-control': purpose === 'photo' ? 'private, max-age=86400' : 'no-store',
+        })
+        .send(content);
+    },
+  );
+  done();
+};
