@@ -1,3 +1,37 @@
+CREATE TABLE "access_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"opened_with" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_refreshTokenHash_unique" UNIQUE("refresh_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"email" text,
+	"network" text NOT NULL,
+	"made_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text NOT NULL,
+	"network" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" smallint NOT NULL,
+	"tries_from_elsewhere" smallint NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_in_codes_email_network_pk" PRIMARY KEY("email","network")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -48,6 +82,18 @@ CREATE TABLE "files" (
 	"media_type" text NOT NULL,
 	"content" "bytea" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "queued_mails" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"recipient" text NOT NULL,
+	"subject" text NOT NULL,
+	"text" text NOT NULL,
+	"named_profile_id" uuid,
+	"rank" smallint NOT NULL,
+	"attempts" smallint DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "availability_slots" (
@@ -116,6 +162,8 @@ CREATE TABLE "withdrawals" (
 	CONSTRAINT "withdrawals_profile_id_request_id_pk" PRIMARY KEY("profile_id","request_id")
 );
 --> statement-breakpoint
+ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_counts" ADD CONSTRAINT "alert_counts_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -124,6 +172,7 @@ ALTER TABLE "certifications" ADD CONSTRAINT "certifications_profile_id_profiles_
 ALTER TABLE "certifications" ADD CONSTRAINT "certifications_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certifications" ADD CONSTRAINT "certifications_reviewed_by_users_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "queued_mails" ADD CONSTRAINT "queued_mails_named_profile_id_profiles_id_fk" FOREIGN KEY ("named_profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "availability_slots" ADD CONSTRAINT "availability_slots_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_photo_id_files_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -131,6 +180,10 @@ ALTER TABLE "requests" ADD CONSTRAINT "requests_requester_id_profiles_id_fk" FOR
 ALTER TABLE "requests" ADD CONSTRAINT "requests_substitute_id_profiles_id_fk" FOREIGN KEY ("substitute_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "withdrawals" ADD CONSTRAINT "withdrawals_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "withdrawals" ADD CONSTRAINT "withdrawals_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "access_tokens_by_session" ON "access_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_attempts_by_email" ON "sign_in_attempts" USING btree ("email","kind","made_at");--> statement-breakpoint
+CREATE INDEX "sign_in_attempts_by_network" ON "sign_in_attempts" USING btree ("network","kind","made_at");--> statement-breakpoint
 CREATE INDEX "notifications_by_profile" ON "notifications" USING btree ("profile_id","position");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("profile_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_by_request" ON "notifications" USING btree ("request_id","request_version");--> statement-breakpoint
@@ -143,6 +196,7 @@ CREATE INDEX "certifications_by_reviewer" ON "certifications" USING btree ("revi
 CREATE INDEX "certifications_by_expiry" ON "certifications" USING btree ("expires_on") WHERE "certifications"."status" = 'approved';--> statement-breakpoint
 CREATE INDEX "certifications_pending" ON "certifications" USING btree ("created_at","id") WHERE "certifications"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "files_by_owner" ON "files" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "queued_mails_in_order" ON "queued_mails" USING btree ("rank","due_at");--> statement-breakpoint
 CREATE INDEX "slots_by_profile" ON "availability_slots" USING btree ("profile_id","weekday","start_min","end_min");--> statement-breakpoint
 CREATE INDEX "profiles_by_photo" ON "profiles" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "profiles_to_alert" ON "profiles" USING btree ("base_lat","base_lng","radius_km") WHERE "profiles"."available" and "profiles"."verification_status" = 'verified';--> statement-breakpoint

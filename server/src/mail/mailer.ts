@@ -7,3 +7,6 @@ export interface Mail {
 export interface Mailer {
   send: (mail: Mail) => Promise<void>;
 }
+
+/** The mail server will never take this mail, so trying again is useless. */
+export class Undeliverable extends Error {}

@@ -1,4 +1,4 @@
-import { pgTable, text } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../columns';
 
 export const users = pgTable('users', {
@@ -7,3 +7,61 @@ export const users = pgTable('users', {
   passwordHash: text(),
   createdAt: instant().notNull(),
 });
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: randomId(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    refreshTokenHash: text().notNull().unique(),
+    openedWith: text({ enum: ['code', 'password'] }).notNull(),
+    createdAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('sessions_by_user').on(table.userId)],
+);
+
+/** A session may hold several, so that a refresh whose answer is lost or late revokes nothing. */
+export const accessTokens = pgTable(
+  'access_tokens',
+  {
+    tokenHash: text().primaryKey(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('access_tokens_by_session').on(table.sessionId)],
+);
+
+/** One code per address and network, so that a stranger's request does not replace the owner's code. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    email: text().notNull(),
+    network: text().notNull(),
+    codeHash: text().notNull(),
+    tries: smallint().notNull(),
+    triesFromElsewhere: smallint().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.email, table.network] })],
+);
+
+/** What the sign-in limits count. A `call` is any sign-in call, and has no address. */
+export const signInAttempts = pgTable(
+  'sign_in_attempts',
+  {
+    id: randomId(),
+    kind: text({ enum: ['call', 'code', 'password'] }).notNull(),
+    email: text(),
+    network: text().notNull(),
+    madeAt: instant().notNull(),
+  },
+  (table) => [
+    index('sign_in_attempts_by_email').on(table.email, table.kind, table.madeAt),
+    index('sign_in_attempts_by_network').on(table.network, table.kind, table.madeAt),
+  ],
+);

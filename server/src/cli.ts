@@ -1,0 +1,60 @@
+#!/usr/bin/env node
+import { parseArgs } from 'node:util';
+import { rootCauseOf } from './database/failures';
+import { OperatorError } from './operatorError';
+
+const USAGE = `Usage: releve COMMAND
+
+Commands:
+  serve                      Run the service
+  demo                       Run it on a throw-away database with sample instructors and classes
+  import-addresses FILE...   Load Base Adresse Nationale files (CSV, plain or gzipped)
+
+Settings, as environment variables:
+  HOST, PORT                 Where to listen (127.0.0.1, 3000)
+  DATA_DIR                   The embedded database and the outbox (./data)
+  DATABASE_URL               A PostgreSQL server to use instead
+  SMTP_URL, MAIL_FROM        How to send mail; without them it is printed and kept in the outbox
+  PUBLIC_URL                 Where links in mails lead
+  REVIEWER_EMAILS            Who reviews certifications, separated by commas
+  TLS_CERT, TLS_KEY          PEM files, to serve HTTPS directly
+  TRUST_PROXY                The addresses of the reverse proxy in front
+  LOG_LEVEL                  debug, info, warn, error or silent (info)
+`;
+
+const misuse = (problem: string) => new OperatorError(`${problem}\n\n${USAGE}`);
+
+const settings = async () => (await import('./config/settings')).readSettings(process.env);
+
+async function run(args: string[]) {
+  const { values, positionals } = parseArgs({
+    args,
+    options: { help: { type: 'boolean', short: 'h' } },
+    allowPositionals: true,
+    strict: false,
+  });
+  const [command, ...operands] = positionals;
+  const [unknownOption] = Object.keys(values).filter((option) => option !== 'help');
+  if (unknownOption) throw misuse(`There is no option "${unknownOption}".`);
+  if (values.help) return void process.stdout.write(USAGE);
+
+  switch (command) {
+    case 'serve': {
+      if (operands.length > 0) throw misuse('serve takes no argument.');
+      const chosen = await settings();
+      return (await import('./serve')).serve(chosen);
+    }
+    default:
+      throw misuse(command ? `There is no command "${command}".` : 'Name a command.');
+  }
+}
+
+try {
+  await run(process.argv.slice(2));
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  const { message, code } = rootCauseOf(error);
+  const detail = error.cause ? ` (${message || (code ?? '')})` : '';
+  process.stderr.write(`${error.message}${detail}\n`);
+  process.exitCode = 1;
+}

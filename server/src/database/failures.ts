@@ -1,0 +1,31 @@
+const DEADLOCK = '40P01';
+const DEADLOCK_ATTEMPTS = 5;
+
+// A broken connection (08), a server starting or stopping (57P) or full (53300), and the network's own codes.
+const OUTAGE_CODE = /^(08...|57P0.|53300|25P03|E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH))$/;
+// node-postgres gives these no code.
+const OUTAGE_MESSAGE = /^(Connection terminated|timeout e|Client .* not queryable|connect ENOENT)/;
+
+/** The driver's own error, which Drizzle wraps. For a refusal by PostgreSQL, `code` is the SQLSTATE. */
+export function rootCauseOf(error: unknown): NodeJS.ErrnoException {
+  if (!(error instanceof Error)) return new Error(String(error));
+  return error.cause instanceof Error ? rootCauseOf(error.cause) : error;
+}
+
+export const sqlStateOf = (error: unknown) => rootCauseOf(error).code;
+
+/** The database could not be reached, as opposed to having refused a statement. */
+export function isOutage(error: unknown) {
+  const { code = '', message } = rootCauseOf(error);
+  return OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message);
+}
+
+export async function retryingDeadlocks<Result>(attempt: () => Promise<Result>): Promise<Result> {
+  for (let count = 1; ; count++) {
+    try {
+      return await attempt();
+    } catch (error) {
+      if (sqlStateOf(error) !== DEADLOCK || count === DEADLOCK_ATTEMPTS) throw error;
+    }
+  }
+}

@@ -1,0 +1,44 @@
+import { LIMITS, MINUTE_MS } from '@releve/core';
+import { fastify, LogController, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Settings } from '../config/settings';
+import { serveRealtime } from '../realtime/routes';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { SUBJECTS } from './api';
+import { parseBodies } from './bodies';
+import { answerError } from './errors';
+import { guardRoutes } from './guard';
+
+/** Long enough for the largest document on a poor signal. */
+const UPLOAD_MS = 20 * MINUTE_MS;
+
+/** The whole HTTP server, not yet listening. */
+export async function buildServer(services: Services, settings: Pick<Settings, 'tls' | 'trustedProxies'>) {
+  const server: FastifyInstance = fastify({
+    https: settings.tls ?? null,
+    trustProxy: settings.trustedProxies,
+    loggerInstance: services.log,
+    // Fastify's own lines hold the URL, and with it the addresses that people search for.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: LIMITS.jsonBytes,
+    requestTimeout: UPLOAD_MS,
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(answerError);
+  server.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is no such route.');
+  });
+  parseBodies(server);
+
+  await serveRealtime(server, services);
+  server.register((api, _, done) => {
+    guardRoutes(api, services);
+    for (const routes of SUBJECTS) api.register(routes, { services });
+    done();
+  });
+  return server;
+}

@@ -1,0 +1,88 @@
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import type { Database } from '../src/database/database';
+import { JOBS } from '../src/housekeeping';
+import { buildServer } from '../src/http/server';
+import { createLog } from '../src/logging';
+import { sendNextMail } from '../src/mail/delivery';
+import type { Mail } from '../src/mail/mailer';
+import type { Services } from '../src/services';
+import { clientOf } from './client';
+import { emptyTables, freshDatabase } from './databases';
+import { peopleOf, REVIEWER_EMAIL } from './people';
+
+/** A Monday, 10:00 in Paris. */
+export const START = '2027-03-01T09:00:00.000Z';
+
+function stoppedClock() {
+  let ms = Date.parse(START);
+  return {
+    now: () => new Date(ms),
+    set: (instant: string | Date) => void (ms = new Date(instant).getTime()),
+    advance: (byMs: number) => void (ms += byMs),
+  };
+}
+
+/** The real server on a free port. Nothing happens by itself: the test moves the clock, jobs and mail. */
+export async function startTestApp(given?: { database: Database; databaseUrl: string }) {
+  const { database, databaseUrl } = given ?? (await freshDatabase());
+  const clock = stoppedClock();
+  const sent: Mail[] = [];
+  const logLines: string[] = [];
+  const log = createLog('debug', {
+    write(line) {
+      logLines.push(line);
+      if (line.includes('"level":"error"')) process.stderr.write(line);
+    },
+  });
+  const services: Services = {
+    database,
+    log,
+    now: clock.now,
+    mailer: { send: async (mail) => void sent.push(mail) },
+    reviewerEmails: new Set([REVIEWER_EMAIL]),
+    publicUrl: () => 'https://releve.example.org',
+  };
+  // Trusting the loopback lets a test choose its IP address with X-Forwarded-For.
+  const server = await buildServer(services, { trustedProxies: ['loopback'] });
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+
+  return {
+    ...peopleOf(services, url),
+    url,
+    server,
+    services,
+    database,
+    databaseUrl,
+    clock,
+    logLines,
+    nobody: clientOf(url),
+    /** Sends what is due, and returns the mails sent since the last call. */
+    async takeMails() {
+      while (await sendNextMail(services));
+      return sent.splice(0);
+    },
+    /** Runs every periodic job once. */
+    async housekeep() {
+      for (const job of JOBS) await job.run(services);
+    },
+    async reset() {
+      await emptyTables(database);
+      clock.set(START);
+      sent.length = logLines.length = 0;
+    },
+    async close() {
+      await server.close();
+      await database.close();
+    },
+  };
+}
+export type TestApp = Awaited<ReturnType<typeof startTestApp>>;
+
+/** One server for the file, with empty tables and the clock at `START` before each test. */
+export function useTestApp() {
+  const app = {} as TestApp;
+  beforeAll(async () => void Object.assign(app, await startTestApp()));
+  beforeEach(() => app.reset());
+  afterAll(() => app.close());
+  return app;
+}

@@ -1,0 +1,35 @@
+import { readFileSync } from 'node:fs';
+import { sql } from 'drizzle-orm';
+import { inject } from 'vitest';
+import { rowsOf, type Database } from '../src/database/database';
+import { databaseOn, startPglite } from '../src/database/embedded';
+import { openPostgres } from '../src/database/postgres';
+import { createDatabase } from './cluster';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    engine: { name: 'embedded'; template: string } | { name: 'postgres'; url: string; template: string };
+  }
+}
+
+export const engine = inject('engine');
+
+/** A migrated, empty database on the engine under test. On PostgreSQL, `databaseUrl` leads to it. */
+export async function freshDatabase(): Promise<{ database: Database; databaseUrl: string }> {
+  if (engine.name === 'postgres') {
+    const databaseUrl = await createDatabase(engine.url, engine.template);
+    return { database: await openPostgres(databaseUrl), databaseUrl };
+  }
+  const pglite = await startPglite({ loadDataDir: new Blob([readFileSync(engine.template)]) });
+  return { database: await databaseOn(pglite), databaseUrl: '' };
+}
+
+export async function tableNames({ queries }: Database) {
+  const statement = sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`;
+  return (await rowsOf<{ name: string }>(queries, statement)).map(({ name }) => name);
+}
+
+export async function emptyTables(database: Database) {
+  const tables = (await tableNames(database)).map((name) => sql.identifier(name));
+  await database.transaction((tx) => tx.execute(sql`truncate ${sql.join(tables, sql`, `)}`));
+}
