@@ -1,5 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { HOUR_MS, MINUTE_MS } from '@releve/core';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@releve/core';
+import { mailNotices } from './alerts/mailing';
 import { forgetOldCounts } from './alerts/nearby';
 import { remindOfExpiries, remindOfOpenRequests } from './alerts/reminders';
 import { dropExpiredMail } from './mail/delivery';
@@ -18,6 +19,7 @@ export const JOBS: Job[] = [
   { name: 'expired requests', everyMs: MINUTE_MS, run: expireStartedRequests },
   { name: 'certification reminders', everyMs: HOUR_MS, run: remindOfExpiries },
   { name: 'old alert counts', everyMs: HOUR_MS, run: forgetOldCounts },
+  { name: 'notification mail', everyMs: SECOND_MS, run: mailNotices },
   { name: 'expired mail', everyMs: HOUR_MS, run: dropExpiredMail },
   { name: 'database upkeep', everyMs: 10 * MINUTE_MS, run: ({ database }) => database.maintain() },
 ];

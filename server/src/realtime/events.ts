@@ -1,7 +1,7 @@
 import type { Card, ClassSummary, Notice, Point, RequestStatus } from '@releve/core';
 import type { Queries } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
-import { classSummaryOf } from '../requests/classSummary';
+import { commonCardOf } from '../requests/classSummary';
 import { sendOnCommit } from './repository';
 
 export const LIVE_CHANNEL = 'releve_live';
@@ -41,12 +41,7 @@ export const publish = (tx: Queries, event: LiveEvent) =>
 export const requestChanged = (request: RequestRow, substituteId = request.substituteId): RequestChanged => ({
   type: 'request.changed',
   status: request.status,
-  card: {
-    ...classSummaryOf(request),
-    version: request.version,
-    precision: request.precision,
-    currency: request.currency,
-  },
+  card: commonCardOf(request),
   venue: { lat: request.lat, lng: request.lng },
   requesterId: request.requesterId,
   substituteId,
