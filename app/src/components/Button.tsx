@@ -12,6 +12,8 @@ interface Props {
   icon?: IconName;
   tone?: 'accent' | 'danger';
   kind?: 'outlined' | 'text';
+  /** A link leaves for another app. */
+  role?: 'link';
   busy?: boolean;
   disabled?: boolean;
 }
@@ -23,6 +25,7 @@ export function Button({
   icon,
   tone = 'accent',
   kind = 'outlined',
+  role,
   busy = false,
   disabled = false,
 }: Props) {
@@ -31,6 +34,7 @@ export function Button({
   const border = { borderWidth: 1, borderColor: disabled ? palette.line : palette[tone] };
   return (
     <Touchable
+      role={role}
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}

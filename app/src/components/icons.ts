@@ -1,4 +1,6 @@
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
+import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
+import { BarbellIcon } from 'phosphor-react-native/src/icons/Barbell';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
@@ -22,6 +24,7 @@ import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationA
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
@@ -38,6 +41,7 @@ export const ICONS = {
   address: MapPinIcon,
   back: ArrowLeftIcon,
   bell: BellIcon,
+  blocked: ProhibitIcon,
   browse: CompassIcon,
   calendar: CalendarBlankIcon,
   camera: CameraIcon,
@@ -50,6 +54,7 @@ export const ICONS = {
   confirmed: CheckCircleIcon,
   covers: CalendarCheckIcon,
   directions: NavigationArrowIcon,
+  discipline: BarbellIcon,
   document: FileTextIcon,
   filters: SlidersHorizontalIcon,
   hide: EyeSlashIcon,
@@ -66,6 +71,7 @@ export const ICONS = {
   show: EyeIcon,
   signOut: SignOutIcon,
   trash: TrashIcon,
+  up: ArrowUpIcon,
   verified: SealCheckIcon,
   warning: WarningIcon,
 };

@@ -1,0 +1,228 @@
+import { compareCards, DAY_MS, HOUR_MS, type Card, type Page, type ServerMessage } from '@releve/core';
+import fc from 'fast-check';
+import { createStore } from 'zustand';
+import { createReplayer } from '../../test/replayer';
+import { sampleCard } from '../../test/samples';
+import { listedCards, type ListQuery } from './classList';
+import { createListSync, INITIAL_LIST_STATE, RETRY_MS } from './listSync';
+import { openServerLink, SILENCE_LIMIT_MS } from './serverLink';
+
+const NOW = Date.parse('2027-06-14T06:00:00Z');
+const PAGE_SIZE = 2;
+const CLASSES = 7;
+
+const pick = <Item>(items: Item[], choice: number) => items[choice % items.length];
+
+/** A server, an app and a network that delays, reorders, repeats and loses what passes between them. */
+function createWorld(classes: Card[], openAtFirst: boolean[]) {
+  const rows = classes.map((card, index) => ({ card, open: openAtFirst[index] }));
+  const replayer = createReplayer();
+  const store = createStore(() => INITIAL_LIST_STATE);
+  let calls: { read: () => Page<Card>; page?: Page<Card>; resolve; reject }[] = [];
+  let inFlight: ServerMessage[] = [];
+  let watchedKm = 0;
+  let silentlyDead = false;
+
+  const freshFetch = ({ radiusKm, disciplines, from = '', to = '9' }: ListQuery) =>
+    rows
+      .filter(({ open }) => open)
+      .map(({ card }) => card)
+      .filter((card) => card.distanceM <= radiusKm * 1000)
+      .filter((card) => disciplines.length === 0 || disciplines.includes(card.discipline))
+      .filter((card) => from <= card.startsAt.slice(0, 10) && card.startsAt.slice(0, 10) <= to)
+      .sort(compareCards);
+
+  function readPage(query: ListQuery, cursor: string | null) {
+    const rest = freshFetch(query).filter((card) => !cursor || compareCards(card, JSON.parse(cursor)) > 0);
+    const items = rest.slice(0, PAGE_SIZE);
+    return { items, nextCursor: rest.length > PAGE_SIZE ? JSON.stringify(items.at(-1)) : null };
+  }
+
+  const sync = createListSync(
+    store,
+    (query, cursor) =>
+      new Promise((resolve, reject) => calls.push({ read: () => readPage(query, cursor), resolve, reject })),
+  );
+  const link = openServerLink({
+    openSocket: replayer.openSocket,
+    accessToken: () => 'token',
+    renewToken: async () => {},
+    onConnected: () => {},
+    onLost: sync.socketLost,
+    onMessage(message) {
+      if (message.type === 'ready') sync.socketReady(message.radiusKm);
+      if (message.type === 'request.new') sync.apply({ type: 'opened', card: message.request });
+      if (message.type === 'request.covered') sync.apply({ ...message, type: 'closed' });
+    },
+  });
+
+  const takeCall = (choice: number) => {
+    const call = pick(calls, choice);
+    calls = calls.filter((other) => other !== call);
+    return call;
+  };
+
+  /** Events overtake each other and come twice, but none crosses a `ready`, which the socket's order forbids. */
+  function deliver(choice: number, again: boolean) {
+    if (silentlyDead || inFlight.length === 0) return;
+    const barrier = inFlight.findIndex(({ type }) => type === 'ready');
+    const index = barrier === 0 ? 0 : choice % (barrier < 0 ? inFlight.length : barrier);
+    const message = inFlight[index];
+    if (!again || barrier === 0) inFlight.splice(index, 1);
+    replayer.replay(message);
+  }
+
+  const steps = {
+    toggleClass(choice: number) {
+      const row = pick(rows, choice);
+      row.open = !row.open;
+      row.card = { ...row.card, version: row.card.version + 1 };
+      const { id, version, distanceM } = row.card;
+      if (distanceM > watchedKm * 1000) return;
+      inFlight.push(
+        row.open ? { type: 'request.new', request: row.card } : { type: 'request.covered', id, version },
+      );
+    },
+    serverHears() {
+      const message = replayer.sent.shift();
+      if (!message) return;
+      watchedKm = message.radiusKm;
+      inFlight.push({ type: 'ready', radiusKm: watchedKm });
+    },
+    serverReads(choice: number) {
+      const call = pick(calls, choice);
+      if (call) call.page ??= call.read();
+    },
+    answerArrives(choice: number) {
+      const call = takeCall(choice);
+      call?.resolve(call.page ?? call.read());
+    },
+    answerLost: (choice: number) => takeCall(choice)?.reject(new Error('offline')),
+    eventArrives: (choice: number) => deliver(choice, false),
+    eventRepeats: (choice: number) => deliver(choice, true),
+    connect() {
+      if (replayer.isOpen()) return;
+      [inFlight, watchedKm, silentlyDead] = [[], 0, false];
+      replayer.accept();
+    },
+    drop: () => replayer.drop(),
+    dieSilently: () => void (silentlyDead = true),
+    renewToken: () => link.authenticate(),
+    loadMore: () => void sync.loadMore(),
+    pullToRefresh: () => void sync.resync(),
+    wait: (choice: number) => jest.advanceTimersByTime(choice * 100),
+    filter(choice: number) {
+      const query: ListQuery = {
+        radiusKm: pick([100, 30, 5], choice),
+        disciplines: pick([[], [], ['yoga'], ['yoga', 'hiit']], choice),
+        ...pick([{}, {}, {}, { from: '2027-06-15' }, { to: '2027-06-15' }], choice),
+      };
+      link.watch(query.radiusKm);
+      sync.setQuery(query);
+    },
+  };
+
+  /** Lets everything under way finish. A healthy socket gets no extra resync that could hide a fault. */
+  async function settle() {
+    if (silentlyDead) jest.advanceTimersByTime(SILENCE_LIMIT_MS);
+    do {
+      replayer.replay({ type: 'heartbeat', now: '' });
+      if (store.getState().failure && calls.length === 0) jest.advanceTimersByTime(RETRY_MS);
+      steps.connect();
+      steps.serverHears();
+      steps.eventArrives(0);
+      steps.answerArrives(0);
+      await flush();
+    } while (calls.length + inFlight.length + replayer.sent.length > 0 || store.getState().failure);
+  }
+
+  return {
+    steps,
+    settle,
+    list: () => store.getState().list,
+    listed: () => listedCards(store.getState().list, new Date()).map(({ day, arrivedLive, ...card }) => card),
+    expected: () => freshFetch(store.getState().list.query),
+    stop() {
+      link.close();
+      sync.reset();
+    },
+  };
+}
+
+const flush = () => new Promise((resolve) => setImmediate(resolve));
+
+type StepName = keyof ReturnType<typeof createWorld>['steps'];
+
+const STEP_WEIGHTS: Record<StepName, number> = {
+  toggleClass: 10,
+  serverHears: 6,
+  serverReads: 6,
+  answerArrives: 5,
+  answerLost: 1,
+  eventArrives: 10,
+  eventRepeats: 3,
+  connect: 4,
+  drop: 1,
+  dieSilently: 1,
+  renewToken: 1,
+  loadMore: 3,
+  pullToRefresh: 2,
+  wait: 2,
+  filter: 2,
+};
+
+const anyStep = fc.tuple(
+  fc.oneof(
+    ...Object.entries(STEP_WEIGHTS).map(([name, weight]) => ({ weight, arbitrary: fc.constant(name) })),
+  ),
+  fc.nat(59),
+);
+
+const anyClass = fc.record({
+  discipline: fc.constantFrom('yoga', 'hiit', 'aqua'),
+  distanceM: fc.constantFrom(800, 5000, 5001, 29_000, 90_000),
+  startsAt: fc.nat(2).map((days) => new Date(NOW + days * DAY_MS + 6 * HOUR_MS).toISOString()),
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('whatever the interleaving, the settled list equals a fresh fetch', async () => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  const exactly = { minLength: CLASSES, maxLength: CLASSES };
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(anyClass, exactly),
+      fc.array(fc.boolean(), exactly),
+      fc.array(anyStep, { maxLength: 60, size: 'max' }),
+      async (classes, openAtFirst, steps) => {
+        jest.setSystemTime(NOW);
+        const cards = classes.map((fields, index) => sampleCard({ ...fields, id: `R${index}`, version: 1 }));
+        const world = createWorld(cards, openAtFirst);
+        try {
+          world.steps.filter(0);
+          for (const [name, choice] of steps) {
+            world.steps[name](choice);
+            await flush();
+          }
+          await world.settle();
+          const { frontier } = world.list();
+          const loadedRange = world
+            .expected()
+            .filter((card) => !frontier || compareCards(card, frontier) <= 0);
+          expect(world.listed()).toEqual(loadedRange);
+
+          for (let page = 0; page < CLASSES && world.list().frontier; page++) {
+            world.steps.loadMore();
+            await flush();
+            await world.settle();
+          }
+          expect(world.listed()).toEqual(world.expected());
+        } finally {
+          world.stop();
+        }
+      },
+    ),
+    { seed: 20270614, numRuns: 2000 },
+  );
+});

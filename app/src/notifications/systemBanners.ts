@@ -1,0 +1,52 @@
+import * as Notifications from 'expo-notifications';
+
+const CHANNEL_ID = 'classes';
+
+export interface BannerPermission {
+  status: 'granted' | 'denied' | 'undetermined' | 'unsupported';
+  canAskAgain: boolean;
+}
+
+// Without a handler, nothing is shown while the app is in the foreground.
+Notifications.setNotificationHandler({
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+});
+
+/** The phone's own notifications. */
+export const systemBanners = {
+  permission: (): Promise<BannerPermission> => Notifications.getPermissionsAsync(),
+
+  /** Android 13 shows no permission prompt until a channel exists. */
+  async prepare(channelName: string) {
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: channelName,
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  },
+
+  ask: (): Promise<BannerPermission> => Notifications.requestPermissionsAsync(),
+
+  async show(content: { title: string; body: string; data: Record<string, unknown> }) {
+    await Notifications.scheduleNotificationAsync({ content, trigger: { channelId: CHANNEL_ID } });
+  },
+
+  /** Hears the tap that started the app too. */
+  onTap(listener: (data: unknown) => void) {
+    function answer(response: Notifications.NotificationResponse | null) {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      listener(response.notification.request.content.data);
+    }
+    answer(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(answer);
+    return () => subscription.remove();
+  },
+
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+};

@@ -1,0 +1,21 @@
+import { dayText, DISCIPLINE_NAMES, payText, type Locale, type Notice } from '@releve/core';
+import { t } from 'i18next';
+import { classLine } from '../utils/classText';
+
+export function noticeWording({ kind, request, certification }: Notice, locale: Locale) {
+  if (kind !== 'certification_reviewed' && kind !== 'certification_expiring') {
+    const parts = request ? [classLine(request, locale)] : [];
+    if (request && kind === 'new_nearby') parts.push(payText(request.payCents, locale));
+    return { title: t(`alerts.titles.${kind}`), body: parts.join(' · ') };
+  }
+  if (!certification) return { title: t(`alerts.titles.${kind}`), body: '' };
+
+  const discipline = DISCIPLINE_NAMES[locale][certification.discipline];
+  if (kind === 'certification_expiring') {
+    const day = dayText(certification.expiresOn, locale, 'withYear');
+    return { title: t(`alerts.titles.${kind}`), body: t('alerts.expiring', { discipline, day }) };
+  }
+  return certification.status === 'approved'
+    ? { title: t('alerts.titles.approved'), body: t('alerts.approved', { discipline }) }
+    : { title: t('alerts.titles.rejected'), body: [discipline, certification.rejectReason].join(' · ') };
+}

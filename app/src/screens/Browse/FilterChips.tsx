@@ -1,0 +1,57 @@
+import { dayText, DISCIPLINE_NAMES } from '@releve/core';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
+import { hasFilters, NO_FILTERS } from '../../live/filters';
+import { changeFilters, useFilters } from '../../stores/filters';
+import { useLocale } from '../../stores/language';
+import { useProfile } from './useProfile';
+
+/** An active filter is lit and leaves on a tap; an idle one opens the filters. */
+export function FilterChips({ onEdit }: { onEdit: () => void }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const profile = useProfile();
+  const filters = useFilters();
+  const { radiusKm, disciplines, period } = filters;
+
+  const periodLabel =
+    typeof period === 'string'
+      ? t(`browse.filters.periods.${period}`)
+      : [...new Set([period.from, period.to])].map((day) => dayText(day, locale, 'short')).join(' – ');
+
+  return (
+    <ChipRow>
+      <Chip
+        icon="address"
+        label={t('inputs.kilometres', { km: radiusKm ?? profile.radiusKm })}
+        removable={radiusKm !== null}
+        onPress={radiusKm === null ? onEdit : () => changeFilters({ radiusKm: null })}
+      />
+      {disciplines.length === 0 && (
+        <Chip icon="discipline" label={t('browse.filters.discipline')} onPress={onEdit} />
+      )}
+      {disciplines.map((discipline) => (
+        <Chip
+          key={discipline}
+          removable
+          label={DISCIPLINE_NAMES[locale][discipline]}
+          onPress={() => changeFilters({ disciplines: disciplines.filter((other) => other !== discipline) })}
+        />
+      ))}
+      {period === 'any' ? (
+        <Chip icon="calendar" label={t('browse.filters.date')} onPress={onEdit} />
+      ) : (
+        <Chip
+          removable
+          icon="calendar"
+          label={periodLabel}
+          onPress={() => changeFilters({ period: 'any' })}
+        />
+      )}
+      {hasFilters(filters) && (
+        <Button kind="text" label={t('browse.filters.reset')} onPress={() => changeFilters(NO_FILTERS)} />
+      )}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow } from '../../components/Chip';
+import { DayInput } from '../../components/form/DayInput';
+import { DisciplinePicker } from '../../components/form/DisciplinePicker';
+import { InputFrame } from '../../components/form/InputFrame';
+import { RadiusSlider } from '../../components/form/RadiusSlider';
+import { MainButton } from '../../components/MainButton';
+import { Sheet } from '../../components/Sheet';
+import { NAMED_PERIODS } from '../../live/filters';
+import { changeFilters, useFilters } from '../../stores/filters';
+import { useProfile } from './useProfile';
+import { useToday } from '../../stores/clock';
+
+function PeriodPicker() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const period = useFilters((filters) => filters.period);
+  const days = typeof period === 'string' ? null : period;
+  // Moving one end past the other takes the other along.
+  const choose = (from: string, to: string) => from && to && changeFilters({ period: { from, to } });
+
+  return (
+    <>
+      <InputFrame label={t('browse.filters.date')}>
+        <ChipRow>
+          {NAMED_PERIODS.map((name) => (
+            <Chip
+              key={name}
+              exclusive
+              label={t(`browse.filters.periods.${name}`)}
+              selected={period === name}
+              onPress={() => changeFilters({ period: name })}
+            />
+          ))}
+          <Chip
+            exclusive
+            icon="calendar"
+            label={t('browse.filters.chosenDays')}
+            selected={days !== null}
+            onPress={() => days ?? choose(today, today)}
+          />
+        </ChipRow>
+      </InputFrame>
+      {days && (
+        <>
+          <DayInput
+            label={t('browse.filters.from')}
+            value={days.from}
+            min={today}
+            onChange={(from) => choose(from, from > days.to ? from : days.to)}
+          />
+          <DayInput
+            label={t('browse.filters.to')}
+            value={days.to}
+            min={today}
+            onChange={(to) => choose(to < days.from ? to : days.from, to)}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+/** Each choice applies at once, so the list behind is ready when the sheet closes. */
+export function FilterSheet({ visible, onDismiss }: { visible: boolean; onDismiss: () => void }) {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const filters = useFilters();
+
+  return (
+    <Sheet
+      visible={visible}
+      title={t('browse.filters.title')}
+      onDismiss={onDismiss}
+      footer={<MainButton label={t('browse.filters.show')} onPress={onDismiss} />}
+    >
+      <RadiusSlider
+        label={t('browse.filters.radius')}
+        value={filters.radiusKm ?? profile.radiusKm}
+        onChange={(radiusKm) => changeFilters({ radiusKm })}
+      />
+      <DisciplinePicker
+        label={t('browse.filters.disciplines')}
+        value={filters.disciplines}
+        onChange={(disciplines) => changeFilters({ disciplines })}
+      />
+      <PeriodPicker />
+    </Sheet>
+  );
+}

@@ -1,0 +1,7 @@
+import { useMe } from '../../stores/session';
+
+export function useProfile() {
+  const { profile } = useMe();
+  if (!profile) throw new Error('Browse is shown only to an account that has a profile.');
+  return profile;
+}

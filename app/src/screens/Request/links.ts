@@ -1,0 +1,24 @@
+import type { RequestDetail } from '@releve/core';
+import { Platform } from 'react-native';
+
+/** An address kept as typed may name its town in any spelling, or only by postcode. */
+export const fullAddress = ({ venueAddress, city }: RequestDetail) =>
+  /\b\d{5}\b/.test(venueAddress) || venueAddress.toLowerCase().includes(city.toLowerCase())
+    ? venueAddress
+    : `${venueAddress}, ${city}`;
+
+/** Opens the device's maps app. A venue placed only at its town's centre is asked for by its address. */
+export function directionsUrl(request: RequestDetail) {
+  const { precision, lat, lng } = request;
+  const destination = precision === 'town' ? encodeURIComponent(fullAddress(request)) : `${lat},${lng}`;
+  return Platform.select({
+    ios: `maps://?daddr=${destination}`,
+    android: `geo:0,0?q=${destination}`,
+    default: `https://www.openstreetmap.org/directions?to=${destination}`,
+  });
+}
+
+export const phoneUrl = (phone: string) => `tel:${phone}`;
+
+/** Encoded, so that an address cannot add recipients or a body to the mail. */
+export const mailUrl = (email: string) => `mailto:${encodeURIComponent(email).replace('%40', '@')}`;

@@ -1,0 +1,54 @@
+import { COVER_BLOCKS, type CoverBlock } from '@releve/core';
+import { useEffect, useState } from 'react';
+import { refusalCodeOf } from '../../api/failure';
+import { queryClient } from '../../api/queryClient';
+import { detailKey } from '../../live/staleData';
+import type { KnownClass } from './standing';
+import { useClassAction } from './useClassAction';
+
+const DOUBLE_TAP_MS = 500;
+
+/** What became of a tap that did not win. Without an answer it is `unknown` until the class is read again. */
+export type Setback = CoverBlock | 'unknown' | 'notReceived';
+
+interface FailedTap {
+  refusal: CoverBlock | undefined;
+  version: number;
+  lastReadAt: number;
+}
+
+/** A win is never assumed here: it shows only when the server's own description of the class says so. */
+export function useClaim(lesson: KnownClass, readAt: number) {
+  const action = useClassAction(lesson.id, 'claim');
+  const [failed, setFailed] = useState<FailedTap | null>(null);
+  const [justTapped, setJustTapped] = useState(false);
+
+  useEffect(() => {
+    if (!justTapped) return;
+    const timer = setTimeout(() => setJustTapped(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [justTapped]);
+
+  function send() {
+    setJustTapped(true);
+    setFailed(null);
+    action.mutate(undefined, {
+      onError: (error) =>
+        setFailed({
+          refusal: COVER_BLOCKS.find((code) => code === refusalCodeOf(error)),
+          version: lesson.version,
+          lastReadAt: queryClient.getQueryState(detailKey(lesson.id))?.dataUpdatedAt ?? 0,
+        }),
+    });
+  }
+
+  function setback(): Setback | null {
+    // Once the class has changed, it tells its own story.
+    if (failed?.version !== lesson.version) return null;
+    return failed.refusal ?? (readAt === failed.lastReadAt ? 'unknown' : 'notReceived');
+  }
+
+  return { send, isSending: action.isPending, justTapped, setback: setback() };
+}
+
+export type Claim = ReturnType<typeof useClaim>;

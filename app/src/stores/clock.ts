@@ -1,0 +1,22 @@
+import { dayIn, MINUTE_MS } from '@releve/core';
+import { create } from 'zustand';
+import { useMe } from './session';
+
+/** The time to the minute, for what changes by itself: "today", deadlines, classes that start. */
+export const useClock = create(() => ({ now: new Date() }));
+
+export const useNow = () => useClock((clock) => clock.now);
+
+/** The day at the instructor's base, whatever zone the phone is in. */
+export const useToday = () => dayIn(useNow(), useMe().profile?.timeZone ?? 'UTC');
+
+/** Ticks now and at the top of every minute, until the returned function is called. */
+export function runClock() {
+  let timer: ReturnType<typeof setTimeout>;
+  function tick() {
+    useClock.setState({ now: new Date() });
+    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+  }
+  tick();
+  return () => clearTimeout(timer);
+}

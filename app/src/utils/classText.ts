@@ -1,0 +1,23 @@
+import {
+  dateText,
+  DISCIPLINE_NAMES,
+  distanceText,
+  hoursText,
+  type Card,
+  type ClassSummary,
+  type Locale,
+} from '@releve/core';
+
+export const whenText = (lesson: ClassSummary, locale: Locale) =>
+  `${dateText(lesson.startsAt, lesson.timeZone, locale, 'short')} · ${hoursText(lesson, locale)}`;
+
+/** Names a class in one line: "Yoga · Studio Nord · Tue 15 Jun · 18:00–19:00". */
+export const classLine = (lesson: ClassSummary, locale: Locale) =>
+  `${DISCIPLINE_NAMES[locale][lesson.discipline]} · ${lesson.venueName} · ${whenText(lesson, locale)}`;
+
+/** A venue placed only at its town's centre has an approximate distance. */
+export const awayText = ({ distanceM, precision }: Pick<Card, 'distanceM' | 'precision'>, locale: Locale) =>
+  (precision === 'town' ? '≈\u00a0' : '') + distanceText(distanceM, locale);
+
+/** French writes its weekdays in lower case, except at the start of a line. */
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
