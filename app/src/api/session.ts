@@ -1,4 +1,4 @@
-import type { CodeRequest, CodeVerification, Locale, Me, PasswordSignIn, Tokens } from '@releve/core';
+import type { CodeRequest, CodeVerification, Me, PasswordSignIn, Tokens } from '@releve/core';
 import { endSession, setMe, setTokens, useSession } from '../stores/session';
 import { bearer, callApi, exchangeRefreshToken, isUnauthenticated } from './client';
 import { send } from './transport';
@@ -29,10 +29,6 @@ export async function loadMe(): Promise<Me> {
 export async function refreshMe() {
   await loadMe().catch(() => undefined);
 }
-
-/** The server writes its mails in this language. */
-export const saveLocale = (locale: Locale) =>
-  callApi<Me>({ method: 'PUT', url: '/me/preferences', data: { locale } }).then(setMe);
 
 async function revoke(tokens: Tokens) {
   const signOutWith = ({ accessToken }: Tokens) =>

@@ -11,12 +11,14 @@ import * as inbox from './strings/inbox';
 import * as inputs from './strings/inputs';
 import * as myClasses from './strings/myClasses';
 import * as password from './strings/password';
+import * as post from './strings/post';
 import * as profile from './strings/profile';
 import * as request from './strings/request';
 import * as review from './strings/review';
 import * as settings from './strings/settings';
 import * as tabs from './strings/tabs';
 import * as uploads from './strings/uploads';
+import * as welcome from './strings/welcome';
 
 export const stringsIn = (locale: Locale) => ({
   alerts: alerts[locale],
@@ -31,12 +33,14 @@ export const stringsIn = (locale: Locale) => ({
   inputs: inputs[locale],
   myClasses: myClasses[locale],
   password: password[locale],
+  post: post[locale],
   profile: profile[locale],
   request: request[locale],
   review: review[locale],
   settings: settings[locale],
   tabs: tabs[locale],
   uploads: uploads[locale],
+  welcome: welcome[locale],
 });
 
 export type Strings = ReturnType<typeof stringsIn>;

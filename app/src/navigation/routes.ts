@@ -19,7 +19,8 @@ export type StackRoutes = {
   Inbox: undefined;
   ProfileEdit: undefined;
   Certifications: undefined;
-  CertificationNew: undefined;
+  /** `replacedId` names a certification to renew or send again, from which to fill the form. */
+  CertificationNew: { replacedId: string } | undefined;
   Availability: undefined;
   Password: undefined;
   Credits: undefined;

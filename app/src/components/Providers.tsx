@@ -1,0 +1,46 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ThemeProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from '../api/queryClient';
+import { PHONE_WIDTH, themedStyles, usePalette } from '../theme';
+import { paperThemeOf } from '../theme/libraryThemes';
+
+/** What every screen expects around it, in a column of a phone's width. */
+export function Providers({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const paperTheme = useMemo(() => paperThemeOf(palette), [palette]);
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <ThemeProvider theme={paperTheme}>
+              <StatusBar />
+              <View role="main" style={styles.column}>
+                {children}
+              </View>
+            </ThemeProvider>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  window: { flex: 1, backgroundColor: palette.raised },
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: PHONE_WIDTH,
+    overflow: 'hidden',
+    backgroundColor: palette.ground,
+  },
+}));

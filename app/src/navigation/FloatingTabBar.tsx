@@ -1,0 +1,95 @@
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Icon } from '../components/Icon';
+import type { IconName } from '../components/icons';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { corners, space, themedStyles, TOUCH_TARGET, usePalette } from '../theme';
+import type { TabRoutes } from './routes';
+
+const TABS: { name: keyof TabRoutes; icon: IconName }[] = [
+  { name: 'Browse', icon: 'browse' },
+  { name: 'Post', icon: 'post' },
+  { name: 'MyRequests', icon: 'requests' },
+  { name: 'MyCovers', icon: 'covers' },
+  { name: 'Settings', icon: 'settings' },
+];
+
+// VoiceOver gives no meaning to the role "tab".
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isDark } = usePalette();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const current = state.routes[state.index];
+
+  const open = (name: string) => {
+    // A second tap on the open tab is how its list is asked to scroll to the top.
+    if (name === current?.name)
+      navigation.emit({ type: 'tabPress', target: current.key, canPreventDefault: true });
+    else navigation.navigate(name);
+  };
+
+  return (
+    <View
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.sm) }]}
+    >
+      <View style={styles.bar}>
+        <BlurView tint={isDark ? 'dark' : 'light'} intensity={60} style={StyleSheet.absoluteFill} />
+        <View role="tablist" style={styles.tabs}>
+          {TABS.map(({ name, icon }) => {
+            const isOpen = name === current?.name;
+            const ink = isOpen ? 'accent' : 'neutral';
+            return (
+              <Touchable
+                key={name}
+                role={TAB_ROLE}
+                aria-selected={isOpen}
+                onPress={() => open(name)}
+                style={styles.tab}
+              >
+                <View style={[styles.pill, isOpen && styles.litPill]}>
+                  <Icon name={icon} size={22} ink={ink} weight={isOpen ? 'duotone' : 'regular'} />
+                </View>
+                <Text variant="caption" ink={ink} maxFontSizeMultiplier={1.2} style={styles.label}>
+                  {t(`tabs.${name}`)}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  dock: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space.md,
+    pointerEvents: 'box-none',
+  },
+  bar: { borderRadius: corners.hero, borderWidth: 1, borderColor: palette.line, overflow: 'hidden' },
+  tabs: { flexDirection: 'row', paddingHorizontal: space.xs, backgroundColor: palette.glass },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.sm,
+    borderRadius: corners.panel,
+  },
+  pill: { paddingHorizontal: 11, paddingVertical: space.xs, borderRadius: corners.panel },
+  litPill: { backgroundColor: palette.tints.accent },
+  label: { textAlign: 'center' },
+}));

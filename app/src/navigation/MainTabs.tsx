@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BrowseScreen } from '../screens/Browse/BrowseScreen';
+import { PostScreen } from '../screens/Post/PostScreen';
+import { useSession } from '../stores/session';
+import { FloatingTabBar } from './FloatingTabBar';
+import { ProfileNeeded } from './ProfileNeeded';
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function MainTabs() {
+  const hasProfile = useSession(({ me }) => Boolean(me?.profile));
+  return (
+    <Tab.Navigator
+      initialRouteName={hasProfile ? undefined : 'Settings'}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) =>
+        hasProfile || route.name === 'Settings' ? children : <ProfileNeeded tab={route.name} />
+      }
+    >
+      <Tab.Screen name="Browse" component={BrowseScreen} />
+      <Tab.Screen name="Post" component={PostScreen} />
+    </Tab.Navigator>
+  );
+}

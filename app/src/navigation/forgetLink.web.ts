@@ -1,0 +1,1 @@
+export const forgetLink = () => window.history.replaceState(null, '', '/');

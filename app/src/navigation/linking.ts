@@ -1,0 +1,47 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { APP_PATH, REQUEST_SEGMENTS, requestPagePath } from '@releve/core';
+import { getLinkingURL } from 'expo-linking';
+import { onSignOut } from '../stores/session';
+import { forgetLink } from './forgetLink';
+import { navigationRef } from './navigationRef';
+import type { StackRoutes } from './routes';
+
+const segmentNamed = (name: string) => REQUEST_SEGMENTS.find((segment) => segment === name);
+
+/** The same paths serve the web app and, after `releve:/`, the phone app. */
+export const linking: LinkingOptions<StackRoutes> = {
+  prefixes: ['releve://'],
+  // Unlike React Native's initial URL, this includes a link that came while Welcome was showing.
+  getInitialURL: getLinkingURL,
+  config: {
+    path: APP_PATH,
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Browse: 'browse',
+          Post: 'post',
+          MyRequests: { path: 'requests', parse: { segment: segmentNamed, alertedCount: Number } },
+          MyCovers: 'covers',
+          Settings: 'settings',
+        },
+      },
+      Request: requestPagePath(':id').slice(APP_PATH.length),
+      Inbox: 'notifications',
+      ProfileEdit: 'profile',
+      Certifications: 'certifications',
+      CertificationNew: 'certifications/new',
+      Availability: 'availability',
+      Password: 'password',
+      Credits: 'credits',
+      ReviewQueue: 'review',
+      ReviewDocument: 'review/:id',
+    },
+  },
+};
+
+// A mailed link to a class may meet a session that has ended, and must outlast the sign-in that follows.
+// Any other page was the previous account's.
+onSignOut(() => {
+  if (navigationRef.isReady() && navigationRef.getCurrentRoute()?.name !== 'Request') forgetLink();
+});

@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { queryClient } from '../../api/queryClient';
+import { refreshMe } from '../../api/session';
+import { Banner } from '../../components/Banner';
+import { Dialog } from '../../components/Dialog';
+import { FailureBanner } from '../../components/FailureBanner';
+import { MainButton } from '../../components/MainButton';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { Text } from '../../components/Text';
+import { refusalCodeOf } from '../../api/failure';
+import type { TabProps } from '../../navigation/routes';
+import { useOnline } from '../../stores/connection';
+import { PostFields } from './PostFields';
+import { RepeatOffer } from './RepeatOffer';
+import { usePosting } from './usePosting';
+
+export function PostScreen({ navigation, route }: TabProps<'Post'>) {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const repeatId = route.params?.repeatId;
+  const posting = usePosting(({ id, alertedCount }) => {
+    void queryClient.invalidateQueries({ queryKey: ['classes'] });
+    void refreshMe();
+    navigation.navigate('MyRequests', {
+      segment: 'open',
+      postedId: id,
+      alertedCount: alertedCount ?? undefined,
+    });
+  });
+  const { form, error, firstVersionId } = posting;
+  const { errors, isDirty, isSubmitted } = form.formState;
+
+  function status() {
+    if (posting.isSending) return null;
+    if (isSubmitted && Object.keys(errors).length > 0) {
+      return (
+        <Text variant="small" ink="danger">
+          {t('post.checkFields')}
+        </Text>
+      );
+    }
+    const isRefused = error !== null && refusalCodeOf(error) !== null;
+    if (posting.mayBePosted && !isRefused) return <Banner tone="warning" message={t('post.unconfirmed')} />;
+    return isOnline && <FailureBanner error={error} />;
+  }
+
+  return (
+    <ScrollScreen
+      title={t('post.title')}
+      footer={
+        <>
+          {status()}
+          <OfflineBanner message={t('post.offline')} />
+          <MainButton
+            label={t('post.submit')}
+            busy={posting.isSending}
+            disabled={!isOnline}
+            onPress={posting.submit}
+          />
+        </>
+      }
+    >
+      {repeatId !== undefined && (
+        <RepeatOffer
+          key={repeatId}
+          requestId={repeatId}
+          isFormInUse={isDirty}
+          onSettled={(values) => {
+            navigation.setParams({ repeatId: undefined });
+            if (values) posting.startWith(values);
+          }}
+        />
+      )}
+      <PostFields control={form.control} trigger={form.trigger} />
+      {firstVersionId !== null && (
+        <Dialog
+          visible
+          title={t('post.firstPosted')}
+          message={t('post.firstPostedDetail')}
+          confirm={{
+            label: t('post.seeFirst'),
+            onPress: () => {
+              posting.dismissFirstVersion();
+              navigation.navigate('Request', { id: firstVersionId });
+            },
+          }}
+          cancelLabel={t('common.close')}
+          onDismiss={posting.dismissFirstVersion}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

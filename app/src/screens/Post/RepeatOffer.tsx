@@ -1,0 +1,50 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { fetchClass } from '../../api/classes';
+import { Dialog } from '../../components/Dialog';
+import { Failure } from '../../components/Failure';
+import { Spinner } from '../../components/Spinner';
+import { currentLocale } from '../../stores/language';
+import { formRepeating, type PostForm } from './postForm';
+
+interface Props {
+  requestId: string;
+  /** The form holds something typed, which is not replaced without a question. */
+  isFormInUse: boolean;
+  /** Gets the values with which to fill the form, or null to leave it as it is. */
+  onSettled: (values: PostForm | null) => void;
+}
+
+/** Fetches the request that is to be posted again. */
+export function RepeatOffer({ requestId, isFormInUse, onSettled }: Props) {
+  const { t } = useTranslation();
+  const {
+    data: request,
+    error,
+    isFetching,
+    refetch,
+  } = useQuery({
+    queryKey: ['repeat', requestId],
+    queryFn: ({ signal }) => fetchClass(requestId, signal),
+  });
+  const fill = () => onSettled(request ? formRepeating(request, currentLocale()) : null);
+
+  const canFill = request !== undefined && !isFormInUse;
+  const fillUnasked = useEffectEvent(fill);
+  useEffect(() => {
+    if (canFill) fillUnasked();
+  }, [canFill]);
+
+  if (!request) return isFetching ? <Spinner /> : <Failure error={error} onRetry={refetch} />;
+  return (
+    <Dialog
+      visible={isFormInUse}
+      title={t('post.replaceDraft')}
+      message={t('post.replaceDraftDetail')}
+      confirm={{ label: t('post.replace'), tone: 'danger', onPress: fill }}
+      cancelLabel={t('post.keepDraft')}
+      onDismiss={() => onSettled(null)}
+    />
+  );
+}

@@ -1,0 +1,127 @@
+import {
+  dayIn,
+  daySchema,
+  disciplinesSchema,
+  instantOfWallTime,
+  newRequestSchema,
+  startFault,
+  typedPaySchema,
+  weekPositionIn,
+  type Day,
+  type Discipline,
+  type FieldCode,
+  type Locale,
+  type NewRequest,
+  type RequestDetail,
+} from '@releve/core';
+import { z } from 'zod';
+import { searchTextSchema, typedAddressSchema, type TypedAddress } from '../../components/form/typedAddress';
+
+/** The form as typed. */
+export interface PostForm {
+  venueName: string;
+  address: TypedAddress;
+  disciplines: Discipline[];
+  day: Day;
+  minute: number | null;
+  durationMin: string;
+  payCents: string;
+  notes: string;
+}
+
+export type CheckedPost = Omit<NewRequest, 'id'>;
+
+export const BLANK_FORM: PostForm = {
+  venueName: '',
+  address: { text: '', place: null },
+  disciplines: [],
+  day: '',
+  minute: null,
+  durationMin: '60',
+  payCents: '',
+  notes: '',
+};
+
+/** The form's field for each of the API's that has another name. */
+export const FIELD_OF = {
+  venueAddress: 'address',
+  city: 'address',
+  lat: 'address',
+  lng: 'address',
+  discipline: 'disciplines',
+  startsAt: 'minute',
+} as const;
+
+// "45", "45 min", "1h", "1 h 30" or "1:30".
+const TYPED_DURATION = /^(?:(\d+)\s*[h:]\s*)?(?:(\d+)\s*(?:m|mn|min|minutes?)?)?$/i;
+
+const typedDurationSchema = z
+  .string()
+  .trim()
+  .min(1, 'required')
+  .regex(TYPED_DURATION, 'duration_out_of_range')
+  .transform((text) => {
+    const [, hours = 0, minutes = 0] = TYPED_DURATION.exec(text) ?? [];
+    return Number(hours) * 60 + Number(minutes);
+  })
+  .pipe(newRequestSchema.shape.durationMin);
+
+const fieldsSchema = z.object({
+  venueName: newRequestSchema.shape.venueName,
+  address: typedAddressSchema,
+  disciplines: disciplinesSchema,
+  day: daySchema,
+  minute: z.number('required'),
+  durationMin: typedDurationSchema,
+  payCents: typedPaySchema,
+  notes: newRequestSchema.shape.notes,
+});
+
+/** The start by the venue's clock: null if that time does not exist, undefined while a part is missing. */
+function startOf({ day, minute, address: { place } }: PostForm) {
+  if (!place || minute === null || !daySchema.safeParse(day).success) return undefined;
+  return instantOfWallTime(day, minute, place.timeZone);
+}
+
+/**
+ * Turns the form into a request. A post that may already have reached the server is spared
+ * the rules on how soon it starts, since sending it again is the way to find out.
+ */
+export const postFormSchema = ({ mayBePosted }: { mayBePosted: boolean }) =>
+  z.custom<PostForm>().transform((form, context): CheckedPost => {
+    const refuse = (field: PropertyKey[], message: string) =>
+      context.addIssue({ code: 'custom', path: field, message });
+    const fields = fieldsSchema.safeParse(form);
+    for (const { path, message } of fields.error?.issues ?? []) refuse(path, message);
+
+    const start = startOf(form);
+    const fault: FieldCode | null | undefined =
+      start === null ? 'time_does_not_exist' : start && !mayBePosted ? startFault(start, new Date()) : null;
+    if (fault) refuse([fault === 'starts_too_late' ? 'day' : 'minute'], fault);
+
+    const { text, place } = form.address;
+    const [discipline] = form.disciplines;
+    if (!place && fields.success) refuse(['address'], 'address_not_found');
+    if (!fields.success || !start || !place || !discipline) return z.NEVER;
+
+    const { venueName, durationMin, payCents, notes } = fields.data;
+    const { city, lat, lng, precision } = place;
+    const venue = { venueName, venueAddress: searchTextSchema.parse(text), city, lat, lng, precision };
+    return { ...venue, discipline, startsAt: start.toISOString(), durationMin, payCents, notes };
+  });
+
+/** The form filled from an earlier request. Its date is kept only if it can still be posted. */
+export function formRepeating(request: RequestDetail, locale: Locale): PostForm {
+  const { venueAddress, lat, lng, city, precision, startsAt, timeZone, payCents } = request;
+  const euros = (payCents / 100).toFixed(payCents % 100 === 0 ? 0 : 2);
+  return {
+    venueName: request.venueName,
+    address: { text: venueAddress, place: { label: venueAddress, lat, lng, city, timeZone, precision } },
+    disciplines: [request.discipline],
+    day: startFault(startsAt, new Date()) ? '' : dayIn(startsAt, timeZone),
+    minute: weekPositionIn(startsAt, timeZone).minuteOfDay,
+    durationMin: String(request.durationMin),
+    payCents: locale === 'fr' ? euros.replace('.', ',') : euros,
+    notes: request.notes ?? '',
+  };
+}

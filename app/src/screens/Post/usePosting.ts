@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { PostedRequest } from '@releve/core';
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { refusalCodeOf } from '../../api/failure';
+import { postRequest } from '../../api/posting';
+import { showRefusedFields } from '../../components/form/refusedFields';
+import { placeOf, searchTextSchema } from '../../components/form/typedAddress';
+import { BLANK_FORM, FIELD_OF, postFormSchema, type CheckedPost, type PostForm } from './postForm';
+
+/** A request keeps its id through every attempt to post it, so that a lost answer cannot make two. */
+const newDraft = () => ({ id: randomUUID(), mayBePosted: false });
+
+/** The form and the sending of it. Nothing typed is cleared until the server has confirmed the post. */
+export function usePosting(onPosted: (request: PostedRequest) => void) {
+  const [draft, setDraft] = useState(newDraft);
+  /** A request that turned out to be posted as it was before the form's latest changes. */
+  const [firstVersionId, setFirstVersionId] = useState<string | null>(null);
+  const form = useForm<PostForm, unknown, CheckedPost>({
+    resolver: zodResolver(postFormSchema(draft)),
+    defaultValues: BLANK_FORM,
+    mode: 'onTouched',
+  });
+
+  function startWith(values: PostForm) {
+    setDraft(newDraft());
+    form.reset(values);
+  }
+
+  /** The venue's zone comes from its address, which must therefore be found before the start can be checked. */
+  async function placeVenue() {
+    const address = form.getValues('address');
+    if (!searchTextSchema.safeParse(address.text).success) return;
+    try {
+      const place = await placeOf(address);
+      if (form.getValues('address.text') === address.text) form.setValue('address', { ...address, place });
+    } catch (error) {
+      if (refusalCodeOf(error) !== 'address_not_found') throw error;
+    }
+  }
+
+  async function send(post: CheckedPost) {
+    try {
+      const posted = await postRequest({ ...post, id: draft.id });
+      startWith(BLANK_FORM);
+      onPosted(posted);
+    } catch (error) {
+      const code = refusalCodeOf(error);
+      if (code === 'id_in_use') {
+        setFirstVersionId(draft.id);
+        setDraft(newDraft());
+        return;
+      }
+      if (code === null || code === 'internal' || code === 'database_unavailable')
+        setDraft({ ...draft, mayBePosted: true });
+      if (!showRefusedFields(form, error, FIELD_OF)) throw error;
+    }
+  }
+
+  const submission = useMutation({
+    mutationFn: async () => {
+      await placeVenue();
+      await form.handleSubmit(send)();
+    },
+  });
+
+  return {
+    form,
+    startWith: (values: PostForm) => {
+      submission.reset();
+      startWith(values);
+    },
+    submit: () => submission.mutate(),
+    isSending: submission.isPending,
+    error: submission.error,
+    mayBePosted: draft.mayBePosted,
+    firstVersionId,
+    dismissFirstVersion: () => setFirstVersionId(null),
+  };
+}

@@ -1,0 +1,28 @@
+import '../src/i18n/setup';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import { queryClient } from '../src/api/queryClient';
+import { setOnline } from '../src/stores/connection';
+import { useLanguage } from '../src/stores/language';
+import { endSession } from '../src/stores/session';
+import { server } from './fakeServer';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Left finite, the cache's clean-up timers would keep Jest from exiting.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// Every test starts as a fresh install, in English, beside a server that knows no route yet.
+beforeEach(async () => {
+  endSession();
+  setOnline(true);
+  useLanguage.setState({ locale: 'en' });
+  server.reset();
+  await AsyncStorage.clear();
+});

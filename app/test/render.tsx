@@ -1,0 +1,48 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { renderAsync } from '@testing-library/react-native';
+import { Providers } from '../src/components/Providers';
+import { linking } from '../src/navigation/linking';
+import { navigationRef } from '../src/navigation/navigationRef';
+import { useLanguage } from '../src/stores/language';
+import { setMe, setTokens, useSession } from '../src/stores/session';
+import { server } from './fakeServer';
+import { sampleMe, sampleTokens } from './samples';
+
+const { screens } = linking.config;
+const ROUTE_NAMES = ['Previous', ...Object.keys(screens), ...Object.keys(screens.Tabs.screens)];
+
+const Stack = createStackNavigator();
+const Elsewhere = () => null;
+
+export function signInAs(me = sampleMe()) {
+  setTokens(sampleTokens);
+  setMe(me);
+  server.on('GET /me', () => useSession.getState().me);
+}
+
+function Stage({ component, params }) {
+  // As in the app, an account's screens go when it signs out.
+  if (!useSession(({ me }) => me !== null)) return null;
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={{ index: 1, routes: [{ name: 'Previous' }, { name: 'Subject', params }] }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+        <Stack.Screen name="Subject" component={component} />
+        {ROUTE_NAMES.map((name) => (
+          <Stack.Screen key={name} name={name} component={Elsewhere} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+/** Shows one screen to a signed-in account. Every other route is blank, and going back leads to `Previous`. */
+export async function renderScreen(component, { me = sampleMe(), params = undefined, locale = 'en' } = {}) {
+  useLanguage.setState({ locale });
+  signInAs(me);
+  await renderAsync(<Stage component={component} params={params} />, { wrapper: Providers });
+  return { currentRoute: () => navigationRef.getCurrentRoute() };
+}
