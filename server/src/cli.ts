@@ -26,6 +26,17 @@ const misuse = (problem: string) => new OperatorError(`${problem}\n\n${USAGE}`);
 
 const settings = async () => (await import('./config/settings')).readSettings(process.env);
 
+async function importAddressFiles(paths: string[]) {
+  const { openDatabase } = await import('./database/open');
+  const { importAddresses } = await import('./geo/addressImport');
+  const database = await openDatabase(await settings());
+  try {
+    await importAddresses(database, paths, (line) => process.stdout.write(`${line}\n`));
+  } finally {
+    await database.close();
+  }
+}
+
 async function run(args: string[]) {
   const { values, positionals } = parseArgs({
     args,
@@ -44,6 +55,12 @@ async function run(args: string[]) {
       const chosen = await settings();
       return (await import('./serve')).serve(chosen);
     }
+    case 'demo':
+      if (operands.length > 0) throw misuse('demo takes no argument.');
+      return (await import('./demo/demo')).runDemo();
+    case 'import-addresses':
+      if (operands.length === 0) throw misuse('import-addresses needs at least one file.');
+      return importAddressFiles(operands);
     default:
       throw misuse(command ? `There is no command "${command}".` : 'Name a command.');
   }

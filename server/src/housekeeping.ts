@@ -1,5 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@releve/core';
+import { forgetOldSignIns } from './accounts/erasure';
 import { mailNotices } from './alerts/mailing';
 import { forgetOldCounts } from './alerts/nearby';
 import { remindOfExpiries, remindOfOpenRequests } from './alerts/reminders';
@@ -20,6 +21,7 @@ export const JOBS: Job[] = [
   { name: 'certification reminders', everyMs: HOUR_MS, run: remindOfExpiries },
   { name: 'old alert counts', everyMs: HOUR_MS, run: forgetOldCounts },
   { name: 'notification mail', everyMs: SECOND_MS, run: mailNotices },
+  { name: 'old sign-ins', everyMs: 10 * MINUTE_MS, run: forgetOldSignIns },
   { name: 'expired mail', everyMs: HOUR_MS, run: dropExpiredMail },
   { name: 'database upkeep', everyMs: 10 * MINUTE_MS, run: ({ database }) => database.maintain() },
 ];

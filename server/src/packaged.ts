@@ -1,10 +1,8 @@
-import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+// This code runs from server/src/ or, bundled, from dist/chunks/.
+const isSource = import.meta.url.endsWith('.ts');
+const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
-// Bundled, this code sits in dist/ beside both folders. From source, it sits in server/src/.
-const isBundled = existsSync(beside('migrations'));
-
-export const MIGRATIONS_FOLDER = beside(isBundled ? 'migrations' : '../migrations');
-export const WEB_FOLDER = beside(isBundled ? 'web' : '../../dist/web');
+export const MIGRATIONS_FOLDER = folder('../migrations');
+export const WEB_FOLDER = folder(isSource ? '../../dist/web' : '../web');

@@ -41,10 +41,9 @@ export function spawnCommand(args: string[], settings: Record<string, string> = 
   };
 }
 
-/** Starts `releve serve`, and resolves once it listens. */
-export async function spawnServer(settings: Record<string, string> = {}, entry = CLI) {
-  const command = spawnCommand(['serve'], settings, entry);
-  const url = await new Promise<string>((resolve, reject) => {
+/** The address that the command prints once it listens. */
+export const listeningUrl = (command: ReturnType<typeof spawnCommand>) =>
+  new Promise<string>((resolve, reject) => {
     command.child.stdout.on('data', function lookForUrl() {
       const found = /is listening on (\S+)\n/.exec(command.output())?.[1];
       if (!found) return;
@@ -53,6 +52,10 @@ export async function spawnServer(settings: Record<string, string> = {}, entry =
     });
     void command.exited.then(() => reject(new Error(`The server did not start:\n${command.output()}`)));
   });
-  return { ...command, url };
+
+/** Starts `releve serve`, and resolves once it listens. */
+export async function spawnServer(settings: Record<string, string> = {}, entry = CLI) {
+  const command = spawnCommand(['serve'], settings, entry);
+  return { ...command, url: await listeningUrl(command) };
 }
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;

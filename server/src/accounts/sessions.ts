@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, type Tokens } from '@releve/core';
 import type { Queries } from '../database/database';
+import { publish } from '../realtime/events';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { digestOf, newToken } from './secrets';
-import { extendSession, insertAccessToken, insertSession } from './sessionRepository';
+import { deleteSession, extendSession, insertAccessToken, insertSession } from './sessionRepository';
+import type { Viewer } from './viewer';
 
 const ACCESS_MS = 15 * MINUTE_MS;
 const IDLE_SESSION_MS = 60 * DAY_MS;
@@ -37,7 +39,7 @@ export async function openSession(
 }
 
 /** The refresh token stays the same, so an answer that never arrives signs nobody out. */
-export function refreshSession(services: Pick<Services, 'database' | 'now'>, refreshToken: string) {
+export function refreshSession(services: Services, refreshToken: string) {
   const now = services.now();
   return services.database.transaction(async (tx): Promise<Tokens> => {
     const sessionId = await extendSession(tx, digestOf(refreshToken), now, after(now, IDLE_SESSION_MS));
@@ -45,3 +47,9 @@ export function refreshSession(services: Pick<Services, 'database' | 'now'>, ref
     return { accessToken: await issueAccessToken(tx, sessionId, now), refreshToken };
   });
 }
+
+export const signOut = ({ database }: Services, { sessionId, userId }: Viewer) =>
+  database.transaction(async (tx) => {
+    await deleteSession(tx, sessionId);
+    await publish(tx, { type: 'sessions.ended', userId });
+  });

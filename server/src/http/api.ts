@@ -1,3 +1,4 @@
+import { accountRoutes, signInRoutes } from '../accounts/routes';
 import { alertRoutes } from '../alerts/routes';
 import { certificationRoutes } from '../certifications/routes';
 import { fileRoutes } from '../files/routes';
@@ -9,6 +10,8 @@ import type { Routes } from './routes';
 /** Every subject's routes. Each is a scope of its own, so what it registers reaches no other. */
 export const SUBJECTS: Routes[] = [
   healthRoutes,
+  signInRoutes,
+  accountRoutes,
   profileRoutes,
   certificationRoutes,
   fileRoutes,

@@ -2,6 +2,7 @@ import { LIMITS, MINUTE_MS } from '@releve/core';
 import { fastify, LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Settings } from '../config/settings';
+import { WEB_FOLDER } from '../packaged';
 import { serveRealtime } from '../realtime/routes';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -9,12 +10,19 @@ import { SUBJECTS } from './api';
 import { parseBodies } from './bodies';
 import { answerError } from './errors';
 import { guardRoutes } from './guard';
+import { addCommonHooks } from './hooks';
+import { describeApi } from './openApi';
+import { webApp } from './webApp';
 
 /** Long enough for the largest document on a poor signal. */
 const UPLOAD_MS = 20 * MINUTE_MS;
 
 /** The whole HTTP server, not yet listening. */
-export async function buildServer(services: Services, settings: Pick<Settings, 'tls' | 'trustedProxies'>) {
+export async function buildServer(
+  services: Services,
+  settings: Pick<Settings, 'tls' | 'trustedProxies'>,
+  webFolder = WEB_FOLDER,
+) {
   const server: FastifyInstance = fastify({
     https: settings.tls ?? null,
     trustProxy: settings.trustedProxies,
@@ -34,11 +42,14 @@ export async function buildServer(services: Services, settings: Pick<Settings, '
   });
   parseBodies(server);
 
+  addCommonHooks(server);
+
   await serveRealtime(server, services);
-  server.register((api, _, done) => {
+  server.register(webApp, { folder: webFolder });
+  server.register(async (api) => {
     guardRoutes(api, services);
+    await describeApi(api);
     for (const routes of SUBJECTS) api.register(routes, { services });
-    done();
   });
   return server;
 }

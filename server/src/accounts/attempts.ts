@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@releve/core';
+import ipaddr from 'ipaddr.js';
+import type { Queries } from '../database/database';
+import { Refusal } from '../refusal';
+import {
+  deleteAttemptsUntil,
+  insertAttempt,
+  lockAttempts,
+  nthLatestAttempt,
+  type AttemptKind,
+} from './attemptRepository';
+
+const QUARTER_MS = 15 * MINUTE_MS;
+
+/** An address's limit over all networks is three times one network's, so one stranger cannot use it up. */
+const LIMITS_BY_KIND: Record<AttemptKind, { max: number; withinMs: number; anyNetwork?: true }[]> = {
+  call: [{ max: 300, withinMs: QUARTER_MS }],
+  code: [
+    { max: 5, withinMs: QUARTER_MS },
+    { max: 10, withinMs: DAY_MS },
+    { max: 15, withinMs: QUARTER_MS, anyNetwork: true },
+    { max: 30, withinMs: DAY_MS, anyNetwork: true },
+  ],
+  password: [
+    { max: 10, withinMs: QUARTER_MS },
+    { max: 30, withinMs: QUARTER_MS, anyNetwork: true },
+  ],
+};
+
+/** Where a call comes from. One IPv6 subscriber holds a whole /64, which therefore counts as one. */
+export function networkOf(ip: string) {
+  if (!ipaddr.isValid(ip)) return 'unknown';
+  const address = ipaddr.process(ip);
+  if (address.kind() === 'ipv4') return address.toString();
+  return ipaddr.IPv6.networkAddressFromCIDR(`${address.toString()}/64`).toString();
+}
+
+/** Records an attempt and returns its id, or refuses it if a limit is reached. */
+export async function countAttempt(
+  tx: Queries,
+  attempt: { kind: AttemptKind; email?: string; network: string },
+  now: Date,
+) {
+  await lockAttempts(tx, attempt.email ?? attempt.network);
+  let waitMs = 0;
+  for (const { max, withinMs, anyNetwork } of LIMITS_BY_KIND[attempt.kind]) {
+    const since = new Date(now.getTime() - withinMs);
+    const like = anyNetwork ? { ...attempt, network: undefined } : attempt;
+    const oldestCounted = await nthLatestAttempt(tx, like, max, since);
+    if (oldestCounted) waitMs = Math.max(waitMs, oldestCounted.getTime() - since.getTime());
+  }
+  if (waitMs > 0) {
+    throw new Refusal('rate_limited', 'Too many attempts. Try again later.', {
+      retryAfterSeconds: Math.ceil(waitMs / SECOND_MS),
+    });
+  }
+  const id = randomUUID();
+  await insertAttempt(tx, { ...attempt, id, madeAt: now });
+  return id;
+}
+
+/** Attempts hold IP addresses, so they are kept no longer than a limit looks back. */
+export async function forgetOldAttempts(queries: Queries, now: Date) {
+  for (const [kind, limits] of Object.entries(LIMITS_BY_KIND)) {
+    const keptMs = Math.max(...limits.map(({ withinMs }) => withinMs));
+    await deleteAttemptsUntil(queries, kind as AttemptKind, new Date(now.getTime() - keptMs));
+  }
+}

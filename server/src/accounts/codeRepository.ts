@@ -1,0 +1,48 @@
+import { and, eq, gt, lt, lte, or, sql } from 'drizzle-orm';
+import type { Queries } from '../database/database';
+import { signInCodes } from '../database/tables/accounts';
+
+export async function saveCode(
+  tx: Queries,
+  code: { email: string; network: string; codeHash: string; expiresAt: Date },
+) {
+  const row = { ...code, tries: 0, triesFromElsewhere: 0 };
+  await tx
+    .insert(signInCodes)
+    .values(row)
+    .onConflictDoUpdate({ target: [signInCodes.email, signInCodes.network], set: row });
+}
+
+/** Spends a try on each of the address's codes that still allows one from `network`, and returns their hashes. */
+export async function spendTry(
+  tx: Queries,
+  { email, network }: { email: string; network: string },
+  allowed: { tries: number; triesFromElsewhere: number },
+  now: Date,
+) {
+  const askedHere = eq(signInCodes.network, network);
+  const codes = await tx
+    .update(signInCodes)
+    .set({
+      tries: sql`${signInCodes.tries} + 1`,
+      triesFromElsewhere: sql`${signInCodes.triesFromElsewhere} + case when ${askedHere} then 0 else 1 end`,
+    })
+    .where(
+      and(
+        eq(signInCodes.email, email),
+        gt(signInCodes.expiresAt, now),
+        lt(signInCodes.tries, allowed.tries),
+        or(askedHere, lt(signInCodes.triesFromElsewhere, allowed.triesFromElsewhere)),
+      ),
+    )
+    .returning({ codeHash: signInCodes.codeHash });
+  return codes.map(({ codeHash }) => codeHash);
+}
+
+export async function deleteCodesOf(tx: Queries, email: string) {
+  await tx.delete(signInCodes).where(eq(signInCodes.email, email));
+}
+
+export async function deleteExpiredCodes(queries: Queries, now: Date) {
+  await queries.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
+}

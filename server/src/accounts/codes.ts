@@ -1,0 +1,47 @@
+import { MINUTE_MS, type CodeRequest, type CodeVerification, type Tokens } from '@releve/core';
+import { queueMail } from '../mail/queue';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { countAttempt } from './attempts';
+import { CODE_MAILS } from './codeMail';
+import { deleteCodesOf, saveCode, spendTry } from './codeRepository';
+import { digestOf, newCode } from './secrets';
+import { openSession } from './sessions';
+import { ensureUser, findAccount } from './userRepository';
+
+const CODE_MINUTES = 10;
+
+/** A phone may change network between asking and typing, but a stranger must not use up every try. */
+const ALLOWED = { tries: 5, triesFromElsewhere: 2 };
+
+/** Does the same work whether or not the address has an account. */
+export function requestCode(services: Services, { email, locale }: CodeRequest, network: string) {
+  const now = services.now();
+  const code = newCode();
+  const expiresAt = new Date(now.getTime() + CODE_MINUTES * MINUTE_MS);
+  return services.database.transaction(async (tx) => {
+    await countAttempt(tx, { kind: 'code', email, network }, now);
+    await saveCode(tx, { email, network, codeHash: digestOf(code), expiresAt });
+    const language = locale ?? (await findAccount(tx, email))?.locale ?? 'fr';
+    const wording = CODE_MAILS[language](code, CODE_MINUTES);
+    await queueMail(tx, [{ ...wording, to: email, priority: 'code', expiresAt }], now);
+  });
+}
+
+/** The first code that an address verifies creates its account. */
+export async function verifyCode(
+  services: Services,
+  { email, code }: CodeVerification,
+  network: string,
+): Promise<Tokens> {
+  const now = services.now();
+  // A wrong code is refused after the commit, so that its try stays spent.
+  const tokens = await services.database.transaction(async (tx) => {
+    const hashes = await spendTry(tx, { email, network }, ALLOWED, now);
+    if (!hashes.includes(digestOf(code))) return null;
+    await deleteCodesOf(tx, email);
+    return openSession(tx, await ensureUser(tx, email, now), 'code', now);
+  });
+  if (!tokens) throw new Refusal('invalid_credentials', 'This code is wrong or has expired.');
+  return tokens;
+}

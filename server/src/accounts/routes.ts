@@ -1,0 +1,90 @@
+import {
+  codeRequestSchema,
+  codeVerificationSchema,
+  passwordChangeSchema,
+  passwordSignInSchema,
+  refreshSchema,
+  tokensSchema,
+} from '@releve/core';
+import { z } from 'zod';
+import type { Routes } from '../http/routes';
+import { countAttempt, networkOf } from './attempts';
+import { requestCode, verifyCode } from './codes';
+import { deleteAccount } from './erasure';
+import { changePassword, signIn } from './passwords';
+import { refreshSession, signOut } from './sessions';
+
+export const signInRoutes: Routes = (app, { services }, done) => {
+  const config = { access: 'anyone' } as const;
+  const response = { 200: tokensSchema };
+
+  app.addHook('onRequest', async ({ ip }) => {
+    const call = { kind: 'call', network: networkOf(ip) } as const;
+    await services.database.transaction((tx) => countAttempt(tx, call, services.now()));
+  });
+
+  app.post(
+    '/auth/code/request',
+    {
+      config,
+      schema: { summary: 'Mail a one-time code', body: codeRequestSchema, response: { 202: z.object({}) } },
+    },
+    async ({ body, ip }, reply) => {
+      await requestCode(services, body, networkOf(ip));
+      return reply.status(202).send({});
+    },
+  );
+  app.post(
+    '/auth/code/verify',
+    {
+      config,
+      schema: { summary: 'Sign in, or sign up, with a code', body: codeVerificationSchema, response },
+    },
+    ({ body, ip }) => verifyCode(services, body, networkOf(ip)),
+  );
+  app.post(
+    '/auth/signin',
+    { config, schema: { summary: 'Sign in with a password', body: passwordSignInSchema, response } },
+    ({ body, ip }) => signIn(services, body, networkOf(ip)),
+  );
+  app.post(
+    '/auth/refresh',
+    { config, schema: { summary: 'Get a new access token', body: refreshSchema, response } },
+    ({ body }) => refreshSession(services, body.refreshToken),
+  );
+  done();
+};
+
+export const accountRoutes: Routes = (app, { services }, done) => {
+  const config = { access: 'account' } as const;
+  const response = { 204: z.undefined() };
+
+  app.post(
+    '/auth/signout',
+    { config, schema: { summary: 'End this session', response } },
+    async ({ viewer }, reply) => {
+      await signOut(services, viewer);
+      return reply.status(204).send();
+    },
+  );
+  app.put(
+    '/account/password',
+    {
+      config,
+      schema: { summary: 'Set the password, and end other sessions', body: passwordChangeSchema, response },
+    },
+    async ({ viewer, body, ip }, reply) => {
+      await changePassword(services, viewer, body, networkOf(ip));
+      return reply.status(204).send();
+    },
+  );
+  app.delete(
+    '/account',
+    { config, schema: { summary: 'Delete the account and its personal data', response } },
+    async ({ viewer }, reply) => {
+      await deleteAccount(services, viewer);
+      return reply.status(204).send();
+    },
+  );
+  done();
+};

@@ -1,0 +1,44 @@
+import { eq } from 'drizzle-orm';
+import type { Queries } from '../database/database';
+import { users } from '../database/tables/accounts';
+import { profiles } from '../database/tables/profiles';
+
+/** The id of the account with this address, which is created if there is none. */
+export async function ensureUser(tx: Queries, email: string, now: Date) {
+  const [user] = await tx
+    .insert(users)
+    .values({ email, createdAt: now })
+    .onConflictDoUpdate({ target: users.email, set: { email } })
+    .returning({ id: users.id });
+  if (!user) throw new Error('The account was neither created nor found.');
+  return user.id;
+}
+
+export async function findAccount(queries: Queries, email: string) {
+  const [account] = await queries
+    .select({
+      id: users.id,
+      passwordHash: users.passwordHash,
+      profileId: profiles.id,
+      locale: profiles.locale,
+    })
+    .from(users)
+    .leftJoin(profiles, eq(profiles.userId, users.id))
+    .where(eq(users.email, email));
+  return account;
+}
+
+/** Sign-ins and changes of password take turns on this lock. */
+export async function lockUser(tx: Queries, id: string) {
+  const [user] = await tx.select().from(users).where(eq(users.id, id)).for('no key update');
+  return user;
+}
+
+export async function savePasswordHash(tx: Queries, id: string, passwordHash: string) {
+  await tx.update(users).set({ passwordHash }).where(eq(users.id, id));
+}
+
+/** The profile, sessions, files and all else that is the account's own follow by cascade. */
+export async function deleteUser(tx: Queries, id: string) {
+  await tx.delete(users).where(eq(users.id, id));
+}
