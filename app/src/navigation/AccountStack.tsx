@@ -1,5 +1,14 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { AvailabilityScreen } from '../screens/Availability/AvailabilityScreen';
+import { CertificationNewScreen } from '../screens/Certifications/CertificationNewScreen';
+import { CertificationsScreen } from '../screens/Certifications/CertificationsScreen';
+import { InboxScreen } from '../screens/Inbox/InboxScreen';
+import { ProfileEditScreen } from '../screens/Profile/ProfileEditScreen';
 import { RequestScreen } from '../screens/Request/RequestScreen';
+import { ReviewDocumentScreen } from '../screens/Review/ReviewDocumentScreen';
+import { ReviewQueueScreen } from '../screens/Review/ReviewQueueScreen';
+import { CreditsScreen } from '../screens/Settings/CreditsScreen';
+import { PasswordScreen } from '../screens/Settings/PasswordScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -13,6 +22,15 @@ export function AccountStack() {
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Request" component={RequestScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
+      <Stack.Screen name="Certifications" component={CertificationsScreen} />
+      <Stack.Screen name="CertificationNew" component={CertificationNewScreen} />
+      <Stack.Screen name="Availability" component={AvailabilityScreen} />
+      <Stack.Screen name="Password" component={PasswordScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
+      <Stack.Screen name="ReviewDocument" component={ReviewDocumentScreen} />
     </Stack.Navigator>
   );
 }

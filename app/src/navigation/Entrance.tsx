@@ -7,6 +7,7 @@ import { Button } from '../components/Button';
 import { Failure } from '../components/Failure';
 import { Loading } from '../components/Loading';
 import { Screen } from '../components/Screen';
+import { ProfileSetupScreen } from '../screens/Profile/ProfileSetupScreen';
 import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
 import { useOnline } from '../stores/connection';
 import { useLocale } from '../stores/language';
@@ -43,7 +44,7 @@ function KnownAccount() {
   // Setup goes on to upload documents once the profile exists, so it says itself when it is over.
   const [isSettingUp, setSettingUp] = useState(profile === null && role === 'instructor');
   useMailLanguage();
-  return <SignedIn />;
+  return isSettingUp ? <ProfileSetupScreen onDone={() => setSettingUp(false)} /> : <SignedIn />;
 }
 
 /** Has the server write its mails in the app's language. */

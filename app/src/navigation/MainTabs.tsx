@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { BrowseScreen } from '../screens/Browse/BrowseScreen';
+import { MyCoversScreen } from '../screens/MyClasses/MyCoversScreen';
+import { MyRequestsScreen } from '../screens/MyClasses/MyRequestsScreen';
 import { PostScreen } from '../screens/Post/PostScreen';
+import { SettingsTab } from '../screens/Settings/SettingsTab';
 import { useSession } from '../stores/session';
 import { FloatingTabBar } from './FloatingTabBar';
 import { ProfileNeeded } from './ProfileNeeded';
@@ -21,6 +24,9 @@ export function MainTabs() {
     >
       <Tab.Screen name="Browse" component={BrowseScreen} />
       <Tab.Screen name="Post" component={PostScreen} />
+      <Tab.Screen name="MyRequests" component={MyRequestsScreen} />
+      <Tab.Screen name="MyCovers" component={MyCoversScreen} />
+      <Tab.Screen name="Settings" component={SettingsTab} />
     </Tab.Navigator>
   );
 }

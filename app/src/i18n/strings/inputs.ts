@@ -6,6 +6,8 @@ export const en = {
   townCentre: 'Placed at the centre of {{city}}, so distances are approximate.',
   showPassword: 'Show what I typed',
   hidePassword: 'Hide what I typed',
+  checkFields: 'Check the fields marked in red.',
+  leave: { title: 'Leave without saving?', discard: 'Discard changes', stay: 'Keep editing' },
 };
 
 export const fr: typeof en = {
@@ -16,4 +18,10 @@ export const fr: typeof en = {
   townCentre: 'Position retenue : centre de la commune ({{city}}). Les distances seront approximatives.',
   showPassword: 'Afficher ma saisie',
   hidePassword: 'Masquer ma saisie',
+  checkFields: 'Vérifiez les champs signalés en rouge.',
+  leave: {
+    title: 'Quitter sans enregistrer\u00a0?',
+    discard: 'Abandonner ma saisie',
+    stay: 'Continuer la saisie',
+  },
 };

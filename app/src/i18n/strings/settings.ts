@@ -1,16 +1,13 @@
 export const en = {
-  profile: 'Profile',
-  staff: 'Verification',
   alerts: 'New classes nearby',
   alertBanners: 'Banners',
   alertBannersHint: 'While the app is open',
   alertEmails: 'E-mails',
   alertEmailsHint: 'For alerts you have not seen',
   alertsHint: 'News of your own classes and certifications is always sent.',
-  availableOn: 'Available',
-  availableOff: 'Unavailable',
+  available: 'Available',
+  unavailable: 'Unavailable',
   account: 'Account',
-  signOut: 'Sign out',
   deletion: {
     action: 'Delete account',
     title: 'Delete your account?',
@@ -29,18 +26,15 @@ export const en = {
 };
 
 export const fr: typeof en = {
-  profile: 'Profil',
-  staff: 'Vérification',
   alerts: 'Alertes de remplacement',
   alertBanners: 'Bannières',
   alertBannersHint: 'Quand l’application est ouverte',
   alertEmails: 'E-mails',
   alertEmailsHint: 'Pour les alertes que vous n’avez pas vues',
   alertsHint: 'Le suivi de vos cours et de vos certifications vous est toujours envoyé.',
-  availableOn: 'Disponible',
-  availableOff: 'Indisponible',
+  available: 'Disponible',
+  unavailable: 'Indisponible',
   account: 'Compte',
-  signOut: 'Se déconnecter',
   deletion: {
     action: 'Supprimer le compte',
     title: 'Supprimer votre compte\u00a0?',

@@ -1,7 +1,6 @@
 export const en = {
   choosePhoto: 'Choose a photo',
   chooseFile: 'Choose a file',
-  preparing: 'Preparing the file',
   sending: 'Sending: {{percent}}%',
   progress: 'Upload progress',
   document: 'Certification document',
@@ -13,7 +12,6 @@ export const en = {
 export const fr: typeof en = {
   choosePhoto: 'Choisir une photo',
   chooseFile: 'Choisir un fichier',
-  preparing: 'Préparation du fichier',
   sending: 'Envoi\u00a0: {{percent}}\u00a0%',
   progress: 'Progression de l’envoi',
   document: 'Justificatif',

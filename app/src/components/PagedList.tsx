@@ -1,0 +1,76 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { failureText } from '../api/failure';
+import { useOnline } from '../stores/connection';
+import { space } from '../theme';
+import { Banner } from './Banner';
+import { Failure } from './Failure';
+import { Loading } from './Loading';
+import { OfflineBanner } from './OfflineBanner';
+import { useBottomClearance } from './Screen';
+
+interface Props<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  renderItem: (item: Item) => ReactElement;
+  header?: ReactNode;
+  empty: ReactElement;
+}
+
+/** One of the API's lists, which loads more as it is scrolled and keeps its rows when a fetch fails. */
+export function PagedList<Item extends { id: string }>({ query, renderItem, header, empty }: Props<Item>) {
+  const { t } = useTranslation();
+  const isOnline = useOnline();
+  const [isPulled, setIsPulled] = useState(false);
+  const [lengthAtEnd, setLengthAtEnd] = useState<number>();
+  const { data, error, fetchNextPage } = query;
+
+  const refresh = () => {
+    setIsPulled(true);
+    void query.refetch().finally(() => setIsPulled(false));
+  };
+  // Asking for more during a refetch would cancel it and leave the rows out of date, so it waits its turn.
+  const wantsMore = data?.length === lengthAtEnd && query.hasNextPage && !query.isFetching && !error;
+  useEffect(() => {
+    if (wantsMore) void fetchNextPage();
+  }, [wantsMore, fetchNextPage]);
+
+  const failureRetriedBy = (onPress: () => void) => (
+    <Banner tone="danger" message={failureText(error)} action={{ label: t('common.retry'), onPress }} />
+  );
+  const standIn =
+    error && !query.isFetching ? <Failure error={error} onRetry={query.refetch} /> : <Loading />;
+
+  return (
+    <FlatList
+      tabIndex={0}
+      data={data}
+      renderItem={({ item }) => renderItem(item)}
+      onEndReached={() => setLengthAtEnd(data?.length)}
+      refreshing={isPulled}
+      onRefresh={refresh}
+      contentContainerStyle={[styles.content, { paddingBottom: useBottomClearance() }]}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {data && <OfflineBanner />}
+          {query.isRefetchError && isOnline && failureRetriedBy(refresh)}
+        </View>
+      }
+      ListEmptyComponent={data ? empty : standIn}
+      ListFooterComponent={
+        query.isFetchNextPageError ? (
+          failureRetriedBy(() => void fetchNextPage())
+        ) : query.isFetchingNextPage ? (
+          <Loading />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: space.md, padding: space.lg },
+  header: { gap: space.md },
+});

@@ -1,0 +1,32 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '../Dialog';
+import type { Submission } from './useSubmission';
+
+/** Leaves a form's screen once it is saved, and asks before any other exit would lose what was typed. */
+export function FormExit({ submission: { isDirty, isSaved } }: { submission: Submission }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isDirty && !isSaved, ({ data }) => setHeldExit(data.action));
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  if (!heldExit) return null;
+  return (
+    <Dialog
+      visible
+      title={t('inputs.leave.title')}
+      confirm={{
+        label: t('inputs.leave.discard'),
+        tone: 'danger',
+        onPress: () => navigation.dispatch(heldExit),
+      }}
+      cancelLabel={t('inputs.leave.stay')}
+      onDismiss={() => setHeldExit(null)}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { ProgressListener } from '../../uploads/sendUpload';
+import { showRefusedFields } from './refusedFields';
+
+/** Checks a form and saves it. Whatever fails, its values stay as they were typed. */
+export function useSubmission<Values extends FieldValues, Parsed>(
+  form: UseFormReturn<Values, unknown, Parsed>,
+  save: (values: Parsed, onProgress: ProgressListener) => Promise<unknown>,
+) {
+  const [failure, setFailure] = useState<unknown>(null);
+  const [sentShare, setSentShare] = useState<number | null>(null);
+  const saving = useMutation({
+    mutationFn: (values: Parsed) => save(values, setSentShare),
+    onError: (error) => setFailure(showRefusedFields(form, error) ? null : error),
+    onSettled: () => setSentShare(null),
+  });
+  const { isDirty, isSubmitted, errors } = form.formState;
+  const dismissFailure = () => setFailure(null);
+
+  return {
+    submit: () => {
+      if (saving.isPending) return;
+      dismissFailure();
+      void form.handleSubmit((values) => saving.mutate(values))();
+    },
+    isSaving: saving.isPending,
+    isSaved: saving.isSuccess,
+    isDirty,
+    hasRefusedFields: isSubmitted && Object.keys(errors).length > 0,
+    /** A failure that belongs to no field. */
+    failure,
+    dismissFailure,
+    /** How much of a file has left, while one is being sent. */
+    sentShare,
+  };
+}
+
+export type Submission = ReturnType<typeof useSubmission>;

@@ -1,0 +1,37 @@
+import { MINUTES_PER_DAY, type Slot } from '@releve/core';
+import { Duration } from 'luxon';
+
+/** The API counts from Sunday, but a French week starts on Monday. */
+export const WEEK = [1, 2, 3, 4, 5, 6, 0] as const;
+export type Weekday = (typeof WEEK)[number];
+
+const DAY_KEYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
+export const nameKeyOf = (weekday: Weekday) => `availability.weekdays.${DAY_KEYS[weekday]}` as const;
+
+type Hours = Omit<Slot, 'weekday'>;
+
+export const hoursOn = (weekday: Weekday, slots: readonly Slot[]): Hours[] =>
+  slots
+    .filter((slot) => slot.weekday === weekday)
+    .map(({ startMin, endMin }) => ({ startMin, endMin }))
+    .sort((a, b) => a.startMin - b.startMin);
+
+/** The week, once these days have these hours and no others. */
+export const withHoursOn = (weekdays: readonly number[], hours: readonly Hours[], slots: readonly Slot[]) => [
+  ...slots.filter((slot) => !weekdays.includes(slot.weekday)),
+  ...weekdays.flatMap((weekday) => hours.map((range) => ({ weekday, ...range }))),
+];
+
+export const EXTENTS = ['allDay', 'someHours', 'never'] as const;
+
+export function extentOf([first, ...others]: readonly Record<keyof Hours, number | null>[]) {
+  if (!first) return 'never';
+  return others.length === 0 && first.startMin === 0 && first.endMin === MINUTES_PER_DAY
+    ? 'allDay'
+    : 'someHours';
+}
+
+const clock = (minutes: number) =>
+  Duration.fromObject({ minutes }, { numberingSystem: 'latn' }).toFormat('hh:mm');
+
+export const rangeText = ({ startMin, endMin }: Hours) => `${clock(startMin)}–${clock(endMin)}`;

@@ -1,0 +1,32 @@
+import type { Certification } from '@releve/core';
+import { useTranslation } from 'react-i18next';
+import { FormExit } from '../../components/form/FormExit';
+import { SubmitBar } from '../../components/form/SubmitBar';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import type { StackProps } from '../../navigation/routes';
+import { useMe } from '../../stores/session';
+import { CertificationFields } from './CertificationFields';
+import { useCertificationForm } from './useCertificationForm';
+
+/** A renewal has a new expiry date, whereas a rejected certification usually needs only a better document. */
+const carriedOver = ({ discipline, number, issuer, expiresOn, status }: Certification) => ({
+  disciplines: [discipline],
+  number,
+  issuer,
+  expiresOn: status === 'rejected' ? expiresOn : undefined,
+});
+
+export function CertificationNewScreen({ route }: StackProps<'CertificationNew'>) {
+  const { t } = useTranslation();
+  const replaced = useMe().certifications.find(({ id }) => id === route.params?.replacedId);
+  const { control, submission } = useCertificationForm(replaced ? carriedOver(replaced) : {});
+  return (
+    <ScrollScreen
+      title={t('certifications.add')}
+      footer={<SubmitBar label={t('certifications.form.submit')} submission={submission} />}
+    >
+      <CertificationFields control={control} />
+      <FormExit submission={submission} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import { REQUEST_SEGMENTS, type RequestDetail } from '@releve/core';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { myRequestsQuery } from '../../api/myClasses';
+import { Blank } from '../../components/Blank';
+import { Button } from '../../components/Button';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import type { TabProps } from '../../navigation/routes';
+import { CancelAction } from '../Request/CancelAction';
+import { ClassCard } from '../Request/ClassCard';
+import { OtherParty } from '../Request/OtherParty';
+import { StatusPill } from '../Request/StatusPill';
+import { PostedBanner } from './PostedBanner';
+
+export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) {
+  const { t } = useTranslation();
+  const { segment = 'open', postedId, alertedCount } = route.params ?? {};
+  const query = useInfiniteQuery(myRequestsQuery(segment));
+  const forgetPost = () => navigation.setParams({ postedId: undefined, alertedCount: undefined });
+
+  const renderRequest = (request: RequestDetail) => (
+    <ClassCard card={request} status={<StatusPill request={request} />}>
+      {request.substitute && <OtherParty request={request} />}
+      <CancelAction request={request} />
+      <Button
+        kind="text"
+        label={t('myClasses.postAgain')}
+        onPress={() => navigation.navigate('Post', { repeatId: request.id })}
+      />
+    </ClassCard>
+  );
+
+  return (
+    <Screen title={t('myClasses.requestsTitle')}>
+      <PagedList
+        query={query}
+        renderItem={renderRequest}
+        header={
+          <>
+            <Segments
+              label={t('myClasses.requestsTitle')}
+              options={REQUEST_SEGMENTS.map((value) => ({ value, label: t(`myClasses.segments.${value}`) }))}
+              value={segment}
+              onChange={(chosen) => navigation.setParams({ segment: chosen })}
+            />
+            {postedId !== undefined && segment === 'open' && (
+              <PostedBanner postedId={postedId} alertedCount={alertedCount} onDismiss={forgetPost} />
+            )}
+          </>
+        }
+        empty={
+          <Blank
+            icon="requests"
+            title={t(`myClasses.noRequests.${segment}`)}
+            message={t('myClasses.noRequestsHint')}
+          >
+            <Button label={t('myClasses.post')} onPress={() => navigation.navigate('Post')} />
+          </Blank>
+        }
+      />
+    </Screen>
+  );
+}

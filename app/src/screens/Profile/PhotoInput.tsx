@@ -1,0 +1,49 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { InputFrame, type InputProps } from '../../components/form/InputFrame';
+import { useMe } from '../../stores/session';
+import { corners, space } from '../../theme';
+import { pickPhoto } from '../../uploads/pickers';
+import type { Upload } from '../../uploads/upload';
+import { usePicking } from '../../uploads/usePicking';
+
+const SIZE = 64;
+
+/** The value is a new photo, or null to keep the profile's. */
+export function PhotoInput({ value, onChange, error, ...frame }: InputProps<Upload | null>) {
+  const { t } = useTranslation();
+  const { profile, email } = useMe();
+  const { pick, isPicking, fault } = usePicking(onChange);
+  return (
+    <InputFrame {...frame} error={fault ?? error}>
+      <View style={styles.row}>
+        {value ? (
+          <Image accessibilityLabel={value.name} source={{ uri: value.uri }} style={styles.preview} />
+        ) : (
+          <Avatar name={profile?.firstName ?? email} photoUrl={profile?.photoUrl ?? null} size={SIZE} />
+        )}
+        <View style={styles.action}>
+          {value ? (
+            <Button icon="close" label={t('profile.dropPhoto')} onPress={() => onChange(null)} />
+          ) : (
+            <Button
+              icon="camera"
+              label={t('uploads.choosePhoto')}
+              busy={isPicking}
+              onPress={() => pick(pickPhoto)}
+            />
+          )}
+        </View>
+      </View>
+    </InputFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  preview: { width: SIZE, height: SIZE, borderRadius: corners.round },
+  action: { flexShrink: 1 },
+});

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { FormExit } from '../../components/form/FormExit';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { useMe } from '../../stores/session';
+import { ProfileFields } from './ProfileFields';
+import { ProfileFooter } from './ProfileFooter';
+import { useProfileForm } from './useProfileForm';
+
+export function ProfileEditScreen() {
+  const { t } = useTranslation();
+  const form = useProfileForm();
+  return (
+    <ScrollScreen
+      title={t(useMe().profile ? 'profile.editTitle' : 'profile.setupTitle')}
+      footer={<ProfileFooter label={t('common.save')} form={form} />}
+    >
+      <ProfileFields control={form.control} />
+      <FormExit submission={form.submission} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { signOut } from '../../api/session';
+import { Button } from '../../components/Button';
+import { SubmitBar } from '../../components/form/SubmitBar';
+import { TextField } from '../../components/form/TextField';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useMe } from '../../stores/session';
+import { CertificationFields } from '../Certifications/CertificationFields';
+import { useCertificationForm } from '../Certifications/useCertificationForm';
+import { FreshCodePrompt } from '../Settings/FreshCodePrompt';
+import { ProfileFields } from './ProfileFields';
+import { ProfileFooter } from './ProfileFooter';
+import { useProfileForm, type ProfileForm } from './useProfileForm';
+
+interface Props {
+  onDone: () => void;
+}
+
+function ProfileStep({ form }: { form: ProfileForm }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen
+      title={t('profile.setupTitle')}
+      footer={<ProfileFooter label={t('profile.continue')} form={form} />}
+    >
+      <SectionTitle title={t('profile.aboutYou')} aside={t('profile.step', { step: 1 })} />
+      <ProfileFields control={form.control} />
+
+      <SectionTitle title={t('settings.account')} aside={useMe().email} />
+      <TextField
+        control={form.control}
+        name="password"
+        label={t('profile.password')}
+        hint={`${t('password.rule')} ${t('profile.passwordHint')}`}
+        secureTextEntry
+        autoComplete="new-password"
+      />
+      <Button kind="text" label={t('common.signOut')} onPress={signOut} />
+      <FreshCodePrompt submission={form.submission} />
+    </ScrollScreen>
+  );
+}
+
+function CertificationStep({ onDone }: Props) {
+  const { t } = useTranslation();
+  const { control, submission } = useCertificationForm({ disciplines: useMe().profile?.disciplines });
+  useEffect(() => {
+    if (submission.isSaved) onDone();
+  }, [submission.isSaved, onDone]);
+
+  return (
+    <ScrollScreen
+      title={t('profile.setupTitle')}
+      footer={
+        <>
+          <SubmitBar label={t('certifications.form.submit')} submission={submission} />
+          <Button kind="text" label={t('profile.later')} disabled={submission.isSaving} onPress={onDone} />
+        </>
+      }
+    >
+      <SectionTitle title={t('profile.certificationStep')} aside={t('profile.step', { step: 2 })} />
+      <CertificationFields control={control} />
+    </ScrollScreen>
+  );
+}
+
+/** The profile is saved before the document is asked for, so a slow or failed upload costs nothing else. */
+export function ProfileSetupScreen({ onDone }: Props) {
+  const form = useProfileForm();
+  return form.submission.isSaved ? <CertificationStep onDone={onDone} /> : <ProfileStep form={form} />;
+}

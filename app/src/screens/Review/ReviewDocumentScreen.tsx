@@ -1,0 +1,78 @@
+import { dayText, type PendingCertification } from '@releve/core';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { reviewQueueQuery } from '../../api/certifications';
+import { Banner } from '../../components/Banner';
+import { Blank } from '../../components/Blank';
+import { Button } from '../../components/Button';
+import { DisciplinePill } from '../../components/DisciplinePill';
+import { Failure } from '../../components/Failure';
+import { Loading } from '../../components/Loading';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { FactRow, RowGroup } from '../../components/Rows';
+import { Screen } from '../../components/Screen';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import type { StackProps } from '../../navigation/routes';
+import { useLocale } from '../../stores/language';
+import { useMe } from '../../stores/session';
+import { DocumentView } from '../../uploads/DocumentView';
+import { fullName } from '../../utils/fullName';
+import { Verdict } from './Verdict';
+
+function Application({ pending, onReviewed }: { pending: PendingCertification; onReviewed: () => void }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const isOwn = useMe().profile?.id === pending.profileId;
+  return (
+    <ScrollScreen
+      title={fullName(pending.applicant)}
+      footer={
+        isOwn ? (
+          <Banner tone="neutral" message={t('review.own')} />
+        ) : (
+          <Verdict pending={pending} onReviewed={onReviewed} />
+        )
+      }
+    >
+      <OfflineBanner />
+      <RowGroup>
+        <FactRow label={t('review.discipline')}>
+          <DisciplinePill discipline={pending.discipline} />
+        </FactRow>
+        <FactRow label={t('review.number')}>{pending.number}</FactRow>
+        <FactRow label={t('certifications.form.issuer')}>{pending.issuer}</FactRow>
+        <FactRow label={t('review.expiry')}>{dayText(pending.expiresOn, locale, 'withYear')}</FactRow>
+      </RowGroup>
+      <DocumentView fileUrl={pending.fileUrl} fileType={pending.fileType} />
+    </ScrollScreen>
+  );
+}
+
+export function ReviewDocumentScreen({ navigation, route }: StackProps<'ReviewDocument'>) {
+  const { t } = useTranslation();
+  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery(reviewQueueQuery);
+  const pending = data?.find(({ id }) => id === route.params.id);
+  const backToQueue = () => navigation.popTo('ReviewQueue');
+
+  // Opened by its address, the certification may lie beyond the first page of the queue.
+  const isFurtherDown = !pending && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (isFurtherDown) void fetchNextPage();
+  }, [isFurtherDown, fetchNextPage, data]);
+
+  if (pending) return <Application key={pending.id} pending={pending} onReviewed={backToQueue} />;
+  return (
+    <Screen title={t('review.documentTitle')}>
+      {isFetching || isFurtherDown ? (
+        <Loading />
+      ) : error ? (
+        <Failure error={error} onRetry={refetch} />
+      ) : (
+        <Blank icon="verified" title={t('review.gone')} message={t('review.goneHint')}>
+          <Button label={t('review.backToQueue')} onPress={backToQueue} />
+        </Blank>
+      )}
+    </Screen>
+  );
+}

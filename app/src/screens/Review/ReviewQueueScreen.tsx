@@ -1,0 +1,45 @@
+import type { PendingCertification } from '@releve/core';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { reviewQueueQuery } from '../../api/certifications';
+import { Blank } from '../../components/Blank';
+import { Card } from '../../components/Card';
+import { DisciplinePill } from '../../components/DisciplinePill';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import type { StackProps } from '../../navigation/routes';
+import { useLocale } from '../../stores/language';
+import { usePalette } from '../../theme';
+import { fullName } from '../../utils/fullName';
+import { momentText } from '../../utils/momentText';
+
+export function ReviewQueueScreen({ navigation }: StackProps<'ReviewQueue'>) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const palette = usePalette();
+  const query = useInfiniteQuery(reviewQueueQuery);
+
+  const renderPending = ({ id, applicant, discipline, issuer, createdAt }: PendingCertification) => (
+    <Card
+      edge={palette.disciplines[discipline]}
+      onPress={() => navigation.navigate('ReviewDocument', { id })}
+    >
+      <Text variant="subheading">{fullName(applicant)}</Text>
+      <DisciplinePill discipline={discipline} />
+      <Text variant="small" ink="muted">
+        {`${issuer}\n${t('review.sent', { moment: momentText(createdAt, locale) })}`}
+      </Text>
+    </Card>
+  );
+
+  return (
+    <Screen title={t('review.title')}>
+      <PagedList
+        query={query}
+        renderItem={renderPending}
+        empty={<Blank icon="verified" title={t('review.empty')} message={t('review.emptyHint')} />}
+      />
+    </Screen>
+  );
+}

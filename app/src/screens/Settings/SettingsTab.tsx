@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { signOut } from '../../api/session';
+import { LanguagePicker } from '../../components/LanguagePicker';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { LinkRow, RowGroup } from '../../components/Rows';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { SectionTitle } from '../../components/SectionTitle';
+import type { TabProps } from '../../navigation/routes';
+import { useMe } from '../../stores/session';
+import { AlertSwitches } from './AlertSwitches';
+import { DeleteAccountRow } from './DeleteAccountRow';
+import { IdentityCard } from './IdentityCard';
+
+export function SettingsTab({ navigation }: TabProps<'Settings'>) {
+  const { t } = useTranslation();
+  const { profile, role, hasPassword } = useMe();
+  return (
+    <ScrollScreen title={t('tabs.Settings')}>
+      <OfflineBanner />
+      <IdentityCard />
+
+      <RowGroup>
+        {role === 'reviewer' && (
+          <LinkRow
+            icon="verified"
+            label={t('review.title')}
+            onPress={() => navigation.navigate('ReviewQueue')}
+          />
+        )}
+        <LinkRow
+          icon="person"
+          label={t(profile ? 'profile.editTitle' : 'common.createProfile')}
+          onPress={() => navigation.navigate('ProfileEdit')}
+        />
+        {profile && (
+          <LinkRow
+            icon="clock"
+            label={t('availability.title')}
+            detail={t(profile.available ? 'settings.available' : 'settings.unavailable')}
+            onPress={() => navigation.navigate('Availability')}
+          />
+        )}
+        {profile && (
+          <LinkRow
+            icon="certificate"
+            label={t('certifications.title')}
+            onPress={() => navigation.navigate('Certifications')}
+          />
+        )}
+      </RowGroup>
+
+      <SectionTitle title={t('common.language')} />
+      <LanguagePicker />
+
+      {profile && <AlertSwitches profile={profile} />}
+
+      <SectionTitle title={t('settings.account')} />
+      <RowGroup>
+        <LinkRow
+          icon="password"
+          label={t('password.title')}
+          value={t(hasPassword ? 'password.set' : 'password.notSet')}
+          onPress={() => navigation.navigate('Password')}
+        />
+        <LinkRow
+          icon="info"
+          label={t('settings.credits.title')}
+          onPress={() => navigation.navigate('Credits')}
+        />
+        <LinkRow icon="signOut" label={t('common.signOut')} onPress={signOut} />
+        <DeleteAccountRow />
+      </RowGroup>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { Certification } from '@releve/core';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { useEffect, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { downloadDocument } from '../api/certifications';
+import { Banner } from '../components/Banner';
+import { Blank } from '../components/Blank';
+import { Button } from '../components/Button';
+import { Failure } from '../components/Failure';
+import { Loading } from '../components/Loading';
+import { corners, themedStyles } from '../theme';
+import { discardCopy, keepCopy } from './localCopy';
+import { viewer } from './viewer';
+
+type Props = Pick<Certification, 'fileUrl' | 'fileType'>;
+
+// The server turns every picture into a JPEG.
+const MIME_TYPES = { image: 'image/jpeg', pdf: 'application/pdf' };
+
+/** Someone's papers stay on the device only for as long as they are on screen. */
+function useLocalCopy({ fileUrl, fileType }: Props) {
+  const query = useQuery({
+    queryKey: ['document', fileUrl, useId()],
+    queryFn: async ({ signal }) => keepCopy(await downloadDocument(fileUrl, signal), MIME_TYPES[fileType]),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const { data: uri } = query;
+  useEffect(() => (uri === undefined ? undefined : () => discardCopy(uri)), [uri]);
+  return query;
+}
+
+export function DocumentView(file: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { data: uri, error, isFetching, refetch } = useLocalCopy(file);
+  const { Frame, openOutside } = viewer;
+  const opening = useMutation({ mutationFn: openOutside });
+  if (uri === undefined) return isFetching ? <Loading /> : <Failure error={error} onRetry={refetch} />;
+
+  const label = t('uploads.document');
+  // Where no other app can enlarge a picture, the frame does.
+  const isPlainPicture = file.fileType === 'image' && openOutside !== undefined;
+  return (
+    <>
+      {isPlainPicture ? (
+        <Image
+          accessibilityLabel={label}
+          source={{ uri }}
+          cachePolicy="none"
+          contentFit="contain"
+          style={styles.page}
+        />
+      ) : Frame ? (
+        <View style={styles.page}>
+          <Frame uri={uri} label={label} />
+        </View>
+      ) : (
+        <Blank icon="document" title={t('uploads.opensElsewhere')} />
+      )}
+      {openOutside && (
+        <Button
+          icon="document"
+          label={t('uploads.openDocument')}
+          busy={opening.isPending}
+          onPress={() => opening.mutate({ uri, mimeType: MIME_TYPES[file.fileType] })}
+        />
+      )}
+      {opening.isError && <Banner tone="danger" message={t('uploads.noViewer')} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: {
+    flexGrow: 1,
+    minHeight: 320,
+    overflow: 'hidden',
+    borderRadius: corners.control,
+    backgroundColor: palette.surface,
+  },
+}));
