@@ -1,0 +1,58 @@
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import * as welcome from '../../app/src/i18n/strings/welcome';
+import { launchService, type Service } from './service';
+
+interface PhoneOptions extends Pick<
+  BrowserContextOptions,
+  'locale' | 'colorScheme' | 'viewport' | 'timezoneId'
+> {
+  path?: string;
+  /** Runs before the app loads, to intercept its traffic or its clock. */
+  prepare?: (page: Page) => Promise<unknown>;
+}
+
+interface Fixtures {
+  /** A real server on an empty database. */
+  service: Service;
+  /** A phone of its own, signed in with a mailed code through the Welcome screen. */
+  openAs: (person: { email: string }, options?: PhoneOptions) => Promise<Page>;
+}
+
+export async function signIn(page: Page, service: Pick<Service, 'codeAfter'>, email: string, locale = 'en') {
+  const words = locale.startsWith('fr') ? welcome.fr : welcome.en;
+  await page.getByRole('textbox', { name: words.email }).fill(email);
+  const code = await service.codeAfter(email, () =>
+    page.getByRole('button', { name: words.sendCode }).click(),
+  );
+  const codeField = page.getByRole('textbox', { name: words.code });
+  await codeField.fill(code);
+  await page.getByRole('button', { name: words.signIn, exact: true }).click();
+  await codeField.waitFor({ state: 'detached' });
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  service: async ({}, use) => {
+    const service = await launchService();
+    await use(service);
+    await service.stop('SIGKILL');
+  },
+
+  openAs: async ({ browser, service }, use) => {
+    const pages: Page[] = [];
+    const crashes: Error[] = [];
+    await use(async ({ email }, { path = '/', prepare, ...device } = {}) => {
+      const page = await (await browser.newContext({ baseURL: service.url, ...device })).newPage();
+      pages.push(page);
+      page.on('pageerror', (error) => crashes.push(error));
+      await prepare?.(page);
+      await page.goto(path);
+      await signIn(page, service, email, device.locale);
+      return page;
+    });
+    for (const page of pages) await page.context().close();
+    expect(crashes, 'uncaught errors in the app').toEqual([]);
+  },
+});
+
+export { expect };

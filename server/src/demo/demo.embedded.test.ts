@@ -1,0 +1,28 @@
+import { readdirSync } from 'node:fs';
+import { expect, it, onTestFinished } from 'vitest';
+import { clientOf, clientWith } from '../../test/client';
+import { listeningUrl, spawnCommand } from '../../test/processes';
+import { SAMPLE_PASSWORD } from './samples';
+
+it("serves the samples, and leaves the operator's data and mail settings alone", async () => {
+  const demo = spawnCommand(['demo'], { DATABASE_URL: 'not a URL', SMTP_URL: 'not a URL' });
+  onTestFinished(() => demo.stop());
+  const url = await listeningUrl(demo);
+  const signIn = async (email) => {
+    const { body } = await clientOf(url).post('/auth/signin', { email, password: SAMPLE_PASSWORD });
+    return clientWith(url, body.accessToken);
+  };
+
+  const inParis = await signIn('b@example.org');
+  const { items } = (await inParis.get('/requests')).body;
+  expect(items.length).toBeGreaterThan(15);
+  expect((await inParis.post(`/requests/${items[0].id}/claim`)).body.myCover).toBe(true);
+
+  const inLyon = await signIn('pending@example.org');
+  const [nearLyon] = (await inLyon.get('/requests')).body.items;
+  expect((await inLyon.get(`/requests/${nearLyon.id}`)).body.coverBlock).toBe('not_verified');
+
+  const reviewer = await signIn('reviewer@example.org');
+  expect((await reviewer.get('/review/certifications')).body.items).toHaveLength(2);
+  expect(readdirSync(demo.dataDir)).toEqual([]);
+});
