@@ -48,8 +48,15 @@ export const instantSchema = z.union(
   orRequired(),
 );
 
-export const latitudeSchema = z.number(orRequired()).min(-90, 'out_of_range').max(90, 'out_of_range');
-export const longitudeSchema = z.number(orRequired()).min(-180, 'out_of_range').max(180, 'out_of_range');
+const degreesSchema = (limit: number) =>
+  z
+    .number(orRequired())
+    .min(-limit, 'out_of_range')
+    .max(limit, 'out_of_range')
+    // PostgreSQL raises an error when haversine squares a number as small as 1e-200.
+    .overwrite((degrees) => (Math.abs(degrees) < 1e-9 ? 0 : degrees));
+export const latitudeSchema = degreesSchema(90);
+export const longitudeSchema = degreesSchema(180);
 export const radiusKmSchema = integerSchema(LIMITS.radiusKm);
 export const localeSchema = z.enum(LOCALES, orRequired());
 

@@ -26,44 +26,65 @@ const manyRequests = { response: { 200: pageSchema(requestDetailSchema) } };
 export const requestRoutes: Routes = (app, { services }, done) => {
   app.get(
     '/requests',
-    { schema: { querystring: browseQuerySchema, response: { 200: pageSchema(cardSchema) } } },
+    {
+      schema: {
+        summary: 'Open classes near my base',
+        querystring: browseQuerySchema,
+        response: { 200: pageSchema(cardSchema) },
+      },
+    },
     ({ viewer, query }) => browseRequests(services, instructorOf(viewer), query),
   );
 
   app.post(
     '/requests',
-    { schema: { body: newRequestSchema, response: { 200: postedRequestSchema, 201: postedRequestSchema } } },
+    {
+      schema: {
+        summary: 'Post a class that needs cover',
+        body: newRequestSchema,
+        response: { 200: postedRequestSchema, 201: postedRequestSchema },
+      },
+    },
     async ({ viewer, body }, reply) => {
       const { created, request } = await postRequest(services, instructorOf(viewer), body);
       return reply.code(created ? 201 : 200).send(request);
     },
   );
 
-  app.get('/requests/:id', { schema: oneRequest }, ({ viewer, params }) =>
-    showRequest(services, instructorOf(viewer), params.id),
+  app.get(
+    '/requests/:id',
+    { schema: { summary: 'A class, in any status', ...oneRequest } },
+    ({ viewer, params }) => showRequest(services, instructorOf(viewer), params.id),
   );
 
-  app.post('/requests/:id/claim', { schema: oneRequestAsSeen }, ({ viewer, params, query }) =>
-    claimRequest(services, instructorOf(viewer), params.id, query.version),
+  app.post(
+    '/requests/:id/claim',
+    { schema: { summary: 'Cover a class', ...oneRequestAsSeen } },
+    ({ viewer, params, query }) => claimRequest(services, instructorOf(viewer), params.id, query.version),
   );
 
-  app.post('/requests/:id/withdraw', { schema: oneRequestAsSeen }, ({ viewer, params, query }) =>
-    withdrawFromRequest(services, instructorOf(viewer), params.id, query.version),
+  app.post(
+    '/requests/:id/withdraw',
+    { schema: { summary: 'Withdraw from a class that I cover', ...oneRequestAsSeen } },
+    ({ viewer, params, query }) =>
+      withdrawFromRequest(services, instructorOf(viewer), params.id, query.version),
   );
 
-  app.post('/requests/:id/cancel', { schema: oneRequest }, ({ viewer, params }) =>
-    cancelRequest(services, instructorOf(viewer), params.id),
+  app.post(
+    '/requests/:id/cancel',
+    { schema: { summary: 'Cancel my request', ...oneRequest } },
+    ({ viewer, params }) => cancelRequest(services, instructorOf(viewer), params.id),
   );
 
   app.get(
     '/me/requests',
-    { schema: { ...manyRequests, querystring: myRequestsQuerySchema } },
+    { schema: { summary: 'The classes that I posted', querystring: myRequestsQuerySchema, ...manyRequests } },
     ({ viewer, query }) => listMyClasses(services, instructorOf(viewer), `${query.segment} requests`, query),
   );
 
   app.get(
     '/me/covers',
-    { schema: { ...manyRequests, querystring: myCoversQuerySchema } },
+    { schema: { summary: 'The classes that I cover', querystring: myCoversQuerySchema, ...manyRequests } },
     ({ viewer, query }) => listMyClasses(services, instructorOf(viewer), `${query.when} covers`, query),
   );
 
