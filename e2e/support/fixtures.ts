@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
-import * as welcome from '../../app/src/i18n/strings/welcome';
 import { launchService, type Service } from './service';
+import { stringsIn } from './strings';
 
 interface PhoneOptions extends Pick<
   BrowserContextOptions,
@@ -19,7 +19,7 @@ interface Fixtures {
 }
 
 export async function signIn(page: Page, service: Pick<Service, 'codeAfter'>, email: string, locale = 'en') {
-  const words = locale.startsWith('fr') ? welcome.fr : welcome.en;
+  const words = stringsIn(locale.startsWith('fr') ? 'fr' : 'en').welcome;
   await page.getByRole('textbox', { name: words.email }).fill(email);
   const code = await service.codeAfter(email, () =>
     page.getByRole('button', { name: words.sendCode }).click(),
