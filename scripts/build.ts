@@ -7,6 +7,7 @@ import { build } from 'esbuild';
 import { glob } from 'tinyglobby';
 import manifest from '../package.json';
 import { EXPO_ENV, ROOT, run } from './programs';
+import { deriveTownTable } from './towns/table';
 
 const DIST = join(ROOT, 'dist');
 const NOT_SHIPPED = [
@@ -55,7 +56,12 @@ async function buildWeb() {
   await rename(draft, join(DIST, 'web'));
 }
 
+async function buildTowns() {
+  await writeFile(join(DIST, 'towns.json'), JSON.stringify(deriveTownTable()));
+}
+
 const TARGETS = [
+  { name: 'towns', output: 'towns.json', sources: ['scripts/towns', 'server/src/geo'], build: buildTowns },
   { name: 'server', output: 'cli.js', sources: ['core', 'server'], build: buildServer },
   { name: 'web', output: 'web/index.html', sources: ['core', 'app'], build: buildWeb },
 ];

@@ -162,6 +162,18 @@ CREATE TABLE "withdrawals" (
 	CONSTRAINT "withdrawals_profile_id_request_id_pk" PRIMARY KEY("profile_id","request_id")
 );
 --> statement-breakpoint
+CREATE TABLE "streets" (
+	"commune" text NOT NULL,
+	"city" text NOT NULL,
+	"postcode" text NOT NULL,
+	"name" text NOT NULL,
+	"terms" text collate "C" NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"numbers" jsonb NOT NULL,
+	CONSTRAINT "streets_commune_name_city_postcode_pk" PRIMARY KEY("commune","name","city","postcode")
+);
+--> statement-breakpoint
 ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_counts" ADD CONSTRAINT "alert_counts_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -204,4 +216,5 @@ CREATE INDEX "requests_by_requester" ON "requests" USING btree ("requester_id","
 CREATE INDEX "requests_cancelled_by_requester" ON "requests" USING btree ("requester_id","starts_at","id") WHERE "requests"."status" = 'cancelled';--> statement-breakpoint
 CREATE INDEX "requests_by_posting" ON "requests" USING btree ("requester_id","created_at");--> statement-breakpoint
 CREATE INDEX "requests_by_substitute" ON "requests" USING btree ("substitute_id","starts_at","id") WHERE "requests"."substitute_id" is not null;--> statement-breakpoint
-CREATE INDEX "requests_open_by_start" ON "requests" USING btree ("starts_at") WHERE "requests"."status" = 'open';
+CREATE INDEX "requests_open_by_start" ON "requests" USING btree ("starts_at") WHERE "requests"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "streets_by_terms" ON "streets" USING btree ("terms","commune");

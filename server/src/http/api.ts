@@ -2,6 +2,7 @@ import { accountRoutes, signInRoutes } from '../accounts/routes';
 import { alertRoutes } from '../alerts/routes';
 import { certificationRoutes } from '../certifications/routes';
 import { fileRoutes } from '../files/routes';
+import { geoRoutes } from '../geo/routes';
 import { profileRoutes } from '../profiles/routes';
 import { requestRoutes } from '../requests/routes';
 import { healthRoutes } from './health';
@@ -15,6 +16,7 @@ export const SUBJECTS: Routes[] = [
   profileRoutes,
   certificationRoutes,
   fileRoutes,
+  geoRoutes,
   requestRoutes,
   alertRoutes,
 ];

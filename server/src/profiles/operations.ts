@@ -6,7 +6,7 @@ import { deleteFile, insertFile } from '../files/repository';
 import { publish } from '../realtime/events';
 import type { Services } from '../services';
 import { readMe } from './me';
-import { holdAccount, insertProfile, lockProfile, replaceSlots, updateProfile } from './repository';
+import { insertProfile, lockProfile, replaceSlots, updateProfile } from './repository';
 import { mergeSlots } from './slots';
 
 /** Makes a change, tells the account's other devices, and answers with the account as it now is. */
@@ -24,7 +24,6 @@ async function changeMe(
 
 export const saveProfile = (services: Services, viewer: Viewer, edit: ProfileEdit) =>
   changeMe(services, viewer, async (tx) => {
-    await holdAccount(tx, viewer.userId);
     const newId = await insertProfile(tx, { ...edit, userId: viewer.userId, createdAt: services.now() });
     await (newId ? replaceSlots(tx, newId, WHOLE_WEEK) : updateProfile(tx, viewer.userId, edit));
   });

@@ -54,12 +54,6 @@ export async function findAccount(queries: Queries, userId: string) {
   return account;
 }
 
-/** Holds off a deletion of the account, where there may be no profile to lock yet. */
-export async function holdAccount(tx: Queries, userId: string): Promise<void> {
-  const [held] = await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('key share');
-  if (!held) throw accountGone();
-}
-
 /** The new profile's id, or undefined when the account already has one. */
 export async function insertProfile(tx: Queries, profile: NewProfile): Promise<string | undefined> {
   const [inserted] = await tx

@@ -1,0 +1,38 @@
+import { placeSchema, resolveQuerySchema, suggestionsSchema, suggestQuerySchema } from '@releve/core';
+import type { Routes } from '../http/routes';
+import { resolveAddress } from './resolve';
+import { suggestPlaces } from './suggest';
+
+const config = { access: 'account' } as const;
+
+export const geoRoutes: Routes = (app, { services }, done) => {
+  const { queries } = services.database;
+
+  app.get(
+    '/geo/suggest',
+    {
+      config,
+      schema: {
+        summary: 'Places for an address being typed',
+        querystring: suggestQuerySchema,
+        response: { 200: suggestionsSchema },
+      },
+    },
+    async ({ viewer, query }) => ({ items: await suggestPlaces(queries, query.q, viewer.instructor?.base) }),
+  );
+
+  app.get(
+    '/geo/resolve',
+    {
+      config,
+      schema: {
+        summary: 'The place of an address',
+        querystring: resolveQuerySchema,
+        response: { 200: placeSchema },
+      },
+    },
+    ({ viewer, query }) => resolveAddress(queries, query.address, viewer.instructor?.base),
+  );
+
+  done();
+};

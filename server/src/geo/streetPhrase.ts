@@ -1,0 +1,52 @@
+import { COMPLEMENTS, NUMBER_SUFFIXES, STREET_TYPES } from './vocabulary';
+import { isSignificant, type Word } from './words';
+
+export interface HouseNumber {
+  digits: number;
+  /** "bis", "a", or nothing. */
+  suffix: string;
+}
+
+/** The street that someone typed, without the place name before it or the directions after. */
+export interface StreetPhrase {
+  number?: HouseNumber;
+  words: Word[];
+}
+
+export const houseNumberText = ({ digits, suffix }: HouseNumber) => `${digits} ${suffix}`.trim();
+
+const isStreetType = (word: Word | undefined) => word !== undefined && STREET_TYPES.has(word.text);
+
+/** The words by which a street is found. Its type goes last, since half of all streets begin with "rue". */
+export function streetTermsOf(words: Word[]): string[] {
+  const significant = words.filter(isSignificant);
+  const terms = significant.map(({ text }) => text);
+  return isStreetType(significant[0]) ? [...terms.slice(1), ...terms.slice(0, 1)] : terms;
+}
+
+/** Reads "12", "12bis", "12 bis" or "12 B" at `position`, and tells where the street's name starts. */
+function houseNumberAt(words: Word[], position: number) {
+  const [, digits, joined = ''] = /^(\d{1,5})([a-z]*)$/.exec(words[position]?.typed ?? '') ?? [];
+  if (digits === undefined) return undefined;
+  const next = words[position + 1]?.text ?? '';
+  const isSuffix = NUMBER_SUFFIXES.has(next) || (/^[a-z]$/.test(next) && isStreetType(words[position + 2]));
+  const suffix = joined || (isSuffix ? next : '');
+  return { number: { digits: Number(digits), suffix }, position, start: position + (isSuffix ? 2 : 1) };
+}
+
+function locate(words: Word[]): { number?: HouseNumber; start: number } {
+  const numbers = words.flatMap((_, position) => houseNumberAt(words, position) ?? []);
+  const numbered =
+    numbers.find(({ start }) => isStreetType(words[start])) ??
+    numbers.find(({ position }) => words[position]?.afterPause);
+  if (numbered) return numbered;
+  const typed = words.findIndex((word) => word.afterPause && isStreetType(word));
+  return { start: typed >= 0 ? typed : words.findLastIndex(({ afterPause }) => afterPause) };
+}
+
+export function streetPhraseOf(words: Word[]): StreetPhrase {
+  const { number, start } = locate(words);
+  const rest = words.slice(start);
+  const end = rest.findIndex((word, index) => index > 0 && (word.afterPause || COMPLEMENTS.has(word.text)));
+  return { number, words: end < 0 ? rest : rest.slice(0, end) };
+}

@@ -1,0 +1,45 @@
+import { LITTLE_WORDS, LONG_FORMS } from './vocabulary';
+
+export interface Word {
+  /** In lower case, without accents, and written out if it was abbreviated. */
+  text: string;
+  /** The same, but as short as it was typed: "mal" may also be the start of Malakoff. */
+  typed: string;
+  offset: number;
+  /** It opens the text, or follows a comma, a bracket or a spaced dash. */
+  afterPause: boolean;
+}
+
+// A postcode with a space, a range of house numbers, an ordinal with a space, or an ordinary word.
+const WORD = /\b\d\d \d{3}\b|\b\d{1,3}[-/]\d{1,3}\b|\b\d\d? (?:[eè]me|er)\b|[\p{L}\p{M}\p{N}]+/giu;
+const ORDINAL = /^0?(\d\d?)(?:i?eme?|ere?|e|st|nd|rd|th)$/;
+const PAUSE = /[,;:()]|\s[-–—]\s/;
+
+const plain = (word: string) =>
+  word
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}\s]|[-/].*/gu, '')
+    .replaceAll('œ', 'oe')
+    .replaceAll('æ', 'ae');
+
+export function wordsOf(text: string): Word[] {
+  let previousEnd = 0;
+  return Array.from(text.matchAll(WORD), ({ 0: word, index: offset }) => {
+    const afterPause = previousEnd === 0 || PAUSE.test(text.slice(previousEnd, offset));
+    previousEnd = offset + word.length;
+    const typed = plain(word);
+    return { text: LONG_FORMS.get(typed) ?? typed.replace(ORDINAL, '$1e'), typed, offset, afterPause };
+  });
+}
+
+export const isSignificant = (word: Word) => !LITTLE_WORDS.has(word.text);
+
+/** What two spellings of one name have in common. */
+export const keyOf = (words: Word[]) =>
+  words
+    .filter(isSignificant)
+    .map(({ text }) => text)
+    .join(' ');
+
+export const keyOfName = (name: string) => keyOf(wordsOf(name));
