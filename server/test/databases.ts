@@ -33,3 +33,14 @@ export async function emptyTables(database: Database) {
   const tables = (await tableNames(database)).map((name) => sql.identifier(name));
   await database.transaction((tx) => tx.execute(sql`truncate ${sql.join(tables, sql`, `)}`));
 }
+
+/** Every row of every table, as `table: row`. */
+export async function everyRow(database: Database) {
+  const lines = [];
+  for (const name of await tableNames(database)) {
+    const statement = sql`select stored::text as text from ${sql.identifier(name)} as stored order by 1`;
+    const rows = await rowsOf<{ text: string }>(database.queries, statement);
+    lines.push(...rows.map(({ text }) => `${name}: ${text}`));
+  }
+  return lines;
+}
