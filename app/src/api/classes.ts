@@ -16,5 +16,6 @@ export const fetchClass = (id: string, signal: AbortSignal) =>
 
 export type ClassAction = 'claim' | 'withdraw' | 'cancel';
 
-export const actOnClass = (id: string, action: ClassAction) =>
-  callApi<RequestDetail>({ method: 'POST', url: `${pathOf(id)}/${action}` });
+/** The version lets the server refuse a copy that was held up on the network until after a later change. */
+export const actOnClass = ({ id, version }: Card, action: ClassAction) =>
+  callApi<RequestDetail>({ method: 'POST', url: `${pathOf(id)}/${action}`, params: { version } });

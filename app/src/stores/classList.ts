@@ -1,4 +1,4 @@
-import { cardSchema, LIMITS } from '@releve/core';
+import { cardSchema, inZone, LIMITS } from '@releve/core';
 import { create } from 'zustand';
 import { fetchCards } from '../api/classes';
 import { listedCards } from '../live/classList';
@@ -11,7 +11,12 @@ export const useClassList = create(() => INITIAL_LIST_STATE);
 
 export const listSync = createListSync(useClassList, fetchCards);
 
-export const readStoredCards = () => readForAccount(STORED_AS, cardSchema.array());
+// Formatting throws on a start or a zone that it cannot read.
+const storedCardsSchema = cardSchema
+  .refine(({ startsAt, timeZone }) => inZone(startsAt, timeZone).isValid)
+  .array();
+
+export const readStoredCards = () => readForAccount(STORED_AS, storedCardsSchema);
 
 /** Keeps the first page for the next start. Only what the server has confirmed replaces it. */
 export function storeCards() {

@@ -6,10 +6,10 @@ import { UndoButton } from './UndoButton';
 export function CancelAction({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const now = useNow();
-  const { id, mine, status, substitute } = request;
+  const { mine, status, substitute } = request;
   if (!mine || status === 'cancelled' || status === 'expired' || hasStarted(request, now)) return null;
   const consequence = substitute
     ? t('request.cancel.covered', { name: substitute.firstName })
     : t('request.cancel.open');
-  return <UndoButton id={id} action="cancel" consequence={consequence} />;
+  return <UndoButton request={request} action="cancel" consequence={consequence} />;
 }

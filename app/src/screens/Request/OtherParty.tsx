@@ -5,6 +5,7 @@ import { Avatar } from '../../components/Avatar';
 import { DisciplinePill } from '../../components/DisciplinePill';
 import { Text } from '../../components/Text';
 import { space } from '../../theme';
+import { fullName } from '../../utils/fullName';
 import { LinkButton } from './LinkButton';
 import { mailUrl, phoneUrl } from './links';
 
@@ -17,7 +18,7 @@ export function OtherParty({ request }: { request: RequestDetail }) {
   const { contact } = request;
   const substitute = request.mine ? request.substitute : null;
   const person = substitute ?? request.requester;
-  const name = substitute ? `${substitute.firstName} ${substitute.lastName}` : person?.firstName;
+  const name = substitute ? fullName(substitute) : person?.firstName;
 
   return (
     <View style={styles.party}>

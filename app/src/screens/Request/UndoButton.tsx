@@ -1,3 +1,4 @@
+import type { RequestDetail } from '@releve/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -6,16 +7,16 @@ import { FailureBanner } from '../../components/FailureBanner';
 import { useClassAction } from './useClassAction';
 
 interface Props {
-  id: string;
+  request: RequestDetail;
   action: 'cancel' | 'withdraw';
   consequence: string;
 }
 
 /** Takes back a request or a cover, after asking: someone else is counting on it. */
-export function UndoButton({ id, action, consequence }: Props) {
+export function UndoButton({ request, action, consequence }: Props) {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
-  const undoing = useClassAction(id, action);
+  const undoing = useClassAction(request, action);
 
   function close() {
     setAsking(false);

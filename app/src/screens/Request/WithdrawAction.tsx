@@ -10,7 +10,7 @@ export function WithdrawAction({ request }: { request: RequestDetail }) {
   const now = useNow();
   if (standingOf(request, now) !== 'myCover' || hasStarted(request, now)) return null;
   return canWithdraw(request, now) ? (
-    <UndoButton id={request.id} action="withdraw" consequence={t('request.withdraw.message')} />
+    <UndoButton request={request} action="withdraw" consequence={t('request.withdraw.message')} />
   ) : (
     <Text variant="small" ink="muted">
       {t('request.withdraw.tooLate', { name: request.requester?.firstName })}

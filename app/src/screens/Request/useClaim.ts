@@ -19,7 +19,7 @@ interface FailedTap {
 
 /** A win is never assumed here: it shows only when the server's own description of the class says so. */
 export function useClaim(lesson: KnownClass, readAt: number) {
-  const action = useClassAction(lesson.id, 'claim');
+  const action = useClassAction(lesson, 'claim');
   const [failed, setFailed] = useState<FailedTap | null>(null);
   const [justTapped, setJustTapped] = useState(false);
 

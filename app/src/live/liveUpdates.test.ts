@@ -1,0 +1,262 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CLOSE_UNAUTHENTICATED, HEARTBEAT_MS, SECOND_MS } from '@releve/core';
+import { QueryObserver } from '@tanstack/react-query';
+import { heldAnswer, server, unreachable } from '../../test/fakeServer';
+import { covered, pageOf, pass, posted, stageLiveTests, startLive } from '../../test/liveStage';
+import { signInAs } from '../../test/render';
+import { sampleCard, sampleMe, sampleProfile } from '../../test/samples';
+import { queryClient } from '../api/queryClient';
+import { listSync, useClassList } from '../stores/classList';
+import { changeFilters, useFilters } from '../stores/filters';
+import { endSession, setMe } from '../stores/session';
+import { listedCards } from './classList';
+import { POLL_MS, RETRY_MS, SOCKET_PATIENCE_MS } from './listSync';
+import { SILENCE_LIMIT_MS } from './serverLink';
+
+const classNumber = (number: number, overrides = {}) =>
+  sampleCard({ id: `R${number}`, startsAt: `2027-06-15T1${number}:00:00.000Z`, ...overrides });
+const [R1, R2, R3, R4] = [1, 2, 3, 4].map((number) => classNumber(number));
+
+const listed = () => listedCards(useClassList.getState().list, new Date()).map(({ id }) => id);
+const serve = (answer) => server.on('GET /requests', answer);
+const fetches = () => server.calls('GET /requests');
+
+async function liveWith(...cards) {
+  serve(pageOf(cards));
+  const live = await startLive();
+  await live.connect();
+  return live;
+}
+
+stageLiveTests();
+beforeEach(() => signInAs());
+
+describe('the list', () => {
+  test('is fetched once, after the `ready` that names its radius', async () => {
+    serve(pageOf([R1]));
+    const { socket, say, ready } = await startLive();
+    socket.accept();
+    await say({ type: 'ready', radiusKm: 40 });
+    expect(fetches()).toHaveLength(0);
+
+    await ready();
+    await pass(SOCKET_PATIENCE_MS);
+    expect(socket.sent).toEqual([{ type: 'auth', token: 'access-1', radiusKm: 15 }]);
+    expect(fetches()).toHaveLength(1);
+    expect(listed()).toEqual(['R1']);
+  });
+
+  test('keeps what happened while a page was delayed', async () => {
+    const page = heldAnswer();
+    serve(page.answer);
+    const { connect, say } = await startLive();
+    await connect();
+    await say(covered('R1'), posted(R2));
+    page.give(pageOf([R1]));
+    await pass();
+
+    expect(listed()).toEqual(['R2']);
+  });
+
+  test('catches up on return to the foreground', async () => {
+    const { returnToForeground, connect } = await liveWith(R1);
+    serve(pageOf([R2]));
+    await returnToForeground();
+    await connect();
+
+    expect(listed()).toEqual(['R2']);
+  });
+
+  test('catches up when the socket dies silently, and trusts one whose heart beats', async () => {
+    const { socket, say, connect } = await liveWith(R1);
+    serve(pageOf([R2]));
+    for (let beat = 0; beat < 3; beat++) {
+      await pass(HEARTBEAT_MS);
+      await say({ type: 'heartbeat', now: new Date().toISOString() });
+    }
+    expect([socket.socketsMade, listed()]).toEqual([1, ['R1']]);
+
+    await pass(SILENCE_LIMIT_MS);
+    await connect();
+    expect([socket.socketsMade, listed()]).toEqual([2, ['R2']]);
+  });
+
+  test('ends on the last radius asked for, whatever order the answers come in', async () => {
+    const { ready } = await liveWith();
+    const answers = { 100: heldAnswer(), 5: heldAnswer(), 30: heldAnswer() };
+    serve(({ params }) => answers[params.radiusKm].answer);
+    for (const radiusKm of [100, 5, 30]) {
+      changeFilters({ radiusKm });
+      await ready();
+    }
+    const [near, middle, far] = [1, 20, 80].map((km, index) => classNumber(index, { distanceM: km * 1000 }));
+    answers[30].give(pageOf([near, middle]));
+    await pass();
+    answers[100].give(pageOf([near, middle, far]));
+    answers[5].give(pageOf([near]));
+    await pass();
+
+    expect(listed()).toEqual([near.id, middle.id]);
+  });
+
+  test('holds a class posted beyond the last page until paging reaches it', async () => {
+    serve(({ params }) => (params.cursor ? pageOf([R2, R3, R4]) : pageOf([R1], 'after-R1')));
+    const { connect, say } = await startLive();
+    await connect();
+    await say(posted(R3));
+    expect(listed()).toEqual(['R1']);
+
+    await Promise.all([listSync.loadMore(), listSync.loadMore()]);
+    expect(listed()).toEqual(['R1', 'R2', 'R3', 'R4']);
+    expect(fetches()).toHaveLength(2);
+  });
+
+  test('fetches the whole loaded range again, and no further', async () => {
+    const pages = { first: pageOf([R1], 'second'), second: pageOf([R2], 'third'), third: pageOf([R3]) };
+    serve(({ params }) => pages[params.cursor ?? 'first']);
+    await (await startLive()).connect();
+    await listSync.loadMore();
+    await listSync.resync();
+
+    expect(listed()).toEqual(['R1', 'R2']);
+    expect(fetches().map(({ params }) => params.cursor)).toEqual([null, 'second', null, 'second']);
+  });
+
+  const [covered2, reopened3, covered4] = [covered('R1', 2), posted({ ...R1, version: 3 }), covered('R1', 4)];
+  test.each([
+    ['in order', [covered2, reopened3, covered4], []],
+    ['reversed', [covered4, reopened3, covered2], []],
+    ['repeated', [covered2, reopened3, covered4, covered2, reopened3, posted(R1)], []],
+    ['when it was only reopened', [reopened3, covered2], ['R1']],
+  ])('follows covered, withdrawn and covered again: %s', async (_, events, expected) => {
+    await (await liveWith(R1)).say(...events);
+    expect(listed()).toEqual(expected);
+  });
+
+  test('takes new distances after a change of base', async () => {
+    const { connect } = await liveWith(R1);
+    serve(pageOf([{ ...R1, distanceM: 9000 }]));
+    setMe(sampleMe({ profile: sampleProfile({ baseLat: 48.9 }) }));
+    await connect();
+
+    expect(useClassList.getState().list.known).toMatchObject([{ id: 'R1', distanceM: 9000 }]);
+  });
+
+  test('loads and polls where sockets are blocked, until one gets through', async () => {
+    serve(pageOf([R1]));
+    const { connect } = await startLive();
+    await pass(SOCKET_PATIENCE_MS);
+    expect([listed(), useClassList.getState().live]).toEqual([['R1'], false]);
+
+    serve(pageOf([R2]));
+    await pass(POLL_MS);
+    expect(listed()).toEqual(['R2']);
+
+    await connect();
+    expect(useClassList.getState().live).toBe(true);
+  });
+
+  test('tries again by itself after a failure', async () => {
+    serve(unreachable());
+    await (await startLive()).connect();
+    serve(pageOf([R1]));
+    await pass(RETRY_MS);
+
+    expect([listed(), useClassList.getState().failure]).toEqual([['R1'], null]);
+  });
+
+  test('moves "today" on at midnight at the venues', async () => {
+    changeFilters({ period: 'today' });
+    await liveWith();
+    jest.setSystemTime(new Date('2027-06-14T21:59:30Z'));
+    await pass(60 * SECOND_MS);
+
+    expect(fetches()[0].params).toMatchObject({ from: '2027-06-14', to: '2027-06-14' });
+    expect(useClassList.getState().list.query).toMatchObject({ from: '2027-06-15', to: '2027-06-15' });
+  });
+});
+
+describe('the socket', () => {
+  test('signs in again with a renewed token after a 4401', async () => {
+    const { socket } = await liveWith();
+    const renewal = heldAnswer();
+    server.on('POST /auth/refresh', renewal.answer);
+    socket.drop(CLOSE_UNAUTHENTICATED);
+    socket.accept();
+    await pass();
+    expect(socket.sent).toEqual([]);
+
+    renewal.give({ accessToken: 'access-2', refreshToken: 'refresh-1' });
+    await pass();
+    expect(socket.sent).toEqual([{ type: 'auth', token: 'access-2', radiusKm: 15 }]);
+  });
+
+  test("refetches one's own lists for one's own news, and never for strangers' classes", async () => {
+    const { say } = await liveWith(R1);
+    const queryFn = jest.fn(async () => []);
+    const unsubscribe = new QueryObserver(queryClient, { queryKey: ['classes', 'mine'], queryFn }).subscribe(
+      () => {},
+    );
+    const callCounts = () => [queryFn.mock.calls.length, server.calls('GET /me').length, fetches().length];
+    await pass();
+    expect(callCounts()).toEqual([1, 1, 1]);
+
+    await say(posted(R2), covered('R1'), { type: 'request.cancelled', id: 'R2', version: 2 });
+    expect(callCounts()).toEqual([1, 1, 1]);
+
+    await say({ type: 'me.changed' });
+    expect(callCounts()).toEqual([2, 2, 1]);
+    unsubscribe();
+  });
+});
+
+describe('what is stored', () => {
+  test('brings back the list and the filters before any answer', async () => {
+    changeFilters({ disciplines: ['yoga'] });
+    await liveWith(R1, R2);
+    await pass(SECOND_MS);
+    useFilters.setState(useFilters.getInitialState());
+    serve(heldAnswer().answer);
+    await startLive();
+
+    expect(listed()).toEqual(['R1', 'R2']);
+    expect(useFilters.getState().disciplines).toEqual(['yoga']);
+  });
+
+  test("holds nothing of A's once A has signed out with a fetch in flight", async () => {
+    const { ready } = await liveWith(R1);
+    const late = heldAnswer();
+    serve(late.answer);
+    changeFilters({ radiusKm: 50 });
+    await ready();
+    endSession();
+
+    signInAs(sampleMe({ userId: 'user-b', profile: sampleProfile({ userId: 'user-b' }) }));
+    serve(unreachable());
+    await startLive();
+    late.give(pageOf([R1, R2]));
+    await pass(RETRY_MS);
+
+    expect([listed(), useFilters.getState().radiusKm]).toEqual([[], null]);
+    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(stored)).not.toMatch(/user-a|R1/);
+  });
+
+  test.each([
+    ['corrupt', '[{"id":"R1","vers'],
+    ['of another version', JSON.stringify([{ id: 'R1', venue: 'Sample studio' }])],
+    ['not a list', 'null'],
+    ['in an unknown zone', JSON.stringify([{ ...R1, timeZone: 'Nowhere/Else' }])],
+    ['without a readable start', JSON.stringify([{ ...R1, startsAt: 'soon' }])],
+  ])('is dropped when it is %s', async (_, text) => {
+    const keys = ['account:user-a:classes', 'account:user-a:filters'];
+    await AsyncStorage.multiSet(keys.map((key) => [key, text]));
+    serve(pageOf([R2]));
+    const { connect } = await startLive();
+    expect(listed()).toEqual([]);
+    expect(await AsyncStorage.getAllKeys()).toEqual(['account:me']);
+
+    await connect();
+    expect(listed()).toEqual(['R2']);
+  });
+});
