@@ -1,5 +1,5 @@
 import type { Card, Day, Discipline, Point } from '@releve/core';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { metresFrom } from '../database/distance';
 import { preparedRows } from '../database/prepared';
@@ -21,39 +21,35 @@ export interface Search extends Point {
   count: number;
 }
 
-type Value = (key: keyof Search) => SQLWrapper;
+export type SearchValue = (key: keyof Search) => SQLWrapper;
 
-export const passesFilters = (value: Value) => sql`
+export const passesFilters = (value: SearchValue) => sql`
   status = 'open' and starts_at between ${value('earliest')} and ${value('latest')}
   and starts_on between ${value('from')} and ${value('to')} and discipline = any(${value('disciplines')})`;
 
-export const metresFromViewer = (value: Value) =>
+export const metresFromViewer = (value: SearchValue) =>
   sql`${metresFrom({ lat: value('lat'), lng: value('lng') }, sql`lat`, sql`lng`)}::int`;
 
-export const isInRadiusAndAfterCursor = (value: Value) => sql`
+export const isInRadiusAndAfterCursor = (value: SearchValue) => sql`
   metres <= ${value('radiusKm')}::int * 1000
   and (starts_at, metres, id) > (${value('afterStart')}, ${value('afterMetres')}, ${value('afterId')})`;
 
-/** The first page of `candidates` (id, starts_at, metres), as cards. Only that page is read from the table. */
-export const cardsAmong = (candidates: SQL, value: Value) => sql`
-  select r.id, r.discipline, r.venue_name as "venueName", r.city,
-    to_char(r.starts_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "startsAt",
-    r.duration_min as "durationMin", r.time_zone as "timeZone", r.pay_cents as "payCents", r.version,
-    page.metres as "distanceM", r.precision, r.currency,
-    r.requester_id is not distinct from ${value('viewerId')} as mine
-  from (select * from (${candidates}) candidates order by starts_at, metres, id limit ${value('count')}) page
-  join requests r using (id)
-  order by page.starts_at, page.metres, page.id`;
+export const cardColumns = (value: SearchValue) => sql`
+  id, discipline, venue_name as "venueName", city,
+  to_char(starts_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "startsAt",
+  duration_min as "durationMin", time_zone as "timeZone", pay_cents as "payCents", version,
+  metres as "distanceM", precision, currency, requester_id is not distinct from ${value('viewerId')} as mine`;
 
 /**
- * A cell's index entries are in time order, so each cell is read only until it could fill the page alone.
- * `offset 0` keeps the distance from being computed once for each use.
+ * A cell's index entries are in time order, so each cell is read only until it could fill the page alone,
+ * and only the page is read from the table. `offset 0` has each distance computed once.
  */
 const cellSearch = (grid: Grid) =>
-  preparedRows<Search & Reach, Card>(`browse_${grid}`, (value) =>
-    cardsAmong(
-      sql`
-        select soonest.* from unnest(${value('cells')}::int[]) cell
+  preparedRows<Search & Reach, Card>(
+    `browse_${grid}`,
+    (value) => sql`
+      select ${cardColumns(value)} from (
+        select id, starts_at as start, metres from unnest(${value('cells')}::int[]) cell
         cross join lateral (
           select * from (
             select id, starts_at, ${metresFromViewer(value)} as metres from requests
@@ -64,9 +60,10 @@ const cellSearch = (grid: Grid) =>
           ) boxed
           where ${isInRadiusAndAfterCursor(value)}
           order by starts_at fetch first (${value('count')}::int) rows with ties
-        ) soonest`,
-      value,
-    ),
+        ) soonest
+        order by starts_at, metres, id limit ${value('count')}
+      ) page join requests using (id)
+      order by start, metres, id`,
   );
 
 const CELL_SEARCHES = { fine: cellSearch('fine'), coarse: cellSearch('coarse') };
