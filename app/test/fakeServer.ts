@@ -27,7 +27,7 @@ let calls = [];
 export const server = {
   /** `route` is a method and a path; `answer` is a body, a setback, or a function of the call that gives one. */
   on: (route, answer) => void answers.set(route, answer),
-  /** The calls that a route has had, each as `{ params, body, token }`. */
+  /** The calls that a route has had, each as `{ config, params, body, token }`. */
   calls: (route) => calls.filter((call) => call.route === route),
   reset() {
     answers.clear();
@@ -40,6 +40,7 @@ http.defaults.adapter = async (config) => {
   const route = `${config.method.toUpperCase()} ${config.url}`;
   const call = {
     route,
+    config,
     params: config.params,
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     token: config.headers.Authorization?.replace('Bearer ', ''),

@@ -78,3 +78,6 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
+
+// Unlike Node's, React Native's form takes a file by its address.
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;

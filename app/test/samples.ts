@@ -105,3 +105,5 @@ export const samplePlace = (overrides: Partial<Place> = {}): Place => ({
   precision: 'number',
   ...overrides,
 });
+
+export const lastPage = (...items) => ({ items, nextCursor: null });

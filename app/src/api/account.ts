@@ -1,9 +1,17 @@
 import type { PasswordChange } from '@releve/core';
 import { endSession } from '../stores/session';
 import { callApi } from './client';
+import { ApiError, failureOf } from './failure';
 import { refreshMe } from './session';
 
+/** A recent code stands in for the current password, so it is what someone who gave none is asked for. */
+function preferFreshCode(error: unknown): never {
+  const failure = failureOf(error);
+  const lacksProof = failure.kind === 'refused' && failure.fields?.currentPassword === 'required';
+  throw lacksProof ? new ApiError({ kind: 'refused', code: 'fresh_code_required' }) : error;
+}
+
 export const changePassword = (data: PasswordChange) =>
-  callApi({ method: 'PUT', url: '/account/password', data }).then(refreshMe);
+  callApi({ method: 'PUT', url: '/account/password', data }).then(refreshMe, preferFreshCode);
 
 export const deleteAccount = () => callApi({ method: 'DELETE', url: '/account' }).then(endSession);

@@ -1,8 +1,9 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { failureText } from '../api/failure';
+import { useMorePages } from '../api/pages';
 import { useOnline } from '../stores/connection';
 import { space } from '../theme';
 import { Banner } from './Banner';
@@ -25,17 +26,12 @@ export function PagedList<Item extends { id: string }>({ query, renderItem, head
   const [isPulled, setIsPulled] = useState(false);
   const [lengthAtEnd, setLengthAtEnd] = useState<number>();
   const { data, error, fetchNextPage } = query;
+  useMorePages(query, data?.length === lengthAtEnd);
 
   const refresh = () => {
     setIsPulled(true);
     void query.refetch().finally(() => setIsPulled(false));
   };
-  // Asking for more during a refetch would cancel it and leave the rows out of date, so it waits its turn.
-  const wantsMore = data?.length === lengthAtEnd && query.hasNextPage && !query.isFetching && !error;
-  useEffect(() => {
-    if (wantsMore) void fetchNextPage();
-  }, [wantsMore, fetchNextPage]);
-
   const failureRetriedBy = (onPress: () => void) => (
     <Banner tone="danger" message={failureText(error)} action={{ label: t('common.retry'), onPress }} />
   );

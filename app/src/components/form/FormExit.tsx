@@ -1,4 +1,9 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../Dialog';
@@ -8,12 +13,14 @@ import type { Submission } from './useSubmission';
 export function FormExit({ submission: { isDirty, isSaved } }: { submission: Submission }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty && !isSaved, ({ data }) => setHeldExit(data.action));
+  // A tapped alert may have opened a class over the form meanwhile, and that is not the screen to close.
   useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (isSaved && isFocused) navigation.goBack();
+  }, [isSaved, isFocused, navigation]);
 
   if (!heldExit) return null;
   return (

@@ -1,4 +1,7 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
 import { UploadProgress } from '../../uploads/UploadProgress';
 import { FailureBanner } from '../FailureBanner';
 import { MainButton } from '../MainButton';
@@ -6,8 +9,15 @@ import { OfflineBanner } from '../OfflineBanner';
 import { Text } from '../Text';
 import type { Submission } from './useSubmission';
 
+interface Props {
+  label: string;
+  submission: Submission;
+  /** Another way out, beside the main one. */
+  alternative?: ReactNode;
+}
+
 /** A form's main action, under what stands in its way, since the field at fault may be out of view. */
-export function SubmitBar({ label, submission }: { label: string; submission: Submission }) {
+export function SubmitBar({ label, submission, alternative }: Props) {
   const { t } = useTranslation();
   const { failure, hasRefusedFields, sentShare, isSaving, submit } = submission;
   return (
@@ -19,7 +29,14 @@ export function SubmitBar({ label, submission }: { label: string; submission: Su
         </Text>
       )}
       {sentShare !== null && <UploadProgress share={sentShare} />}
-      <MainButton label={label} onPress={submit} busy={isSaving} />
+      <View style={styles.actions}>
+        {alternative}
+        <View style={styles.main}>
+          <MainButton label={label} onPress={submit} busy={isSaving} />
+        </View>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: space.sm }, main: { flex: 1 } });

@@ -41,7 +41,7 @@ export const fr: typeof en = {
   noCoversHint: 'Vous retrouverez ici les cours que vous assurez, avec leur tarif.',
   post: 'Publier un cours',
   browse: 'Voir les cours à proximité',
-  postAgain: 'Publier à nouveau',
+  postAgain: 'Republier',
   posted: {
     title: 'Demande publiée',
     notified_one: '{{count}} coach a reçu une alerte.',

@@ -43,5 +43,5 @@ export const fr: typeof en = {
   continue: 'Continuer',
   partlySaved: 'Votre profil est enregistré, sauf la photo ou le mot de passe.',
   certificationStep: 'Votre certification',
-  later: 'L’ajouter plus tard',
+  later: 'Plus tard',
 };

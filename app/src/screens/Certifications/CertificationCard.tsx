@@ -6,9 +6,9 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
+import { useToday } from '../../stores/clock';
 import { useLocale } from '../../stores/language';
 import { space, usePalette } from '../../theme';
-import { useToday } from './useToday';
 
 const TONES = { pending: 'warning', approved: 'success', rejected: 'danger', expired: 'neutral' } as const;
 
@@ -34,9 +34,8 @@ export function CertificationCard({ certification, isReplaced }: Props) {
         <Pill label={t(`certifications.status.${standing}`)} tone={TONES[standing]} />
       </View>
       <View>
-        <Text variant="small">
-          {[issuer, `${t('certifications.numberSign')}\u00a0${number}`].join(' · ')}
-        </Text>
+        <Text variant="small">{issuer}</Text>
+        <Text variant="small">{t('certifications.number', { number })}</Text>
         <Text variant="small" ink="muted">
           {t(hasExpired ? 'certifications.expiredOn' : 'certifications.validUntil', { day })}
         </Text>

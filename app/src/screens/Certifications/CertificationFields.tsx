@@ -4,9 +4,9 @@ import { DisciplinePicker } from '../../components/form/DisciplinePicker';
 import { Field } from '../../components/form/Field';
 import { TextField } from '../../components/form/TextField';
 import { Text } from '../../components/Text';
+import { useToday } from '../../stores/clock';
 import { DocumentInput } from '../../uploads/DocumentInput';
 import type { useCertificationForm } from './useCertificationForm';
-import { useToday } from './useToday';
 
 export function CertificationFields({ control }: Pick<ReturnType<typeof useCertificationForm>, 'control'>) {
   const { t } = useTranslation();

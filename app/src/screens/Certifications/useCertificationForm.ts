@@ -9,8 +9,8 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { submitCertification } from '../../api/certifications';
 import { useSubmission } from '../../components/form/useSubmission';
+import { useToday } from '../../stores/clock';
 import type { Upload } from '../../uploads/upload';
-import { useToday } from './useToday';
 
 const certificationFormSchema = (today: Day) =>
   certificationUploadSchema.extend({

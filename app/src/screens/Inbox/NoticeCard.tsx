@@ -10,7 +10,7 @@ import { openNotice } from '../../notifications/openNotice';
 import { noticeWording } from '../../notifications/wording';
 import { useLocale } from '../../stores/language';
 import { corners, space, usePalette, type Tone } from '../../theme';
-import { momentText } from '../../utils/momentText';
+import { receivedText } from '../../utils/receivedText';
 
 const EMBLEMS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   new_nearby: { icon: 'address', tone: 'accent' },
@@ -38,7 +38,7 @@ export function NoticeCard({ notice }: { notice: Notice }) {
         <Text variant="small">{body}</Text>
         <View style={styles.footnote}>
           <Text variant="small" ink="muted">
-            {momentText(notice.createdAt, locale)}
+            {receivedText(notice.createdAt, locale)}
           </Text>
           {notice.readAt === null && <Pill label={t('inbox.unread')} />}
         </View>

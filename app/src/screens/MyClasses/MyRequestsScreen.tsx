@@ -1,6 +1,7 @@
 import { REQUEST_SEGMENTS, type RequestDetail } from '@releve/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { myRequestsQuery } from '../../api/myClasses';
 import { Blank } from '../../components/Blank';
 import { Button } from '../../components/Button';
@@ -8,6 +9,7 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import type { TabProps } from '../../navigation/routes';
+import { space } from '../../theme';
 import { CancelAction } from '../Request/CancelAction';
 import { ClassCard } from '../Request/ClassCard';
 import { OtherParty } from '../Request/OtherParty';
@@ -23,12 +25,14 @@ export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) 
   const renderRequest = (request: RequestDetail) => (
     <ClassCard card={request} status={<StatusPill request={request} />}>
       {request.substitute && <OtherParty request={request} />}
-      <CancelAction request={request} />
-      <Button
-        kind="text"
-        label={t('myClasses.postAgain')}
-        onPress={() => navigation.navigate('Post', { repeatId: request.id })}
-      />
+      <View style={styles.actions}>
+        <CancelAction request={request} />
+        <Button
+          kind="text"
+          label={t('myClasses.postAgain')}
+          onPress={() => navigation.navigate('Post', { repeatId: request.id })}
+        />
+      </View>
     </ClassCard>
   );
 
@@ -63,3 +67,7 @@ export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+});

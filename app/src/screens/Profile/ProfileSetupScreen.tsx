@@ -6,6 +6,7 @@ import { SubmitBar } from '../../components/form/SubmitBar';
 import { TextField } from '../../components/form/TextField';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SectionTitle } from '../../components/SectionTitle';
+import { Text } from '../../components/Text';
 import { useMe } from '../../stores/session';
 import { CertificationFields } from '../Certifications/CertificationFields';
 import { useCertificationForm } from '../Certifications/useCertificationForm';
@@ -28,7 +29,8 @@ function ProfileStep({ form }: { form: ProfileForm }) {
       <SectionTitle title={t('profile.aboutYou')} aside={t('profile.step', { step: 1 })} />
       <ProfileFields control={form.control} />
 
-      <SectionTitle title={t('settings.account')} aside={useMe().email} />
+      <SectionTitle title={t('settings.account')} />
+      <Text ink="muted">{useMe().email}</Text>
       <TextField
         control={form.control}
         name="password"
@@ -54,10 +56,11 @@ function CertificationStep({ onDone }: Props) {
     <ScrollScreen
       title={t('profile.setupTitle')}
       footer={
-        <>
-          <SubmitBar label={t('certifications.form.submit')} submission={submission} />
-          <Button kind="text" label={t('profile.later')} disabled={submission.isSaving} onPress={onDone} />
-        </>
+        <SubmitBar
+          label={t('certifications.form.submit')}
+          submission={submission}
+          alternative={<Button label={t('profile.later')} disabled={submission.isSaving} onPress={onDone} />}
+        />
       }
     >
       <SectionTitle title={t('profile.certificationStep')} aside={t('profile.step', { step: 2 })} />

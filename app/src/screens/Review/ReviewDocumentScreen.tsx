@@ -1,8 +1,8 @@
 import { dayText, type PendingCertification } from '@releve/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reviewQueueQuery } from '../../api/certifications';
+import { useMorePages } from '../../api/pages';
 import { Banner } from '../../components/Banner';
 import { Blank } from '../../components/Blank';
 import { Button } from '../../components/Button';
@@ -51,20 +51,21 @@ function Application({ pending, onReviewed }: { pending: PendingCertification; o
 
 export function ReviewDocumentScreen({ navigation, route }: StackProps<'ReviewDocument'>) {
   const { t } = useTranslation();
-  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery(reviewQueueQuery);
+  const query = useInfiniteQuery(reviewQueueQuery);
+  const { data, error, hasNextPage, isFetching, refetch } = query;
   const pending = data?.find(({ id }) => id === route.params.id);
-  const backToQueue = () => navigation.popTo('ReviewQueue');
+  const backToQueue = () => {
+    // A slow verdict may be answered when the reviewer is already on the next document.
+    if (navigation.isFocused()) navigation.popTo('ReviewQueue');
+  };
 
   // Opened by its address, the certification may lie beyond the first page of the queue.
-  const isFurtherDown = !pending && hasNextPage && !isFetching && !error;
-  useEffect(() => {
-    if (isFurtherDown) void fetchNextPage();
-  }, [isFurtherDown, fetchNextPage, data]);
+  useMorePages(query, !pending);
 
   if (pending) return <Application key={pending.id} pending={pending} onReviewed={backToQueue} />;
   return (
     <Screen title={t('review.documentTitle')}>
-      {isFetching || isFurtherDown ? (
+      {isFetching || (hasNextPage && !error) ? (
         <Loading />
       ) : error ? (
         <Failure error={error} onRetry={refetch} />

@@ -12,7 +12,7 @@ import type { StackProps } from '../../navigation/routes';
 import { useLocale } from '../../stores/language';
 import { usePalette } from '../../theme';
 import { fullName } from '../../utils/fullName';
-import { momentText } from '../../utils/momentText';
+import { receivedText } from '../../utils/receivedText';
 
 export function ReviewQueueScreen({ navigation }: StackProps<'ReviewQueue'>) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function ReviewQueueScreen({ navigation }: StackProps<'ReviewQueue'>) {
       <Text variant="subheading">{fullName(applicant)}</Text>
       <DisciplinePill discipline={discipline} />
       <Text variant="small" ink="muted">
-        {`${issuer}\n${t('review.sent', { moment: momentText(createdAt, locale) })}`}
+        {`${issuer}\n${receivedText(createdAt, locale)}`}
       </Text>
     </Card>
   );

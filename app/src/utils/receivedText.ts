@@ -1,8 +1,12 @@
 import { clockText, dateText, type Instant, type Locale } from '@releve/core';
+import { t } from 'i18next';
 import { DateTime } from 'luxon';
 
 /** When something reached the reader. Unlike a class, it is told by the phone's own clock. */
-export function momentText(instant: Instant, locale: Locale) {
+export function receivedText(instant: Instant, locale: Locale) {
   const { zoneName } = DateTime.local();
-  return `${dateText(instant, zoneName, locale, 'short')} · ${clockText(instant, zoneName, locale)}`;
+  return t('inbox.received', {
+    day: dateText(instant, zoneName, locale, 'short'),
+    time: clockText(instant, zoneName, locale),
+  });
 }

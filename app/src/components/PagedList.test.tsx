@@ -1,0 +1,78 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
+import { heldAnswer, server, timedOut, unreachable } from '../../test/fakeServer';
+import { press, sees } from '../../test/gestures';
+import { renderScreen } from '../../test/render';
+import { lastPage } from '../../test/samples';
+import { pagedQuery } from '../api/pages';
+import { setOnline } from '../stores/connection';
+import { PagedList } from './PagedList';
+import { Text } from './Text';
+
+function Rows() {
+  const query = useInfiniteQuery(pagedQuery(['rows'], '/rows'));
+  return <PagedList query={query} renderItem={({ id }) => <Text>{id}</Text>} empty={<Text>Nothing</Text>} />;
+}
+
+const gesture = (name) => fireEventAsync(screen.UNSAFE_getByType(FlatList), name);
+const servePages = (first, second) =>
+  server.on('GET /rows', ({ params }) => (params.cursor ? second : first));
+const pageOf = (id) => ({ items: [{ id }], nextCursor: 'next' });
+
+it('shows a spinner, then a failure that can be retried, and says "empty" only when it knows', async () => {
+  const { answer, give } = heldAnswer();
+  server.on('GET /rows', answer);
+  await renderScreen(Rows);
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+
+  give(timedOut());
+  await sees(/taking too long/);
+  expect(screen.queryByText('Nothing')).toBeNull();
+
+  server.on('GET /rows', lastPage());
+  await press('Try again');
+  await sees('Nothing');
+});
+
+it('keeps its rows offline, marked as such, and catches up on reconnecting', async () => {
+  server.on('GET /rows', lastPage({ id: 'old' }));
+  await renderScreen(Rows);
+  await sees('old');
+
+  server.on('GET /rows', unreachable());
+  await gesture('refresh');
+  await sees('Offline – may be outdated');
+  await sees('old');
+
+  server.on('GET /rows', lastPage({ id: 'new' }));
+  await act(async () => setOnline(true));
+  await sees('new');
+});
+
+it('loads the next page at its end, again after a failure', async () => {
+  servePages(pageOf('first'), timedOut());
+  await renderScreen(Rows);
+  await sees('first');
+  await gesture('endReached');
+  await sees(/taking too long/);
+
+  servePages(pageOf('first'), lastPage({ id: 'second' }));
+  await press('Try again');
+  await sees('second');
+  await sees('first');
+});
+
+it('loses neither a refresh nor the next page when they are asked for together', async () => {
+  servePages(pageOf('stale'));
+  await renderScreen(Rows);
+  await sees('stale');
+
+  const { answer, give } = heldAnswer();
+  servePages(answer, lastPage({ id: 'second' }));
+  await gesture('refresh');
+  await gesture('endReached');
+  give(pageOf('fresh'));
+  await sees('second');
+  await sees('fresh');
+});

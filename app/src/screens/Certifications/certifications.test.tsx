@@ -1,0 +1,112 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { Settings } from 'luxon';
+import { refusal, server } from '../../../test/fakeServer';
+import { offerDocument, partsOf } from '../../../test/files';
+import { AWKWARD_TEXT, press, sees } from '../../../test/gestures';
+import { pickDay } from '../../../test/pickers';
+import { renderScreen } from '../../../test/render';
+import { sampleCertification, sampleMe, sampleProfile } from '../../../test/samples';
+import { useClock } from '../../stores/clock';
+import { CertificationNewScreen } from './CertificationNewScreen';
+import { CertificationsScreen } from './CertificationsScreen';
+import { VerificationBanner } from './VerificationBanner';
+
+const JUNE_30_AT_0030_IN_PARIS = new Date('2027-06-29T22:30:00Z');
+const rejected = sampleCertification({ id: 'rejected', status: 'rejected', rejectReason: AWKWARD_TEXT });
+const holding = (certifications, verificationStatus = 'verified') =>
+  sampleMe({ certifications, profile: sampleProfile({ verificationStatus }) });
+
+beforeEach(() => useClock.setState({ now: JUNE_30_AT_0030_IN_PARIS }));
+afterEach(() => Object.assign(Settings, { now: Date.now, defaultZone: 'system' }));
+
+describe('the list', () => {
+  it('invites a first certification', async () => {
+    const { currentRoute } = await renderScreen(CertificationsScreen, { me: holding([], 'none') });
+    await sees('No certification yet');
+    await press('Add a certification');
+    expect(currentRoute().name).toBe('CertificationNew');
+  });
+
+  it('holds a certification valid through its last day at the base', async () => {
+    const lastDay = sampleCertification({ expiresOn: '2027-06-30' });
+    const dayAfter = sampleCertification({ id: 'old', discipline: 'hiit', expiresOn: '2027-06-29' });
+    await renderScreen(CertificationsScreen, { me: holding([lastDay, dayAfter]) });
+    const [first, second] = screen.getAllByTestId('certification');
+    expect(first).toHaveTextContent(/Approved.*Valid until 30 June 2027/);
+    expect(second).toHaveTextContent(/Expired on 29 June 2027.*Renew/);
+  });
+
+  it('shows a rejection’s reason as text, and offers to send another document', async () => {
+    const { currentRoute } = await renderScreen(CertificationsScreen, { me: holding([rejected]) });
+    await sees(`Reason: ${AWKWARD_TEXT}`);
+    await press('Send a new document');
+    expect(currentRoute()).toMatchObject({ name: 'CertificationNew', params: { replacedId: 'rejected' } });
+  });
+
+  it('offers nothing on one that has been sent again', async () => {
+    const again = sampleCertification({ status: 'pending', createdAt: '2027-02-01T09:00:00.000Z' });
+    await renderScreen(CertificationsScreen, { me: holding([rejected, again]) });
+    const [newest, older] = screen.getAllByTestId('certification');
+    expect(newest).toHaveTextContent(/Pending review/);
+    expect(within(older).queryByRole('button')).toBeNull();
+  });
+});
+
+describe('the form', () => {
+  async function renew() {
+    const shown = await renderScreen(CertificationNewScreen, { params: { replacedId: 'certification-1' } });
+    offerDocument();
+    await press('Choose a file');
+    await sees('diploma.pdf');
+    return shown;
+  }
+
+  it('stores 30 June as 30 June when it is picked at 00:30', async () => {
+    Object.assign(Settings, { now: () => JUNE_30_AT_0030_IN_PARIS.getTime(), defaultZone: 'Europe/Paris' });
+    server.on('POST /me/certifications', { items: [] });
+    const { currentRoute } = await renew();
+    await pickDay('Expiry date', '2027-06-30');
+    await press('Submit for review');
+    await waitFor(() => expect(currentRoute().name).toBe('Previous'));
+    expect(partsOf(server.calls('POST /me/certifications')[0])).toMatchObject({
+      disciplines: 'yoga',
+      number: 'SAMPLE-1',
+      issuer: 'Sample federation',
+      expiresOn: '2027-06-30',
+    });
+  });
+
+  it('refuses a past day and a missing document before any upload', async () => {
+    const me = holding([{ ...rejected, expiresOn: '2027-06-29' }]);
+    await renderScreen(CertificationNewScreen, { me, params: { replacedId: 'rejected' } });
+    await press('Submit for review');
+    await sees('This date has already passed');
+    await sees('This is required');
+    expect(server.calls('POST /me/certifications')).toEqual([]);
+  });
+
+  it('shows why the server refused a file, and keeps the rest', async () => {
+    server.on('POST /me/certifications', refusal('unsupported_file', { file: 'file_unreadable' }));
+    await renew();
+    await pickDay('Expiry date', '2029-06-30');
+    await press('Submit for review');
+    await sees('This file is damaged and cannot be read');
+    await sees('30 June 2029');
+  });
+});
+
+describe('the banner', () => {
+  it.each([
+    ['none', [], 'Add a certification'],
+    ['pending', [sampleCertification({ status: 'pending' })], 'Pending review'],
+    ['rejected', [rejected], `Reason: ${AWKWARD_TEXT}`],
+  ])('explains the status %s', async (status, certifications, text) => {
+    await renderScreen(VerificationBanner, { me: holding(certifications, status) });
+    await sees(text);
+  });
+
+  it('is gone once verified', async () => {
+    await renderScreen(VerificationBanner);
+    expect(screen.queryByText(/./)).toBeNull();
+  });
+});
