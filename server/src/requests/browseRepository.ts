@@ -1,5 +1,5 @@
 import type { Card, Day, Discipline, Point } from '@releve/core';
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { metresFrom } from '../database/distance';
 import { preparedRows } from '../database/prepared';
@@ -40,31 +40,41 @@ export const cardColumns = (value: SearchValue) => sql`
   duration_min as "durationMin", time_zone as "timeZone", pay_cents as "payCents", version,
   metres as "distanceM", precision, currency, requester_id is not distinct from ${value('viewerId')} as mine`;
 
+type CellValue = (key: keyof (Search & Reach)) => SQLWrapper;
+
 /**
- * A cell's index entries are in time order, so each cell is read only until it could fill the page alone,
- * and only the page is read from the table. `offset 0` has each distance computed once.
+ * A cell's index entries are in time order, so it is read only until it could fill the page alone, or as far
+ * as `until`. `offset 0` has each distance computed once.
+ */
+const soonestIn = (grid: Grid, cell: SQLWrapper, until: SQL, value: CellValue) => sql`
+  select * from (
+    select id, starts_at, ${metresFromViewer(value)} as metres from requests
+    where ${sql.identifier(`${grid}_cell`)} = ${cell} and starts_at <= ${until} and ${passesFilters(value)}
+      and lat between ${value('south')} and ${value('north')} and lng between ${value('west')} and ${value('east')}
+    order by starts_at offset 0
+  ) boxed
+  where ${isInRadiusAndAfterCursor(value)}
+  order by starts_at fetch first (${value('count')}::int) rows with ties`;
+
+/**
+ * The viewer's own cell goes first: if it fills the page, nothing later than its last class can matter in the
+ * others. All of that reads only the index, and the table is visited for the page alone.
  */
 const cellSearch = (grid: Grid) =>
-  preparedRows<Search & Reach, Card>(
-    `browse_${grid}`,
-    (value) => sql`
+  preparedRows<Search & Reach, Card>(`browse_${grid}`, (value) => {
+    const never = sql`'infinity'`;
+    const pageEnd = sql`coalesce((select max(starts_at) from home having count(*) >= ${value('count')}), ${never})`;
+    return sql`
+      with home as (${soonestIn(grid, value('homeCell'), never, value)})
       select ${cardColumns(value)} from (
-        select id, starts_at as start, metres from unnest(${value('cells')}::int[]) cell
-        cross join lateral (
-          select * from (
-            select id, starts_at, ${metresFromViewer(value)} as metres from requests
-            where ${sql.identifier(`${grid}_cell`)} = cell and ${passesFilters(value)}
-              and lat between ${value('south')} and ${value('north')}
-              and lng between ${value('west')} and ${value('east')}
-            order by starts_at offset 0
-          ) boxed
-          where ${isInRadiusAndAfterCursor(value)}
-          order by starts_at fetch first (${value('count')}::int) rows with ties
-        ) soonest
-        order by starts_at, metres, id limit ${value('count')}
+        select id, starts_at as start, metres from home
+        union all
+        select around.* from unnest(${value('otherCells')}::int[]) cell
+          cross join lateral (${soonestIn(grid, sql`cell`, pageEnd, value)}) around
+        order by start, metres, id limit ${value('count')}
       ) page join requests using (id)
-      order by start, metres, id`,
-  );
+      order by start, metres, id`;
+  });
 
 const CELL_SEARCHES = { fine: cellSearch('fine'), coarse: cellSearch('coarse') };
 

@@ -9,7 +9,8 @@ export type Grid = keyof typeof CELL_DEGREES;
 /** The cells that a circle may touch, and a box around it that is cheaper to test than the circle. */
 export interface Reach {
   grid: Grid;
-  cells: number[];
+  homeCell: number;
+  otherCells: number[];
   south: number;
   north: number;
   west: number;
@@ -49,6 +50,8 @@ export function reachOf(centre: Point, radiusKm: number): Reach {
     for (let column = firstColumn; column <= lastColumn; column++) cells.push(cellAt(row, column, grid));
   }
 
+  const homeCell = cellOf(centre, grid);
+  const otherCells = cells.filter((cell) => cell !== homeCell);
   const wraps = west <= -180 || east >= 180;
-  return { grid, cells, south, north, west: wraps ? -180 : west, east: wraps ? 180 : east };
+  return { grid, homeCell, otherCells, south, north, west: wraps ? -180 : west, east: wraps ? 180 : east };
 }
