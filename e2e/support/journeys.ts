@@ -8,6 +8,8 @@ export const field = (page: Page, name: string) => page.getByRole('textbox', { n
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).and(page.locator(':not([aria-hidden="true"] *):visible')).first();
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+/** A row or a card, by any part of its text. */
+export const openRow = (page: Page, name: string) => page.getByRole('button', { name }).click();
 export const coverButton = (page: Page) => button(page, "I'll cover this class");
 export const classCard = (page: Page, venue: string) =>
   page.getByTestId('class-card').and(page.getByRole('button')).filter({ hasText: venue });
