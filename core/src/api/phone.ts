@@ -22,3 +22,7 @@ export const phoneSchema = z
     if (number === undefined) context.addIssue({ code: 'custom', message: 'invalid_phone' });
     return number ?? null;
   });
+
+/** A stored number in the groups in which people read it. */
+export const phoneText = (number: string) =>
+  parsePhoneNumberFromString(number)?.formatInternational() ?? number;

@@ -7,7 +7,7 @@ import { TOUCH_TARGET, usePalette } from '../../theme';
 import { Chip, ChipRow } from '../Chip';
 import { InputFrame, type InputProps } from './InputFrame';
 
-export const PRESETS_KM = [5, 15, 30, 50, 100];
+export const PRESETS_KM = [5, 15, 30, 100];
 
 /** The figure follows the thumb, and `onChange` waits for its release. */
 export function RadiusSlider({ value, onChange, ...frame }: InputProps<number>) {

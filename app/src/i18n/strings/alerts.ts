@@ -18,7 +18,7 @@ export const en = {
 export const fr: typeof en = {
   channel: 'Cours et remplacements',
   titles: {
-    new_nearby: 'Nouveau remplacement près de chez vous',
+    new_nearby: 'Remplacement près de chez vous',
     covered: 'Votre remplacement est pourvu',
     cancelled: 'Remplacement annulé',
     withdrawn: 'Désistement sur votre cours',

@@ -64,7 +64,7 @@ export const fr: typeof en = {
     chosenDays: 'Choisir les dates',
     from: 'Du',
     to: 'Au',
-    reset: 'Réinitialiser',
+    reset: 'Effacer',
     clear: 'Effacer les filtres',
     show: 'Voir les cours',
   },

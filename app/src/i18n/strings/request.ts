@@ -35,7 +35,7 @@ export const en = {
   backToList: 'Back to the list',
   claim: {
     action: "I'll cover this class",
-    noWithdrawal: `It starts within ${hours} hours: you will not be able to withdraw.`,
+    noWithdrawal: `Starts within ${hours} hours: you cannot withdraw later.`,
     outsideSlots: 'This class is outside your weekly time slots.',
     checking:
       'No answer yet. You may have got the class: this screen will say as soon as the server is back.',
@@ -134,7 +134,7 @@ export const fr: typeof en = {
   backToList: 'Retour à la liste',
   claim: {
     action: 'Je prends ce remplacement',
-    noWithdrawal: `Le cours commence dans moins de ${hours}\u00a0heures\u00a0: vous ne pourrez plus vous désister.`,
+    noWithdrawal: `Début dans moins de ${hours}\u00a0h\u00a0: aucun désistement possible.`,
     outsideSlots: 'Ce cours est en dehors de vos créneaux habituels.',
     checking:
       'Pas encore de réponse. Le cours est peut-être à vous\u00a0: vous le saurez ici dès que le serveur répondra.',

@@ -36,16 +36,13 @@ export const BrowseCard = memo(function BrowseCard({ card, view }: { card: Liste
   const obstacle = useSession(({ me }) => me && obstacleTo(card, me, new Date())?.kind);
   const slide = useSlideIn(card.id, isNew);
 
-  const status =
-    obstacle === 'own' ? (
-      <Pill label={t('request.brief.own')} />
-    ) : (
-      obstacle && <Remark icon="blocked" ink="muted" text={t(`request.brief.${obstacle}`)} />
-    );
-
   return (
     <Animated.View style={slide}>
-      <ClassCard card={card} status={status} />
+      <ClassCard
+        card={card}
+        status={card.mine && <Pill label={t('request.brief.own')} />}
+        remark={obstacle && <Remark icon="blocked" ink="muted" text={t(`request.brief.${obstacle}`)} />}
+      />
       {isNew && (
         <View style={styles.ring}>
           <Text variant="label" ink="onFill" style={styles.tag}>

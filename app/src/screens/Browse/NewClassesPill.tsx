@@ -29,6 +29,8 @@ const useStyles = themedStyles((palette) => ({
     gap: space.sm,
     paddingHorizontal: space.lg,
     borderRadius: corners.round,
+    borderWidth: 2,
+    borderColor: palette.ground,
     backgroundColor: palette.accentFill,
   },
 }));

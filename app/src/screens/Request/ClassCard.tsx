@@ -15,11 +15,13 @@ interface Props {
   card: KnownClass;
   /** Beside the discipline's pill. */
   status?: ReactNode;
+  /** A last line. */
+  remark?: ReactNode;
   /** Under the part that opens the class, so it may hold buttons. */
   children?: ReactNode;
 }
 
-export function ClassCard({ card, status, children }: Props) {
+export function ClassCard({ card, status, remark, children }: Props) {
   const locale = useLocale();
   const palette = usePalette();
   const navigation = useNavigation();
@@ -36,24 +38,25 @@ export function ClassCard({ card, status, children }: Props) {
       onPress={open}
       style={[styles.summary, children !== undefined && styles.unframed]}
     >
-      <View style={styles.top}>
-        <View style={styles.words}>
-          <Text variant="subheading" numberOfLines={2}>
-            {card.venueName}
-          </Text>
-          <Text variant="small">{whenText(card, locale)}</Text>
-          <Text variant="small" ink="muted">
-            {card.city} · {awayText(card, locale)}
-          </Text>
-        </View>
+      <View style={styles.line}>
+        <Text variant="subheading" numberOfLines={2} style={styles.words}>
+          {card.venueName}
+        </Text>
         <Text variant="title" style={styles.pay}>
           {payText(card.payCents, locale)}
         </Text>
       </View>
-      <View style={styles.pills}>
-        <DisciplinePill discipline={card.discipline} />
-        {status}
+      <Text variant="small">{whenText(card, locale)}</Text>
+      <View style={styles.wrapping}>
+        <Text variant="small" ink="muted" style={styles.place}>
+          {card.city} · {awayText(card, locale)}
+        </Text>
+        <View style={styles.wrapping}>
+          {status}
+          <DisciplinePill discipline={card.discipline} />
+        </View>
       </View>
+      {remark}
     </Card>
   );
 
@@ -67,12 +70,13 @@ export function ClassCard({ card, status, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingVertical: space.md },
+  summary: { gap: 2, paddingVertical: space.md },
   unframed: { borderWidth: 0 },
   frame: { padding: 0, gap: 0 },
-  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  words: { flex: 1 },
+  line: { flexDirection: 'row', gap: space.md },
+  words: { flex: 1, alignSelf: 'center' },
+  wrapping: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  place: { flexGrow: 1, flexShrink: 1 },
   pay: { fontSize: 18, lineHeight: 24 },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   below: { gap: space.sm, padding: space.lg, paddingTop: 0 },
 });

@@ -24,7 +24,8 @@ export function ClassFacts({ lesson }: { lesson: KnownClass }) {
         {capitalised(dateText(lesson.startsAt, lesson.timeZone, locale, 'long'))}
       </FactRow>
       <FactRow label={t('request.facts.time')}>
-        {`${hoursText(lesson, locale)} · ${t('request.facts.duration', { minutes: lesson.durationMin })}`}
+        <Text>{hoursText(lesson, locale)}</Text>
+        <Aside>{t('request.facts.duration', { minutes: lesson.durationMin })}</Aside>
       </FactRow>
       <FactRow label={t('request.facts.pay')}>
         <Text>{payText(lesson.payCents, locale)}</Text>

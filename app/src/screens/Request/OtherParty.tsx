@@ -1,4 +1,4 @@
-import type { RequestDetail } from '@releve/core';
+import { phoneText, type RequestDetail } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
@@ -44,7 +44,7 @@ export function OtherParty({ request }: { request: RequestDetail }) {
       {contact && (
         <>
           <Text selectable variant="small" ink="muted">
-            {[contact.phone, contact.email].filter(Boolean).join(' · ')}
+            {contact.phone ? `${phoneText(contact.phone)}\n${contact.email}` : contact.email}
           </Text>
           <View style={styles.buttons}>
             {contact.phone && (

@@ -65,7 +65,7 @@ stageLiveTests();
 describe('claiming', () => {
   test('shows every field, and confirms only once the server has', async () => {
     await open({ ...OPEN, notes: 'Bring <b>mats</b> {{x}}' });
-    const fields = ['Sample studio', 'Yoga', 'Tuesday 15 June', '18:00–19:00 · 60 min', '€35', 'Requester'];
+    const fields = ['Sample studio', 'Yoga', 'Tuesday 15 June', '18:00–19:00', '60 min', '€35', 'Requester'];
     for (const text of [...fields, OPEN.venueAddress, '2.4 km from your base', 'Bring <b>mats</b> {{x}}']) {
       expect(screen.getByText(text)).toBeTruthy();
     }
@@ -81,6 +81,7 @@ describe('claiming', () => {
     slow.give(WON);
     await pass(100);
     expect(screen.getByText(CONFIRMED)).toBeTruthy();
+    expect(screen.getByText('+33 6 12 34 56 78 requester@example.org')).toBeTruthy();
     for (const link of ['Directions', 'Call', 'E-mail']) await tap(link, 'link');
     expect(jest.mocked(openURL).mock.calls.slice(-3).flat()).toEqual([
       Platform.OS === 'ios' ? 'maps://?daddr=48.863,2.368' : 'geo:0,0?q=48.863,2.368',
@@ -158,7 +159,7 @@ describe('claiming', () => {
   test('warns, without blocking, inside 12 hours and outside the weekly slots', async () => {
     const me = sampleMe({ slots: [{ weekday: 1, startMin: 540, endMin: 1080 }] });
     await open({ ...OPEN, startsAt: '2027-06-14T16:00:00Z' }, { me });
-    expect(screen.getByText(/will not be able to withdraw/)).toBeTruthy();
+    expect(screen.getByText(/cannot withdraw later/)).toBeTruthy();
     expect(screen.getByText(/outside your weekly time slots/)).toBeTruthy();
     expect(coverButton()).toBeEnabled();
   });
@@ -274,7 +275,7 @@ describe('the two parties', () => {
   test("a venue known only by its town keeps its own clock, and directions go by the address's text", async () => {
     const reunion = { timeZone: 'Indian/Reunion', city: 'Saint-Denis', precision: 'town' };
     await open({ ...WON, ...reunion, startsAt: '2027-06-15T14:00:00Z', venueAddress: '4 rue A & B' });
-    expect(screen.getByText('18:00–19:00 · 60 min')).toBeTruthy();
+    expect(screen.getByText('18:00–19:00')).toBeTruthy();
 
     jest.mocked(openURL).mockRejectedValueOnce(new Error('No handler'));
     await tap('Directions', 'link');

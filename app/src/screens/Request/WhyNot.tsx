@@ -13,7 +13,6 @@ export function WhyNot({ obstacle, discipline }: { obstacle: Obstacle; disciplin
   const { t } = useTranslation();
   const locale = useLocale();
   const navigation = useNavigation<StackNavigationProp<StackRoutes>>();
-  if (obstacle.kind === 'own') return null;
 
   const message = t(`request.why.${obstacle.kind}`, {
     discipline: DISCIPLINE_NAMES[locale][discipline],

@@ -8,11 +8,10 @@ import {
   type VerificationStatus,
 } from '@releve/core';
 
-/** What keeps this instructor from an open class, precisely enough to say how to lift it. */
+/** What keeps this instructor from someone else's open class, precisely enough to say how to lift it. */
 export type Obstacle =
   | {
-      kind:
-        'own' | 'pending' | 'unverified' | 'rejected' | 'uncertified' | 'disciplinePending' | 'unavailable';
+      kind: 'pending' | 'unverified' | 'rejected' | 'uncertified' | 'disciplinePending' | 'unavailable';
     }
   | { kind: 'lapsed'; lastDay: Day }
   | { kind: 'overlap'; other: Commitment };
@@ -39,8 +38,6 @@ export function obstacleTo(card: Card, me: Me, now: Date): Obstacle | null {
   const claimant = { verificationStatus, available, certifications: me.certifications, commitments };
 
   switch (coverBlockFor({ ...card, status: 'open', myCover: false }, claimant, now)) {
-    case 'own_request':
-      return { kind: 'own' };
     case 'not_verified':
       return unverifiedObstacle(verificationStatus);
     case 'not_certified':
