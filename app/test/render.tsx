@@ -1,6 +1,11 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+import {
+  createNavigatorFactory,
+  NavigationContainer,
+  StackRouter,
+  useNavigationBuilder,
+} from '@react-navigation/native';
 import { renderAsync } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { Providers } from '../src/components/Providers';
 import { linking } from '../src/navigation/linking';
 import { navigationRef } from '../src/navigation/navigationRef';
@@ -12,7 +17,21 @@ import { sampleMe, sampleTokens } from './samples';
 const { screens } = linking.config;
 const ROUTE_NAMES = ['Previous', ...Object.keys(screens), ...Object.keys(screens.Tabs.screens)];
 
-const Stack = createStackNavigator();
+/** A stack without transitions, whose timers would update the screen behind a test's back. */
+function StillStack(props) {
+  const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
+  return (
+    <NavigationContent>
+      {state.routes.map(({ key }, index) => (
+        <View key={key} aria-hidden={index !== state.index}>
+          {descriptors[key].render()}
+        </View>
+      ))}
+    </NavigationContent>
+  );
+}
+
+const Stack = createNavigatorFactory(StillStack)();
 const Elsewhere = () => null;
 
 export function signInAs(me = sampleMe()) {
@@ -29,7 +48,7 @@ function Stage({ component, params }) {
       ref={navigationRef}
       initialState={{ index: 1, routes: [{ name: 'Previous' }, { name: 'Subject', params }] }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+      <Stack.Navigator>
         <Stack.Screen name="Subject" component={component} />
         {ROUTE_NAMES.map((name) => (
           <Stack.Screen key={name} name={name} component={Elsewhere} />

@@ -25,7 +25,6 @@ export function VenueMap({ point, label }: { point: Point; label: string }) {
       <MapView
         provider={PROVIDER_GOOGLE}
         region={{ ...coordinate, latitudeDelta: SPAN_DEGREES, longitudeDelta: SPAN_DEGREES }}
-        userInterfaceStyle={palette.isDark ? 'dark' : 'light'}
         toolbarEnabled={false}
         style={StyleSheet.absoluteFill}
       >

@@ -57,7 +57,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
                 <View style={[styles.pill, isOpen && styles.litPill]}>
                   <Icon name={icon} size={22} ink={ink} weight={isOpen ? 'duotone' : 'regular'} />
                 </View>
-                <Text variant="caption" ink={ink} maxFontSizeMultiplier={1.2} style={styles.label}>
+                <Text variant="caption" ink={ink} numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
                   {t(`tabs.${name}`)}
                 </Text>
               </Touchable>
@@ -91,5 +91,5 @@ const useStyles = themedStyles((palette) => ({
   },
   pill: { paddingHorizontal: 11, paddingVertical: space.xs, borderRadius: corners.panel },
   litPill: { backgroundColor: palette.tints.accent },
-  label: { textAlign: 'center' },
+  label: { fontSize: 11 },
 }));

@@ -6,8 +6,8 @@ import { PostScreen } from '../screens/Post/PostScreen';
 import { SettingsTab } from '../screens/Settings/SettingsTab';
 import { useSession } from '../stores/session';
 import { FloatingTabBar } from './FloatingTabBar';
-import { ProfileNeeded } from './ProfileNeeded';
 import type { TabRoutes } from './routes';
+import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -18,9 +18,7 @@ export function MainTabs() {
       initialRouteName={hasProfile ? undefined : 'Settings'}
       tabBar={(props) => <FloatingTabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) =>
-        hasProfile || route.name === 'Settings' ? children : <ProfileNeeded tab={route.name} />
-      }
+      screenLayout={({ route, children }) => <TabScene tab={route.name}>{children}</TabScene>}
     >
       <Tab.Screen name="Browse" component={BrowseScreen} />
       <Tab.Screen name="Post" component={PostScreen} />

@@ -1,5 +1,5 @@
 import type { Place } from '@releve/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -10,9 +10,9 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useField, type FieldProps } from './Field';
 import { InputFrame } from './InputFrame';
+import { usePlaceSuggestions, useResolvedPlace } from './placeLookups';
 import { TextBox } from './TextBox';
 import type { TypedAddress } from './typedAddress';
-import { usePlaceSuggestions } from './usePlaceSuggestions';
 
 export function AddressField<Values extends FieldValues, Parsed>({
   control,
@@ -21,14 +21,29 @@ export function AddressField<Values extends FieldValues, Parsed>({
   hint,
 }: FieldProps<Values, FieldPathByValue<Values, TypedAddress>, Parsed> & { label: string; hint?: string }) {
   const { t } = useTranslation();
-  const { ref, value, onChange, onBlur, error } = useField({ control, name });
+  const { ref, value, onChange, onBlur, error: fieldError } = useField({ control, name });
   const { text, place }: TypedAddress = value;
-  // An address that the form came with needs no suggestions.
+  // An address that the form came with needs no looking up.
   const [hasTyped, setHasTyped] = useState(false);
-  const suggestions = usePlaceSuggestions(hasTyped && !place ? text : '');
+  const [hasLeft, setHasLeft] = useState(false);
+  const unplaced = hasTyped && !place ? text : '';
+  const suggestions = usePlaceSuggestions(unplaced);
+
+  // Free text is placed as soon as the field is left, so that the form can say where before it is sent.
+  const { found, isUnknown } = useResolvedPlace(hasLeft ? unplaced : '');
+  useEffect(() => {
+    if (found) onChange({ text, place: found });
+  }, [found, text, onChange]);
+
+  const error = fieldError ?? (isUnknown ? t('fields.address_not_found') : undefined);
+  function placement() {
+    if (place?.precision === 'town') return t('inputs.townCentre', { city: place.city });
+    return place && place.label !== text ? t('inputs.placedAt', { label: place.label }) : hint;
+  }
 
   const type = (typed: string) => {
     setHasTyped(true);
+    setHasLeft(false);
     onChange({ text: typed, place: null });
   };
   const choose = (chosen: Place) => {
@@ -38,17 +53,16 @@ export function AddressField<Values extends FieldValues, Parsed>({
 
   return (
     <>
-      <InputFrame
-        label={label}
-        hint={place?.precision === 'town' ? t('inputs.townCentre', { city: place.city }) : hint}
-        error={error}
-      >
+      <InputFrame label={label} hint={placement()} error={error}>
         <TextBox
           ref={ref}
           label={label}
           value={text}
           onChangeText={type}
-          onBlur={onBlur}
+          onBlur={() => {
+            onBlur();
+            setHasLeft(true);
+          }}
           invalid={error !== undefined}
           placeholder={t('inputs.addressPlaceholder')}
           autoComplete="off"
@@ -56,7 +70,12 @@ export function AddressField<Values extends FieldValues, Parsed>({
         />
       </InputFrame>
       {suggestions.length > 0 && (
-        <View role="group" aria-label={t('inputs.suggestions')}>
+        <View
+          role="group"
+          aria-label={t('inputs.suggestions')}
+          onFocus={() => setHasLeft(false)}
+          onBlur={() => setHasLeft(true)}
+        >
           <RowGroup>
             {suggestions.map((suggestion) => (
               <Touchable

@@ -2,7 +2,7 @@ import { resolveQuerySchema, type Place } from '@releve/core';
 import { z } from 'zod';
 import { resolvePlace } from '../../api/places';
 
-/** What is in an address field, with its place for as long as the text is that of a chosen suggestion. */
+/** What is in an address field, with its place once that very text has been placed. */
 export interface TypedAddress {
   text: string;
   place: Place | null;

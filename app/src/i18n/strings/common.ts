@@ -38,7 +38,7 @@ export const fr: typeof en = {
   tomorrow: 'Demain',
   language: 'Langue',
   remove: 'Retirer {{name}}',
-  mapOf: 'Plan : {{name}}',
+  mapOf: 'Plan\u00a0: {{name}}',
   bell: 'Notifications',
   bellUnread_one: 'Notifications, {{count}} non lue',
   bellUnread_other: 'Notifications, {{count}} non lues',

@@ -10,6 +10,6 @@ export const fr: typeof en = {
   Browse: 'Explorer',
   Post: 'Publier',
   MyRequests: 'Demandes',
-  MyCovers: 'Remplas',
+  MyCovers: 'Remplacements',
   Settings: 'Réglages',
 };

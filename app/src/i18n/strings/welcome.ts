@@ -27,7 +27,7 @@ export const fr: typeof en = {
   email: 'E-mail',
   password: 'Mot de passe',
   code: 'Code à six chiffres',
-  newHere: 'Première visite ? Votre premier code crée votre compte.',
+  newHere: 'Première visite\u00a0? Votre premier code crée votre compte.',
   sendCode: 'Recevoir un code',
   codeSent: 'Nous avons envoyé un code à {{email}}. Il est valable 10 minutes.',
   codeSentAgain: 'Nous avons envoyé un nouveau code à {{email}}.',
@@ -36,5 +36,5 @@ export const fr: typeof en = {
   signIn: 'Se connecter',
   wrongCode: 'Ce code est incorrect ou a expiré.',
   wrongPassword: 'E-mail ou mot de passe incorrect.',
-  forgotten: 'Oublié ? Connectez-vous avec un code',
+  forgotten: 'Oublié\u00a0? Connectez-vous avec un code',
 };

@@ -1,7 +1,6 @@
 import { characterCount, dayIn, LIMITS, shiftDay } from '@releve/core';
 import { SystemZone } from 'luxon';
-import { useEffect } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AddressField } from '../../components/form/AddressField';
@@ -17,20 +16,14 @@ import { useNow } from '../../stores/clock';
 import { space } from '../../theme';
 import type { CheckedPost, PostForm } from './postForm';
 
-export function PostFields({
-  control,
-  trigger,
-}: Pick<UseFormReturn<PostForm, unknown, CheckedPost>, 'control' | 'trigger'>) {
+export function PostFields({ control }: { control: Control<PostForm, unknown, CheckedPost> }) {
   const { t } = useTranslation();
-  const [{ place }, day, minute, notes] = useWatch({ control, name: ['address', 'day', 'minute', 'notes'] });
-  const phoneZone = SystemZone.instance.name;
-  const venueZone = place?.timeZone;
-  const today = dayIn(useNow(), venueZone ?? phoneZone);
-
-  // The day, the time and the venue's zone make the start together, so a change to one checks it afresh.
-  useEffect(() => {
-    if (day !== '' && minute !== null) void trigger(['day', 'minute']);
-  }, [day, minute, venueZone, trigger]);
+  const [{ place }, notes] = useWatch({ control, name: ['address', 'notes'] });
+  const today = dayIn(useNow(), place?.timeZone ?? 'system');
+  const zoneHint =
+    place && place.timeZone !== SystemZone.instance.name
+      ? t('post.venueTime', { city: place.city })
+      : undefined;
 
   return (
     <>
@@ -66,15 +59,7 @@ export function PostFields({
         </View>
         <View style={styles.half}>
           <Field control={control} name="minute">
-            {(input) => (
-              <TimeInput
-                label={t('post.time')}
-                hint={
-                  place && venueZone !== phoneZone ? t('post.venueTime', { city: place.city }) : undefined
-                }
-                {...input}
-              />
-            )}
+            {(input) => <TimeInput label={t('post.time')} hint={zoneHint} {...input} />}
           </Field>
         </View>
       </View>

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { queryClient } from '../../api/queryClient';
-import { refreshMe } from '../../api/session';
+import { refusalCodeOf } from '../../api/failure';
 import { Banner } from '../../components/Banner';
 import { Dialog } from '../../components/Dialog';
 import { FailureBanner } from '../../components/FailureBanner';
@@ -8,7 +7,7 @@ import { MainButton } from '../../components/MainButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Text } from '../../components/Text';
-import { refusalCodeOf } from '../../api/failure';
+import { refetchOwnAffairs } from '../../live/staleData';
 import type { TabProps } from '../../navigation/routes';
 import { useOnline } from '../../stores/connection';
 import { PostFields } from './PostFields';
@@ -20,8 +19,7 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
   const isOnline = useOnline();
   const repeatId = route.params?.repeatId;
   const posting = usePosting(({ id, alertedCount }) => {
-    void queryClient.invalidateQueries({ queryKey: ['classes'] });
-    void refreshMe();
+    refetchOwnAffairs();
     navigation.navigate('MyRequests', {
       segment: 'open',
       postedId: id,
@@ -36,7 +34,7 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
     if (isSubmitted && Object.keys(errors).length > 0) {
       return (
         <Text variant="small" ink="danger">
-          {t('post.checkFields')}
+          {t('inputs.checkFields')}
         </Text>
       );
     }
@@ -72,7 +70,7 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
           }}
         />
       )}
-      <PostFields control={form.control} trigger={form.trigger} />
+      <PostFields control={form.control} />
       {firstVersionId !== null && (
         <Dialog
           visible

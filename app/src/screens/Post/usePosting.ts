@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { PostedRequest } from '@releve/core';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { refusalCodeOf } from '../../api/failure';
 import { postRequest } from '../../api/posting';
@@ -23,6 +23,19 @@ export function usePosting(onPosted: (request: PostedRequest) => void) {
     defaultValues: BLANK_FORM,
     mode: 'onTouched',
   });
+
+  // The day, the time and the venue's zone make the start together, so a change to one checks it afresh.
+  useEffect(
+    () =>
+      form.subscribe({
+        name: ['address', 'day', 'minute'],
+        formState: { values: true },
+        callback: ({ values: { day, minute } }) => {
+          if (day !== '' && minute !== null) void form.trigger(['day', 'minute']);
+        },
+      }),
+    [form],
+  );
 
   function startWith(values: PostForm) {
     setDraft(newDraft());

@@ -1,0 +1,45 @@
+import NetInfo from '@react-native-community/netinfo';
+import { server, unreachable } from '../../test/fakeServer';
+import { setOnline, useConnection } from '../stores/connection';
+import { watchConnection } from './reachability';
+
+const isOnline = () => useConnection.getState().online;
+let stopWatching;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  stopWatching = watchConnection();
+});
+
+afterEach(() => {
+  stopWatching();
+  jest.useRealTimers();
+});
+
+it('finds the server again without a gesture, then stops asking', async () => {
+  server.on('GET /health', unreachable());
+  setOnline(false);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(isOnline()).toBe(false);
+  // After 1, 3, 7 and 15 seconds, then every 10.
+  expect(server.calls('GET /health')).toHaveLength(8);
+
+  server.on('GET /health', {});
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(isOnline()).toBe(true);
+
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(server.calls('GET /health')).toHaveLength(9);
+});
+
+it.each([
+  ['answers', {}, true],
+  ['does not', unreachable(), false],
+])('asks the server when the radio goes off, and believes it when it %s', async (_, answer, online) => {
+  server.on('GET /health', answer);
+  NetInfo.addEventListener.mock.lastCall[0]({ isConnected: false });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(server.calls('GET /health')).toHaveLength(1);
+  expect(isOnline()).toBe(online);
+});

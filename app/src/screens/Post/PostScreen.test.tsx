@@ -1,0 +1,198 @@
+import { dayIn, instantOfWallTime, shiftDay } from '@releve/core';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { refusal, server, timedOut, unreachable } from '../../../test/fakeServer';
+import { fill, press, sees } from '../../../test/gestures';
+import { pickDay, pickTime } from '../../../test/pickers';
+import { renderScreen } from '../../../test/render';
+import { sampleDetail, samplePlace } from '../../../test/samples';
+import { en as post } from '../../i18n/strings/post';
+import { navigationRef } from '../../navigation/navigationRef';
+import { setOnline } from '../../stores/connection';
+import { PostScreen } from './PostScreen';
+
+const DAY = shiftDay(dayIn(new Date(), 'Europe/Paris'), 2);
+
+const box = (label) => screen.getByLabelText(label);
+const posts = () => server.calls('POST /requests').map(({ body }) => body);
+const accept = () => server.on('POST /requests', ({ body }) => ({ ...sampleDetail(body), alertedCount: 3 }));
+
+async function fillIn() {
+  await fill(post.venueName, 'Sample studio');
+  await fill(post.address, '10 rue oberkampf paris');
+  await press('Yoga', 'radio');
+  await pickDay(post.day, DAY);
+  await pickTime(post.time, '18:00');
+  await fill(post.pay, '35,50');
+}
+
+async function postUntil(count) {
+  await press(post.submit);
+  await waitFor(() => expect(posts()).toHaveLength(count));
+}
+
+beforeEach(() => {
+  server.on('GET /geo/suggest', { items: [] });
+  server.on('GET /geo/resolve', samplePlace());
+  accept();
+});
+
+it('posts the class and leads to My requests with how many were notified', async () => {
+  const { currentRoute } = await renderScreen(PostScreen);
+  await fillIn();
+  await postUntil(1);
+
+  const [{ id, ...sent }] = posts();
+  expect(sent).toEqual({
+    venueName: 'Sample studio',
+    venueAddress: '10 rue oberkampf paris',
+    city: 'Paris',
+    lat: 48.863,
+    lng: 2.368,
+    precision: 'number',
+    discipline: 'yoga',
+    startsAt: instantOfWallTime(DAY, 18 * 60, 'Europe/Paris').toISOString(),
+    durationMin: 60,
+    payCents: 3550,
+    notes: null,
+  });
+  await waitFor(() =>
+    expect(currentRoute()).toMatchObject({
+      name: 'MyRequests',
+      params: { segment: 'open', postedId: id, alertedCount: 3 },
+    }),
+  );
+});
+
+it('names every missing field in French and sends nothing', async () => {
+  await renderScreen(PostScreen, { locale: 'fr' });
+  await press('Publier la demande');
+
+  expect(await screen.findAllByText('Ce champ est obligatoire')).toHaveLength(6);
+  expect(posts()).toEqual([]);
+});
+
+it('clears a fault of the start when the date is put right', async () => {
+  await renderScreen(PostScreen);
+  await fillIn();
+  await pickDay(post.day, shiftDay(DAY, -3));
+  await press(post.submit);
+  await sees(/at least 30 minutes from now/);
+
+  await pickDay(post.day, DAY);
+  await waitFor(() => expect(screen.queryByText(/at least 30 minutes from now/)).toBeNull());
+  expect(posts()).toEqual([]);
+});
+
+it('takes a suggested address, and says when it is only a town’s centre', async () => {
+  server.on('GET /geo/suggest', {
+    items: [samplePlace({ label: 'Lyon 3e (69003)', city: 'Lyon 3e', precision: 'town' })],
+  });
+  await renderScreen(PostScreen);
+  await fill(post.address, 'lyon 3');
+  await press('Lyon 3e (69003)');
+
+  expect(box(post.address)).toHaveDisplayValue('Lyon 3e (69003)');
+  expect(screen.getByText(/Placed at the centre of Lyon 3e/)).toBeOnTheScreen();
+});
+
+it.each([
+  [samplePlace(), 'Placed at 10 Rue Oberkampf 75011 Paris.'],
+  [refusal('address_not_found'), 'Address not found, check it'],
+])('places free text once the field is left (%#)', async (answer, line) => {
+  server.on('GET /geo/resolve', answer);
+  await renderScreen(PostScreen);
+  await fill(post.address, '10 oberkampf');
+  await fireEventAsync(box(post.address), 'blur');
+
+  await sees(line);
+  expect(box(post.address)).toHaveDisplayValue('10 oberkampf');
+});
+
+it.each([
+  ['GET /geo/resolve', refusal('address_not_found'), 'Address not found, check it'],
+  ['POST /requests', refusal('invalid', { startsAt: 'starts_too_soon' }), /at least 30 minutes from now/],
+  ['POST /requests', refusal('rate_limited'), /Too many attempts/],
+])('keeps what was typed when %s refuses (%#)', async (route, answer, message) => {
+  server.on(route, answer);
+  const { currentRoute } = await renderScreen(PostScreen);
+  await fillIn();
+  await press(post.submit);
+
+  await sees(message);
+  expect(box(post.pay)).toHaveDisplayValue('35,50');
+  expect(currentRoute().name).toBe('Subject');
+});
+
+it('cannot post offline, and can again when the server is back', async () => {
+  setOnline(false);
+  await renderScreen(PostScreen);
+  expect(screen.getByText(post.offline)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: post.submit })).toBeDisabled();
+
+  await act(async () => setOnline(true));
+  expect(screen.getByRole('button', { name: post.submit })).toBeEnabled();
+});
+
+describe('after a lost answer', () => {
+  async function loseAnswer(setback) {
+    server.on('POST /requests', setback);
+    const stage = await renderScreen(PostScreen);
+    await fillIn();
+    await postUntil(1);
+    await sees(post.unconfirmed);
+    await act(async () => setOnline(true));
+    return stage;
+  }
+
+  it('sends the same post again, and a new form as another', async () => {
+    const { currentRoute } = await loseAnswer(unreachable());
+    accept();
+    await postUntil(2);
+    await waitFor(() => expect(currentRoute().name).toBe('MyRequests'));
+    await act(async () => navigationRef.goBack());
+    expect(box(post.venueName)).toHaveDisplayValue('');
+    await fillIn();
+    await postUntil(3);
+
+    const [first, again, another] = posts();
+    expect(again).toEqual(first);
+    expect(another).toEqual({ ...first, id: expect.not.stringMatching(first.id) });
+  });
+
+  it('says that the first version was posted when the pay has changed since', async () => {
+    const { currentRoute } = await loseAnswer(timedOut());
+    server.on('POST /requests', refusal('id_in_use'));
+    await fill(post.pay, '40');
+    await postUntil(2);
+
+    await sees(post.firstPosted);
+    expect(box(post.pay)).toHaveDisplayValue('40');
+    await press(post.seeFirst);
+    expect(currentRoute()).toMatchObject({ name: 'Request', params: { id: posts()[0].id } });
+  });
+});
+
+describe('posting again', () => {
+  const askToRepeat = () => act(async () => navigationRef.setParams({ repeatId: 'request-1' }));
+  beforeEach(() => server.on('GET /requests/request-1', sampleDetail({ venueName: 'Earlier studio' })));
+
+  it('fills the form, and posts under a new id', async () => {
+    await renderScreen(PostScreen, { params: { repeatId: 'request-1' } });
+    await screen.findByDisplayValue('Earlier studio');
+    await postUntil(1);
+
+    expect(posts()).toMatchObject([{ id: expect.not.stringMatching('request-1'), payCents: 3500 }]);
+  });
+
+  it('asks before replacing what was typed', async () => {
+    await renderScreen(PostScreen);
+    await fill(post.venueName, 'Draft studio');
+    await askToRepeat();
+    await press(post.keepDraft);
+    expect(box(post.venueName)).toHaveDisplayValue('Draft studio');
+
+    await askToRepeat();
+    await press(post.replace);
+    expect(box(post.venueName)).toHaveDisplayValue('Earlier studio');
+  });
+});
