@@ -71,7 +71,7 @@ try {
 } catch (error) {
   if (!(error instanceof OperatorError)) throw error;
   const { message, code } = rootCauseOf(error);
-  const detail = error.cause ? ` (${message || (code ?? '')})` : '';
-  process.stderr.write(`${error.message}${detail}\n`);
+  const cause = error.cause ? `Cause: ${message || String(code)}\n` : '';
+  process.stderr.write(`${error.message}\n${cause}`);
   process.exitCode = 1;
 }

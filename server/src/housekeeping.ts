@@ -1,4 +1,3 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@releve/core';
 import { forgetOldSignIns } from './accounts/erasure';
 import { mailNotices } from './alerts/mailing';
@@ -29,18 +28,26 @@ export const JOBS: Job[] = [
 /** Soon after the start, so that a service that restarts often still runs its rare jobs. */
 const FIRST_RUN_MS = MINUTE_MS / 2;
 
-/** Runs each job at its own pace, never overlapping itself. Returns what stops them. */
-export function startHousekeeping(services: Services) {
-  const stopping = new AbortController();
-  const waited = (ms: number) => pause(ms, true, { signal: stopping.signal }).catch(() => false);
+function repeat({ name, everyMs, run }: Job, services: Services) {
+  let running: Promise<unknown> = Promise.resolve();
+  let timer = setTimeout(turn, Math.min(everyMs, FIRST_RUN_MS));
 
-  const loops = JOBS.map(async ({ name, everyMs, run }) => {
-    for (let ms = Math.min(everyMs, FIRST_RUN_MS); await waited(ms); ms = everyMs) {
-      await run(services).catch((err: unknown) => services.log.error({ err, job: name }, 'A job failed'));
-    }
-  });
+  function turn() {
+    running = run(services)
+      .catch((err: unknown) => services.log.error({ err, job: name }, 'A job failed'))
+      .finally(() => (timer = setTimeout(turn, everyMs)));
+  }
   return async () => {
-    stopping.abort();
-    await Promise.all(loops);
+    clearTimeout(timer);
+    await running;
+    clearTimeout(timer);
+  };
+}
+
+/** Runs each job at its own pace, never overlapping itself. Returns what stops them. */
+export function startHousekeeping(services: Services, jobs: Job[]) {
+  const stops = jobs.map((job) => repeat(job, services));
+  return async () => {
+    await Promise.all(stops.map((stop) => stop()));
   };
 }

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Settings } from './config/settings';
 import { rootCauseOf } from './database/failures';
 import { openDatabase } from './database/open';
-import { startHousekeeping } from './housekeeping';
+import { JOBS, startHousekeeping } from './housekeeping';
 import { buildServer } from './http/server';
 import { createLog } from './logging';
 import { startMailDelivery } from './mail/delivery';
@@ -31,7 +31,10 @@ async function listen(server: FastifyInstance, { host, port }: Settings) {
 /** Lets the calls under way finish, then cuts whoever is still connected. */
 async function drain(server: FastifyInstance) {
   const deadline = setTimeout(() => server.server.closeAllConnections(), DRAIN_MS);
+  // A kept-alive connection stays open after its last answer.
+  const sweep = setInterval(() => server.server.closeIdleConnections(), 100);
   await server.close();
+  clearInterval(sweep);
   clearTimeout(deadline);
 }
 
@@ -54,7 +57,7 @@ export async function startService(settings: Settings, parts: Partial<Services> 
   }
 
   try {
-    stops.push(await startMailDelivery(services), startHousekeeping(services));
+    stops.push(await startMailDelivery(services), startHousekeeping(services, JOBS));
     const server = await buildServer(services, settings);
     stops.push(() => drain(server));
     url = await listen(server, settings);

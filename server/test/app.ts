@@ -28,12 +28,7 @@ export async function startTestApp(given?: { database: Database; databaseUrl: st
   const clock = stoppedClock();
   const sent: Mail[] = [];
   const logLines: string[] = [];
-  const log = createLog('debug', {
-    write(line) {
-      logLines.push(line);
-      if (line.includes('"level":"error"')) process.stderr.write(line);
-    },
-  });
+  const log = createLog('debug', { write: (line) => logLines.push(line) });
   const services: Services = {
     database,
     log,
@@ -82,7 +77,12 @@ export type TestApp = Awaited<ReturnType<typeof startTestApp>>;
 export function useTestApp() {
   const app = {} as TestApp;
   beforeAll(async () => void Object.assign(app, await startTestApp()));
-  beforeEach(() => app.reset());
+  beforeEach(({ onTestFailed }) => {
+    onTestFailed(
+      () => void process.stderr.write(app.logLines.filter((line) => line.includes('"err"')).join('')),
+    );
+    return app.reset();
+  });
   afterAll(() => app.close());
   return app;
 }

@@ -24,6 +24,32 @@ const WHOLE_WEEK = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
   endMin: MINUTES_PER_DAY,
 }));
 
+/** A valid body for `PUT /me/profile`. */
+export const SAMPLE_PROFILE = {
+  firstName: 'Sample',
+  lastName: 'Instructor',
+  disciplines: ['yoga'] as Discipline[],
+  baseLabel: 'Paris',
+  baseLat: PARIS.lat,
+  baseLng: PARIS.lng,
+  radiusKm: 15,
+  locale: 'en' as const,
+};
+
+/** A valid body for `POST /requests`: an hour of yoga in Paris, a day from now. */
+export const sampleClass = (now: Date, values: Record<string, unknown> = {}) => ({
+  id: randomUUID(),
+  venueName: 'Sample studio',
+  venueAddress: '1 rue de Rivoli, 75004 Paris',
+  city: 'Paris',
+  ...PARIS,
+  discipline: 'yoga' as Discipline,
+  startsAt: new Date(now.getTime() + DAY_MS).toISOString(),
+  durationMin: 60,
+  payCents: 3500,
+  ...values,
+});
+
 type InstructorOptions = Partial<typeof profiles.$inferInsert> & { email?: string; slots?: Slot[] };
 type CertificationOptions = Partial<typeof certifications.$inferInsert>;
 
@@ -58,14 +84,7 @@ export function peopleOf({ database, now }: Pick<Services, 'database' | 'now'>, 
       .insert(profiles)
       .values({
         userId: person.userId,
-        firstName: 'Sample',
-        lastName: 'Instructor',
-        disciplines: ['yoga'],
-        baseLabel: 'Paris',
-        baseLat: PARIS.lat,
-        baseLng: PARIS.lng,
-        radiusKm: 15,
-        locale: 'en',
+        ...SAMPLE_PROFILE,
         createdAt: now(),
         ...values,
       })
@@ -113,19 +132,7 @@ export function peopleOf({ database, now }: Pick<Services, 'database' | 'now'>, 
     return person;
   }
 
-  /** A valid body for `POST /requests`: an hour of yoga in Paris, a day from now. */
-  const newClass = (values: Record<string, unknown> = {}) => ({
-    id: randomUUID(),
-    venueName: 'Sample studio',
-    venueAddress: '1 rue de Rivoli, 75004 Paris',
-    city: 'Paris',
-    ...PARIS,
-    discipline: 'yoga' as Discipline,
-    startsAt: new Date(now().getTime() + DAY_MS).toISOString(),
-    durationMin: 60,
-    payCents: 3500,
-    ...values,
-  });
+  const newClass = (values?: Record<string, unknown>) => sampleClass(now(), values);
 
   /** Posts through the API, and returns the class's detail. */
   async function postClass(author: Pick<Account, 'post'>, values: Record<string, unknown> = {}) {

@@ -24,6 +24,12 @@ export interface Settings {
 
 const isEmail = (text: string | undefined) => emailSchema.safeParse(text).success;
 
+const PRIVATE_NETWORKS = ['loopback', 'uniquelocal'];
+
+const isProxyAddress = (entry: string) =>
+  PRIVATE_NETWORKS.includes(entry) ||
+  (/[.:]/.test(entry) && !entry.endsWith('/0') && (ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry)));
+
 const list = z.string().transform((text) => text.split(/[\s,;]+/).filter(Boolean));
 
 const urlWith = (scheme: RegExp, example: string) =>
@@ -68,15 +74,10 @@ const environmentSchema = z.object({
   TLS_KEY: fileContent.optional(),
   TRUST_PROXY: list
     // Trusting every hop would let callers choose their own IP address, and escape the sign-in limits.
-    .transform((entries) => (entries.join() === 'true' ? ['loopback', 'uniquelocal'] : entries))
+    .transform((entries) => (entries.join() === 'true' ? PRIVATE_NETWORKS : entries))
     .transform((entries) => (entries.join() === 'false' ? [] : entries))
     .refine(
-      (entries) =>
-        entries.every(
-          (entry) =>
-            ['loopback', 'uniquelocal'].includes(entry) ||
-            (/[.:]/.test(entry) && (ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry))),
-        ),
+      (entries) => entries.every(isProxyAddress),
       "must be true, or the proxies' IP addresses or ranges separated by commas",
     )
     .optional(),

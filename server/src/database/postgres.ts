@@ -12,12 +12,19 @@ const POOL_SIZE = 10;
 
 const queriesOn = (client: pg.Pool | pg.PoolClient) => drizzle({ client, casing: 'snake_case' });
 
+/** An unfit server would otherwise fail much later, on some statement or on somebody's name. */
+async function checkFitness(client: pg.PoolClient) {
+  const { rowCount } = await client.query(
+    "select where current_setting('server_version_num')::int >= 150000 and getdatabaseencoding() = 'UTF8'",
+  );
+  if (!rowCount) throw new Error('it must be a UTF8 database on PostgreSQL 15 or later');
+}
+
 /** Processes that start together take turns, and all but the first find nothing to do. */
 async function migrateInTurn(pool: pg.Pool) {
-  const client = await pool.connect().catch((cause: unknown) => {
-    throw new OperatorError('DATABASE_URL does not lead to a database that accepts this user.', { cause });
-  });
+  const client = await pool.connect();
   try {
+    await checkFitness(client);
     await client.query("select pg_advisory_lock(hashtext('releve migrations'))");
     await migrate(queriesOn(client), { migrationsFolder: MIGRATIONS_FOLDER });
   } finally {
@@ -64,7 +71,9 @@ export async function openPostgres(url: string): Promise<Database> {
     for (const client of pooled.keys()) client.connection.stream.destroy();
   }
 
-  await migrateInTurn(pool);
+  await migrateInTurn(pool).catch((cause: unknown) => {
+    throw new OperatorError('The database at DATABASE_URL cannot be used.', { cause });
+  });
   return {
     queries: queriesOn(pool),
     transaction: (work) => retryingDeadlocks(() => inTransaction(work)),
