@@ -1,0 +1,94 @@
+import sharp from 'sharp';
+import type { TestApp } from './app';
+import { SAMPLE_PDF, SAMPLE_PROFILE } from './people';
+import { PASSWORD } from './signIn';
+
+const SAMPLE_JPEG = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+  .jpeg()
+  .toBuffer();
+
+export interface Call {
+  id?: string;
+  query?: Record<string, unknown>;
+  json?: Record<string, unknown>;
+  form?: Record<string, unknown>;
+}
+
+/** Makes the call that `route`, such as `GET /requests/:id`, names. */
+export function callRoute(
+  client: TestApp['nobody'],
+  route: string,
+  { id = '', query = {}, json, form }: Call,
+) {
+  const [method, pattern] = route.split(' ');
+  const search = new URLSearchParams(
+    Object.entries(query).flatMap(([name, value]) => [value].flat().map((one) => [name, String(one)])),
+  );
+  const parts = new FormData();
+  for (const [name, value] of Object.entries(form ?? {})) {
+    parts.set(name, Buffer.isBuffer(value) ? new Blob([new Uint8Array(value)]) : String(value));
+  }
+  const path = pattern.replace(':id', () => encodeURIComponent(Buffer.from(id).toString()));
+  return client.call(method, `${path}?${search}`, form ? parts : json);
+}
+
+/** A covered class between two instructors, a certification under review, and a valid call of each API route. */
+export async function stageEveryRoute(app: TestApp) {
+  const personOf = (name: string, digit: number) =>
+    app.verified({
+      email: `${name}@example.org`,
+      lastName: `Surname of the ${name}`,
+      phone: `+3363998000${digit}`,
+      baseLabel: `Home of the ${name}`,
+      baseLat: 48.86 + digit / 1e6,
+    });
+  const requester = await personOf('requester', 1);
+  const substitute = await personOf('substitute', 2);
+  const stranger = await personOf('stranger', 3);
+  const { id } = await app.postClass(requester);
+  await substitute.post(`/requests/${id}/claim`);
+  await app.postClass(requester, { discipline: 'aqua' });
+  const pending = await app.certify(requester, { status: 'pending', number: 'Number of the requester' });
+  const [notice] = (await requester.get('/me/notifications')).body.items;
+
+  const email = 'visitor@example.org';
+  const page = { limit: 30 };
+  const calls: Record<string, Call> = {
+    'GET /health': {},
+    'GET /openapi.json': {},
+    'POST /auth/code/request': { json: { email, locale: 'en' } },
+    'POST /auth/code/verify': { json: { email, code: '123456' } },
+    'POST /auth/signin': { json: { email, password: PASSWORD } },
+    'POST /auth/refresh': { json: { refreshToken: 'unknown' } },
+    'GET /me': {},
+    'PUT /me/profile': { json: { ...SAMPLE_PROFILE, phone: '06 39 98 00 00' } },
+    'PUT /me/availability': { json: { available: true, slots: [{ weekday: 1, startMin: 0, endMin: 60 }] } },
+    'PUT /me/preferences': { json: { locale: 'fr', alertBanners: true, alertEmails: false } },
+    'PUT /me/photo': { form: { file: SAMPLE_JPEG } },
+    'POST /me/certifications': {
+      form: { disciplines: 'hiit', number: '1', issuer: 'Sample', expiresOn: '2030-06-30', file: SAMPLE_PDF },
+    },
+    'GET /me/requests': { query: { ...page, segment: 'covered' } },
+    'GET /me/covers': { query: { ...page, when: 'upcoming' } },
+    'GET /me/notifications': { query: page },
+    'POST /me/notifications/read': { json: { ids: [notice.id] } },
+    'GET /requests': {
+      query: { ...page, radiusKm: 15, discipline: 'aqua', from: '2027-01-01', to: '2027-12-31' },
+    },
+    'POST /requests': { json: app.newClass({ notes: 'Notes', precision: 'street' }) },
+    'GET /requests/:id': { id },
+    'POST /requests/:id/claim': { id, query: { version: 2 } },
+    'POST /requests/:id/withdraw': { id, query: { version: 2 } },
+    'POST /requests/:id/cancel': { id },
+    'GET /review/certifications': { query: page },
+    'POST /review/certifications/:id/approve': { id: pending.id },
+    'POST /review/certifications/:id/reject': { id: pending.id, json: { reason: 'Unreadable' } },
+    'GET /files/:id': { id: pending.fileId },
+    'GET /geo/suggest': { query: { q: 'Lyon' } },
+    'GET /geo/resolve': { query: { address: 'Lyon' } },
+    'PUT /account/password': { json: { password: PASSWORD, currentPassword: PASSWORD } },
+    'POST /auth/signout': {},
+    'DELETE /account': {},
+  };
+  return { requester, substitute, stranger, reviewer: await app.reviewer(), noticeId: notice.id, calls };
+}
