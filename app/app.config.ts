@@ -4,7 +4,7 @@ import { version } from './package.json';
 
 /** A setting from the environment; a blank one counts as missing. */
 function setting(name: string): string | undefined {
-  const value = String(process.env[name] ?? '').trim();
+  const value = process.env[name]?.trim();
   return value === '' ? undefined : value;
 }
 

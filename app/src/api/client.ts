@@ -39,7 +39,7 @@ export function renewTokens(): Promise<void> {
 }
 
 /** Makes a call with the access token, and once more with a new one if the server refuses it. */
-export async function withAccessToken<Answer>(call: (token: string) => Promise<Answer>): Promise<Answer> {
+async function withAccessToken<Answer>(call: (token: string) => Promise<Answer>): Promise<Answer> {
   const attempt = () => asCurrentAccount(({ accessToken }) => call(accessToken));
   const firstTokens = useSession.getState().tokens;
   try {

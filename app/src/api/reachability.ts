@@ -8,7 +8,7 @@ const FIRST_PAUSE_MS = SECOND_MS;
 const LONGEST_PAUSE_MS = 10 * SECOND_MS;
 
 /** Asks the server for a sign of life. As with any call, the outcome lands in the connection store. */
-export async function checkConnection() {
+async function checkConnection() {
   await send({ url: '/health' }).catch(() => undefined);
 }
 

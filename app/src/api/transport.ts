@@ -22,16 +22,11 @@ const FAILURE_OF_STATUS: Partial<Record<number, ApiFailure>> = {
   504: { kind: 'timeout' },
 };
 
-/** Reads an answer whose status is not a success. */
-export function failureOfAnswer(status: number, body: unknown): ApiFailure {
-  const refusal = errorBodySchema.safeParse(body).data?.error;
+function classify({ code, response }: AxiosError): ApiFailure {
+  if (!response) return { kind: code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline' };
+  const refusal = errorBodySchema.safeParse(response.data).data?.error;
   if (refusal) return { kind: 'refused', code: refusal.code, fields: refusal.fields };
-  return FAILURE_OF_STATUS[status] ?? { kind: 'refused', code: 'internal' };
-}
-
-function classify(error: AxiosError): ApiFailure {
-  if (error.response) return failureOfAnswer(error.response.status, error.response.data);
-  return { kind: error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline' };
+  return FAILURE_OF_STATUS[response.status] ?? { kind: 'refused', code: 'internal' };
 }
 
 /** One exchange with the server, which also tells whether it can be reached. Throws `ApiError`. */

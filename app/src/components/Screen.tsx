@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ export interface ScreenProps {
 /** The height that the floating tab bar or the home bar hides. */
 function useCoveredHeight() {
   const { bottom } = useSafeAreaInsets();
-  return use(BottomTabBarHeightContext) ?? bottom;
+  return use(TabBarLayoutContext)?.height ?? bottom;
 }
 
 /** The padding with which a list ends, so that its last row can be scrolled into the clear. */
@@ -32,7 +32,7 @@ function Header({ title, actions }: Pick<ScreenProps, 'title' | 'actions'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isTab = use(TabBarLayoutContext) !== undefined;
   const navigation = use(NavigationContext);
   return (
     <View style={[styles.header, { paddingTop: top }]}>

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const { t } = useTranslation();
   const styles = useStyles();
   const { isDark } = usePalette();
-  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const reportLayout = use(TabBarLayoutCallbackContext);
   const current = state.routes[state.index];
 
   const open = (name: string) => {
@@ -37,7 +37,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 
   return (
     <View
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => reportLayout?.(nativeEvent.layout)}
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.sm) }]}
     >
       <View style={styles.bar}>
@@ -75,7 +75,7 @@ const useStyles = themedStyles((palette) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     pointerEvents: 'box-none',
   },
   bar: { borderRadius: corners.hero, borderWidth: 1, borderColor: palette.line, overflow: 'hidden' },

@@ -45,6 +45,8 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
 
   return (
     <ScrollScreen
+      // A fresh form opens at its top.
+      key={posting.round}
       title={t('post.title')}
       footer={
         <>

@@ -18,6 +18,8 @@ export function usePosting(onPosted: (request: PostedRequest) => void) {
   const [draft, setDraft] = useState(newDraft);
   /** A request that turned out to be posted as it was before the form's latest changes. */
   const [firstVersionId, setFirstVersionId] = useState<string | null>(null);
+  /** Counts the times that the form has started afresh. */
+  const [round, setRound] = useState(0);
   const form = useForm<PostForm, unknown, CheckedPost>({
     resolver: zodResolver(postFormSchema(draft)),
     defaultValues: BLANK_FORM,
@@ -39,6 +41,7 @@ export function usePosting(onPosted: (request: PostedRequest) => void) {
 
   function startWith(values: PostForm) {
     setDraft(newDraft());
+    setRound((count) => count + 1);
     form.reset(values);
   }
 
@@ -81,6 +84,7 @@ export function usePosting(onPosted: (request: PostedRequest) => void) {
 
   return {
     form,
+    round,
     startWith: (values: PostForm) => {
       submission.reset();
       startWith(values);

@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { button, field, openTab, shown, submitClass } from './support/journeys';
+import { expectLegible } from './support/legibility';
+import { bodyOf } from './support/service';
+
+/** Lets the next post reach the server, and cuts the connection before its answer. */
+const loseNextAnswer = (page: Page) =>
+  page.route(
+    (url) => url.pathname === '/requests' && url.search === '',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+const openRequestsOf = async (person) => bodyOf(await person.get('/me/requests')).items;
+
+test('a post whose answer is lost is sent again, and makes one request', async ({ service, openAs }) => {
+  const author = await service.verified();
+  const page = await openAs(author);
+  await loseNextAnswer(page);
+  await submitClass(page, 'Sample studio');
+  await expect(shown(page, /may have been posted/)).toBeVisible();
+
+  await button(page, 'Post the request').click();
+  await expect(page).toHaveURL(/\/app\/requests/);
+  expect(await openRequestsOf(author)).toHaveLength(1);
+
+  await openTab(page, 'Post');
+  await expect(field(page, 'Venue name')).toBeEmpty();
+  await expect(field(page, 'Venue name')).toBeInViewport();
+});
+
+test('a post changed after a lost answer is not passed off as posted', async ({ service, openAs }) => {
+  const author = await service.verified();
+  const page = await openAs(author);
+  await loseNextAnswer(page);
+  await submitClass(page, 'Sample studio');
+  await expect(shown(page, /may have been posted/)).toBeVisible();
+  const posted = await openRequestsOf(author);
+
+  await field(page, 'Pay (€)').fill('99');
+  await button(page, 'Post the request').click();
+  await button(page, 'See the posted request').click();
+
+  await expect(page).toHaveURL(`/app/class/${posted[0].id}`);
+  expect(await openRequestsOf(author)).toEqual(posted);
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`Welcome and Post are legible in French at 320 points, ${colorScheme}`, async ({
+    service,
+    openAs,
+  }) => {
+    const viewport = { width: 320, height: 640 };
+    const page = await openAs(await service.verified(), { locale: 'fr-FR', colorScheme, viewport });
+    await openTab(page, 'Publier');
+    await field(page, 'Adresse de la salle').fill('st etienne');
+    await expect(button(page, 'Saint-Étienne (42)')).toBeVisible();
+    await expectLegible(page);
+
+    await button(page, 'Publier la demande').click();
+    await expect(page.getByRole('alert').first()).toBeVisible();
+    await expectLegible(page);
+
+    await page.evaluate(() => localStorage.clear());
+    await page.reload();
+    await page.getByRole('radio', { name: 'Mot de passe' }).click();
+    await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
+    await expectLegible(page);
+  });
+}
