@@ -40,7 +40,7 @@ const fileContent = z.string().transform((path, context) => {
     return readFileSync(path);
   } catch {
     context.addIssue(`must name a readable file, which ${path} is not`);
-    return z.NEVER;
+    return undefined;
   }
 });
 
