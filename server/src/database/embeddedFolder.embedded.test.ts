@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { signUpAndPost } from '../../test/firstUser';
@@ -42,6 +43,15 @@ test('each commit is flushed to the disk, and a read is not', async () => {
     await database.queries.execute(sql`select count(*) from flushed`);
     expect(fsync).toHaveBeenCalledTimes(count);
   }
+});
+
+test('a disk that fails stops the process with the cause, before the commit is acknowledged', async () => {
+  const entry = fileURLToPath(new URL('../../test/failingDisk.ts', import.meta.url));
+  const command = spawnCommand([DATA_DIR], {}, entry);
+  onTestFinished(async () => void (await command.stop('SIGKILL')));
+  expect(await command.exited).toBe(1);
+  expect(command.output()).toMatch(/Check the disk[^]*could not fsync/);
+  expect(command.output()).not.toContain('Committed');
 });
 
 test('upkeep reuses the space of dead rows, gathers statistics and makes a checkpoint', async () => {

@@ -16,6 +16,7 @@ export function addCommonHooks(server: FastifyInstance) {
     done();
   });
 
+  if (server.log.level !== 'debug') return;
   // The route's pattern stands for the URL, whose query may hold somebody's street address.
   server.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
     log.debug(
