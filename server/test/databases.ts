@@ -24,7 +24,7 @@ export async function freshDatabase(): Promise<{ database: Database; databaseUrl
   return { database: await databaseOn(pglite), databaseUrl: '' };
 }
 
-export async function tableNames({ queries }: Database) {
+async function tableNames({ queries }: Database) {
   const statement = sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`;
   return (await rowsOf<{ name: string }>(queries, statement)).map(({ name }) => name);
 }

@@ -15,7 +15,7 @@ import type { Viewer } from './viewer';
 const FRESH_CODE_MS = 30 * MINUTE_MS;
 
 /** Argon2id, with 19 MiB and two passes. */
-export const hashPassword = (password: string) => hash(password, { memoryCost: 19 * 1024, timeCost: 2 });
+const hashPassword = (password: string) => hash(password, { memoryCost: 19 * 1024, timeCost: 2 });
 
 /** The account, if this is its password. The attempt is counted first, so parallel guesses gain nothing. */
 async function checkPassword(

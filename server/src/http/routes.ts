@@ -3,7 +3,7 @@ import type { Viewer } from '../accounts/viewer';
 import type { Services } from '../services';
 
 /** Who may call a route. Without a word, only a signed-in account that has a profile. */
-export type Access = 'anyone' | 'account' | 'instructor' | 'reviewer';
+type Access = 'anyone' | 'account' | 'instructor' | 'reviewer';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

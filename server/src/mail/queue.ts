@@ -11,8 +11,6 @@ export interface OutgoingMail extends Mail {
   priority: (typeof PRIORITIES)[number];
   /** When the mail is no longer worth sending. */
   expiresAt?: Date;
-  /** Somebody else whom the mail names: it is dropped if they delete their account before it leaves. */
-  namedProfileId?: string | null;
 }
 
 /** Queues mail with the change that causes it. It leaves once `tx` commits, and never otherwise. */

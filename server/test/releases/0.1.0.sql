@@ -112,7 +112,6 @@ CREATE TABLE public.queued_mails (
     recipient text NOT NULL,
     subject text NOT NULL,
     text text NOT NULL,
-    named_profile_id uuid,
     rank smallint NOT NULL,
     attempts smallint DEFAULT 0 NOT NULL,
     due_at timestamp(3) with time zone NOT NULL,
@@ -201,77 +200,77 @@ CREATE TABLE public.withdrawals (
 ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextval('drizzle.__drizzle_migrations_id_seq'::regclass);
 
 INSERT INTO drizzle.__drizzle_migrations VALUES
-	(1, 'b467e6d3523036f3cfd710bc5f883ebc896269819490e6eda6928af9f9ada2b9', 1799219695681),
-	(2, '8a0fcf48666dddef1dbb8c4d7161ba13b6da3d4fe020c749aaf1d224ed2df9cc', 1799219697071);
+	(1, 'e927f0bd326b4691eaf87ba41d4a5a5a4d4bec3a73aedb7786900d61237e034a', 1799221765465),
+	(2, '8a0fcf48666dddef1dbb8c4d7161ba13b6da3d4fe020c749aaf1d224ed2df9cc', 1799221767753);
 
 INSERT INTO public.access_tokens VALUES
-	('HteLjhn_zYkVEAKwDy1mOzyIDWG-yFiwy8wPExjrYyU', '73428ad8-d18d-4e6c-8e2f-18e9ecd5dd3d', '2027-03-01 09:15:00+00'),
-	('6OK3txAd8c7ikRorcdXoPR3XWvZ41fheyhU4GLkhd-I', '7387c169-1e62-4c6e-8f15-fb02e2e1015d', '2027-03-01 09:15:00+00'),
-	('BDcsIqtmbwVwXPNKx37iM0BpmsbfkDVpaNcL1t1vVJs', 'b0d5bbdc-528e-47d1-9053-c8565fb0c11c', '2027-03-01 09:15:00+00');
+	('aSFUOKX4Nvm1y--Cdql3CnKTf2iKsvsCgfoZlupVrOw', 'a3438d0f-eecb-42ff-851f-a05e7a685cbc', '2027-03-01 09:15:00+00'),
+	('z5LRDfvwqKrWBjbFjWRUNo6Syzts5xSghLvXnhYJfCw', 'de5893a7-8fc3-4df7-809f-9a9b0cded362', '2027-03-01 09:15:00+00'),
+	('qoF9VTsVgrOG9ftG_-yoP4PeNVGJnlt28q18okkgHuE', '7e8c3525-13b6-4c40-ba79-bfc4f964ff65', '2027-03-01 09:15:00+00');
 
 INSERT INTO public.alert_counts VALUES
-	('e4964670-ed73-4ea2-a7b5-6f96b2b065b7', '2027-03-01', 3);
+	('c3e87a21-89f4-4116-a5ac-b34e04f5cf45', '2027-03-01', 3);
 
 INSERT INTO public.availability_slots VALUES
-	('4dda0b18-fdeb-45db-a9a3-1ffcaf6734db', '60f5d400-fb58-457e-9733-52fb52f982ed', 2, 480, 1440),
-	('a8ed9066-1c7d-402e-8fbc-51ff2bf1762c', 'e4964670-ed73-4ea2-a7b5-6f96b2b065b7', 2, 480, 1440);
+	('e86fb82f-e00f-43a5-8e85-4ab1a0033a44', '44a56d3b-5085-45f7-9754-3167196e98fe', 2, 480, 1440),
+	('1b5b0b3e-2897-4d5c-80eb-ebcf25eef8cd', 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 2, 480, 1440);
 
 INSERT INTO public.certifications VALUES
-	('399fa161-73f8-4b8e-9d02-53ef730bfbdb', 'e4964670-ed73-4ea2-a7b5-6f96b2b065b7', 'aqua', 'SAMPLE-1', 'Sample issuer', '2028-06-30', '79a75721-bdd7-4b5a-b22f-af53da0b6eba', 'pending', NULL, NULL, NULL, '2027-03-01 09:00:00+00'),
-	('c173895f-df7a-4796-b081-687f898709c7', 'e4964670-ed73-4ea2-a7b5-6f96b2b065b7', 'yoga', 'SAMPLE-1', 'Sample issuer', '2028-06-30', '79a75721-bdd7-4b5a-b22f-af53da0b6eba', 'approved', NULL, 'fc69b28c-4054-42ce-9239-c20bc4ac8108', '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00'),
-	('c1e4445c-bece-43d3-8208-510cd954d660', 'e4964670-ed73-4ea2-a7b5-6f96b2b065b7', 'pilates', 'SAMPLE-1', 'Sample issuer', '2028-06-30', '79a75721-bdd7-4b5a-b22f-af53da0b6eba', 'rejected', 'Not on the document', 'fc69b28c-4054-42ce-9239-c20bc4ac8108', '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00');
+	('653ee551-a0b1-484b-b59c-85ed670eca1e', 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'aqua', 'SAMPLE-1', 'Sample issuer', '2028-06-30', '505ddcfe-da19-4f1a-a50d-f7f12e6c22f8', 'pending', NULL, NULL, NULL, '2027-03-01 09:00:00+00'),
+	('3de15179-824c-4f88-8088-4b68378c9c68', 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'yoga', 'SAMPLE-1', 'Sample issuer', '2028-06-30', '505ddcfe-da19-4f1a-a50d-f7f12e6c22f8', 'approved', NULL, '14475cbe-a320-4ab8-bb75-e909d5a487ed', '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00'),
+	('ab54a552-56b8-4188-a479-040dc25dfa2a', 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'pilates', 'SAMPLE-1', 'Sample issuer', '2028-06-30', '505ddcfe-da19-4f1a-a50d-f7f12e6c22f8', 'rejected', 'Not on the document', '14475cbe-a320-4ab8-bb75-e909d5a487ed', '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00');
 
 INSERT INTO public.files VALUES
-	('79a75721-bdd7-4b5a-b22f-af53da0b6eba', '71bf1d6b-29cc-48a5-994e-5846b7563acc', 'document', 'application/pdf', '\x255044462d312e340a312030206f626a3c3c2f547970652f436174616c6f673e3e656e646f626a0a747261696c65723c3c2f526f6f742031203020523e3e0a2525454f460a', '2027-03-01 09:00:00+00'),
-	('296f8a61-3e45-4aa2-99d3-d77d3cbb3674', 'fc38a349-36f6-4fa6-a921-3632ea8db4eb', 'photo', 'image/jpeg', '\xffd8ffdb0043000503040404030504040405050506070c08070707070f0b0b090c110f1212110f111113161c1713141a1511111821181a1d1d1f1f1f13172224221e241c1e1f1effdb0043010505050706070e08080e1e1411141e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1effc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000607ffc40014110100000000000000000000000000000000ffda000c03010002110311003f0082008d197fffd9', '2027-03-01 09:00:00+00');
+	('505ddcfe-da19-4f1a-a50d-f7f12e6c22f8', 'd0cdded2-58e4-4240-bcdf-5cc883b769ba', 'document', 'application/pdf', '\x255044462d312e340a312030206f626a3c3c2f547970652f436174616c6f673e3e656e646f626a0a747261696c65723c3c2f526f6f742031203020523e3e0a2525454f460a', '2027-03-01 09:00:00+00'),
+	('ac936fed-dd42-4660-b049-dd1a45b40d6e', 'c76715c1-b117-42a0-96d8-24e2f8835949', 'photo', 'image/jpeg', '\xffd8ffdb0043000503040404030504040405050506070c08070707070f0b0b090c110f1212110f111113161c1713141a1511111821181a1d1d1f1f1f13172224221e241c1e1f1effdb0043010505050706070e08080e1e1411141e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1effc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000607ffc40014110100000000000000000000000000000000ffda000c03010002110311003f0082008d197fffd9', '2027-03-01 09:00:00+00');
 
 INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES
-	('65233926-05dc-4ccc-afae-e70e1695a355', 1, 'e4964670-ed73-4ea2-a7b5-6f96b2b065b7', 'certification_reviewed', NULL, NULL, 'c173895f-df7a-4796-b081-687f898709c7', '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('5633959b-ab14-4508-81ce-989d30942562', 2, 'e4964670-ed73-4ea2-a7b5-6f96b2b065b7', 'certification_reviewed', NULL, NULL, 'c1e4445c-bece-43d3-8208-510cd954d660', '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('84465208-d37f-4ad9-b0f3-0b94bdeb5803', 3, 'e4964670-ed73-4ea2-a7b5-6f96b2b065b7', 'new_nearby', '4e42251f-644c-4c9c-a9b1-46720cf84e80', 1, NULL, '2027-03-01 09:02:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('51ad3d83-ee7b-4c50-a7d6-57a38c595bc0', 4, '60f5d400-fb58-457e-9733-52fb52f982ed', 'covered', '4e42251f-644c-4c9c-a9b1-46720cf84e80', NULL, NULL, '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('592692c8-6bdb-4b44-af01-4f375465bba3', 5, 'e4964670-ed73-4ea2-a7b5-6f96b2b065b7', 'new_nearby', 'aee4354f-5f67-4806-b3a4-d00ab823a7f1', 1, NULL, '2027-03-01 09:02:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('1527d0d2-ba7e-4282-813d-441dbbc5c63e', 6, '60f5d400-fb58-457e-9733-52fb52f982ed', 'covered', 'aee4354f-5f67-4806-b3a4-d00ab823a7f1', NULL, NULL, '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('8a2c715c-d439-4435-9210-8ec077495aba', 7, '60f5d400-fb58-457e-9733-52fb52f982ed', 'withdrawn', 'aee4354f-5f67-4806-b3a4-d00ab823a7f1', NULL, NULL, '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('4d0de110-5848-4831-9bf0-92e740b7df21', 8, 'e4964670-ed73-4ea2-a7b5-6f96b2b065b7', 'new_nearby', '6f16e01c-5832-4151-913d-33323d2b69b4', 1, NULL, '2027-03-01 09:02:00+00', NULL, '2027-03-01 09:00:00+00');
+	('3064261d-6914-4940-b890-5108873ba294', 1, 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'certification_reviewed', NULL, NULL, '3de15179-824c-4f88-8088-4b68378c9c68', '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('6890e139-db01-439b-894b-f573f202befd', 2, 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'certification_reviewed', NULL, NULL, 'ab54a552-56b8-4188-a479-040dc25dfa2a', '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('328f4f79-0fef-4c57-992b-40b8f9191000', 3, 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'new_nearby', '2e36d1fc-859b-4ea6-8cd7-e980bd788e7c', 1, NULL, '2027-03-01 09:02:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('d816a8fa-8756-4d1b-a3b6-ab4eb315ba33', 4, '44a56d3b-5085-45f7-9754-3167196e98fe', 'covered', '2e36d1fc-859b-4ea6-8cd7-e980bd788e7c', NULL, NULL, '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('b743701e-a4fb-41da-9af6-336aa2296b1a', 5, 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'new_nearby', '998b4da8-50ce-4f2b-b636-07c4dbc0afce', 1, NULL, '2027-03-01 09:02:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('731d3fb4-59ec-45ca-8cff-5d7d51ec91c4', 6, '44a56d3b-5085-45f7-9754-3167196e98fe', 'covered', '998b4da8-50ce-4f2b-b636-07c4dbc0afce', NULL, NULL, '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('86ae6068-03bc-4ca4-90c3-927e81c3f800', 7, '44a56d3b-5085-45f7-9754-3167196e98fe', 'withdrawn', '998b4da8-50ce-4f2b-b636-07c4dbc0afce', NULL, NULL, '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('d7d6deee-458d-454e-b013-ba723688de30', 8, 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'new_nearby', '85e94301-31b3-45ca-89ec-64f1c0873d23', 1, NULL, '2027-03-01 09:02:00+00', NULL, '2027-03-01 09:00:00+00');
 
 INSERT INTO public.profiles VALUES
-	('e4964670-ed73-4ea2-a7b5-6f96b2b065b7', '71bf1d6b-29cc-48a5-994e-5846b7563acc', 'Substitute', 'Sample', '+33639980002', NULL, '{yoga}', 'Paris', 48.8566, 2.3522, 15, true, 'verified', 'en', true, true, NULL, '2027-03-01 09:00:00+00'),
-	('60f5d400-fb58-457e-9733-52fb52f982ed', 'fc38a349-36f6-4fa6-a921-3632ea8db4eb', 'Requester', 'Sample', '+33639980001', '296f8a61-3e45-4aa2-99d3-d77d3cbb3674', '{yoga}', 'Paris', 48.8566, 2.3522, 15, true, 'none', 'en', true, true, NULL, '2027-03-01 09:00:00+00');
+	('c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'd0cdded2-58e4-4240-bcdf-5cc883b769ba', 'Substitute', 'Sample', '+33639980002', NULL, '{yoga}', 'Paris', 48.8566, 2.3522, 15, true, 'verified', 'en', true, true, NULL, '2027-03-01 09:00:00+00'),
+	('44a56d3b-5085-45f7-9754-3167196e98fe', 'c76715c1-b117-42a0-96d8-24e2f8835949', 'Requester', 'Sample', '+33639980001', 'ac936fed-dd42-4660-b049-dd1a45b40d6e', '{yoga}', 'Paris', 48.8566, 2.3522, 15, true, 'none', 'en', true, true, NULL, '2027-03-01 09:00:00+00');
 
 INSERT INTO public.queued_mails VALUES
-	('53c33f77-2a7f-437e-a57f-797ad8ef69b7', 'reviewer@example.org', 'Your Relève sign-in code', 'Your sign-in code: 416238
+	('0f38d92c-6102-4f35-94ae-b53ef18fec1b', 'reviewer@example.org', 'Your Relève sign-in code', 'Your sign-in code: 416168
 
 It lasts 10 minutes and works once. Do not share it with anyone.
-If you did not ask for it, ignore this message.', NULL, 0, 0, '2027-03-01 09:00:00+00', '2027-03-01 09:10:00+00');
+If you did not ask for it, ignore this message.', 0, 0, '2027-03-01 09:00:00+00', '2027-03-01 09:10:00+00');
 
 INSERT INTO public.requests VALUES
-	('4e42251f-644c-4c9c-a9b1-46720cf84e80', 2, '60f5d400-fb58-457e-9733-52fb52f982ed', 'e4964670-ed73-4ea2-a7b5-6f96b2b065b7', 'covered', 'Covered studio', '1 rue de Rivoli, 75004 Paris', 'Paris', 48.8566, 2.3522, 799929, 49862, 'number', 'Europe/Paris', 'yoga', '2027-03-02 17:00:00+00', '2027-03-02', '2027-03-02 18:00:00+00', 60, 3550, 'EUR', 'Code à l’entrée 🧘', '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('aee4354f-5f67-4806-b3a4-d00ab823a7f1', 3, '60f5d400-fb58-457e-9733-52fb52f982ed', NULL, 'open', 'Reopened studio', '1 rue de Rivoli, 75004 Paris', 'Paris', 48.87, 2.3522, 799929, 49862, 'number', 'Europe/Paris', 'yoga', '2027-03-02 11:00:00+00', '2027-03-02', '2027-03-02 12:00:00+00', 60, 3500, 'EUR', NULL, NULL, NULL, '2027-03-01 09:00:00+00'),
-	('6f16e01c-5832-4151-913d-33323d2b69b4', 2, '60f5d400-fb58-457e-9733-52fb52f982ed', NULL, 'cancelled', 'Cancelled studio', '1 rue de Rivoli, 75004 Paris', 'Paris', 48.8566, 2.3522, 799929, 49862, 'number', 'Europe/Paris', 'yoga', '2027-03-02 14:00:00+00', '2027-03-02', '2027-03-02 15:00:00+00', 60, 3500, 'EUR', NULL, NULL, '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00');
+	('2e36d1fc-859b-4ea6-8cd7-e980bd788e7c', 2, '44a56d3b-5085-45f7-9754-3167196e98fe', 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'covered', 'Covered studio', '1 rue de Rivoli, 75004 Paris', 'Paris', 48.8566, 2.3522, 799929, 49862, 'number', 'Europe/Paris', 'yoga', '2027-03-02 17:00:00+00', '2027-03-02', '2027-03-02 18:00:00+00', 60, 3550, 'EUR', 'Code à l’entrée 🧘', '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('998b4da8-50ce-4f2b-b636-07c4dbc0afce', 3, '44a56d3b-5085-45f7-9754-3167196e98fe', NULL, 'open', 'Reopened studio', '1 rue de Rivoli, 75004 Paris', 'Paris', 48.87, 2.3522, 799929, 49862, 'number', 'Europe/Paris', 'yoga', '2027-03-02 11:00:00+00', '2027-03-02', '2027-03-02 12:00:00+00', 60, 3500, 'EUR', NULL, NULL, NULL, '2027-03-01 09:00:00+00'),
+	('85e94301-31b3-45ca-89ec-64f1c0873d23', 2, '44a56d3b-5085-45f7-9754-3167196e98fe', NULL, 'cancelled', 'Cancelled studio', '1 rue de Rivoli, 75004 Paris', 'Paris', 48.8566, 2.3522, 799929, 49862, 'number', 'Europe/Paris', 'yoga', '2027-03-02 14:00:00+00', '2027-03-02', '2027-03-02 15:00:00+00', 60, 3500, 'EUR', NULL, NULL, '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00');
 
 INSERT INTO public.sessions VALUES
-	('73428ad8-d18d-4e6c-8e2f-18e9ecd5dd3d', 'fc69b28c-4054-42ce-9239-c20bc4ac8108', 'uz1psFK8PbcYFtmBkxASVYBcNniSsa2Z-v0VNlAOQGc', 'code', '2027-03-01 09:00:00+00', '2027-04-30 09:00:00+00'),
-	('b0d5bbdc-528e-47d1-9053-c8565fb0c11c', '71bf1d6b-29cc-48a5-994e-5846b7563acc', 'j32CDFz5dHRW_1Nje1V6kUrfk7r3dGbcZ_qbwrUEiYA', 'code', '2027-03-01 09:00:00+00', '2027-04-30 09:00:00+00'),
-	('7387c169-1e62-4c6e-8f15-fb02e2e1015d', 'fc38a349-36f6-4fa6-a921-3632ea8db4eb', 'uHr3PwtivgS3ubk3owl4s6u4ZDnusM4BDJkVgP4bjv8', 'code', '2027-03-01 09:00:00+00', '2027-04-30 09:00:00+00');
+	('a3438d0f-eecb-42ff-851f-a05e7a685cbc', '14475cbe-a320-4ab8-bb75-e909d5a487ed', '-w0hjvpGqsLWintANzy4NIub7Rd56sA5-OwC37f2kmY', 'code', '2027-03-01 09:00:00+00', '2027-04-30 09:00:00+00'),
+	('7e8c3525-13b6-4c40-ba79-bfc4f964ff65', 'd0cdded2-58e4-4240-bcdf-5cc883b769ba', 'ard9cZr_C_fQvzZSJoV2jPuH_rtrVwMhiK4lE252i3k', 'code', '2027-03-01 09:00:00+00', '2027-04-30 09:00:00+00'),
+	('de5893a7-8fc3-4df7-809f-9a9b0cded362', 'c76715c1-b117-42a0-96d8-24e2f8835949', 'uHr3PwtivgS3ubk3owl4s6u4ZDnusM4BDJkVgP4bjv8', 'code', '2027-03-01 09:00:00+00', '2027-04-30 09:00:00+00');
 
 INSERT INTO public.sign_in_attempts VALUES
-	('3e2fae38-843f-42f3-84ec-b100a95a85c9', 'call', NULL, '127.0.0.1', '2027-03-01 09:00:00+00'),
-	('94002ad9-1063-4cdd-8339-4b48fb7fcc15', 'code', 'reviewer@example.org', '127.0.0.1', '2027-03-01 09:00:00+00');
+	('adf81344-97dc-42d0-8840-9c30d9ce868d', 'call', NULL, '127.0.0.1', '2027-03-01 09:00:00+00'),
+	('505606b2-9362-4e6d-9b15-3e5315ad5752', 'code', 'reviewer@example.org', '127.0.0.1', '2027-03-01 09:00:00+00');
 
 INSERT INTO public.sign_in_codes VALUES
-	('reviewer@example.org', '127.0.0.1', 'gz_77Q5IzOODCjnfwB4h4U69JuiOrXFvKqmk74vJ8Ic', 0, 0, '2027-03-01 09:10:00+00');
+	('reviewer@example.org', '127.0.0.1', 'q0tQLRmyxQpmbrY6nG84W_n6AV0ooV2A00W_CHgi8kE', 0, 0, '2027-03-01 09:10:00+00');
 
 INSERT INTO public.streets VALUES
 	('42218', 'Saint-Étienne', '42000', 'Rue des Exemples', 'exemples rue', 45.44, 4.39, '{"12": "45.44,4.39"}');
 
 INSERT INTO public.users VALUES
-	('fc69b28c-4054-42ce-9239-c20bc4ac8108', 'reviewer@example.org', NULL, '2027-03-01 09:00:00+00'),
-	('fc38a349-36f6-4fa6-a921-3632ea8db4eb', 'requester@example.org', NULL, '2027-03-01 09:00:00+00'),
-	('71bf1d6b-29cc-48a5-994e-5846b7563acc', 'substitute@example.org', '$argon2id$v=19$m=19456,t=2,p=1$QhL9WVVlccnPlgq2DvSRhg$cST4VQl350O7/5LOmwGOzMrO01ThazHca3rqT3l0O2M', '2027-03-01 09:00:00+00');
+	('14475cbe-a320-4ab8-bb75-e909d5a487ed', 'reviewer@example.org', NULL, '2027-03-01 09:00:00+00'),
+	('c76715c1-b117-42a0-96d8-24e2f8835949', 'requester@example.org', NULL, '2027-03-01 09:00:00+00'),
+	('d0cdded2-58e4-4240-bcdf-5cc883b769ba', 'substitute@example.org', '$argon2id$v=19$m=19456,t=2,p=1$i3lzsGpN8H4aJcaNTJGNMw$UPjKkDwsSl4UEKGjNfGQ/0UaV51hJkwvH1dXzEQZo6Y', '2027-03-01 09:00:00+00');
 
 INSERT INTO public.withdrawals VALUES
-	('e4964670-ed73-4ea2-a7b5-6f96b2b065b7', 'aee4354f-5f67-4806-b3a4-d00ab823a7f1', 3);
+	('c3e87a21-89f4-4116-a5ac-b34e04f5cf45', '998b4da8-50ce-4f2b-b636-07c4dbc0afce', 3);
 
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 2, true);
 
@@ -428,9 +427,6 @@ ALTER TABLE ONLY public.profiles
 
 ALTER TABLE ONLY public.profiles
     ADD CONSTRAINT profiles_user_id_users_id_fk FOREIGN KEY (user_id) REFERENCES public.users(id) ON DELETE CASCADE;
-
-ALTER TABLE ONLY public.queued_mails
-    ADD CONSTRAINT queued_mails_named_profile_id_profiles_id_fk FOREIGN KEY (named_profile_id) REFERENCES public.profiles(id) ON DELETE CASCADE;
 
 ALTER TABLE ONLY public.requests
     ADD CONSTRAINT requests_requester_id_profiles_id_fk FOREIGN KEY (requester_id) REFERENCES public.profiles(id) ON DELETE SET NULL;

@@ -1,6 +1,5 @@
-import { index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, smallint, text } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../columns';
-import { profiles } from './profiles';
 
 /** Mail that is committed and not yet accepted by the SMTP server. */
 export const queuedMails = pgTable(
@@ -10,8 +9,6 @@ export const queuedMails = pgTable(
     to: text('recipient').notNull(),
     subject: text().notNull(),
     text: text().notNull(),
-    /** Somebody else whom the mail names. It goes with their account. */
-    namedProfileId: uuid().references(() => profiles.id, { onDelete: 'cascade' }),
     /** The lowest leaves first. */
     rank: smallint().notNull(),
     attempts: smallint().notNull().default(0),
