@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import {
   clientMessageSchema,
   CLOSE_UNAUTHENTICATED,
@@ -10,7 +11,8 @@ import { authenticate } from '../accounts/authenticate';
 import type { Viewer } from '../accounts/viewer';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { encode, type Delivery, type Subscriber } from './deliveries';
+import type { Delivery, Subscriber } from './deliveries';
+import { frameOf } from './frames';
 
 export const CLOSE_GOING_AWAY = 1001;
 export const CLOSE_TRY_AGAIN = 1013;
@@ -46,6 +48,8 @@ export class Connection implements Subscriber {
 
   constructor(
     private readonly socket: WebSocket,
+    /** The stream under `socket`. With compression off, `ws` queues nothing, so frames cannot interleave. */
+    private readonly stream: Writable,
     private readonly services: Services,
   ) {
     this.openedAt = this.lastHeartbeatAt = services.now().getTime();
@@ -56,9 +60,8 @@ export class Connection implements Subscriber {
     this.inTurn(() => (this.viewer ? delivery(this, this.viewer) : undefined));
   }
 
-  send(text: string) {
-    this.socket.send(text);
-    this.dropIfNotReading();
+  send(frame: Buffer) {
+    if (this.socket.readyState === this.socket.OPEN) this.stream.write(frame);
   }
 
   async reload() {
@@ -66,20 +69,19 @@ export class Connection implements Subscriber {
     return this.viewer;
   }
 
-  /** Applies whatever has fallen due. */
+  /** Applies whatever has fallen due, and drops a socket that has stopped reading. */
   tick(now: Date) {
     const time = now.getTime();
     if (!this.viewer) {
       const overdue = !this.waiting && time - this.openedAt >= AUTH_WITHIN_MS;
-      if (overdue) this.socket.close(CLOSE_UNAUTHENTICATED, 'Send "auth" within 5 seconds.');
+      if (overdue) this.close(CLOSE_UNAUTHENTICATED, 'Send "auth" within 5 seconds.');
     } else if (time >= this.viewer.tokenExpiresAt.getTime()) {
-      this.socket.close(CLOSE_UNAUTHENTICATED, 'The token has expired.');
+      this.close(CLOSE_UNAUTHENTICATED, 'The token has expired.');
     } else if (time - this.lastHeartbeatAt >= HEARTBEAT_MS) {
       this.lastHeartbeatAt = time;
-      this.send(encode({ type: 'heartbeat', now: now.toISOString() }));
+      this.send(frameOf({ type: 'heartbeat', now: now.toISOString() }));
     }
-    // Answers to pings are written without passing through `send`.
-    this.dropIfNotReading();
+    if (this.stream.writableLength > MAX_UNSENT_BYTES) this.socket.terminate();
   }
 
   close(code: number, reason: string) {
@@ -95,7 +97,7 @@ export class Connection implements Subscriber {
     this.watchedKm = message.radiusKm ?? this.watchedKm;
     // Also for `watch`, which may overtake the event of the change of base that prompted it.
     const { instructor } = await this.reload();
-    this.send(encode({ type: 'ready', radiusKm: instructor && (this.watchedKm ?? instructor.radiusKm) }));
+    this.send(frameOf({ type: 'ready', radiusKm: instructor && (this.watchedKm ?? instructor.radiusKm) }));
   }
 
   private inTurn(step: Step) {
@@ -123,9 +125,5 @@ export class Connection implements Subscriber {
     }
     this.services.log.warn({ err: error }, 'A socket was closed because its account could not be read');
     this.close(CLOSE_TRY_AGAIN, 'The account could not be read.');
-  }
-
-  private dropIfNotReading() {
-    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
   }
 }

@@ -1,12 +1,13 @@
-import { isWithinRadius, metresBetween, type Notice, type ServerMessage } from '@releve/core';
+import { isWithinRadius, metresBetween, type Notice } from '@releve/core';
 import type { Viewer } from '../accounts/viewer';
 import type { AlertsSent, LiveEvent, RequestChanged } from './events';
+import { frameOf, framesSharing } from './frames';
 
 /** A signed-in socket, as an event sees it. */
 export interface Subscriber {
   /** Null while it follows the profile's radius. */
   readonly watchedKm: number | null;
-  send: (text: string) => void;
+  send: (frame: Buffer) => void;
   /** Reads the token's account again, and closes the socket if the token no longer holds. */
   reload: () => Promise<unknown>;
 }
@@ -14,25 +15,17 @@ export interface Subscriber {
 /** What one event does to one socket. It is prepared once, then run for every socket of the process. */
 export type Delivery = (subscriber: Subscriber, viewer: Viewer) => Promise<unknown> | undefined;
 
-export const encode = (message: ServerMessage) => JSON.stringify(message);
+const ME_CHANGED = frameOf({ type: 'me.changed' });
+const REVIEW_CHANGED = frameOf({ type: 'review.changed' });
 
-const ME_CHANGED = encode({ type: 'me.changed' });
-const REVIEW_CHANGED = encode({ type: 'review.changed' });
-
-/** Serialises the shared part of a message once; the function returned adds one viewer's own fields. */
-function completing(type: ServerMessage['type'], key: string, shared: object) {
-  const head = JSON.stringify({ type, [key]: shared }).slice(0, -'}}'.length);
-  return (ownFields: string) => `${head},${ownFields}}}`;
-}
-
-function requestMessage({ status, card }: RequestChanged): (distanceM: number, mine: boolean) => string {
+function requestMessage({ status, card }: RequestChanged): (distanceM: number, mine: boolean) => Buffer {
   if (status === 'open') {
-    const complete = completing('request.new', 'request', card);
+    const complete = framesSharing('request.new', 'request', card);
     return (distanceM, mine) => complete(`"distanceM":${distanceM},"mine":${String(mine)}`);
   }
   const type = status === 'covered' ? 'request.covered' : 'request.cancelled';
-  const text = encode({ type, id: card.id, version: card.version });
-  return () => text;
+  const frame = frameOf({ type, id: card.id, version: card.version });
+  return () => frame;
 }
 
 function requestDelivery(event: RequestChanged): Delivery {
@@ -60,7 +53,7 @@ export function alertsDelivery({ request, createdAt }: AlertsSent, noticeIds: Ma
     readAt: null,
     createdAt,
   };
-  const complete = completing('notification.new', 'notification', shared);
+  const complete = framesSharing('notification.new', 'notification', shared);
   return (subscriber, { instructor }) => {
     const id = instructor && noticeIds.get(instructor.id);
     if (id) subscriber.send(complete(`"id":"${id}","profileId":"${instructor.id}"`));
@@ -74,7 +67,7 @@ export function deliveryOf(event: Exclude<LiveEvent, AlertsSent>): Delivery {
     case 'notice.sent':
       return (subscriber, { instructor }) => {
         if (instructor?.id !== event.notice.profileId) return;
-        subscriber.send(encode({ type: 'notification.new', notification: event.notice }));
+        subscriber.send(frameOf({ type: 'notification.new', notification: event.notice }));
       };
     case 'account.changed':
       return (subscriber, { userId }) =>

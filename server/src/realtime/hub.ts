@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import type { WebSocket } from '@fastify/websocket';
 import { alertedProfiles } from '../alerts/nearbyRepository';
 import type { ChannelListener } from '../database/database';
@@ -18,9 +19,9 @@ export class Hub implements ChannelListener {
 
   constructor(private readonly services: Services) {}
 
-  accept(socket: WebSocket) {
+  accept(socket: WebSocket, stream: Writable) {
     if (!this.listening) return socket.close(CLOSE_TRY_AGAIN, NOT_LISTENING);
-    const connection = new Connection(socket, this.services);
+    const connection = new Connection(socket, stream, this.services);
     this.connections.add(connection);
     socket.on('close', () => this.connections.delete(connection));
   }

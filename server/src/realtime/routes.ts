@@ -7,6 +7,7 @@ import { Hub } from './hub';
 
 const options = {
   maxPayload: LIMITS.socketMessageBytes,
+  perMessageDeflate: false,
   // The hub has its own list.
   clientTracking: false,
   // A phone that has lost its signal never answers a close, and would hold up a shutdown for 30 seconds.
@@ -26,6 +27,8 @@ export async function serveRealtime(app: FastifyInstance, services: Services) {
     },
   });
   // The token comes in the first message, which keeps it out of URLs and logs.
-  app.get(SOCKET_PATH, { websocket: true, config: { access: 'anyone' } }, (socket) => hub.accept(socket));
+  app.get(SOCKET_PATH, { websocket: true, config: { access: 'anyone' } }, (socket, request) =>
+    hub.accept(socket, request.socket),
+  );
   await services.database.listen(LIVE_CHANNEL, hub);
 }
