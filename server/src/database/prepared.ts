@@ -18,3 +18,17 @@ export function preparedRows<Values extends object, Row>(
     return ((await prepared.execute(values as Record<string, unknown>)) as { rows: Row[] }).rows;
   };
 }
+
+/** The same for a query from Drizzle's builder, whose values are `sql.placeholder`s. */
+export function preparedQuery<Prepared>(
+  name: string,
+  build: (queries: Queries) => { prepare: (name: string) => Prepared },
+): (queries: Queries) => Prepared {
+  // On PostgreSQL, a connection's successive transactions share one session.
+  const bySession = new WeakMap<object, Prepared>();
+  return (queries) => {
+    const prepared = bySession.get(queries._.session) ?? build(queries).prepare(name);
+    bySession.set(queries._.session, prepared);
+    return prepared;
+  };
+}

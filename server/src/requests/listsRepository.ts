@@ -1,7 +1,8 @@
-import { LIMITS, MINUTE_MS, type Commitment, type CoverPeriod, type RequestSegment } from '@releve/core';
+import { LIMITS, type Commitment, type CoverPeriod, type RequestSegment } from '@releve/core';
 import { and, asc, desc, eq, gt, lt, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Queries } from '../database/database';
+import { preparedQuery } from '../database/prepared';
 import { requests, type RequestRow } from '../database/tables/requests';
 import type { Position } from '../paging';
 import { classSummaryOf } from './classSummary';
@@ -60,22 +61,31 @@ export function sliceOfList(queries: Queries, name: ListName, { profileId, now, 
     .limit(count);
 }
 
-/** What keeps this person from covering another class, and is not over by `moment`. */
-const isHeld = (profileId: string, now: Date, moment: Date) =>
-  and(
-    or(eq(requesterId, profileId), eq(substituteId, profileId)),
-    or(isCovered, and(isOpen, isAhead(now))),
-    gt(requests.endsAt, moment),
-    // Implied by the line above, but this one bounds the index scan.
-    isAhead(new Date(moment.getTime() - LIMITS.durationMin.max * MINUTE_MS)),
-  );
+/** What keeps `profileId` from covering another class, and is not over by `moment`. */
+const isHeld = and(
+  or(eq(requesterId, sql.placeholder('profileId')), eq(substituteId, sql.placeholder('profileId'))),
+  or(isCovered, and(isOpen, gt(requests.startsAt, sql.placeholder('now')))),
+  gt(requests.endsAt, sql.placeholder('moment')),
+  // Implied by the line above, but this one bounds the index scan.
+  gt(
+    requests.startsAt,
+    sql`${sql.placeholder('moment')}::timestamptz - ${LIMITS.durationMin.max} * interval '1 minute'`,
+  ),
+);
+
+const selectHeld = preparedQuery('commitments', (queries) =>
+  queries.select().from(requests).where(isHeld).orderBy(requests.startsAt, requests.id),
+);
+
+const selectHeldDuring = preparedQuery('commitments_during', (queries) =>
+  queries
+    .select({ startsAt: requests.startsAt, durationMin: requests.durationMin })
+    .from(requests)
+    .where(and(isHeld, lt(requests.startsAt, sql.placeholder('until')))),
+);
 
 export async function commitmentsOf(queries: Queries, profileId: string, now: Date): Promise<Commitment[]> {
-  const held = await queries
-    .select()
-    .from(requests)
-    .where(isHeld(profileId, now, now))
-    .orderBy(requests.startsAt, requests.id);
+  const held = await selectHeld(queries).execute({ profileId, now, moment: now });
   return held.map((request) => ({
     ...classSummaryOf(request),
     kind: request.requesterId === profileId ? 'request' : 'cover',
@@ -83,7 +93,4 @@ export async function commitmentsOf(queries: Queries, profileId: string, now: Da
 }
 
 export const commitmentsDuring = (queries: Queries, profileId: string, lesson: RequestRow, now: Date) =>
-  queries
-    .select({ startsAt: requests.startsAt, durationMin: requests.durationMin })
-    .from(requests)
-    .where(and(isHeld(profileId, now, lesson.startsAt), lt(requests.startsAt, lesson.endsAt)));
+  selectHeldDuring(queries).execute({ profileId, now, moment: lesson.startsAt, until: lesson.endsAt });

@@ -1,5 +1,6 @@
 import { and, desc, eq, gt, inArray, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
+import { preparedQuery } from '../database/prepared';
 import { notifications } from '../database/tables/alerts';
 import { profiles } from '../database/tables/profiles';
 import { requests, withdrawals, type RequestRow } from '../database/tables/requests';
@@ -9,19 +10,40 @@ export type RequestValues = typeof requests.$inferInsert;
 
 const nextVersion = sql`${requests.version} + 1`;
 
-const byId = (queries: Queries, id: string) => queries.select().from(requests).where(eq(requests.id, id));
+const hasId = eq(requests.id, sql.placeholder('id'));
+
+const selectById = preparedQuery('request', (queries) => queries.select().from(requests).where(hasId));
+
+const lockById = preparedQuery('lock_request', (tx) =>
+  tx.select().from(requests).where(hasId).for('no key update'),
+);
+
+const coverIfOpen = preparedQuery('cover_request', (tx) =>
+  tx
+    .update(requests)
+    .set({
+      status: 'covered',
+      substituteId: sql`${sql.placeholder('substituteId')}`,
+      coveredAt: sql`${sql.placeholder('now')}`,
+      version: nextVersion,
+    })
+    .where(and(hasId, eq(requests.status, 'open'), isNull(requests.substituteId)))
+    .returning(),
+);
 
 function found([request]: RequestRow[]): RequestRow {
   if (!request) throw new Refusal('not_found', 'There is no such request.');
   return request;
 }
 
-export const findRequest = async (queries: Queries, id: string) => (await byId(queries, id)).at(0);
+export const findRequest = async (queries: Queries, id: string) =>
+  (await selectById(queries).execute({ id })).at(0);
 
-export const readRequest = async (queries: Queries, id: string) => found(await byId(queries, id));
+export const readRequest = async (queries: Queries, id: string) =>
+  found(await selectById(queries).execute({ id }));
 
 /** Taken after the caller's profile lock. Like that one, it lets notifications refer to the row meanwhile. */
-export const lockRequest = async (tx: Queries, id: string) => found(await byId(tx, id).for('no key update'));
+export const lockRequest = async (tx: Queries, id: string) => found(await lockById(tx).execute({ id }));
 
 export const lockRequestsInvolving = (tx: Queries, profileId: string) =>
   tx
@@ -58,14 +80,8 @@ export const countAlertedAtPosting = (queries: Queries, id: string) =>
   );
 
 /** Undefined unless the class was still open. */
-export async function markCovered(tx: Queries, id: string, substituteId: string, now: Date) {
-  const [covered] = await tx
-    .update(requests)
-    .set({ status: 'covered', substituteId, coveredAt: now, version: nextVersion })
-    .where(and(eq(requests.id, id), eq(requests.status, 'open'), isNull(requests.substituteId)))
-    .returning();
-  return covered;
-}
+export const markCovered = async (tx: Queries, id: string, substituteId: string, now: Date) =>
+  (await coverIfOpen(tx).execute({ id, substituteId, now })).at(0);
 
 const change = async (tx: Queries, id: string, values: Partial<RequestValues>) =>
   found(
