@@ -209,7 +209,7 @@ CREATE INDEX "files_by_owner" ON "files" USING btree ("owner_id");--> statement-
 CREATE INDEX "queued_mails_in_order" ON "queued_mails" USING btree ("rank","due_at");--> statement-breakpoint
 CREATE INDEX "slots_by_profile" ON "availability_slots" USING btree ("profile_id","weekday","start_min","end_min");--> statement-breakpoint
 CREATE INDEX "profiles_by_photo" ON "profiles" USING btree ("photo_id");--> statement-breakpoint
-CREATE INDEX "profiles_to_alert" ON "profiles" USING btree ("base_lat","base_lng","radius_km") WHERE "profiles"."available" and "profiles"."verification_status" = 'verified';--> statement-breakpoint
+CREATE INDEX "profiles_to_alert" ON "profiles" USING gist (box(point(base_lng - radius_km::float8 / 111 / cos(radians(least(abs(base_lat) + radius_km::float8 / 111, 90))), base_lat - radius_km::float8 / 111), point(base_lng + radius_km::float8 / 111 / cos(radians(least(abs(base_lat) + radius_km::float8 / 111, 90))), base_lat + radius_km::float8 / 111))) WHERE "profiles"."available" and "profiles"."verification_status" = 'verified';--> statement-breakpoint
 CREATE INDEX "requests_by_requester" ON "requests" USING btree ("requester_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "requests_cancelled_by_requester" ON "requests" USING btree ("requester_id","starts_at","id") WHERE "requests"."status" = 'cancelled';--> statement-breakpoint
 CREATE INDEX "requests_by_posting" ON "requests" USING btree ("requester_id","created_at");--> statement-breakpoint

@@ -47,6 +47,15 @@ describe('who is alerted', () => {
     },
   );
 
+  it.each([
+    ['due east in the far north', { baseLat: 78, baseLng: 15 }, { lat: 78.03, lng: 19.32 }],
+    ['across longitude 180', { baseLat: -16.8, baseLng: -179.9 }, { lat: -16.8, lng: 179.2 }],
+    ['across the pole', { baseLat: 89.6, baseLng: 10 }, { lat: 89.6, lng: -170 }],
+  ])('includes someone whose 100 km reach a venue %s', async (_, base, venue) => {
+    await app.verified({ ...base, radiusKm: 100 });
+    expect(await alertedBy(venue)).toBe(1);
+  });
+
   it('needs a certification that is valid on the day of the class, at the venue', async () => {
     app.clock.set('2027-06-20T10:00Z');
     await app.verified({ expiresOn: '2027-06-30' });

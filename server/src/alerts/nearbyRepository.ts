@@ -1,13 +1,10 @@
-import { dayIn, EARTH_RADIUS_M, LIMITS, weekPositionIn, type Day } from '@releve/core';
+import { dayIn, LIMITS, weekPositionIn, type Day } from '@releve/core';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { rowsOf, type Queries } from '../database/database';
 import { metresFrom } from '../database/distance';
+import { mayReach } from '../database/reach';
 import { alertCounts, notifications } from '../database/tables/alerts';
 import type { RequestRow } from '../database/tables/requests';
-
-// Rounded down, so that the cheap tests on latitude never turn away someone whom haversine would accept.
-const KM_PER_DEGREE = Math.floor((EARTH_RADIUS_M / 1000) * (Math.PI / 180));
-const FARTHEST_DEGREES = LIMITS.radiusKm.max / KM_PER_DEGREE;
 
 interface Round {
   request: RequestRow;
@@ -32,8 +29,7 @@ export async function insertAlerts(
       with eligible as (
         select p.id from profiles p
         where p.available and p.verification_status = 'verified'
-          and p.base_lat between ${request.lat - FARTHEST_DEGREES} and ${request.lat + FARTHEST_DEGREES}
-          and abs(p.base_lat - ${request.lat}) * ${KM_PER_DEGREE} <= p.radius_km
+          and ${mayReach(request)}
           and ${metresFrom(request, sql`p.base_lat`, sql`p.base_lng`)} <= p.radius_km * 1000
           and p.id is distinct from ${request.requesterId} and p.id is distinct from ${exceptId}
           and exists (

@@ -200,77 +200,77 @@ CREATE TABLE public.withdrawals (
 ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextval('drizzle.__drizzle_migrations_id_seq'::regclass);
 
 INSERT INTO drizzle.__drizzle_migrations VALUES
-	(1, 'e927f0bd326b4691eaf87ba41d4a5a5a4d4bec3a73aedb7786900d61237e034a', 1799221765465),
-	(2, '8a0fcf48666dddef1dbb8c4d7161ba13b6da3d4fe020c749aaf1d224ed2df9cc', 1799221767753);
+	(1, '786d1767fef60dc1e000527d63f760f8247670482db77931bda95bdf35c4b436', 1799222054760),
+	(2, '8a0fcf48666dddef1dbb8c4d7161ba13b6da3d4fe020c749aaf1d224ed2df9cc', 1799222056282);
 
 INSERT INTO public.access_tokens VALUES
-	('aSFUOKX4Nvm1y--Cdql3CnKTf2iKsvsCgfoZlupVrOw', 'a3438d0f-eecb-42ff-851f-a05e7a685cbc', '2027-03-01 09:15:00+00'),
-	('z5LRDfvwqKrWBjbFjWRUNo6Syzts5xSghLvXnhYJfCw', 'de5893a7-8fc3-4df7-809f-9a9b0cded362', '2027-03-01 09:15:00+00'),
-	('qoF9VTsVgrOG9ftG_-yoP4PeNVGJnlt28q18okkgHuE', '7e8c3525-13b6-4c40-ba79-bfc4f964ff65', '2027-03-01 09:15:00+00');
+	('3pbLzlvM-ND3Etov2EZivUwukGDncgzNZDmCqKTPS4Y', '3101ab4b-c46b-4af4-a264-1aeadc7b4e81', '2027-03-01 09:15:00+00'),
+	('gJH_kcCOIP2T3o9MMZZAKE7UWKPWip4zBtkAgnl1PSA', '17d97339-bdfd-4323-9049-301a3e458dd2', '2027-03-01 09:15:00+00'),
+	('_sJhTA4hozijXf7YnY-ISSsdoO6LNL4uFq69U-8U59c', 'ca37472c-1c76-4284-a503-2f60269e26c9', '2027-03-01 09:15:00+00');
 
 INSERT INTO public.alert_counts VALUES
-	('c3e87a21-89f4-4116-a5ac-b34e04f5cf45', '2027-03-01', 3);
+	('f0acfe7c-725a-43f7-8c6c-24fa5605e7d8', '2027-03-01', 3);
 
 INSERT INTO public.availability_slots VALUES
-	('e86fb82f-e00f-43a5-8e85-4ab1a0033a44', '44a56d3b-5085-45f7-9754-3167196e98fe', 2, 480, 1440),
-	('1b5b0b3e-2897-4d5c-80eb-ebcf25eef8cd', 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 2, 480, 1440);
+	('a8e2a8d9-19db-4c05-961a-81dac0a55c5e', '948a7a86-b9a2-4cac-8be2-839d9679ebd1', 2, 480, 1440),
+	('9b384343-387b-4215-acd0-7145c750470c', 'f0acfe7c-725a-43f7-8c6c-24fa5605e7d8', 2, 480, 1440);
 
 INSERT INTO public.certifications VALUES
-	('653ee551-a0b1-484b-b59c-85ed670eca1e', 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'aqua', 'SAMPLE-1', 'Sample issuer', '2028-06-30', '505ddcfe-da19-4f1a-a50d-f7f12e6c22f8', 'pending', NULL, NULL, NULL, '2027-03-01 09:00:00+00'),
-	('3de15179-824c-4f88-8088-4b68378c9c68', 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'yoga', 'SAMPLE-1', 'Sample issuer', '2028-06-30', '505ddcfe-da19-4f1a-a50d-f7f12e6c22f8', 'approved', NULL, '14475cbe-a320-4ab8-bb75-e909d5a487ed', '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00'),
-	('ab54a552-56b8-4188-a479-040dc25dfa2a', 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'pilates', 'SAMPLE-1', 'Sample issuer', '2028-06-30', '505ddcfe-da19-4f1a-a50d-f7f12e6c22f8', 'rejected', 'Not on the document', '14475cbe-a320-4ab8-bb75-e909d5a487ed', '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00');
+	('9b23fc63-a45c-418f-889d-79764833ec6e', 'f0acfe7c-725a-43f7-8c6c-24fa5605e7d8', 'aqua', 'SAMPLE-1', 'Sample issuer', '2028-06-30', 'e5a2b527-cba1-4856-bd5f-0da4711452be', 'pending', NULL, NULL, NULL, '2027-03-01 09:00:00+00'),
+	('b917d992-03ff-4892-ba0c-7a11ea2ff79c', 'f0acfe7c-725a-43f7-8c6c-24fa5605e7d8', 'yoga', 'SAMPLE-1', 'Sample issuer', '2028-06-30', 'e5a2b527-cba1-4856-bd5f-0da4711452be', 'approved', NULL, 'ecc79918-00e1-4282-a7f9-7989021b881f', '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00'),
+	('d7931a57-fe8d-4bd8-b25f-daa11e6dfe26', 'f0acfe7c-725a-43f7-8c6c-24fa5605e7d8', 'pilates', 'SAMPLE-1', 'Sample issuer', '2028-06-30', 'e5a2b527-cba1-4856-bd5f-0da4711452be', 'rejected', 'Not on the document', 'ecc79918-00e1-4282-a7f9-7989021b881f', '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00');
 
 INSERT INTO public.files VALUES
-	('505ddcfe-da19-4f1a-a50d-f7f12e6c22f8', 'd0cdded2-58e4-4240-bcdf-5cc883b769ba', 'document', 'application/pdf', '\x255044462d312e340a312030206f626a3c3c2f547970652f436174616c6f673e3e656e646f626a0a747261696c65723c3c2f526f6f742031203020523e3e0a2525454f460a', '2027-03-01 09:00:00+00'),
-	('ac936fed-dd42-4660-b049-dd1a45b40d6e', 'c76715c1-b117-42a0-96d8-24e2f8835949', 'photo', 'image/jpeg', '\xffd8ffdb0043000503040404030504040405050506070c08070707070f0b0b090c110f1212110f111113161c1713141a1511111821181a1d1d1f1f1f13172224221e241c1e1f1effdb0043010505050706070e08080e1e1411141e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1effc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000607ffc40014110100000000000000000000000000000000ffda000c03010002110311003f0082008d197fffd9', '2027-03-01 09:00:00+00');
+	('e5a2b527-cba1-4856-bd5f-0da4711452be', 'b0e4be08-cebc-4de4-8256-7bdd3d41bddc', 'document', 'application/pdf', '\x255044462d312e340a312030206f626a3c3c2f547970652f436174616c6f673e3e656e646f626a0a747261696c65723c3c2f526f6f742031203020523e3e0a2525454f460a', '2027-03-01 09:00:00+00'),
+	('31bd4e65-b658-4c18-8f05-a81ef0e94c6e', '876df236-a907-4fa5-ad03-7a941437e351', 'photo', 'image/jpeg', '\xffd8ffdb0043000503040404030504040405050506070c08070707070f0b0b090c110f1212110f111113161c1713141a1511111821181a1d1d1f1f1f13172224221e241c1e1f1effdb0043010505050706070e08080e1e1411141e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1e1effc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000006ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000607ffc40014110100000000000000000000000000000000ffda000c03010002110311003f0082008d197fffd9', '2027-03-01 09:00:00+00');
 
 INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES
-	('3064261d-6914-4940-b890-5108873ba294', 1, 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'certification_reviewed', NULL, NULL, '3de15179-824c-4f88-8088-4b68378c9c68', '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('6890e139-db01-439b-894b-f573f202befd', 2, 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'certification_reviewed', NULL, NULL, 'ab54a552-56b8-4188-a479-040dc25dfa2a', '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('328f4f79-0fef-4c57-992b-40b8f9191000', 3, 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'new_nearby', '2e36d1fc-859b-4ea6-8cd7-e980bd788e7c', 1, NULL, '2027-03-01 09:02:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('d816a8fa-8756-4d1b-a3b6-ab4eb315ba33', 4, '44a56d3b-5085-45f7-9754-3167196e98fe', 'covered', '2e36d1fc-859b-4ea6-8cd7-e980bd788e7c', NULL, NULL, '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('b743701e-a4fb-41da-9af6-336aa2296b1a', 5, 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'new_nearby', '998b4da8-50ce-4f2b-b636-07c4dbc0afce', 1, NULL, '2027-03-01 09:02:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('731d3fb4-59ec-45ca-8cff-5d7d51ec91c4', 6, '44a56d3b-5085-45f7-9754-3167196e98fe', 'covered', '998b4da8-50ce-4f2b-b636-07c4dbc0afce', NULL, NULL, '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('86ae6068-03bc-4ca4-90c3-927e81c3f800', 7, '44a56d3b-5085-45f7-9754-3167196e98fe', 'withdrawn', '998b4da8-50ce-4f2b-b636-07c4dbc0afce', NULL, NULL, '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('d7d6deee-458d-454e-b013-ba723688de30', 8, 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'new_nearby', '85e94301-31b3-45ca-89ec-64f1c0873d23', 1, NULL, '2027-03-01 09:02:00+00', NULL, '2027-03-01 09:00:00+00');
+	('e7089517-1be5-4fb4-922c-930802ee4af6', 1, 'f0acfe7c-725a-43f7-8c6c-24fa5605e7d8', 'certification_reviewed', NULL, NULL, 'b917d992-03ff-4892-ba0c-7a11ea2ff79c', '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('ce3849b0-103a-489a-ac4f-e53f2cbb38f2', 2, 'f0acfe7c-725a-43f7-8c6c-24fa5605e7d8', 'certification_reviewed', NULL, NULL, 'd7931a57-fe8d-4bd8-b25f-daa11e6dfe26', '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('797ead50-3517-449f-9dd0-789c9c4b0524', 3, 'f0acfe7c-725a-43f7-8c6c-24fa5605e7d8', 'new_nearby', 'cf883886-a44d-45ee-b405-5b804f902cdf', 1, NULL, '2027-03-01 09:02:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('56c38791-6134-43f6-9c0c-4ce08493670f', 4, '948a7a86-b9a2-4cac-8be2-839d9679ebd1', 'covered', 'cf883886-a44d-45ee-b405-5b804f902cdf', NULL, NULL, '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('3aa29ef4-1713-438c-a1e3-a7c2da6d27dc', 5, 'f0acfe7c-725a-43f7-8c6c-24fa5605e7d8', 'new_nearby', '8fc01b42-6ce3-4ec2-b44e-1a44dc94773e', 1, NULL, '2027-03-01 09:02:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('aab2d136-51df-467e-95cc-3af031c2a401', 6, '948a7a86-b9a2-4cac-8be2-839d9679ebd1', 'covered', '8fc01b42-6ce3-4ec2-b44e-1a44dc94773e', NULL, NULL, '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('6ea07c5a-db67-45a0-b241-ddd193406775', 7, '948a7a86-b9a2-4cac-8be2-839d9679ebd1', 'withdrawn', '8fc01b42-6ce3-4ec2-b44e-1a44dc94773e', NULL, NULL, '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('d2436089-c71e-4151-a76c-766b07d109cd', 8, 'f0acfe7c-725a-43f7-8c6c-24fa5605e7d8', 'new_nearby', '8d5f4ab1-60fe-4497-b905-511ef80afed6', 1, NULL, '2027-03-01 09:02:00+00', NULL, '2027-03-01 09:00:00+00');
 
 INSERT INTO public.profiles VALUES
-	('c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'd0cdded2-58e4-4240-bcdf-5cc883b769ba', 'Substitute', 'Sample', '+33639980002', NULL, '{yoga}', 'Paris', 48.8566, 2.3522, 15, true, 'verified', 'en', true, true, NULL, '2027-03-01 09:00:00+00'),
-	('44a56d3b-5085-45f7-9754-3167196e98fe', 'c76715c1-b117-42a0-96d8-24e2f8835949', 'Requester', 'Sample', '+33639980001', 'ac936fed-dd42-4660-b049-dd1a45b40d6e', '{yoga}', 'Paris', 48.8566, 2.3522, 15, true, 'none', 'en', true, true, NULL, '2027-03-01 09:00:00+00');
+	('f0acfe7c-725a-43f7-8c6c-24fa5605e7d8', 'b0e4be08-cebc-4de4-8256-7bdd3d41bddc', 'Substitute', 'Sample', '+33639980002', NULL, '{yoga}', 'Paris', 48.8566, 2.3522, 15, true, 'verified', 'en', true, true, NULL, '2027-03-01 09:00:00+00'),
+	('948a7a86-b9a2-4cac-8be2-839d9679ebd1', '876df236-a907-4fa5-ad03-7a941437e351', 'Requester', 'Sample', '+33639980001', '31bd4e65-b658-4c18-8f05-a81ef0e94c6e', '{yoga}', 'Paris', 48.8566, 2.3522, 15, true, 'none', 'en', true, true, NULL, '2027-03-01 09:00:00+00');
 
 INSERT INTO public.queued_mails VALUES
-	('0f38d92c-6102-4f35-94ae-b53ef18fec1b', 'reviewer@example.org', 'Your Relève sign-in code', 'Your sign-in code: 416168
+	('7fa208d2-2dc5-4e17-8156-be1a7c7e6b1f', 'reviewer@example.org', 'Your Relève sign-in code', 'Your sign-in code: 513796
 
 It lasts 10 minutes and works once. Do not share it with anyone.
 If you did not ask for it, ignore this message.', 0, 0, '2027-03-01 09:00:00+00', '2027-03-01 09:10:00+00');
 
 INSERT INTO public.requests VALUES
-	('2e36d1fc-859b-4ea6-8cd7-e980bd788e7c', 2, '44a56d3b-5085-45f7-9754-3167196e98fe', 'c3e87a21-89f4-4116-a5ac-b34e04f5cf45', 'covered', 'Covered studio', '1 rue de Rivoli, 75004 Paris', 'Paris', 48.8566, 2.3522, 799929, 49862, 'number', 'Europe/Paris', 'yoga', '2027-03-02 17:00:00+00', '2027-03-02', '2027-03-02 18:00:00+00', 60, 3550, 'EUR', 'Code à l’entrée 🧘', '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
-	('998b4da8-50ce-4f2b-b636-07c4dbc0afce', 3, '44a56d3b-5085-45f7-9754-3167196e98fe', NULL, 'open', 'Reopened studio', '1 rue de Rivoli, 75004 Paris', 'Paris', 48.87, 2.3522, 799929, 49862, 'number', 'Europe/Paris', 'yoga', '2027-03-02 11:00:00+00', '2027-03-02', '2027-03-02 12:00:00+00', 60, 3500, 'EUR', NULL, NULL, NULL, '2027-03-01 09:00:00+00'),
-	('85e94301-31b3-45ca-89ec-64f1c0873d23', 2, '44a56d3b-5085-45f7-9754-3167196e98fe', NULL, 'cancelled', 'Cancelled studio', '1 rue de Rivoli, 75004 Paris', 'Paris', 48.8566, 2.3522, 799929, 49862, 'number', 'Europe/Paris', 'yoga', '2027-03-02 14:00:00+00', '2027-03-02', '2027-03-02 15:00:00+00', 60, 3500, 'EUR', NULL, NULL, '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00');
+	('cf883886-a44d-45ee-b405-5b804f902cdf', 2, '948a7a86-b9a2-4cac-8be2-839d9679ebd1', 'f0acfe7c-725a-43f7-8c6c-24fa5605e7d8', 'covered', 'Covered studio', '1 rue de Rivoli, 75004 Paris', 'Paris', 48.8566, 2.3522, 799929, 49862, 'number', 'Europe/Paris', 'yoga', '2027-03-02 17:00:00+00', '2027-03-02', '2027-03-02 18:00:00+00', 60, 3550, 'EUR', 'Code à l’entrée 🧘', '2027-03-01 09:00:00+00', NULL, '2027-03-01 09:00:00+00'),
+	('8fc01b42-6ce3-4ec2-b44e-1a44dc94773e', 3, '948a7a86-b9a2-4cac-8be2-839d9679ebd1', NULL, 'open', 'Reopened studio', '1 rue de Rivoli, 75004 Paris', 'Paris', 48.87, 2.3522, 799929, 49862, 'number', 'Europe/Paris', 'yoga', '2027-03-02 11:00:00+00', '2027-03-02', '2027-03-02 12:00:00+00', 60, 3500, 'EUR', NULL, NULL, NULL, '2027-03-01 09:00:00+00'),
+	('8d5f4ab1-60fe-4497-b905-511ef80afed6', 2, '948a7a86-b9a2-4cac-8be2-839d9679ebd1', NULL, 'cancelled', 'Cancelled studio', '1 rue de Rivoli, 75004 Paris', 'Paris', 48.8566, 2.3522, 799929, 49862, 'number', 'Europe/Paris', 'yoga', '2027-03-02 14:00:00+00', '2027-03-02', '2027-03-02 15:00:00+00', 60, 3500, 'EUR', NULL, NULL, '2027-03-01 09:00:00+00', '2027-03-01 09:00:00+00');
 
 INSERT INTO public.sessions VALUES
-	('a3438d0f-eecb-42ff-851f-a05e7a685cbc', '14475cbe-a320-4ab8-bb75-e909d5a487ed', '-w0hjvpGqsLWintANzy4NIub7Rd56sA5-OwC37f2kmY', 'code', '2027-03-01 09:00:00+00', '2027-04-30 09:00:00+00'),
-	('7e8c3525-13b6-4c40-ba79-bfc4f964ff65', 'd0cdded2-58e4-4240-bcdf-5cc883b769ba', 'ard9cZr_C_fQvzZSJoV2jPuH_rtrVwMhiK4lE252i3k', 'code', '2027-03-01 09:00:00+00', '2027-04-30 09:00:00+00'),
-	('de5893a7-8fc3-4df7-809f-9a9b0cded362', 'c76715c1-b117-42a0-96d8-24e2f8835949', 'uHr3PwtivgS3ubk3owl4s6u4ZDnusM4BDJkVgP4bjv8', 'code', '2027-03-01 09:00:00+00', '2027-04-30 09:00:00+00');
+	('3101ab4b-c46b-4af4-a264-1aeadc7b4e81', 'ecc79918-00e1-4282-a7f9-7989021b881f', 'Jiqbr6d9BqWwBcTEKOCGRWA6pkpJ2XjDkPd5BX-NiMo', 'code', '2027-03-01 09:00:00+00', '2027-04-30 09:00:00+00'),
+	('ca37472c-1c76-4284-a503-2f60269e26c9', 'b0e4be08-cebc-4de4-8256-7bdd3d41bddc', '3Hmb0Ui2SsAYfOJHlkPp-hZITn4a0NfzM2WEe1XpROE', 'code', '2027-03-01 09:00:00+00', '2027-04-30 09:00:00+00'),
+	('17d97339-bdfd-4323-9049-301a3e458dd2', '876df236-a907-4fa5-ad03-7a941437e351', 'uHr3PwtivgS3ubk3owl4s6u4ZDnusM4BDJkVgP4bjv8', 'code', '2027-03-01 09:00:00+00', '2027-04-30 09:00:00+00');
 
 INSERT INTO public.sign_in_attempts VALUES
-	('adf81344-97dc-42d0-8840-9c30d9ce868d', 'call', NULL, '127.0.0.1', '2027-03-01 09:00:00+00'),
-	('505606b2-9362-4e6d-9b15-3e5315ad5752', 'code', 'reviewer@example.org', '127.0.0.1', '2027-03-01 09:00:00+00');
+	('74d1f396-e722-46f9-88de-a8d3a64d2887', 'call', NULL, '127.0.0.1', '2027-03-01 09:00:00+00'),
+	('5717d78a-d034-4d38-aaf4-489f8543d030', 'code', 'reviewer@example.org', '127.0.0.1', '2027-03-01 09:00:00+00');
 
 INSERT INTO public.sign_in_codes VALUES
-	('reviewer@example.org', '127.0.0.1', 'q0tQLRmyxQpmbrY6nG84W_n6AV0ooV2A00W_CHgi8kE', 0, 0, '2027-03-01 09:10:00+00');
+	('reviewer@example.org', '127.0.0.1', 'mjUlmojX7Nh2CNQmUbBs6BTFy1xi-DS_9aLtJb9Kers', 0, 0, '2027-03-01 09:10:00+00');
 
 INSERT INTO public.streets VALUES
 	('42218', 'Saint-Étienne', '42000', 'Rue des Exemples', 'exemples rue', 45.44, 4.39, '{"12": "45.44,4.39"}');
 
 INSERT INTO public.users VALUES
-	('14475cbe-a320-4ab8-bb75-e909d5a487ed', 'reviewer@example.org', NULL, '2027-03-01 09:00:00+00'),
-	('c76715c1-b117-42a0-96d8-24e2f8835949', 'requester@example.org', NULL, '2027-03-01 09:00:00+00'),
-	('d0cdded2-58e4-4240-bcdf-5cc883b769ba', 'substitute@example.org', '$argon2id$v=19$m=19456,t=2,p=1$i3lzsGpN8H4aJcaNTJGNMw$UPjKkDwsSl4UEKGjNfGQ/0UaV51hJkwvH1dXzEQZo6Y', '2027-03-01 09:00:00+00');
+	('ecc79918-00e1-4282-a7f9-7989021b881f', 'reviewer@example.org', NULL, '2027-03-01 09:00:00+00'),
+	('876df236-a907-4fa5-ad03-7a941437e351', 'requester@example.org', NULL, '2027-03-01 09:00:00+00'),
+	('b0e4be08-cebc-4de4-8256-7bdd3d41bddc', 'substitute@example.org', '$argon2id$v=19$m=19456,t=2,p=1$M6IeNMwt2KP5zGdov3/E4g$i80gfAXC+m26VJL9qGCkVBDkR9CLVXH/B299jQIgoPI', '2027-03-01 09:00:00+00');
 
 INSERT INTO public.withdrawals VALUES
-	('c3e87a21-89f4-4116-a5ac-b34e04f5cf45', '998b4da8-50ce-4f2b-b636-07c4dbc0afce', 3);
+	('f0acfe7c-725a-43f7-8c6c-24fa5605e7d8', '8fc01b42-6ce3-4ec2-b44e-1a44dc94773e', 3);
 
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 2, true);
 
@@ -364,7 +364,7 @@ CREATE UNIQUE INDEX one_still_open_notice ON public.notifications USING btree (r
 
 CREATE INDEX profiles_by_photo ON public.profiles USING btree (photo_id);
 
-CREATE INDEX profiles_to_alert ON public.profiles USING btree (base_lat, base_lng, radius_km) WHERE (available AND (verification_status = 'verified'::text));
+CREATE INDEX profiles_to_alert ON public.profiles USING gist (box(point((base_lng - (((radius_km)::double precision / (111)::double precision) / cos(radians(LEAST((abs(base_lat) + ((radius_km)::double precision / (111)::double precision)), (90)::double precision))))), (base_lat - ((radius_km)::double precision / (111)::double precision))), point((base_lng + (((radius_km)::double precision / (111)::double precision) / cos(radians(LEAST((abs(base_lat) + ((radius_km)::double precision / (111)::double precision)), (90)::double precision))))), (base_lat + ((radius_km)::double precision / (111)::double precision))))) WHERE (available AND (verification_status = 'verified'::text));
 
 CREATE INDEX queued_mails_in_order ON public.queued_mails USING btree (rank, due_at);
 
