@@ -1,9 +1,10 @@
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
+import { preparedQuery } from '../database/prepared';
 import { accessTokens, sessions, users } from '../database/tables/accounts';
 import { profiles } from '../database/tables/profiles';
 
-const prepareBearerQuery = (queries: Queries) =>
+const bearerQuery = preparedQuery('bearer', (queries) =>
   queries
     .select({
       userId: users.id,
@@ -16,16 +17,12 @@ const prepareBearerQuery = (queries: Queries) =>
     .innerJoin(sessions, eq(sessions.id, accessTokens.sessionId))
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(profiles, eq(profiles.userId, users.id))
-    .where(eq(accessTokens.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('bearer');
-
-const bearerQueries = new WeakMap<Queries, ReturnType<typeof prepareBearerQuery>>();
+    .where(eq(accessTokens.tokenHash, sql.placeholder('tokenHash'))),
+);
 
 /** Who holds this access token, expired or not. Every call pays for this query, so it is prepared once. */
 export async function findBearer(queries: Queries, tokenHash: string) {
-  const query = bearerQueries.get(queries) ?? prepareBearerQuery(queries);
-  bearerQueries.set(queries, query);
-  const [bearer] = await query.execute({ tokenHash });
+  const [bearer] = await bearerQuery(queries).execute({ tokenHash });
   return bearer;
 }
 
