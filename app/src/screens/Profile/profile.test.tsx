@@ -153,6 +153,15 @@ describe('editing a profile', () => {
     expect(currentRoute().name).toBe('Previous');
   });
 
+  it('shows the phone number in groups, and saves it unchanged', async () => {
+    await renderScreen(ProfileEditScreen, {
+      me: sampleMe({ profile: sampleProfile({ phone: '+33612345678' }) }),
+    });
+    expect(screen.getByLabelText('Phone (optional)')).toHaveDisplayValue('+33 6 12 34 56 78');
+    await press('Save');
+    await waitFor(() => expect(server.calls('PUT /me/profile')[0]?.body.phone).toBe('+33612345678'));
+  });
+
   it('leaves an untouched form without a question', async () => {
     const { currentRoute } = await renderScreen(ProfileEditScreen);
     await press('Back');

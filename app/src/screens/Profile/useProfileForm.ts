@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LIMITS, newPasswordSchema, profileEditSchema, type Profile } from '@releve/core';
+import { LIMITS, newPasswordSchema, phoneText, profileEditSchema, type Profile } from '@releve/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -24,7 +24,7 @@ const profileFormSchema = profileEditSchema.omit({ baseLat: true, baseLng: true,
 const valuesOf = (profile: Profile | null): z.input<typeof profileFormSchema> => ({
   firstName: profile?.firstName ?? '',
   lastName: profile?.lastName ?? '',
-  phone: profile?.phone ?? '',
+  phone: profile?.phone ? phoneText(profile.phone) : '',
   disciplines: profile?.disciplines ?? [],
   baseLabel: { text: profile?.baseLabel ?? '', place: null },
   radiusKm: profile?.radiusKm ?? LIMITS.radiusKm.initial,
