@@ -18,13 +18,14 @@ export interface ReadRow {
 const LONGEST_ROW_BYTES = 1024 * 1024;
 
 async function open(path: string) {
-  const { size } = await stat(path);
+  const status = await stat(path);
+  if (!status.isFile()) throw new BadContent('this is not a file');
   const type = await fileTypeFromFile(path);
   if (type && type.ext !== 'gz') throw new BadContent(`this is a .${type.ext} file, not CSV or gzipped CSV`);
   const file = createReadStream(path);
   // Whoever reads the last stream of a pipeline gets the errors of all.
   const text: Readable = pipeline(file, type ? createGunzip() : new PassThrough(), () => undefined);
-  return { text, progress: () => file.bytesRead / size };
+  return { text, progress: () => file.bytesRead / status.size };
 }
 
 /** The header may come after a title, and a spreadsheet may have changed the separator. */

@@ -52,8 +52,8 @@ export function streetsIn(
     .orderBy(
       sql`array_position(${sql.param(communes)}::text[], ${streets.commune})`,
       // A typed postcode or former commune tells namesakes apart better than a house number does.
-      desc(inArray(streets.city, cities)),
       desc(inArray(streets.postcode, postcodes)),
+      desc(inArray(streets.city, cities)),
       sql`${houseOf(search.number)} is null`,
       sql`length(${streets.terms})`,
       streets.name,
@@ -68,6 +68,16 @@ export function streetsAnywhere(queries: Queries, search: StreetSearch, count: n
     .where(search.loosely ? like(streets.terms, `${search.terms.join(' ')}%`) : hasTerms(search))
     .orderBy(streets.terms, streets.commune)
     .limit(count);
+}
+
+/** For each of these communes that has streets loaded, whether the one searched is among them. */
+export async function communesHaving(queries: Queries, communes: string[], search: StreetSearch) {
+  const rows = await queries
+    .select({ commune: streets.commune, hasStreet: sql<boolean>`bool_or(${hasTerms(search)})` })
+    .from(streets)
+    .where(inArray(streets.commune, communes))
+    .groupBy(streets.commune);
+  return new Map(rows.map(({ commune, hasStreet }) => [commune, hasStreet]));
 }
 
 /** Adds streets, and houses to the streets already known. A row that would not change is not written. */

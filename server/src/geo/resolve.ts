@@ -1,83 +1,83 @@
 import type { Place, Point } from '@releve/core';
 import type { Queries } from '../database/database';
 import { Refusal } from '../refusal';
-import { readAddress, type Address, type RankedMatch } from './address';
+import { readAddress, type RankedMatch } from './address';
 import { streetPlace, townLabel, townPlace } from './places';
-import { streetsAnywhere, streetsIn, type Street } from './repository';
+import { communesHaving, streetsAnywhere, streetsIn, type Street, type StreetSearch } from './repository';
 import { streetPhraseOf, streetTermsOf, type StreetPhrase } from './streetPhrase';
-import { wordsOf, type Word } from './words';
+import { candidatesOf, clearChoiceOf, isSurelyTown } from './townChoice';
+import { spelledAs, type Word } from './words';
 
-/** How many times likelier than the next a town must be to be taken without asking. */
-const CLEAR_LEAD = 5;
-/** Without a comma or a postcode, a smaller town's name is too often just the end of a street's. */
-const WELL_KNOWN_POPULATION = 10_000;
 const MOST_STRETCHES = 30;
+const KNOWN_STREET_WEIGHT = 20;
 
-/** The towns that explain the most words, likeliest first. */
-function candidatesOf({ towns }: Address): RankedMatch[] {
-  const named = towns.filter(({ fit, setApart }) => fit === 'whole' || (fit === 'short' && setApart));
-  const earliest = Math.min(...named.map(({ from }) => from));
-  return named.filter(({ from }) => from === earliest);
-}
-
-function isClear(best: RankedMatch, candidates: RankedMatch[]): boolean {
-  const rivals = candidates.filter(({ town }) => town.commune !== best.town.commune);
-  // A town alone is answered with its department, so the choice among namesakes is there to be seen.
-  if (best.fit === 'whole' && best.from === 0) return true;
-  return rivals.every(({ weight, fit, town }) => {
-    const isNamedExactly = best.fit !== 'whole' && fit === 'whole' && town.key !== best.town.key;
-    return !isNamedExactly && best.weight >= CLEAR_LEAD * weight;
-  });
-}
-
-const exactly = ({ words, number }: StreetPhrase) => ({
+const exactly = ({ words, number }: StreetPhrase): StreetSearch => ({
   terms: streetTermsOf(words),
   loosely: false,
   number,
 });
-const spelling = (words: Word[]) => words.map(({ text }) => text).join(' ');
 
 /** "Rue du Moulin" and "Rue Moulin" have the same terms, and a town may have both. */
-function closestOf(streets: Street[], phrase: StreetPhrase): Place | undefined {
-  const [first] = streets;
-  const isAsTyped = ({ name, city }: Street) =>
-    city === first?.city && spelling(wordsOf(name)) === spelling(phrase.words);
-  return first && streetPlace(streets.find(isAsTyped) ?? first, phrase.number);
+function closestOf(streets: Street[], { words, number }: StreetPhrase): Place | undefined {
+  const [street] = spelledAs(
+    words,
+    streets.filter(({ city }) => city === streets[0]?.city),
+  );
+  return street && streetPlace(street, number);
 }
 
-async function inTown(queries: Queries, text: string, words: Word[], match: RankedMatch) {
-  if (match.from === 0) return townPlace(match, townLabel(match));
-  const phrase = streetPhraseOf(words.slice(0, match.from));
+/** A street that one namesake has rules out those known to lack it, and weighs against those not loaded. */
+async function narrowByStreet(queries: Queries, candidates: RankedMatch[], phrase: StreetPhrase) {
+  if (candidates.length < 2) return candidates;
+  const communes = candidates.map(({ town }) => town.commune);
+  const hasStreet = await communesHaving(queries, communes, exactly(phrase));
+  if (![...hasStreet.values()].includes(true)) return candidates;
+  return candidates
+    .filter(({ town }) => hasStreet.get(town.commune) !== false)
+    .map((match) =>
+      hasStreet.has(match.town.commune) ? { ...match, weight: match.weight * KNOWN_STREET_WEIGHT } : match,
+    )
+    .sort((a, b) => b.weight - a.weight);
+}
+
+function townAlone(candidates: RankedMatch[]): Place | undefined {
+  const match = clearChoiceOf(candidates);
+  return match && townPlace(match, townLabel(match));
+}
+
+/** When the street is not known, the text stays as typed and stands at the town's centre. */
+async function inTown(queries: Queries, text: string, phrase: StreetPhrase, candidates: RankedMatch[]) {
+  const match = clearChoiceOf(await narrowByStreet(queries, candidates, phrase));
+  if (!match) return undefined;
   const street = closestOf(await streetsIn(queries, [match], exactly(phrase), MOST_STRETCHES), phrase);
-  const isSurelyTown = match.setApart || match.town.population >= WELL_KNOWN_POPULATION;
-  return street ?? (isSurelyTown ? townPlace(match, text) : undefined);
+  return street ?? (isSurelyTown(match) ? townPlace(match, text) : undefined);
 }
 
 /** A street typed without a town is found if only one town has it. */
 async function withoutTown(queries: Queries, words: Word[]) {
   const phrase = streetPhraseOf(words);
-  if (phrase.words.at(-1) !== words.at(-1)) return undefined;
+  if (phrase.words.length === 0 || phrase.words.at(-1) !== words.at(-1)) return undefined;
   const streets = await streetsAnywhere(queries, exactly(phrase), MOST_STRETCHES);
   if (new Set(streets.map(({ commune }) => commune)).size !== 1) return undefined;
-  return closestOf(
-    streets.toSorted((a, b) => Number(a.house === null) - Number(b.house === null)),
-    phrase,
-  );
+  const withHouse = streets.filter(({ house }) => house !== null);
+  return closestOf(withHouse.length > 0 ? withHouse : streets, phrase);
+}
+
+async function placeOf(queries: Queries, text: string, near: Point | undefined): Promise<Place | undefined> {
+  const address = readAddress(text, near);
+  const { words, hasPostcode } = address;
+  const candidates = candidatesOf(address);
+  const [first] = candidates;
+  if (first?.from === 0) return townAlone(candidates);
+  const place =
+    first && (await inTown(queries, text, streetPhraseOf(words.slice(0, first.from)), candidates));
+  return place ?? (hasPostcode || first?.setApart ? undefined : withoutTown(queries, words));
 }
 
 /** The one place that this text means to someone based at `near`. In doubt, there is none. */
 export async function resolveAddress(queries: Queries, text: string, near?: Point): Promise<Place> {
-  const address = readAddress(text, near);
-  const candidates = candidatesOf(address);
-  const [best] = candidates;
-  const isAmbiguous = best !== undefined && !isClear(best, candidates);
-
-  const place =
-    (best && !isAmbiguous ? await inTown(queries, text, address.words, best) : undefined) ??
-    (best?.setApart || address.hasPostcode ? undefined : await withoutTown(queries, address.words));
-  if (place) return place;
-  throw new Refusal(
-    'address_not_found',
-    isAmbiguous ? 'Several towns fit: give both the postcode and the name.' : 'Address not found, check it.',
-  );
+  const place = await placeOf(queries, text, near);
+  if (!place)
+    throw new Refusal('address_not_found', 'Address not found: check it, and give postcode and town.');
+  return place;
 }

@@ -24,7 +24,8 @@ function streetOf(stretch: Stretch, addresses: [AddressRow, ...AddressRow[]]): S
   );
   return {
     ...stretch,
-    terms: streetTermsOf(wordsOf(stretch.name)).join(' '),
+    // Nobody types the road number of "Avenue du Port (RN 1)".
+    terms: streetTermsOf(wordsOf(stretch.name.replace(/ \(.*\)$/, ''))).join(' '),
     lat: middle.lat,
     lng: middle.lng,
     numbers: Object.fromEntries(houses),

@@ -1,5 +1,5 @@
-import { COMPLEMENTS, NUMBER_SUFFIXES, STREET_TYPES } from './vocabulary';
-import { isSignificant, type Word } from './words';
+import { COMPLEMENTS, LITTLE_WORDS, NUMBER_SUFFIXES, STREET_TYPES } from './vocabulary';
+import { isSignificant, plain, type Word } from './words';
 
 export interface HouseNumber {
   digits: number;
@@ -26,10 +26,12 @@ export function streetTermsOf(words: Word[]): string[] {
 
 /** Reads "12", "12bis", "12 bis" or "12 B" at `position`, and tells where the street's name starts. */
 function houseNumberAt(words: Word[], position: number) {
-  const [, digits, joined = ''] = /^(\d{1,5})([a-z]*)$/.exec(words[position]?.typed ?? '') ?? [];
+  const [, digits, joined = ''] = /^(\d{1,5})([a-z]*)$/.exec(plain(words[position]?.typed ?? '')) ?? [];
   if (digits === undefined) return undefined;
   const next = words[position + 1]?.text ?? '';
-  const isSuffix = NUMBER_SUFFIXES.has(next) || (/^[a-z]$/.test(next) && isStreetType(words[position + 2]));
+  // The "l" of "12 l'Étang" is no suffix, but the "a" of "12 A rue Haute" is.
+  const isLetter = /^[a-z]$/.test(next) && (!LITTLE_WORDS.has(next) || isStreetType(words[position + 2]));
+  const isSuffix = isLetter || NUMBER_SUFFIXES.has(next);
   const suffix = joined || (isSuffix ? next : '');
   return { number: { digits: Number(digits), suffix }, position, start: position + (isSuffix ? 2 : 1) };
 }
@@ -47,6 +49,9 @@ function locate(words: Word[]): { number?: HouseNumber; start: number } {
 export function streetPhraseOf(words: Word[]): StreetPhrase {
   const { number, start } = locate(words);
   const rest = words.slice(start);
-  const end = rest.findIndex((word, index) => index > 0 && (word.afterPause || COMPLEMENTS.has(word.text)));
+  const hasName = (count: number) => rest.slice(0, count).filter(isSignificant).length > 1;
+  const end = rest.findIndex(
+    (word, index) => index > 0 && (word.afterPause || (COMPLEMENTS.has(word.text) && hasName(index))),
+  );
   return { number, words: end < 0 ? rest : rest.slice(0, end) };
 }

@@ -19,14 +19,25 @@ function searchFor(words: Word[]): StreetSearch | undefined {
   return isTelling ? { terms, loosely: true, number: phrase.number } : undefined;
 }
 
+/** The street as it was typed, at the centre of the town. */
+function centreOf({ text, words }: Address, match: RankedMatch): Place {
+  const street = text.slice(0, words[match.from]?.offset).replace(/[\s,;:(–—-]+$/, '');
+  return townPlace(match, `${street}, ${townLabel(match)}`);
+}
+
 /** Reads the words before the town as a street, once for each word at which a town may start. */
-async function* streetsBefore(queries: Queries, words: Word[], towns: RankedMatch[]) {
+async function* streetsBefore(queries: Queries, address: Address, towns: RankedMatch[]) {
   for (const from of new Set(towns.map((match) => match.from))) {
-    const search = searchFor(words.slice(0, from));
+    const search = searchFor(address.words.slice(0, from));
     if (!search) continue;
     const likeliest = towns.filter((match) => match.from === from).slice(0, TOWNS_SEARCHED);
     const streets = await streetsIn(queries, likeliest, search, LIMITS.suggestions);
-    yield* streets.map((street) => streetPlace(street, search.number));
+    for (const match of likeliest) {
+      const own = streets.filter(({ commune }) => commune === match.town.commune);
+      yield* own.map((street) => streetPlace(street, search.number));
+      // A town named in full is offered even if only its namesakes' streets are loaded.
+      if (own.length === 0 && match.setApart && match.fit === 'whole') yield centreOf(address, match);
+    }
   }
 }
 
@@ -43,38 +54,31 @@ async function* streetsWithoutTown(queries: Queries, words: Word[], near: Point 
     return town ? prominenceOf(town, near) : 0;
   };
   // The type is the last term, and the one before it may be unfinished.
-  const type = search.terms
-    .slice(1)
-    .findLast((term, index, rest) => index === rest.length - 1 && STREET_TYPES.has(term));
-  const terms = type ? search.terms.slice(0, -1) : search.terms;
+  const type = search.terms.at(-1) ?? '';
+  const hasType = STREET_TYPES.has(type);
+  const terms = hasType ? search.terms.slice(0, -1) : search.terms;
   const anywhere = (await streetsAnywhere(queries, { ...search, terms }, STREETS_RANKED))
-    .filter((street) => street.terms.endsWith(type ?? ''))
+    .filter((street) => !hasType || street.terms.endsWith(` ${type}`))
     .sort((a, b) => prominence(b) - prominence(a));
   for (const street of anywhere) yield streetPlace(street, search.number);
 }
 
-/** The street as it was typed, at the centre of each town that may follow it. */
-function* townCentres(text: string, { words, towns }: Address) {
-  for (const match of towns) {
-    if (match.from === 0 || !(match.setApart || match.fit === 'whole')) continue;
-    const street = text.slice(0, words[match.from]?.offset).replace(/[\s,;:(–—-]+$/, '');
-    yield townPlace(match, `${street}, ${townLabel(match)}`);
-  }
+/** Places from the likeliest down, each sought only when those before it have been taken. */
+async function* placesFor(queries: Queries, address: Address, near: Point | undefined) {
+  const { words, towns, hasPostcode } = address;
+  const setApart = towns.filter((match) => match.setApart);
+  const runOn = towns.filter((match) => !match.setApart);
+  for (const match of setApart) if (match.from === 0) yield townPlace(match, townLabel(match));
+  yield* streetsBefore(queries, address, setApart);
+  if (hasPostcode || setApart.some(({ from }) => from > 0)) return;
+  yield* streetsWithoutTown(queries, words, near);
+  yield* streetsBefore(queries, address, runOn);
 }
 
-/** Places from the likeliest down, each sought only when those before it have been taken. */
-async function* placesFor(queries: Queries, text: string, address: Address, near: Point | undefined) {
-  const { words, towns } = address;
-  for (const match of towns) if (match.from === 0) yield townPlace(match, townLabel(match));
-  const setApart = towns.filter((match) => match.setApart);
-  yield* streetsBefore(queries, words, setApart);
-  if (address.hasPostcode || setApart.some(({ from }) => from > 0)) return;
-  yield* streetsWithoutTown(queries, words, near);
-  yield* streetsBefore(
-    queries,
-    words,
-    towns.filter((match) => !match.setApart),
-  );
+/** For when no street fits: what was typed, in each town that may follow it. */
+function* centresFor(address: Address) {
+  for (const match of address.towns)
+    if (match.setApart || match.fit === 'whole') yield centreOf(address, match);
 }
 
 /** What someone based at `near` may be in the middle of typing. */
@@ -87,7 +91,7 @@ export async function suggestPlaces(queries: Queries, text: string, near?: Point
       if (places.size === LIMITS.suggestions) return;
     }
   };
-  await fillFrom(placesFor(queries, text, address, near));
-  if (places.size === 0) await fillFrom(townCentres(text, address));
+  await fillFrom(placesFor(queries, address, near));
+  if (places.size === 0) await fillFrom(centresFor(address));
   return [...places.values()];
 }

@@ -1,14 +1,14 @@
 import { departmentsNamed, districtsOf, townsStartingWith } from './towns';
 import { departmentOf, type Town } from './townTable';
-import { ARTICLES, STREET_TYPES, TITLES } from './vocabulary';
-import { isSignificant, keyOf, wordsOf, type Word } from './words';
+import { ARTICLES, FIRST_NAMES, LITTLE_WORDS, STREET_TYPES, TITLES } from './vocabulary';
+import { isSignificant, keyOf, plain, spelledAs, wordsOf, type Word } from './words';
 
 /** One way to read the end of an address as a town. */
 export interface TownMatch {
   town: Town;
   /** The index of the first word that is about the town. The street, if any, comes before. */
   from: number;
-  /** The whole name; its first words, or another article; or only its first letters. */
+  /** The whole name; its first words, or another spelling; or only its first letters. */
   fit: 'whole' | 'short' | 'unfinished';
   /** Nothing comes before it, or a comma or a postcode does, so it is not the end of a street's name. */
   setApart: boolean;
@@ -21,27 +21,49 @@ const MOST_QUALIFIERS = 3;
 
 const articleOf = (word: Word | undefined) => (word && ARTICLES.has(word.text) ? word.text : '');
 
-function fitOf(town: Town, key: string, article: string): TownMatch['fit'] {
-  if (town.key === key) return articleOf(wordsOf(town.name)[0]) === article ? 'whole' : 'short';
-  return town.key.startsWith(`${key} `) ? 'short' : 'unfinished';
+/** After "12", "rue de", "place Saint" or "avenue Jean", the street's name goes on. After "Grande Rue" it need not. */
+function leadsOn(before: Word[]): boolean {
+  const [last, nextToLast] = before.toReversed().map(({ text }) => text);
+  if (last === undefined) return false;
+  if (nextToLast === undefined && /^\d/.test(last)) return true;
+  if (LITTLE_WORDS.has(last) || TITLES.has(last)) return true;
+  if (STREET_TYPES.has(last)) return !TITLES.has(nextToLast ?? '');
+  return FIRST_NAMES.has(last) && !nextToLast?.startsWith('saint');
 }
 
-/** "Rue de", "avenue", "place Saint": whatever follows is still the street's name. */
-const leadsOn = (word: Word) => !isSignificant(word) || STREET_TYPES.has(word.text) || TITLES.has(word.text);
+/** Takes in the little words that go with a town: its article, an "à", or any that follow a pause. */
+function openingOf(words: Word[], start: number): number {
+  const pause = words.findLastIndex((word, index) => index <= start && word.afterPause);
+  if (!words.slice(pause, start).some(isSignificant)) return pause;
+  const from = articleOf(words[start - 1]) ? start - 1 : start;
+  return words[from - 1]?.text === 'a' ? from - 1 : from;
+}
+
+/** The last word may be unfinished: "mal" stands for "maréchal" but leads to Malakoff, and "de" to Denis. */
+function townsBeginning(words: Word[]): Town[] {
+  const last = plain(words.at(-1)?.typed ?? '');
+  const finished = townsStartingWith(keyOf(words)).filter(
+    ({ name }) => !LITTLE_WORDS.has(last) || name.toLowerCase().includes(`-${last.charAt(0)}`),
+  );
+  return [...new Set([...finished, ...townsStartingWith(`${keyOf(words.slice(0, -1))} ${last}`.trim())])];
+}
 
 /** The towns whose name begins with the words from `start` on. */
 function namedFrom(words: Word[], start: number): TownMatch[] {
-  const article = words[start]?.afterPause ? '' : articleOf(words[start - 1]);
-  let from = article ? start - 1 : start;
-  if (words[from - 1]?.text === 'a' && !words[from]?.afterPause) from -= 1;
-  const previous = words[from - 1];
-  const setApart = !previous || words[from]?.afterPause === true;
-  if (!setApart && leadsOn(previous)) return [];
+  const from = openingOf(words, start);
+  const setApart = words[from]?.afterPause === true;
+  if (!setApart && leadsOn(words.slice(0, from))) return [];
 
   const key = keyOf(words.slice(start));
-  const literalKey = `${keyOf(words.slice(start, -1))} ${words.at(-1)?.typed ?? ''}`.trim();
-  const towns = new Set([...townsStartingWith(key), ...townsStartingWith(literalKey)]);
-  return Array.from(towns, (town) => ({ town, from, setApart, fit: fitOf(town, key, article) }));
+  const towns = townsBeginning(words.slice(start));
+  const article = from < start ? articleOf(words[start - 1]) : '';
+  const namesakes = towns.filter((town) => town.key === key && articleOf(wordsOf(town.name)[0]) === article);
+  const whole = spelledAs(words.slice(from), namesakes);
+  const fitOf = (town: Town) => {
+    if (whole.includes(town)) return 'whole';
+    return `${town.key} `.startsWith(`${key} `) ? 'short' : 'unfinished';
+  };
+  return towns.map((town) => ({ town, from, setApart, fit: fitOf(town) }));
 }
 
 /** The town, or its arrondissement, if the number after its name agrees with it. */

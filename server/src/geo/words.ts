@@ -3,7 +3,7 @@ import { LITTLE_WORDS, LONG_FORMS } from './vocabulary';
 export interface Word {
   /** In lower case, without accents, and written out if it was abbreviated. */
   text: string;
-  /** The same, but as short as it was typed: "mal" may also be the start of Malakoff. */
+  /** As it was typed, in lower case. */
   typed: string;
   offset: number;
   /** It opens the text, or follows a comma, a bracket or a spaced dash. */
@@ -15,7 +15,7 @@ const WORD = /\b\d\d \d{3}\b|\b\d{1,3}[-/]\d{1,3}\b|\b\d\d? (?:[eè]me|er)\b|[\p
 const ORDINAL = /^0?(\d\d?)(?:i?eme?|ere?|e|st|nd|rd|th)$/;
 const PAUSE = /[,;:()]|\s[-–—]\s/;
 
-const plain = (word: string) =>
+export const plain = (word: string) =>
   word
     .normalize('NFKD')
     .toLowerCase()
@@ -28,8 +28,9 @@ export function wordsOf(text: string): Word[] {
   return Array.from(text.matchAll(WORD), ({ 0: word, index: offset }) => {
     const afterPause = previousEnd === 0 || PAUSE.test(text.slice(previousEnd, offset));
     previousEnd = offset + word.length;
-    const typed = plain(word);
-    return { text: LONG_FORMS.get(typed) ?? typed.replace(ORDINAL, '$1e'), typed, offset, afterPause };
+    const bare = plain(word);
+    const typed = word.normalize().toLowerCase();
+    return { text: LONG_FORMS.get(bare) ?? bare.replace(ORDINAL, '$1e'), typed, offset, afterPause };
   });
 }
 
@@ -43,3 +44,18 @@ export const keyOf = (words: Word[]) =>
     .join(' ');
 
 export const keyOfName = (name: string) => keyOf(wordsOf(name));
+
+const spelling = (words: Word[], form: 'text' | 'typed') => words.map((word) => word[form]).join(' ');
+
+/**
+ * Names with one key may still differ: Pont-l'Évêque and Pont-Évêque, Vire and Viré. This keeps those spelled
+ * as typed, if any is. Missing accents prove nothing, but accents that are there do.
+ */
+export function spelledAs<Named extends { name: string }>(typed: Word[], candidates: Named[]): Named[] {
+  const narrow = (among: Named[], form: 'text' | 'typed') => {
+    const same = among.filter(({ name }) => spelling(wordsOf(name), form) === spelling(typed, form));
+    return same.length > 0 ? same : among;
+  };
+  const sameWords = narrow(candidates, 'text');
+  return /\P{ASCII}/u.test(spelling(typed, 'typed')) ? narrow(sameWords, 'typed') : sameWords;
+}
