@@ -19,9 +19,8 @@ export async function notify(tx: Queries, profileId: string, news: News, now: Da
   const notification = await insertNotification(tx, {
     profileId,
     kind,
-    requestId: request?.id,
-    certificationId: certification?.id,
-    mailDueAt: now,
+    requestId: request?.id ?? null,
+    certificationId: certification?.id ?? null,
     createdAt: now,
   });
   if (!notification) return;

@@ -1,17 +1,33 @@
-import { and, desc, eq, inArray, isNull, lt } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
-import { notifications } from '../database/tables/alerts';
+import { preparedQuery } from '../database/prepared';
+import { notifications, type NotificationRow } from '../database/tables/alerts';
 import { certifications } from '../database/tables/certifications';
 import { requests } from '../database/tables/requests';
 
 const unreadOf = (profileId: string) =>
   and(eq(notifications.profileId, profileId), isNull(notifications.readAt));
 
-/** Undefined for a reminder that another process has already given. */
-export async function insertNotification(tx: Queries, values: typeof notifications.$inferInsert) {
-  const [inserted] = await tx.insert(notifications).values(values).onConflictDoNothing().returning();
-  return inserted;
-}
+type News = Pick<NotificationRow, 'profileId' | 'kind' | 'requestId' | 'certificationId' | 'createdAt'>;
+
+const insertNews = preparedQuery('insert_notification', (tx) =>
+  tx
+    .insert(notifications)
+    .values({
+      profileId: sql.placeholder('profileId'),
+      kind: sql.placeholder('kind'),
+      requestId: sql.placeholder('requestId'),
+      certificationId: sql.placeholder('certificationId'),
+      mailDueAt: sql.placeholder('createdAt'),
+      createdAt: sql.placeholder('createdAt'),
+    })
+    .onConflictDoNothing()
+    .returning(),
+);
+
+/** Its mail is due at once. Undefined for a reminder that another process has already given. */
+export const insertNotification = async (tx: Queries, news: News) =>
+  (await insertNews(tx).execute(news)).at(0);
 
 export const countUnread = (queries: Queries, profileId: string) =>
   queries.$count(notifications, unreadOf(profileId));

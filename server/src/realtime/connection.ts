@@ -89,11 +89,16 @@ export class Connection implements Subscriber {
   }
 
   private async answer(message: ClientMessage | undefined) {
-    if (message?.type === 'auth') this.token = message.token;
-    else if (!this.viewer)
-      return this.close(CLOSE_UNAUTHENTICATED, 'The first message must be a valid "auth".');
-    if (!message) return this.close(CLOSE_BAD_MESSAGE, 'Send "auth" or "watch", with a radius of 1 to 100.');
+    if (!this.viewer && message?.type !== 'auth') {
+      this.close(CLOSE_UNAUTHENTICATED, 'The first message must be a valid "auth".');
+      return;
+    }
+    if (!message) {
+      this.close(CLOSE_BAD_MESSAGE, 'Send "auth" or "watch", with a radius of 1 to 100.');
+      return;
+    }
 
+    if (message.type === 'auth') this.token = message.token;
     this.watchedKm = message.radiusKm ?? this.watchedKm;
     // Also for `watch`, which may overtake the event of the change of base that prompted it.
     const { instructor } = await this.reload();
@@ -121,7 +126,8 @@ export class Connection implements Subscriber {
   /** Only a refused token may be reported as one: the app answers that by renewing it, or signing out. */
   private fail(error: unknown) {
     if (error instanceof Refusal && error.code === 'unauthenticated') {
-      return this.close(CLOSE_UNAUTHENTICATED, 'The token is not valid.');
+      this.close(CLOSE_UNAUTHENTICATED, 'The token is not valid.');
+      return;
     }
     this.services.log.warn({ err: error }, 'A socket was closed because its account could not be read');
     this.close(CLOSE_TRY_AGAIN, 'The account could not be read.');

@@ -34,8 +34,9 @@ export type LiveEvent =
   | { type: 'review.changed' };
 
 /** Every process hears the event when `tx` commits, in the order of commits, and none does if it fails. */
-export const publish = (tx: Queries, event: LiveEvent) =>
-  sendOnCommit(tx, LIVE_CHANNEL, JSON.stringify(event));
+export async function publish(tx: Queries, event: LiveEvent) {
+  await sendOnCommit(tx, { channel: LIVE_CHANNEL, payload: JSON.stringify(event) });
+}
 
 /** The event for a request as just written. After a withdrawal, `substituteId` is the one who withdrew. */
 export const requestChanged = (request: RequestRow, substituteId = request.substituteId): RequestChanged => ({

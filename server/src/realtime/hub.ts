@@ -20,7 +20,10 @@ export class Hub implements ChannelListener {
   constructor(private readonly services: Services) {}
 
   accept(socket: WebSocket, stream: Writable) {
-    if (!this.listening) return socket.close(CLOSE_TRY_AGAIN, NOT_LISTENING);
+    if (!this.listening) {
+      socket.close(CLOSE_TRY_AGAIN, NOT_LISTENING);
+      return;
+    }
     const connection = new Connection(socket, stream, this.services);
     this.connections.add(connection);
     socket.on('close', () => this.connections.delete(connection));

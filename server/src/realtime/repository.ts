@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
-import type { Queries } from '../database/database';
+import { preparedRows } from '../database/prepared';
 
-export async function sendOnCommit(tx: Queries, channel: string, payload: string) {
-  await tx.execute(sql`select pg_notify(${channel}, ${payload})`);
-}
+export const sendOnCommit = preparedRows<{ channel: string; payload: string }, unknown>(
+  'send_on_commit',
+  (value) => sql`select pg_notify(${value('channel')}, ${value('payload')})`,
+);
