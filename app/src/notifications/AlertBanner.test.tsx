@@ -3,10 +3,11 @@ import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { server } from '../../test/fakeServer';
 import { pass, stageLiveTests, startLive } from '../../test/liveStage';
-import { renderScreen } from '../../test/render';
+import { renderScreen, signInAs } from '../../test/render';
 import { sampleCard, sampleCertification, sampleMe, sampleProfile } from '../../test/samples';
 import { endSession } from '../stores/session';
 import { AlertBanner, BANNER_MS } from './AlertBanner';
+import { localChannel } from './localChannel';
 import { enableBanners } from './permission';
 import { noticeWording } from './wording';
 
@@ -37,10 +38,17 @@ async function listen(status, me = sampleMe()) {
 stageLiveTests();
 beforeEach(() => jest.clearAllMocks());
 
-test('makes the Android channel, then asks once', async () => {
-  await listen('undetermined');
+test.each([
+  ['iOS', 'undetermined'],
+  ['Android', 'denied'],
+])('makes the channel, then asks once, when %s has never prompted and says %s', async (_, status) => {
+  signInAs();
+  phone.getPermissionsAsync.mockResolvedValue({ status, canAskAgain: true });
+  await localChannel.register();
+  await localChannel.register();
+
   const [channelMade] = phone.setNotificationChannelAsync.mock.invocationCallOrder;
-  expect(phone.requestPermissionsAsync.mock.invocationCallOrder).toHaveLength(1);
+  expect(phone.requestPermissionsAsync).toHaveBeenCalledTimes(1);
   expect(phone.requestPermissionsAsync.mock.invocationCallOrder[0]).toBeGreaterThan(channelMade);
 });
 

@@ -1,18 +1,25 @@
 import { useQuery } from '@tanstack/react-query';
 import { openSettings } from 'expo-linking';
 import { t } from 'i18next';
+import { z } from 'zod';
 import { queryClient } from '../api/queryClient';
+import { readForAccount, writeForAccount } from '../stores/accountStorage';
 import { systemBanners } from './systemBanners';
 
+const ASKED = 'askedForBanners';
 const PERMISSION_KEY = ['bannerPermission'];
 
 async function ask() {
   queryClient.setQueryData(PERMISSION_KEY, await systemBanners.ask());
 }
 
+/** Android answers `denied` before it has ever prompted, so only a note of our own tells a refusal. */
 export async function askForBannersOnce() {
   await systemBanners.prepare(t('alerts.channel'));
-  if ((await systemBanners.permission()).status === 'undetermined') await ask();
+  const { status, canAskAgain } = await systemBanners.permission();
+  if (status === 'granted' || !canAskAgain || (await readForAccount(ASKED, z.boolean()))) return;
+  await ask();
+  writeForAccount(ASKED, true);
 }
 
 /** Once the phone refuses to prompt again, only its settings can allow banners. */

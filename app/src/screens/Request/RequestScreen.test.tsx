@@ -133,6 +133,17 @@ describe('claiming', () => {
     expect(screen.queryByText(TAKEN)).toBeNull();
   });
 
+  test('a refusal that the app did not foresee is shown until its cause is gone', async () => {
+    const { say } = await open(OPEN);
+    onClaim({ ...OPEN, coverBlock: 'overlap' }, refusal('overlap'));
+    await tap(COVER);
+    expect(screen.getByText(/overlaps another/)).toBeTruthy();
+
+    server.on(DETAIL, OPEN);
+    await say({ type: 'me.changed' });
+    expect(screen.queryByText(/overlaps another/)).toBeNull();
+  });
+
   test('an older reading does not undo a win', async () => {
     await open(OPEN);
     onClaim(OPEN, WON);

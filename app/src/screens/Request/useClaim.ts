@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { refusalCodeOf } from '../../api/failure';
 import { queryClient } from '../../api/queryClient';
 import { detailKey } from '../../live/staleData';
-import type { KnownClass } from './standing';
+import { isDetailed, type KnownClass } from './standing';
 import { useClassAction } from './useClassAction';
 
 const DOUBLE_TAP_MS = 500;
@@ -45,7 +45,10 @@ export function useClaim(lesson: KnownClass, readAt: number) {
   function setback(): Setback | null {
     // Once the class has changed, it tells its own story.
     if (failed?.version !== lesson.version) return null;
-    return failed.refusal ?? (readAt === failed.lastReadAt ? 'unknown' : 'notReceived');
+    if (readAt === failed.lastReadAt) return failed.refusal ?? 'unknown';
+    if (!failed.refusal) return 'notReceived';
+    // A refusal lasts only as long as the server would repeat it.
+    return isDetailed(lesson) ? lesson.coverBlock : failed.refusal;
   }
 
   return { send, isSending: action.isPending, justTapped, setback: setback() };
