@@ -15,7 +15,9 @@ test('availability: slots up to midnight decide alerts, and the switch stops the
   await page.getByRole('radio', { name: 'Time slots' }).click();
   await field(page, 'From').fill('22:00');
   await field(page, 'To').fill('00:00');
-  for (const day of await page.getByRole('dialog').getByRole('checkbox').all()) await day.click();
+  for (const name of ['Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday']) {
+    await page.getByRole('checkbox', { name }).check();
+  }
   await button(page, 'Save').click();
   await expect(page.getByText('22:00–24:00')).toHaveCount(7);
 
