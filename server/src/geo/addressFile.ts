@@ -30,8 +30,9 @@ async function open(path: string) {
 
 /** The header may come after a title, and a spreadsheet may have changed the separator. */
 async function readHeader(path: string) {
-  const [opening = ''] = await (await open(path)).text.setEncoding('utf8').take(1).toArray();
-  const lines = String(opening)
+  const opening = await (await open(path)).text.setEncoding('utf8').take(1).toArray();
+  const lines = opening
+    .join('')
     .toLowerCase()
     .split(/\r\n?|\n/);
   const index = lines.findIndex(
@@ -41,7 +42,7 @@ async function readHeader(path: string) {
   if (!header)
     throw new BadContent(`there is no header in UTF-8 with the columns ${REQUIRED_COLUMNS.join(', ')}`);
   const delimiter = /[;,\t|]/.exec(header)?.[0] ?? ';';
-  const columns = header.split(delimiter).map((name) => name.replaceAll('"', '').trim());
+  const columns = header.split(delimiter).map((name) => name.replaceAll('"', '').trim().replaceAll(' ', '_'));
   return { line: index + 1, delimiter, columns };
 }
 

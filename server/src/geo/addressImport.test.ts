@@ -55,6 +55,8 @@ describe('a good file', () => {
       CLEAN.replace(HEADER, HEADER.toUpperCase()).replaceAll(';', ' ; '),
     ],
     ['with columns in another order', CLEAN.replace(/.+/g, (line) => line.split(';').reverse().join(';'))],
+    ['with whole numbers as decimals', CLEAN.replace(/;(1|44000|44109)(?=;)/g, ';$1.0')],
+    ['with spaces in column names', CLEAN.replaceAll('_', ' ')],
     ['joined to another', CLEAN + CLEAN],
   ])('gives the same streets %s', async (_, content) => {
     await importPaths(write(content));

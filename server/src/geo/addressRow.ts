@@ -36,7 +36,8 @@ const bad = (column: Column, value: string, expected: string) =>
 /** Undefined for a row without a street or a position, which the official files contain. */
 export function addressRowOf(cell: (column: Column) => string): AddressRow | undefined {
   function matching(column: Column, pattern: RegExp, expected: string): string {
-    const value = cell(column);
+    // A data-analysis tool may have written 12 as 12.0.
+    const value = cell(column).replace(/\.0$/, '');
     if (!pattern.test(value)) throw bad(column, value, expected);
     return value;
   }

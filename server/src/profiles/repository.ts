@@ -1,6 +1,7 @@
 import type { Claimant, Slot } from '@releve/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
+import { preparedQuery } from '../database/prepared';
 import { users } from '../database/tables/accounts';
 import { certifications } from '../database/tables/certifications';
 import { availabilitySlots, profiles, type ProfileRow } from '../database/tables/profiles';
@@ -11,19 +12,24 @@ type Standing = Omit<Claimant, 'commitments'>;
 
 const accountGone = () => new Refusal('unauthenticated', 'This account has been deleted.');
 
+const hasId = eq(profiles.id, sql.placeholder('id'));
+
+const selectLocked = preparedQuery('lock_profile', (tx) =>
+  tx.select().from(profiles).where(hasId).for('no key update'),
+);
+
 /**
  * Whatever uses or changes someone's right to claim takes this lock first, before any request's.
  * It is weak enough to let alerts, which only refer to the profile, go ahead.
  */
 export async function lockProfile(tx: Queries, id: string): Promise<ProfileRow> {
-  const [profile] = await tx.select().from(profiles).where(eq(profiles.id, id)).for('no key update');
+  const [profile] = await selectLocked(tx).execute({ id });
   if (!profile) throw accountGone();
   return profile;
 }
 
-/** What the cover rules need to know of a person, apart from their commitments. */
-export async function standingOf(queries: Queries, id: string): Promise<Standing> {
-  const rows = await queries
+const selectStanding = preparedQuery('standing', (queries) =>
+  queries
     .select({
       verificationStatus: profiles.verificationStatus,
       available: profiles.available,
@@ -38,7 +44,12 @@ export async function standingOf(queries: Queries, id: string): Promise<Standing
       certifications,
       and(eq(certifications.profileId, profiles.id), eq(certifications.status, 'approved')),
     )
-    .where(eq(profiles.id, id));
+    .where(hasId),
+);
+
+/** What the cover rules need to know of a person, apart from their commitments. */
+export async function standingOf(queries: Queries, id: string): Promise<Standing> {
+  const rows = await selectStanding(queries).execute({ id });
   if (!rows[0]) throw accountGone();
   const { verificationStatus, available } = rows[0];
   return { verificationStatus, available, certifications: rows.flatMap((row) => row.certification ?? []) };
