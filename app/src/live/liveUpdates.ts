@@ -70,7 +70,10 @@ export function startLiveUpdates(openSocket: OpenSocket) {
       if (online && !before.online) catchUp();
     }),
     useSession.subscribe(({ tokens, me }, before) => {
-      if (!tokens) return stop();
+      if (!tokens) {
+        stop();
+        return;
+      }
       if (tokens.accessToken !== before.tokens?.accessToken) link.authenticate();
       if (baseOf(me?.profile) !== baseOf(before.me?.profile)) catchUp();
       followFilters();

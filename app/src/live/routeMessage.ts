@@ -10,22 +10,28 @@ import { detailKey, refetch, refetchNotices, refetchOwnAffairs } from './staleDa
 export function routeMessage(message: ServerMessage) {
   switch (message.type) {
     case 'ready':
-      return listSync.socketReady(message.radiusKm);
+      listSync.socketReady(message.radiusKm);
+      break;
     case 'request.new':
       listSync.apply({ type: 'opened', card: message.request });
-      return refetch(detailKey(message.request.id));
+      refetch(detailKey(message.request.id));
+      break;
     case 'request.covered':
     case 'request.cancelled':
       listSync.apply({ type: 'closed', id: message.id, version: message.version });
-      return refetch(detailKey(message.id));
+      refetch(detailKey(message.id));
+      break;
     case 'notification.new':
       deliverLocally(message.notification);
-      return refetchNotices();
+      refetchNotices();
+      break;
     case 'me.changed':
-      return refetchOwnAffairs();
+      refetchOwnAffairs();
+      break;
     case 'review.changed':
-      return refetch(['review']);
+      refetch(['review']);
+      break;
     case 'heartbeat':
-      return;
+      break;
   }
 }
