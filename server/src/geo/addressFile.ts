@@ -7,7 +7,7 @@ import { fileTypeFromFile } from 'file-type';
 import { OperatorError } from '../operatorError';
 import { addressRowOf, BadContent, REQUIRED_COLUMNS, type AddressRow } from './addressRow';
 
-export interface ReadRow {
+interface ReadRow {
   /** Undefined when the row places no address. */
   address: AddressRow | undefined;
   line: number;

@@ -11,7 +11,7 @@ export const REQUIRED_COLUMNS = [
   'lon',
   'lat',
 ] as const;
-export type Column = (typeof REQUIRED_COLUMNS)[number] | 'code_insee_ancienne_commune';
+type Column = (typeof REQUIRED_COLUMNS)[number] | 'code_insee_ancienne_commune';
 
 /** One row of the Base Adresse Nationale. */
 export interface AddressRow extends Point {
