@@ -1,6 +1,6 @@
 import { test } from './support/community';
 import { expect, signIn } from './support/fixtures';
-import { button, classCard, cover, field, openTab, postClass, shown } from './support/journeys';
+import { button, classCard, cover, field, openRow, openTab, postClass, shown } from './support/journeys';
 import { dayAhead } from './support/service';
 import { stringsIn } from './support/strings';
 
@@ -39,11 +39,11 @@ async function expectFrench(page, landmark) {
 async function switchToFrench(page) {
   await openTab(page, 'Settings');
   await page.getByRole('radio', { name: 'Français' }).click();
+  await expect(page.locator('body > [aria-live]'), 'the last announcement, in English').toBeEmpty();
 }
 
 const goBack = (page) => button(page, fr.common.back).click();
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-const openRow = (page, name) => page.getByRole('button', { name }).click();
 
 test('11. in French, every screen is in French', async ({ applicant, member, openAs, reviewer, service }) => {
   test.slow();
@@ -51,6 +51,7 @@ test('11. in French, every screen is in French', async ({ applicant, member, ope
   await postClass(a, 'Salle Une', { day: dayAhead(3) });
   await postClass(a, 'Salle Deux');
   await postClass(b, 'Salle Trois', { day: dayAhead(4) });
+  await openTab(b, 'Browse');
   await cover(b, 'Salle Une');
   await button(b, 'Back').click();
   await expect(expectFrench(b, 'Salle Deux'), 'the check notices English').rejects.toThrow('English near');

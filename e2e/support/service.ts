@@ -17,7 +17,9 @@ export const dayAhead = (days: number) => shiftDay(dayIn(new Date(), ZONE), days
 /** The instant at which clocks in Paris show `time` (`HH:MM`), this many days from today. */
 export function parisTime(days: number, time: string) {
   const [hour, minute] = time.split(':').map(Number);
-  return instantOfWallTime(dayAhead(days), hour * 60 + minute, ZONE).toISOString();
+  const instant = instantOfWallTime(dayAhead(days), hour * 60 + minute, ZONE);
+  if (!instant) throw new Error(`A clock change skips ${time} that day`);
+  return instant.toISOString();
 }
 
 /** The body of an answer that had to succeed. */

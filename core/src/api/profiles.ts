@@ -83,7 +83,7 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-/** A class, not yet over, that one covers or has posted and not cancelled. */
+/** A class, not yet over, that one covers, or that one has posted and is open or covered. */
 export const commitmentSchema = classSummarySchema.extend({ kind: z.enum(['cover', 'request']) });
 export type Commitment = z.infer<typeof commitmentSchema>;
 
