@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, EARTH_RADIUS_M, MINUTE_MS, MINUTES_PER_DAY, type Discipline, type Slot } from '@releve/core';
+import { DAY_MS, EARTH_RADIUS_M, MINUTE_MS, WHOLE_WEEK, type Discipline, type Slot } from '@releve/core';
 import { openSession } from '../src/accounts/sessions';
 import { users } from '../src/database/tables/accounts';
 import { certifications } from '../src/database/tables/certifications';
@@ -17,12 +17,6 @@ export const REVIEWER_EMAIL = 'reviewer@example.org';
 export const SAMPLE_PDF = Buffer.from(
   '%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n',
 );
-
-const WHOLE_WEEK = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
-  weekday,
-  startMin: 0,
-  endMin: MINUTES_PER_DAY,
-}));
 
 /** A valid body for `PUT /me/profile`. */
 export const SAMPLE_PROFILE = {
@@ -50,7 +44,7 @@ export const sampleClass = (now: Date, values: Record<string, unknown> = {}) => 
   ...values,
 });
 
-type InstructorOptions = Partial<typeof profiles.$inferInsert> & { email?: string; slots?: Slot[] };
+type InstructorOptions = Partial<typeof profiles.$inferInsert> & { email?: string; slots?: readonly Slot[] };
 type CertificationOptions = Partial<typeof certifications.$inferInsert>;
 
 /** Writes people straight into the database, and gives each a signed-in client of the server at `url`. */
