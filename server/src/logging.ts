@@ -2,8 +2,16 @@ import { pino, type DestinationStream } from 'pino';
 import type { Settings } from './config/settings';
 import { rootCauseOf } from './database/failures';
 
-/** SMTP servers repeat the recipient in their refusals, and PostgreSQL quotes a value after a colon. */
-const withoutValues = (message: string) => message.replace(/\S+@\S+/g, '[address]').replace(/: ".*/s, '');
+/** Any other field is dropped: libraries log URLs, and a URL may hold the address that somebody typed. */
+const FIELDS = new Set(['err', 'job', 'method', 'route', 'status', 'ms', 'attempts', 'count']);
+
+const SCHEMA_NAME_OR_QUOTATION = /((?:constraint|relation|column|table) "\w+")|".*/gs;
+
+/** Messages quote the value at fault, and SMTP servers repeat the recipient. */
+const withoutValues = (message: string) =>
+  message
+    .replace(/\S+@\S+/g, '[address]')
+    .replace(SCHEMA_NAME_OR_QUOTATION, (_, schemaName?: string) => schemaName ?? '[value]');
 
 /** Keeps what locates a fault. The wrapping error is dropped: Drizzle's lists the query's parameters. */
 function describeError(error: unknown) {
@@ -19,15 +27,16 @@ export const createLog = (level: Settings['logLevel'], destination?: Destination
       level,
       base: { pid: process.pid },
       timestamp: pino.stdTimeFunctions.isoTime,
-      formatters: { level: (label) => ({ level: label }) },
+      formatters: {
+        level: (label) => ({ level: label }),
+        log: (fields) => Object.fromEntries(Object.entries(fields).filter(([name]) => FIELDS.has(name))),
+      },
       serializers: { err: describeError },
       hooks: {
-        // Given an error and no text, pino would copy the error's raw message.
-        logMethod(parts, write) {
-          write.apply(
-            this,
-            parts.length === 1 && typeof parts[0] !== 'string' ? [parts[0], 'Failure'] : parts,
-          );
+        logMethod(parts: unknown[], write) {
+          // Given an error and no text, pino would copy the error's raw message.
+          const [fields, text = 'Failure'] = typeof parts[0] === 'string' ? [{}, parts[0]] : parts;
+          write.call(this, fields, withoutValues(String(text)));
         },
       },
     },

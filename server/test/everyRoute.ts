@@ -1,11 +1,9 @@
-import sharp from 'sharp';
 import type { TestApp } from './app';
 import { SAMPLE_PDF, SAMPLE_PROFILE } from './people';
 import { PASSWORD } from './signIn';
+import { plainPicture } from './uploads';
 
-const SAMPLE_JPEG = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-  .jpeg()
-  .toBuffer();
+const SAMPLE_JPEG = await plainPicture(8, 8).jpeg().toBuffer();
 
 export interface Call {
   id?: string;

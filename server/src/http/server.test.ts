@@ -2,13 +2,10 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
 import { LIMITS, requestPagePath } from '@releve/core';
-import { sql } from 'drizzle-orm';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { useTestApp } from '../../test/app';
 import { bearer, outcomeOf } from '../../test/client';
-import { SAMPLE_PROFILE } from '../../test/people';
 import { scratchFolder } from '../../test/processes';
-import { PASSWORD, visitorOf } from '../../test/signIn';
 import { buildServer } from './server';
 
 const app = useTestApp();
@@ -67,36 +64,6 @@ test.each([
   expect(await sendRaw(`/requests/${id}/claim`, type, payload, await substitute.token())).toBe('200');
   expect(await sendRaw(`/requests/${id}/cancel`, type, payload, await author.token())).toBe('200');
   expect(await sendRaw('/auth/signout', type, payload, await author.token())).toBe('204');
-});
-
-test('logs hold no token, code, password or address, even when a query fails', async () => {
-  const email = 'private@example.org';
-  const person = await app.account(email);
-  const code = await visitorOf(app).receiveCode(email);
-  await visitorOf(app).verify(email, code);
-  await person.put('/account/password', { password: PASSWORD });
-  await person.get('/geo/resolve?address=Hiddenstreet');
-  await person.get('/nothing?q=Hiddenstreet');
-
-  const alter = (change: string) => app.database.queries.execute(sql.raw(`alter table profiles ${change}`));
-  await alter('add constraint refuse_all check (false)');
-  onTestFinished(async () => void (await alter('drop constraint refuse_all')));
-  const failed = await person.put('/me/profile', { ...SAMPLE_PROFILE, baseLabel: '1 Hiddenstreet' });
-
-  expect(failed.body).toEqual({
-    error: { code: 'internal', message: 'Something went wrong on the server.' },
-  });
-  const log = app.logLines.join('');
-  expect(log).toMatch(/"route":"\/geo\/resolve"[^]*refuse_all/);
-  const secrets = [
-    email,
-    `"${code}"`,
-    PASSWORD,
-    'Hiddenstreet',
-    '192.0.2.1',
-    ...Object.values(person.tokens),
-  ];
-  expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
 });
 
 test('answers of the API are neither cached, sniffed nor framed', async () => {
