@@ -39,9 +39,13 @@ async function outcomeOf({ name, command, lacks }: Suite) {
 }
 
 const asked = process.argv.slice(2);
+const names = SUITES.map(({ name }) => name);
+const unknown = asked.find((word) => !names.some((name) => name.startsWith(word)));
+if (unknown) {
+  console.error(`There is no suite "${unknown}". Choose among ${names.join(', ')}.`);
+  process.exit(1);
+}
 const chosen = SUITES.filter(({ name }) => asked.length === 0 || asked.some((word) => name.startsWith(word)));
-if (chosen.length === 0)
-  throw new Error(`No such suite. There are: ${SUITES.map(({ name }) => name).join(', ')}`);
 
 const outcomes = [];
 for (const suite of chosen) outcomes.push(await outcomeOf(suite));

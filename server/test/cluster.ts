@@ -83,10 +83,6 @@ export async function startCluster(settings: Record<string, string | number> = {
     url,
     start,
     stop,
-    async restart(mode?: 'fast' | 'immediate') {
-      await stop(mode);
-      await start();
-    },
     createDatabase: () => createDatabase(url),
     async destroy() {
       if (existsSync(join(folder, 'postmaster.pid'))) await stop('immediate');

@@ -8,7 +8,7 @@ import { photoUrlOf } from '../files/fileUrl';
 import { timeZoneAt } from '../geo/timeZone';
 import { commitmentsOf } from '../requests/listsRepository';
 import type { Services } from '../services';
-import { findAccount, slotsOf } from './repository';
+import { accountWithProfile, slotsOf } from './repository';
 
 const profileOf = ({ photoId, ...row }: ProfileRow, role: Role): Profile => ({
   ...row,
@@ -20,7 +20,7 @@ const profileOf = ({ photoId, ...row }: ProfileRow, role: Role): Profile => ({
 
 export async function readMe({ database, now }: Services, { userId, email, role }: Viewer): Promise<Me> {
   const { queries } = database;
-  const { hasPassword, profile } = await findAccount(queries, userId);
+  const { hasPassword, profile } = await accountWithProfile(queries, userId);
   const account = { userId, email, role, hasPassword };
   if (!profile) {
     return { ...account, profile: null, certifications: [], slots: [], commitments: [], unreadCount: 0 };

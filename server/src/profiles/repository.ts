@@ -55,7 +55,7 @@ export async function standingOf(queries: Queries, id: string): Promise<Standing
   return { verificationStatus, available, certifications: rows.flatMap((row) => row.certification ?? []) };
 }
 
-export async function findAccount(queries: Queries, userId: string) {
+export async function accountWithProfile(queries: Queries, userId: string) {
   const [account] = await queries
     .select({ hasPassword: sql<boolean>`${users.passwordHash} is not null`, profile: profiles })
     .from(users)
