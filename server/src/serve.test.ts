@@ -4,7 +4,7 @@ import { readFileSync, rmSync } from 'node:fs';
 import { request } from 'node:http';
 import { get } from 'node:https';
 import { join } from 'node:path';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { clientOf } from '../test/client';
 import { freshDatabase } from '../test/databases';
 import { peopleOf } from '../test/people';
@@ -12,10 +12,14 @@ import { scratchFolder } from '../test/processes';
 import { statusesOf } from '../test/signIn';
 import { socketOf } from '../test/socket';
 import { readSettings } from './config/settings';
+import type { Database } from './database/database';
+import { JOBS } from './housekeeping';
 import { startService } from './serve';
 
-async function serviceWith(variables = {}) {
-  const { database } = await freshDatabase();
+afterEach(() => void vi.useRealTimers());
+
+async function serviceWith(variables = {}, given?: Database) {
+  const database = given ?? (await freshDatabase()).database;
   const settings = readSettings({ PORT: '0', LOG_LEVEL: 'warn', ...variables });
   const service = await startService(settings, { database, mailer: { send: async () => {} } });
   onTestFinished(service.close);
@@ -38,6 +42,19 @@ test('closing finishes the call under way, tells sockets to come back, and takes
   const [answer] = await once(call, 'response');
   expect(answer.resume().statusCode).toBe(202);
   await closed;
+});
+
+test('however slow the start, no job runs before the address for mailed links is known', async () => {
+  const { database } = await freshDatabase();
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  const seen: string[] = [];
+  JOBS.push({ name: 'sample', everyMs: 1, run: async ({ publicUrl }) => seen.push(publicUrl()) });
+  onTestFinished(() => void JOBS.pop());
+  const listen = async () => void (await vi.advanceTimersByTimeAsync(1));
+
+  const { url } = await serviceWith({}, { ...database, listen });
+  await vi.advanceTimersByTimeAsync(1);
+  expect(seen).toEqual([url]);
 });
 
 test.each([

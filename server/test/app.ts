@@ -1,14 +1,17 @@
+import { rmSync } from 'node:fs';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { readSettings } from '../src/config/settings';
 import type { Database } from '../src/database/database';
 import { JOBS } from '../src/housekeeping';
 import { buildServer } from '../src/http/server';
 import { createLog } from '../src/logging';
 import { sendNextMail } from '../src/mail/delivery';
 import type { Mail } from '../src/mail/mailer';
-import type { Services } from '../src/services';
+import { createServices } from '../src/services';
 import { clientOf } from './client';
 import { emptyTables, freshDatabase } from './databases';
 import { peopleOf, REVIEWER_EMAIL } from './people';
+import { scratchFolder } from './processes';
 
 /** A Monday, 10:00 in Paris. */
 export const START = '2027-03-01T09:00:00.000Z';
@@ -28,17 +31,20 @@ export async function startTestApp(given?: { database: Database; databaseUrl: st
   const clock = stoppedClock();
   const sent: Mail[] = [];
   const logLines: string[] = [];
-  const log = createLog('debug', { write: (line) => logLines.push(line) });
-  const services: Services = {
+  const settings = readSettings({
+    DATA_DIR: scratchFolder(),
+    REVIEWER_EMAILS: REVIEWER_EMAIL,
+    // Lets a test choose its IP address with X-Forwarded-For.
+    TRUST_PROXY: '127.0.0.1',
+  });
+  const services = await createServices(settings, {
     database,
-    log,
+    log: createLog('debug', { write: (line) => logLines.push(line) }),
     now: clock.now,
     mailer: { send: async (mail) => void sent.push(mail) },
-    reviewerEmails: new Set([REVIEWER_EMAIL]),
     publicUrl: () => 'https://releve.example.org',
-  };
-  // Trusting the loopback lets a test choose its IP address with X-Forwarded-For.
-  const server = await buildServer(services, { trustedProxies: ['loopback'] });
+  });
+  const server = await buildServer(services, settings);
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
 
   return {
@@ -68,6 +74,7 @@ export async function startTestApp(given?: { database: Database; databaseUrl: st
     async close() {
       await server.close();
       await database.close();
+      rmSync(settings.dataDir, { recursive: true });
     },
   };
 }

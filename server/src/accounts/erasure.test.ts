@@ -1,11 +1,14 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { CLOSE_UNAUTHENTICATED, DAY_MS, HOUR_MS } from '@releve/core';
-import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { useTestApp } from '../../test/app';
 import { everyRow } from '../../test/databases';
 import { REVIEWER_EMAIL } from '../../test/people';
 import { PASSWORD, visitorOf } from '../../test/signIn';
 import { socketOf } from '../../test/socket';
+import { formWith, plainPicture } from '../../test/uploads';
+import { outboxMailer } from '../mail/outbox';
 
 const app = useTestApp();
 const inHours = (hours: number) => ({ startsAt: new Date(+app.clock.now() + hours * HOUR_MS).toISOString() });
@@ -38,9 +41,7 @@ async function busyLeaver() {
   };
   await leaver.post(`/requests/${await post(other, 50, leaver)}/withdraw`);
 
-  const photo = new FormData();
-  const pixels = sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } });
-  photo.set('file', new Blob([await pixels.jpeg().toBuffer()]));
+  const photo = formWith(await plainPicture(8, 8).jpeg().toBuffer());
   expect((await leaver.put('/me/photo', photo)).status).toBe(200);
   await app.certify(leaver, { status: 'pending', number: 'LeaverNumber', issuer: 'LeaverIssuer' });
   await leaver.put('/account/password', { password: PASSWORD });
@@ -71,6 +72,25 @@ test('deleting an account leaves nothing of the person in any table', async () =
   const { rows, found } = await tracesLeft();
   expect(rows.filter((row) => found.some((trace) => row.includes(trace)))).toEqual([]);
   expect(rows.filter((row) => row.startsWith('files: '))).toEqual([expect.stringContaining(other.userId)]);
+});
+
+test("their mail leaves the outbox, and other people's stays, which says nothing of them", async () => {
+  const { leaver, other } = await busyLeaver();
+  const print = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
+  onTestFinished(() => print.mockRestore());
+  const { dataDir } = app.services;
+  const mails = await app.takeMails();
+  const lookalike = { to: `x.${leaver.email}`, subject: 'Sample', text: `"to": "${leaver.email}"` };
+  for (const mail of [...mails, lookalike]) await outboxMailer(dataDir).send(mail);
+  expect(new Set(mails.map(({ to }) => to))).toEqual(new Set([leaver.email, other.email]));
+
+  await leaver.delete('/account');
+
+  const outbox = join(dataDir, 'outbox');
+  const kept = readdirSync(outbox).map((name) => JSON.parse(readFileSync(join(outbox, name), 'utf8')));
+  const toOther = mails.filter(({ to }) => to === other.email);
+  expect(new Set(kept)).toEqual(new Set([...toOther, lookalike]));
+  expect(JSON.stringify(toOther)).not.toMatch(/leaver/i);
 });
 
 test('the other party is told, and keeps their own history without the name', async () => {

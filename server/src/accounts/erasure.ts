@@ -1,3 +1,4 @@
+import { eraseFromOutbox } from '../mail/outbox';
 import { deleteMailsTo } from '../mail/repository';
 import { publish } from '../realtime/events';
 import { releaseClassesOf } from '../requests/release';
@@ -10,7 +11,7 @@ import { deleteUser, findAccount } from './userRepository';
 import type { Viewer } from './viewer';
 
 /** Hands back the person's classes, then removes all that is theirs or names them. */
-export const deleteAccount = ({ database, now }: Services, { userId, email }: Viewer) =>
+export const deleteAccount = ({ database, dataDir, now }: Services, { userId, email }: Viewer) =>
   database.transaction(async (tx) => {
     const profileId = (await findAccount(tx, email))?.profileId;
     if (profileId) await releaseClassesOf(tx, profileId, now());
@@ -18,7 +19,10 @@ export const deleteAccount = ({ database, now }: Services, { userId, email }: Vi
     await deleteCodesOf(tx, email);
     await deleteAttemptsOn(tx, email);
     await deleteMailsTo(tx, email);
+    // Before the commit: after it, a failure would leave files that nobody can ask to erase.
+    await eraseFromOutbox(dataDir, email);
     await publish(tx, { type: 'sessions.ended', userId });
+    await publish(tx, { type: 'review.changed' });
   });
 
 export async function forgetOldSignIns({ database, now }: Services) {

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { START, useTestApp } from '../../test/app';
 import { outcomeOf } from '../../test/client';
 import { REVIEWER_EMAIL } from '../../test/people';
-import { socketOf } from '../../test/socket';
+import { heardSoFar, socketOf } from '../../test/socket';
 import { certificationForm } from '../../test/uploads';
 
 const app = useTestApp();
@@ -40,10 +40,13 @@ describe('the queue', () => {
     expect(first.items[0].applicant).toEqual({ firstName: 'Sample', lastName: 'Applicant' });
   });
 
-  it('tells reviewers when it changes', async () => {
-    const live = await socketOf(app.url, await app.reviewer());
-    await submit(await app.instructor());
-    expect(await live.next('review.changed')).toEqual({ type: 'review.changed' });
+  it('tells reviewers when an applicant comes or goes', async () => {
+    const [applicant, reviewer] = [await app.instructor(), await app.instructor({ email: REVIEWER_EMAIL })];
+    const live = await socketOf(app.url, reviewer);
+    await submit(applicant);
+    expect(await heardSoFar(app, live, reviewer)).toEqual([{ type: 'review.changed' }]);
+    await applicant.delete('/account');
+    expect(await heardSoFar(app, live, reviewer)).toEqual([{ type: 'review.changed' }]);
   });
 });
 
