@@ -9,7 +9,7 @@ import { useTestApp } from '../../test/app';
 import { freePort } from '../../test/cluster';
 import { scratchFolder } from '../../test/processes';
 import { sendNextMail, startMailDelivery } from './delivery';
-import { outboxMailer } from './outboxMailer';
+import { outboxMailer } from './outbox';
 import { queueMail, type OutgoingMail } from './queue';
 import { smtpMailer } from './smtpMailer';
 
@@ -70,7 +70,7 @@ describe('the queue', () => {
 });
 
 describe('through an SMTP server', () => {
-  async function smtpServer(port: number, refusalCode?: number) {
+  async function smtpServer(port: number, refusal?: string) {
     const received: { to: string[]; message: string }[] = [];
     const server = new SMTPServer({
       disabledCommands: ['STARTTLS'],
@@ -79,7 +79,13 @@ describe('through an SMTP server', () => {
       onAuth: ({ username, password }, _, done) =>
         password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
       onRcptTo: ({ address }, _, done) =>
-        done(refusalCode ? Object.assign(new Error(`No <${address}>`), { responseCode: refusalCode }) : null),
+        done(
+          refusal
+            ? Object.assign(new Error(`${refusal.slice(4)} <${address}>`), {
+                responseCode: parseInt(refusal),
+              })
+            : null,
+        ),
       async onData(stream, { envelope }, done) {
         received.push({ to: envelope.rcptTo.map(({ address }) => address), message: await readText(stream) });
         done();
@@ -121,12 +127,14 @@ describe('through an SMTP server', () => {
   });
 
   test.each([
-    ['an unknown recipient', 550, undefined, []],
-    ['a full mailbox', 452, undefined, ['refused']],
+    ['an unknown recipient', '550 5.1.1 No such user', undefined, []],
+    ['a full mailbox', '452 4.2.2 Over quota', undefined, ['refused']],
+    ['a refusal to relay', '550 Relay not permitted', undefined, ['refused']],
+    ['a refused sender', '553 5.7.1 Sender not owned by user', undefined, ['refused']],
     ['a wrong SMTP password', undefined, 'wrong', ['refused']],
-  ])('after %s, logs no address and retries only if that can help', async (_, code, password, retried) => {
+  ])('after %s, logs no address and retries only if that can help', async (_, refusal, password, retried) => {
     const port = await freePort();
-    await smtpServer(port, code);
+    await smtpServer(port, refusal);
     await queue(mail('refused'));
     await sendThrough(port, password);
     expect(app.logLines).toEqual([expect.stringContaining('"level":"warn"')]);

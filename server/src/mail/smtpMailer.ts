@@ -3,10 +3,11 @@ import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 import { Undeliverable, type Mailer } from './mailer';
 
-// Only a verdict on the recipient is final. A refused login or sender is the operator's to fix, and mail waits.
+// Only a bad destination (5.1.1 to 5.1.3) is final. Servers also answer 550 here to a sender or a relay that
+// they refuse, which is the operator's to fix while the mail waits.
 const unknownRecipientSchema = z.object({
   command: z.literal('RCPT TO'),
-  responseCode: z.literal([501, 550, 551, 553]),
+  response: z.string().regex(/^5\d\d[ -]5\.1\.[1-3]\b/),
 });
 
 export function smtpMailer({ url, from }: { url: string; from: string }): Mailer {
