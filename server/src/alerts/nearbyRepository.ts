@@ -1,4 +1,4 @@
-import { dayIn, LIMITS, weekPositionIn, type Day } from '@releve/core';
+import { LIMITS, weekPositionIn, type Day } from '@releve/core';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { rowsOf, type Queries } from '../database/database';
 import { metresFrom } from '../database/distance';
@@ -16,6 +16,7 @@ interface Round {
 
 /**
  * Chooses the recipients, counts the alert against their daily cap and writes their notifications.
+ * Each step hands the next an array, which reads an index in order and alone: faster than joining row by row.
  * Profiles and counters are locked in id order: in any other, concurrent posts deadlock.
  */
 export async function insertAlerts(
@@ -26,22 +27,21 @@ export async function insertAlerts(
   const [written] = await rowsOf<{ count: number }>(
     tx,
     sql`
-      with eligible as (
-        select p.id from profiles p
-        where p.available and p.verification_status = 'verified'
-          and ${mayReach(request)}
-          and ${metresFrom(request, sql`p.base_lat`, sql`p.base_lng`)} <= p.radius_km * 1000
-          and p.id is distinct from ${request.requesterId} and p.id is distinct from ${exceptId}
-          and exists (
-            select from certifications c
-            where c.profile_id = p.id and c.discipline = ${request.discipline} and c.status = 'approved'
-              and c.expires_on >= ${dayIn(request.startsAt, request.timeZone)})
-          and exists (
-            select from availability_slots s
-            where s.profile_id = p.id and s.weekday = ${weekday}
-              and s.start_min <= ${minuteOfDay} and s.end_min > ${minuteOfDay})
-        order by p.id
-        for key share of p
+      with near as (
+        select id from profiles
+        where available and verification_status = 'verified' and ${mayReach(request)}
+          and ${metresFrom(request, sql`base_lat`, sql`base_lng`)} <= radius_km * 1000
+          and id is distinct from ${request.requesterId} and id is distinct from ${exceptId}
+      ), certified as (
+        select profile_id from certifications
+        where profile_id = any(array(table near)) and discipline = ${request.discipline} and status = 'approved'
+          and expires_on >= ${request.startsOn}
+      ), free as (
+        select profile_id from availability_slots
+        where profile_id = any(array(table certified)) and weekday = ${weekday}
+          and start_min <= ${minuteOfDay} and end_min > ${minuteOfDay}
+      ), eligible as (
+        select id from profiles where id = any(array(table free)) order by id for key share
       ), counted as (
         insert into alert_counts (profile_id, day, sent)
         select id, ${countedOn}::date, 1 from eligible order by id
