@@ -1,25 +1,12 @@
-import type { CoverBlock } from '@releve/core';
 import type { Instructor } from '../accounts/viewer';
 import { notify } from '../alerts/notify';
 import { lockProfile } from '../profiles/repository';
 import { publish, requestChanged } from '../realtime/events';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { readCoverBlock } from './coverBlock';
+import { coverRefusal, readCoverBlock } from './coverBlock';
 import { detailOf } from './detail';
 import { lockRequest, markCovered, withdrawalVersion } from './repository';
-
-const EXPLANATIONS: Record<CoverBlock, string> = {
-  own_request: 'This is your own request.',
-  already_covered: 'Someone else covers this class.',
-  request_closed: 'This class is cancelled or has started.',
-  not_verified: 'Your profile is not verified.',
-  not_certified: 'You hold no certification for this discipline on that day.',
-  unavailable: 'You are marked as unavailable.',
-  overlap: 'You have another class at that time.',
-};
-
-export const coverRefusal = (block: CoverBlock) => new Refusal(block, EXPLANATIONS[block]);
 
 /**
  * The request's lock lets one person win a class, and the profile's stops one person from winning two that

@@ -1,8 +1,21 @@
-import { classBlockFor, coverBlockFor, type ClassToCover } from '@releve/core';
+import { classBlockFor, coverBlockFor, type ClassToCover, type CoverBlock } from '@releve/core';
 import type { Queries } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
 import { standingOf } from '../profiles/repository';
+import { Refusal } from '../refusal';
 import { commitmentsDuring } from './listsRepository';
+
+const EXPLANATIONS: Record<CoverBlock, string> = {
+  own_request: 'This is your own request.',
+  already_covered: 'Someone else covers this class.',
+  request_closed: 'This class is cancelled or has started.',
+  not_verified: 'Your profile is not verified.',
+  not_certified: 'You hold no certification for this discipline on that day.',
+  unavailable: 'You are marked as unavailable.',
+  overlap: 'You have another class at that time.',
+};
+
+export const coverRefusal = (block: CoverBlock) => new Refusal(block, EXPLANATIONS[block]);
 
 const asSeenBy = (request: RequestRow, profileId: string): ClassToCover => ({
   ...request,

@@ -10,6 +10,7 @@ import {
 } from '@releve/core';
 import type { Instructor } from '../accounts/viewer';
 import { alertNearby } from '../alerts/nearby';
+import { alertedProfiles } from '../alerts/nearbyRepository';
 import type { Queries } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
 import { timeZoneAt } from '../geo/timeZone';
@@ -19,7 +20,7 @@ import { invalidField, Refusal } from '../refusal';
 import type { Services } from '../services';
 import { detailOf } from './detail';
 import { cellOf } from './grid';
-import { countAlertedAtPosting, findRequest, insertRequest, nthLatestPostAt } from './repository';
+import { findRequest, insertRequest, nthLatestPostAt } from './repository';
 
 /** A post with everything that the server derives from it. */
 export function storedFormOf(post: NewRequest, timeZone: string) {
@@ -64,7 +65,8 @@ export async function postRequest(
     const earlier = await findRequest(tx, post.id);
     if (earlier) {
       if (earlier.requesterId !== author.id || !isSamePost(earlier, post)) throw idInUse();
-      return { created: false, row: earlier, alerted: await countAlertedAtPosting(tx, post.id), verified };
+      const firstRound = await alertedProfiles(tx, post.id, 1);
+      return { created: false, row: earlier, alerted: firstRound.length, verified };
     }
 
     const now = services.now();

@@ -8,7 +8,7 @@ import { lockProfile } from '../profiles/repository';
 import { publish, requestChanged } from '../realtime/events';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { coverRefusal } from './claim';
+import { coverRefusal } from './coverBlock';
 import { detailOf } from './detail';
 import {
   eraseNotesOf,

@@ -1,7 +1,6 @@
 import { and, desc, eq, gt, inArray, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { preparedQuery } from '../database/prepared';
-import { notifications } from '../database/tables/alerts';
 import { profiles } from '../database/tables/profiles';
 import { requests, withdrawals, type RequestRow } from '../database/tables/requests';
 import { Refusal } from '../refusal';
@@ -68,16 +67,6 @@ export async function nthLatestPostAt(queries: Queries, profileId: string, nth: 
     .limit(1);
   return post?.createdAt;
 }
-
-export const countAlertedAtPosting = (queries: Queries, id: string) =>
-  queries.$count(
-    notifications,
-    and(
-      eq(notifications.requestId, id),
-      eq(notifications.requestVersion, 1),
-      eq(notifications.kind, 'new_nearby'),
-    ),
-  );
 
 /** Undefined unless the class was still open. */
 export const markCovered = async (tx: Queries, id: string, substituteId: string, now: Date) =>
