@@ -58,7 +58,7 @@ export const preferencesSchema = z
   .partial();
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-export const profileSchema = z.object({
+const profileSchema = z.object({
   id: z.string(),
   userId: z.string(),
   firstName: z.string(),
@@ -84,7 +84,7 @@ export const profileSchema = z.object({
 export type Profile = z.infer<typeof profileSchema>;
 
 /** A class, not yet over, that one covers, or that one has posted and is open or covered. */
-export const commitmentSchema = classSummarySchema.extend({ kind: z.enum(['cover', 'request']) });
+const commitmentSchema = classSummarySchema.extend({ kind: z.enum(['cover', 'request']) });
 export type Commitment = z.infer<typeof commitmentSchema>;
 
 export const meSchema = z.object({

@@ -3,13 +3,11 @@ import { expect, it, vi } from 'vitest';
 import { useTestApp } from '../../test/app';
 import { noticesOf } from '../../test/notices';
 import { northOfParis } from '../../test/people';
+import { several } from '../../test/several';
 import { mailNotices } from './mailing';
 import { remindOfExpiries, remindOfOpenRequests } from './reminders';
 
 const app = useTestApp();
-
-const several = <Result>(count: number, make: (index: number) => Promise<Result>) =>
-  Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 
 it('holds the cap under concurrent posts, with no deadlock', async () => {
   const readers = await several(60, (index) => app.verified({ baseLat: northOfParis(index * 100).lat }));

@@ -4,6 +4,7 @@ import { expect, it, vi } from 'vitest';
 import { useTestApp } from '../../test/app';
 import { newsOf } from '../../test/classes';
 import { outcomeOf } from '../../test/client';
+import { several } from '../../test/several';
 import { rowsOf } from '../database/database';
 import { sqlStateOf } from '../database/failures';
 import { profiles } from '../database/tables/profiles';
@@ -17,7 +18,6 @@ const act = async (person, action, { id }) => outcomeOf(await person.post(`/requ
 const hoursAhead = (hours) => ({
   startsAt: new Date(app.clock.now().getTime() + hours * HOUR_MS).toISOString(),
 });
-const several = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 
 /** Sends `call` while `hold` has its locks, and commits once the call is waiting for one of them. */
 async function behind(hold, call, meanwhile = () => {}) {
