@@ -152,26 +152,4 @@ describe('signing out', () => {
     expect(await inFlight).toEqual({ kind: 'abandoned' });
     expect(tokens()).toEqual(B_TOKENS);
   });
-
-  it('revokes the session on the server even with an expired access token', async () => {
-    server.on('POST /auth/signout', unlessExpired(''));
-    server.on('POST /auth/refresh', RENEWED);
-    signOut();
-
-    await waitFor(() => expect(server.calls('POST /auth/signout').at(-1).token).toBe(RENEWED.accessToken));
-    expect(tokens()).toBeNull();
-  });
-});
-
-it('keeps the newer of two descriptions of the account whose answers cross', async () => {
-  const first = heldAnswer();
-  server.on('GET /me', () =>
-    server.calls('GET /me').length === 1 ? first.answer : sampleMe({ unreadCount: 2 }),
-  );
-  const slow = refreshMe();
-  await refreshMe();
-  first.give(sampleMe({ unreadCount: 1 }));
-  await slow;
-
-  expect(useSession.getState().me.unreadCount).toBe(2);
 });

@@ -23,6 +23,12 @@ export function refusalCodeOf(error: unknown): ErrorCode | null {
   return failure.kind === 'refused' ? failure.code : null;
 }
 
+/** The server could not deal with the call, and may well later. */
+export function isOutage(error: unknown) {
+  const { kind } = failureOf(error);
+  return kind === 'offline' || kind === 'timeout' || refusalCodeOf(error) === 'database_unavailable';
+}
+
 export function failureText(error: unknown): string {
   const failure = failureOf(error);
   return failure.kind === 'refused' ? t(`errors.${failure.code}`) : t(`failures.${failure.kind}`);

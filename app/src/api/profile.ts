@@ -1,14 +1,14 @@
 import type { Availability, Me, Preferences, ProfileEdit } from '@releve/core';
-import { setMe } from '../stores/session';
 import { sendUpload, type ProgressListener } from '../uploads/sendUpload';
 import type { Upload } from '../uploads/upload';
 import { callApi } from './client';
+import { adoptSavedMe } from './session';
 
-const putMine = (url: string, data: object) => callApi<Me>({ method: 'PUT', url, data }).then(setMe);
+const putMine = (url: string, data: object) => adoptSavedMe(callApi<Me>({ method: 'PUT', url, data }));
 
 export const saveProfile = (profile: ProfileEdit) => putMine('/me/profile', profile);
 export const saveAvailability = (availability: Availability) => putMine('/me/availability', availability);
 export const savePreferences = (preferences: Preferences) => putMine('/me/preferences', preferences);
 
 export const savePhoto = (photo: Upload, onProgress: ProgressListener) =>
-  sendUpload<Me>({ method: 'PUT', url: '/me/photo' }, photo, onProgress).then(setMe);
+  adoptSavedMe(sendUpload<Me>({ method: 'PUT', url: '/me/photo' }, photo, onProgress));
