@@ -7,6 +7,7 @@ import { bestEffort, parseStored } from './stored';
 export const ACCOUNT_KEY_PREFIX = 'account:';
 const ME_KEY = `${ACCOUNT_KEY_PREFIX}me`;
 const TOKENS_KEY = 'tokens';
+const INSTALLED_KEY = 'installed';
 
 interface Session {
   tokens: Tokens | null;
@@ -53,7 +54,14 @@ export function endSession() {
   void bestEffort(eraseStoredAccount());
 }
 
+/** iOS keeps the Keychain of a deleted app but not its storage, so an empty storage tells a new install. */
+async function dropTokensOfEarlierInstall() {
+  if ((await AsyncStorage.getAllKeys()).length === 0) await removeSecret(TOKENS_KEY);
+  await AsyncStorage.setItem(INSTALLED_KEY, 'true');
+}
+
 export async function restoreSession() {
+  await bestEffort(dropTokensOfEarlierInstall());
   const [tokens, me] = await Promise.all([
     parseStored(getSecret(TOKENS_KEY), tokensSchema),
     parseStored(AsyncStorage.getItem(ME_KEY), meSchema),
