@@ -1,7 +1,7 @@
 import { LIMITS, type Notice, type Page } from '@releve/core';
 import { callApi } from './client';
 import { pagedQuery } from './pages';
-import { queryClient } from './queryClient';
+import { fetchAnew } from './queryClient';
 import { refreshMe } from './session';
 
 const NOTICES_PATH = '/me/notifications';
@@ -10,10 +10,10 @@ export const noticesQuery = pagedQuery<Notice>(['notices'], NOTICES_PATH);
 
 const sendRead = (ids: string[]) => callApi({ method: 'POST', url: `${NOTICES_PATH}/read`, data: { ids } });
 
-const showRead = () =>
-  Promise.all([refreshMe(), queryClient.invalidateQueries({ queryKey: noticesQuery.queryKey })]);
+/** The bell's count comes with the account. */
+export const refreshNotices = () => Promise.all([refreshMe(), fetchAnew(noticesQuery.queryKey)]);
 
-export const markNoticesRead = (ids: string[]) => sendRead(ids).then(showRead);
+export const markNoticesRead = (ids: string[]) => sendRead(ids).then(refreshNotices);
 
 /** Goes back in time until that many unread ones are found, since they may lie beyond the pages on show. */
 async function sendAllRead(unreadCount: number, cursor: string | null) {
@@ -27,4 +27,5 @@ async function sendAllRead(unreadCount: number, cursor: string | null) {
     await sendAllRead(unreadCount - ids.length, nextCursor);
 }
 
-export const markEveryNoticeRead = (unreadCount: number) => sendAllRead(unreadCount, null).finally(showRead);
+export const markEveryNoticeRead = (unreadCount: number) =>
+  sendAllRead(unreadCount, null).finally(refreshNotices);

@@ -1,7 +1,8 @@
 import type { ServerMessage } from '@releve/core';
+import { refreshNotices } from '../api/notices';
 import { deliverLocally } from '../notifications/localChannel';
 import { listSync } from '../stores/classList';
-import { detailKey, refetch, refetchNotices, refetchOwnAffairs } from './staleData';
+import { detailKey, refetch, refetchOwnAffairs } from './staleData';
 
 /**
  * A request event costs a call only when that class's detail is open. One's own classes are refetched on
@@ -23,7 +24,7 @@ export function routeMessage(message: ServerMessage) {
       break;
     case 'notification.new':
       deliverLocally(message.notification);
-      refetchNotices();
+      void refreshNotices();
       break;
     case 'me.changed':
       refetchOwnAffairs();

@@ -1,24 +1,17 @@
 import type { RequestDetail } from '@releve/core';
-import type { QueryKey } from '@tanstack/react-query';
-import { queryClient } from '../api/queryClient';
+import { queryOptions, type QueryKey } from '@tanstack/react-query';
+import { fetchClass } from '../api/classes';
+import { fetchAnew, queryClient } from '../api/queryClient';
 import { refreshMe } from '../api/session';
 import { listSync } from '../stores/classList';
 
 export const detailKey = (id: string) => ['classes', 'detail', id];
 
-/** A first fetch under way may predate the change, and invalidating alone would leave it running. */
-export function refetch(queryKey: QueryKey) {
-  void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
-}
+export const refetch = (queryKey: QueryKey) => void fetchAnew(queryKey);
 
 export function refetchOwnAffairs() {
   void refreshMe();
   refetch(['classes']);
-}
-
-export function refetchNotices() {
-  void refreshMe();
-  refetch(['notices']);
 }
 
 export function refetchEverything() {
@@ -34,10 +27,20 @@ export function reflectInList(request: RequestDetail) {
 }
 
 /** This detail, or the one already held if that is later: answers can cross. */
-export function laterOf(request: RequestDetail) {
+function laterOf(request: RequestDetail) {
   const held = queryClient.getQueryData<RequestDetail>(detailKey(request.id));
   return held && held.version > request.version ? held : request;
 }
+
+export const detailQuery = (id: string) =>
+  queryOptions({
+    queryKey: detailKey(id),
+    async queryFn({ signal }) {
+      const request = await fetchClass(id, signal);
+      reflectInList(request);
+      return laterOf(request);
+    },
+  });
 
 export function rememberDetail(request: RequestDetail) {
   queryClient.setQueryData(detailKey(request.id), laterOf(request));

@@ -29,11 +29,6 @@ export async function enableBanners() {
 
 /** Read again on each return to the foreground, so it follows a change in the phone's settings. */
 export function useBannersDenied() {
-  const { data } = useQuery({
-    queryKey: PERMISSION_KEY,
-    queryFn: systemBanners.permission,
-    networkMode: 'always',
-    staleTime: 0,
-  });
+  const { data } = useQuery({ queryKey: PERMISSION_KEY, queryFn: systemBanners.permission });
   return data?.status === 'denied';
 }

@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 
 const CHANNEL_ID = 'classes';
 
-export interface BannerPermission {
+interface BannerPermission {
   status: 'granted' | 'denied' | 'undetermined' | 'unsupported';
   canAskAgain: boolean;
 }

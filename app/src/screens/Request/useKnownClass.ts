@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { fetchClass } from '../../api/classes';
 import { refusalCodeOf } from '../../api/failure';
 import { RETRY_MS } from '../../live/listSync';
-import { detailKey, laterOf, reflectInList } from '../../live/staleData';
+import { detailQuery } from '../../live/staleData';
 import { useClassList } from '../../stores/classList';
 
 /** An address that names no class: an old link, or a mistyped one. */
@@ -14,12 +13,7 @@ export const isUnknownClass = (error: unknown) =>
 export function useKnownClass(id: string) {
   const [card] = useState(() => useClassList.getState().list.known.find((listed) => listed.id === id));
   const query = useQuery({
-    queryKey: detailKey(id),
-    async queryFn({ signal }) {
-      const request = await fetchClass(id, signal);
-      reflectInList(request);
-      return laterOf(request);
-    },
+    ...detailQuery(id),
     refetchInterval: ({ state: { error } }) => (error && !isUnknownClass(error) ? RETRY_MS : false),
   });
   return { lesson: query.data ?? card, query };
