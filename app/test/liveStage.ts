@@ -5,7 +5,7 @@ import { startLiveUpdates } from '../src/live/liveUpdates';
 import { createReplayer } from './replayer';
 
 /** Monday 14 June 2027, 10:00 in Paris. */
-export const MONDAY_MORNING = new Date('2027-06-14T08:00:00Z');
+const MONDAY_MORNING = new Date('2027-06-14T08:00:00Z');
 
 export const pageOf = (items: Card[], nextCursor: string | null = null): Page<Card> => ({
   items,

@@ -35,6 +35,8 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
   let readyRadiusKm: number | null = null;
   let fetching = new AbortController();
   let lastFetch = Promise.resolve();
+  /** The reader asked for what follows this card, and will not ask again if that fetch is lost. */
+  let wantedAfter: BrowsePosition | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const apply = (change: ListChange, rest?: Partial<ListState>) =>
@@ -42,9 +44,9 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
 
   const isSocketReady = () => readyRadiusKm === store.getState().list.query?.radiusKm;
 
-  function schedule(action: () => Promise<void>, delayMs: number) {
+  function resyncIn(delayMs: number) {
     clearTimeout(timer);
-    timer = setTimeout(() => void action(), delayMs);
+    timer = setTimeout(() => void resync(), delayMs);
   }
 
   function abandonFetches() {
@@ -54,23 +56,25 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
     lastFetch = Promise.resolve();
   }
 
-  async function settle(fetched: Promise<ListChange>, signal: AbortSignal, retry: () => Promise<void>) {
+  async function settle(fetched: Promise<ListChange>, signal: AbortSignal) {
     try {
       const change = await fetched;
       if (signal.aborted) return;
       apply(change, { answered: true, failure: null });
-      if (!isSocketReady()) schedule(resync, POLL_MS);
+      if (!isSocketReady()) resyncIn(POLL_MS);
     } catch (error) {
       if (signal.aborted) return;
       store.setState({ failure: error as Error });
-      schedule(retry, RETRY_MS);
+      resyncIn(RETRY_MS);
     }
   }
 
   async function fetchThrough(query: ListQuery, last: BrowsePosition | undefined, signal: AbortSignal) {
     let page = await fetchPage(query, null, signal);
     const items = [...page.items];
-    const fallsShort = (reached = items.at(-1)) => last && reached && compareCards(reached, last) < 0;
+    const fallsShort = (reached = items.at(-1)) =>
+      reached &&
+      ((last && compareCards(reached, last) < 0) || (wantedAfter && compareCards(reached, wantedAfter) <= 0));
     while (page.nextCursor !== null && fallsShort()) {
       page = await fetchPage(query, page.nextCursor, signal);
       items.push(...page.items);
@@ -86,19 +90,21 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
     apply({ type: 'resyncBegan' }, { live: isSocketReady() });
     const last = answered ? listedCards(list, new Date()).at(-1) : undefined;
     const { signal } = fetching;
-    lastFetch = settle(fetchThrough(list.query, last, signal), signal, resync);
+    lastFetch = settle(fetchThrough(list.query, last, signal), signal);
     return lastFetch;
   }
 
   function resyncOnceReady() {
     if (isSocketReady() || !store.getState().live) void resync();
-    else schedule(resync, SOCKET_PATIENCE_MS);
+    else resyncIn(SOCKET_PATIENCE_MS);
   }
 
   /** Waits its turn behind the fetch under way, and gives up if that one brought the page already. */
   function loadMore(): Promise<void> {
     const { signal } = fetching;
-    const wanted = store.getState().list.frontier;
+    const { list, answered } = store.getState();
+    const wanted = list.frontier;
+    if (answered) wantedAfter = wanted;
     lastFetch = lastFetch.then(() => {
       const { query, nextCursor, frontier } = store.getState().list;
       if (signal.aborted || !query || nextCursor === null || !wanted || !frontier) return;
@@ -106,7 +112,7 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
       const fetched = fetchPage(query, nextCursor, signal).then(
         (page) => ({ type: 'extended', page }) as const,
       );
-      return settle(fetched, signal, resync);
+      return settle(fetched, signal);
     });
     return lastFetch;
   }
@@ -120,11 +126,13 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
     reset() {
       abandonFetches();
       readyRadiusKm = null;
+      wantedAfter = null;
       store.setState(INITIAL_LIST_STATE);
     },
 
     setQuery(query: ListQuery) {
       abandonFetches();
+      wantedAfter = null;
       apply({ type: 'filtered', query }, { answered: false, failure: null });
       resyncOnceReady();
     },

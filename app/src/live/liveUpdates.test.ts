@@ -111,6 +111,22 @@ describe('the list', () => {
     expect(fetches()).toHaveLength(2);
   });
 
+  test.each([
+    ['failed', unreachable(), () => pass(RETRY_MS)],
+    ['was cut short by a resync', heldAnswer().answer, () => listSync.resync()],
+  ])('brings a further page whose fetch %s, without being asked again', async (_, setback, recover) => {
+    const serveSecondPage = (answer) =>
+      serve(({ params }) => (params.cursor ? answer : pageOf([R1], 'next')));
+    serveSecondPage(setback);
+    await (await startLive()).connect();
+    void listSync.loadMore();
+    await pass();
+    serveSecondPage(pageOf([R2]));
+    await recover();
+
+    expect(listed()).toEqual(['R1', 'R2']);
+  });
+
   test('fetches the whole loaded range again, and no further', async () => {
     const pages = { first: pageOf([R1], 'second'), second: pageOf([R2], 'third'), third: pageOf([R3]) };
     serve(({ params }) => pages[params.cursor ?? 'first']);

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { listedCards, type ListedCard, type ListQuery } from './classList';
 import type { ListState } from './listSync';
 
-export interface ReadingState {
+interface ReadingState {
   shown: readonly ListedCard[];
   /** New cards held back because they would push down what the reader is looking at. */
   waiting: readonly ListedCard[];
