@@ -1,5 +1,4 @@
 import {
-  dateText,
   DISCIPLINE_NAMES,
   distanceText,
   hoursText,
@@ -7,9 +6,10 @@ import {
   type ClassSummary,
   type Locale,
 } from '@releve/core';
+import { dateLabel } from './dateLabel';
 
 export const whenText = (lesson: ClassSummary, locale: Locale) =>
-  `${dateText(lesson.startsAt, lesson.timeZone, locale, 'short')} · ${hoursText(lesson, locale)}`;
+  `${dateLabel(lesson.startsAt, lesson.timeZone, locale, 'short')} · ${hoursText(lesson, locale)}`;
 
 /** Names a class in one line: "Yoga · Studio Nord · Tue 15 Jun · 18:00–19:00". */
 export const classLine = (lesson: ClassSummary, locale: Locale) =>

@@ -1,9 +1,10 @@
-import { dateText, hoursText, payText } from '@releve/core';
+import { hoursText, payText } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { FactRow, RowGroup } from '../../components/Rows';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../stores/language';
 import { awayText, capitalised } from '../../utils/classText';
+import { dateLabel } from '../../utils/dateLabel';
 import { fullAddress } from './links';
 import { isDetailed, type KnownClass } from './standing';
 
@@ -21,7 +22,7 @@ export function ClassFacts({ lesson }: { lesson: KnownClass }) {
   return (
     <RowGroup>
       <FactRow label={t('request.facts.date')}>
-        {capitalised(dateText(lesson.startsAt, lesson.timeZone, locale, 'long'))}
+        {capitalised(dateLabel(lesson.startsAt, lesson.timeZone, locale, 'long'))}
       </FactRow>
       <FactRow label={t('request.facts.time')}>
         <Text>{hoursText(lesson, locale)}</Text>

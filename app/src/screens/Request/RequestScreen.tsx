@@ -1,6 +1,7 @@
 import type { RequestDetail } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { failureText } from '../../api/failure';
 import { Banner } from '../../components/Banner';
 import { Blank } from '../../components/Blank';
 import { Card } from '../../components/Card';
@@ -11,7 +12,6 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Text } from '../../components/Text';
 import { VenueMap } from '../../components/VenueMap';
-import { failureText } from '../../api/failure';
 import type { StackProps } from '../../navigation/routes';
 import { useNow } from '../../stores/clock';
 import { useOnline } from '../../stores/connection';
