@@ -15,7 +15,9 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/nativeMocks.ts'],
-  setupFilesAfterEnv: ['<rootDir>/test/freshStart.ts'],
+  setupFilesAfterEnv: ['quietConsole', 'stillTimers', 'freshStart'].map(
+    (name) => `<rootDir>/test/${name}.ts`,
+  ),
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',

@@ -8,7 +8,6 @@ import { TimeInput } from './TimeInput';
 
 afterEach(() => {
   Settings.defaultZone = 'system';
-  jest.useRealTimers();
 });
 
 describe.each(['Europe/Paris', 'America/New_York', 'Pacific/Auckland'])('on a phone in %s', (zone) => {
@@ -16,7 +15,7 @@ describe.each(['Europe/Paris', 'America/New_York', 'Pacific/Auckland'])('on a ph
   beforeEach(() => {
     Settings.defaultZone = zone;
     // Half past midnight in Paris, on the night when its clocks skip 02:30.
-    jest.useFakeTimers({ now: new Date('2027-03-27T23:30:00Z') });
+    jest.setSystemTime(new Date('2027-03-27T23:30:00Z'));
   });
 
   it('gives the day that was picked', async () => {

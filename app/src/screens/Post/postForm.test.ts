@@ -22,8 +22,7 @@ const faultsOf = (changes) =>
   );
 
 // Noon in Paris.
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-03-01T11:00:00Z') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-03-01T11:00:00Z')));
 
 it.each([
   ['35,50', 3550],
