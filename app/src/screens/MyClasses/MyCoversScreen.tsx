@@ -1,5 +1,4 @@
 import { COVER_PERIODS, type CoverPeriod, type RequestDetail } from '@releve/core';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { myCoversQuery } from '../../api/myClasses';
@@ -13,6 +12,7 @@ import { ClassCard } from '../Request/ClassCard';
 import { OtherParty } from '../Request/OtherParty';
 import { StatusPill } from '../Request/StatusPill';
 import { WithdrawAction } from '../Request/WithdrawAction';
+import { useOwnClasses } from './useOwnClasses';
 
 const renderCover = (request: RequestDetail) => (
   <ClassCard card={request} status={<StatusPill request={request} />}>
@@ -24,7 +24,7 @@ const renderCover = (request: RequestDetail) => (
 export function MyCoversScreen({ navigation }: TabProps<'MyCovers'>) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<CoverPeriod>('upcoming');
-  const query = useInfiniteQuery(myCoversQuery(period));
+  const query = useOwnClasses(myCoversQuery(period));
   return (
     <Screen title={t('myClasses.coversTitle')}>
       <PagedList

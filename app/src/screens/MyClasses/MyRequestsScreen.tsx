@@ -1,5 +1,4 @@
 import { REQUEST_SEGMENTS, type RequestDetail } from '@releve/core';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { myRequestsQuery } from '../../api/myClasses';
@@ -15,11 +14,12 @@ import { ClassCard } from '../Request/ClassCard';
 import { OtherParty } from '../Request/OtherParty';
 import { StatusPill } from '../Request/StatusPill';
 import { PostedBanner } from './PostedBanner';
+import { useOwnClasses } from './useOwnClasses';
 
 export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) {
   const { t } = useTranslation();
   const { segment = 'open', postedId, alertedCount } = route.params ?? {};
-  const query = useInfiniteQuery(myRequestsQuery(segment));
+  const query = useOwnClasses(myRequestsQuery(segment));
   const forgetPost = () => navigation.setParams({ postedId: undefined, alertedCount: undefined });
 
   const renderRequest = (request: RequestDetail) => (

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { fetchClass } from '../../api/classes';
 import { Banner } from '../../components/Banner';
-import { detailKey } from '../../live/staleData';
+import { detailQuery } from '../../live/staleData';
+import { useNow } from '../../stores/clock';
+import { standingOf } from '../Request/standing';
 
 interface Props {
   postedId: string;
@@ -14,12 +15,10 @@ interface Props {
 /** Says whom a new post has reached, and that this is not a cover yet, for as long as that is true. */
 export function PostedBanner({ postedId, alertedCount, onDismiss }: Props) {
   const { t } = useTranslation();
+  const now = useNow();
   // The class may lie beyond the pages on show, so its own status decides.
-  const { data: request } = useQuery({
-    queryKey: detailKey(postedId),
-    queryFn: ({ signal }) => fetchClass(postedId, signal),
-  });
-  if (request && request.status !== 'open') return null;
+  const { data: request } = useQuery(detailQuery(postedId));
+  if (request && standingOf(request, now) !== 'open') return null;
 
   const reach =
     alertedCount === undefined

@@ -1,15 +1,19 @@
-import { HOUR_MS } from '@releve/core';
+import { HOUR_MS, MINUTE_MS } from '@releve/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { server } from '../../../test/fakeServer';
 import { AWKWARD_TEXT, press, sees } from '../../../test/gestures';
 import { renderScreen } from '../../../test/render';
-import { lastPage, sampleDetail } from '../../../test/samples';
+import { lastPage, sampleDetail, sampleMe } from '../../../test/samples';
 import { refetchOwnAffairs } from '../../live/staleData';
+import { useClock } from '../../stores/clock';
 import { MyCoversScreen } from './MyCoversScreen';
 import { MyRequestsScreen } from './MyRequestsScreen';
 
 const contact = { email: 'sample-b@example.org', phone: '+33612345678' };
 const inHours = (hours) => new Date(Date.now() + hours * HOUR_MS).toISOString();
+const tickAt = (instant) => act(async () => useClock.setState({ now: new Date(instant) }));
+
+beforeEach(() => useClock.setState({ now: new Date() }));
 
 describe('My requests', () => {
   const open = sampleDetail({ mine: true, venueName: AWKWARD_TEXT });
@@ -73,6 +77,34 @@ describe('My requests', () => {
     await sees('No open requests');
     await waitFor(() => expect(screen.queryByText(/not covered yet/)).toBeNull());
   });
+
+  it('takes a class out of Open when it starts, and asks nothing before', async () => {
+    serve({ open: [open] });
+    server.on(`GET /requests/${open.id}`, open);
+    await renderScreen(MyRequestsScreen, { params: { postedId: open.id } });
+    await sees(AWKWARD_TEXT);
+    await tickAt(Date.parse(open.startsAt) - MINUTE_MS);
+    expect(server.calls('GET /me/requests')).toHaveLength(1);
+
+    serve({});
+    await tickAt(open.startsAt);
+    await sees('No open requests');
+    expect(screen.queryByText(/not covered yet/)).toBeNull();
+  });
+
+  it('brings a class into Past when it starts, and asks nothing for older ones', async () => {
+    const older = sampleDetail({ id: 'older', venueName: 'Older studio', startsAt: inHours(-5) });
+    const me = sampleMe({ commitments: [{ ...open, kind: 'request' }] });
+    serve({ past: [older] });
+    await renderScreen(MyRequestsScreen, { me, params: { segment: 'past' } });
+    await sees('Older studio');
+    await tickAt(inHours(1));
+    expect(server.calls('GET /me/requests')).toHaveLength(1);
+
+    serve({ past: [open, older] });
+    await tickAt(open.startsAt);
+    await sees(AWKWARD_TEXT);
+  });
 });
 
 describe('My covers', () => {
@@ -105,6 +137,16 @@ describe('My covers', () => {
     await renderScreen(MyCoversScreen);
     await sees('Cancelled');
     expect(screen.queryByText('Withdraw')).toBeNull();
+  });
+
+  it('asks again a minute later when the phone’s clock is ahead of the server’s', async () => {
+    serve({ upcoming: [{ ...cover, startsAt: inHours(0) }] });
+    await renderScreen(MyCoversScreen);
+    await sees(cover.venueName);
+
+    serve({});
+    await tickAt(Date.now() + MINUTE_MS);
+    await sees('No upcoming covers');
   });
 
   it('lists past covers with their pay, in French', async () => {
