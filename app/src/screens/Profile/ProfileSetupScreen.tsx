@@ -4,12 +4,14 @@ import { signOut } from '../../api/session';
 import { Button } from '../../components/Button';
 import { SubmitBar } from '../../components/form/SubmitBar';
 import { TextField } from '../../components/form/TextField';
+import { LinkRow, RowGroup } from '../../components/Rows';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { useMe } from '../../stores/session';
 import { CertificationFields } from '../Certifications/CertificationFields';
 import { useCertificationForm } from '../Certifications/useCertificationForm';
+import { DeleteAccountRow } from '../Settings/DeleteAccountRow';
 import { FreshCodePrompt } from '../Settings/FreshCodePrompt';
 import { ProfileFields } from './ProfileFields';
 import { ProfileFooter } from './ProfileFooter';
@@ -39,7 +41,10 @@ function ProfileStep({ form }: { form: ProfileForm }) {
         secureTextEntry
         autoComplete="new-password"
       />
-      <Button kind="text" label={t('common.signOut')} onPress={signOut} />
+      <RowGroup>
+        <LinkRow icon="signOut" label={t('common.signOut')} onPress={signOut} />
+        <DeleteAccountRow />
+      </RowGroup>
       <FreshCodePrompt submission={form.submission} />
     </ScrollScreen>
   );

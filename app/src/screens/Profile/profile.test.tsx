@@ -5,6 +5,7 @@ import { AWKWARD_TEXT, fill, press, sees } from '../../../test/gestures';
 import { pickDay } from '../../../test/pickers';
 import { renderScreen } from '../../../test/render';
 import { sampleMe, samplePlace, sampleProfile } from '../../../test/samples';
+import { useSession } from '../../stores/session';
 import { ProfileEditScreen } from './ProfileEditScreen';
 import { ProfileSetupScreen } from './ProfileSetupScreen';
 
@@ -85,12 +86,24 @@ describe('profile setup', () => {
     expect(onDone).toHaveBeenCalled();
   });
 
-  it('refuses an unknown address beside its field', async () => {
-    server.on('GET /geo/resolve', refusal('address_not_found'));
+  it('lets an account that has no profile yet delete itself', async () => {
+    server.on('DELETE /account', undefined);
+    await startSetup();
+    await press('Delete account');
+    await press('Delete for good');
+    await waitFor(() => expect(useSession.getState().tokens).toBeNull());
+    expect(server.calls('DELETE /account')).toHaveLength(1);
+  });
+
+  it.each([
+    [refusal('address_not_found'), 'Address not found, check it'],
+    [refusal('address_ambiguous'), /Several towns match/],
+  ])('says beside its field why an address cannot be placed (%#)', async (answer, message) => {
+    server.on('GET /geo/resolve', answer);
     await startSetup();
     await fillProfile();
     await press('Continue');
-    await sees('Address not found, check it');
+    await sees(message);
     expect(server.calls('PUT /me/profile')).toEqual([]);
   });
 
