@@ -6,7 +6,7 @@ import { UploadProgress } from '../../uploads/UploadProgress';
 import { FailureBanner } from '../FailureBanner';
 import { MainButton } from '../MainButton';
 import { OfflineBanner } from '../OfflineBanner';
-import { Text } from '../Text';
+import { CheckFields } from './CheckFields';
 import type { Submission } from './useSubmission';
 
 interface Props {
@@ -16,18 +16,14 @@ interface Props {
   alternative?: ReactNode;
 }
 
-/** A form's main action, under what stands in its way, since the field at fault may be out of view. */
+/** A form's main action, under what stands in its way. */
 export function SubmitBar({ label, submission, alternative }: Props) {
   const { t } = useTranslation();
   const { failure, hasRefusedFields, sentShare, isSaving, submit } = submission;
   return (
     <>
       {failure ? <FailureBanner error={failure} /> : <OfflineBanner message={t('failures.offline')} />}
-      {hasRefusedFields && (
-        <Text variant="small" ink="danger">
-          {t('inputs.checkFields')}
-        </Text>
-      )}
+      {hasRefusedFields && <CheckFields />}
       {sentShare !== null && <UploadProgress share={sentShare} />}
       <View style={styles.actions}>
         {alternative}

@@ -1,3 +1,7 @@
+import { LIMITS } from '@releve/core';
+
+const { unverified, verified } = LIMITS.postsPerDay;
+
 export const en = {
   title: 'Post a class',
   where: 'Where',
@@ -16,6 +20,7 @@ export const en = {
   notesHint: 'Every instructor can read them, so leave out door codes. {{length}}/{{max}}',
   submit: 'Post the request',
   offline: 'You are offline, so you cannot post yet. What you type is kept.',
+  dailyLimit: `An account can post ${unverified} classes in 24 hours, or ${verified} once it is verified. Post this one later.`,
   unconfirmed:
     'The server did not answer, so the request may have been posted. Post it again: it will not appear twice.',
   firstPosted: 'Your first version was posted',
@@ -46,6 +51,7 @@ export const fr: typeof en = {
   notesHint: 'Tous les coachs peuvent les lire\u00a0: n’y mettez pas de code d’accès. {{length}}/{{max}}',
   submit: 'Publier la demande',
   offline: 'Vous êtes hors ligne\u00a0: impossible de publier pour le moment. Votre saisie est conservée.',
+  dailyLimit: `Un compte peut publier ${unverified} cours en 24 heures, ou ${verified} une fois vérifié. Publiez celui-ci plus tard.`,
   unconfirmed:
     'Le serveur n’a pas répondu\u00a0: la demande a peut-être été publiée. Publiez-la de nouveau, elle ne sera pas en double.',
   firstPosted: 'Votre première version a été publiée',

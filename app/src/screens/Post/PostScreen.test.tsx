@@ -97,7 +97,12 @@ it('takes a suggested address, and says when it is only a town’s centre', asyn
 
 it.each([
   [samplePlace(), 'Placed at 10 Rue Oberkampf 75011 Paris.'],
+  [
+    samplePlace({ label: 'Saint-Denis (93)', city: 'Saint-Denis', precision: 'town' }),
+    /centre of Saint-Denis \(93\)/,
+  ],
   [refusal('address_not_found'), 'Address not found, check it'],
+  [refusal('address_ambiguous'), /Several towns match/],
 ])('places free text once the field is left (%#)', async (answer, line) => {
   server.on('GET /geo/resolve', answer);
   await renderScreen(PostScreen);
@@ -110,8 +115,9 @@ it.each([
 
 it.each([
   ['GET /geo/resolve', refusal('address_not_found'), 'Address not found, check it'],
+  ['GET /geo/resolve', refusal('address_ambiguous'), /Several towns match/],
   ['POST /requests', refusal('invalid', { startsAt: 'starts_too_soon' }), /at least 30 minutes from now/],
-  ['POST /requests', refusal('rate_limited'), /Too many attempts/],
+  ['POST /requests', refusal('rate_limited'), /10 classes in 24 hours, or 200 once it is verified/],
 ])('keeps what was typed when %s refuses (%#)', async (route, answer, message) => {
   server.on(route, answer);
   const { currentRoute } = await renderScreen(PostScreen);

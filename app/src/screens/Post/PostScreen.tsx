@@ -3,10 +3,10 @@ import { refusalCodeOf } from '../../api/failure';
 import { Banner } from '../../components/Banner';
 import { Dialog } from '../../components/Dialog';
 import { FailureBanner } from '../../components/FailureBanner';
+import { CheckFields } from '../../components/form/CheckFields';
 import { MainButton } from '../../components/MainButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScrollScreen } from '../../components/ScrollScreen';
-import { Text } from '../../components/Text';
 import { refetchOwnAffairs } from '../../live/staleData';
 import type { TabProps } from '../../navigation/routes';
 import { useOnline } from '../../stores/connection';
@@ -28,18 +28,14 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
   });
   const { form, error, firstVersionId } = posting;
   const { errors, isDirty, isSubmitted } = form.formState;
+  const hasRefusedFields = isSubmitted && Object.keys(errors).length > 0;
 
   function status() {
     if (posting.isSending) return null;
-    if (isSubmitted && Object.keys(errors).length > 0) {
-      return (
-        <Text variant="small" ink="danger">
-          {t('inputs.checkFields')}
-        </Text>
-      );
-    }
-    const isRefused = error !== null && refusalCodeOf(error) !== null;
-    if (posting.mayBePosted && !isRefused) return <Banner tone="warning" message={t('post.unconfirmed')} />;
+    if (hasRefusedFields) return <CheckFields />;
+    const refusal = error && refusalCodeOf(error);
+    if (refusal === 'rate_limited') return <Banner tone="danger" message={t('post.dailyLimit')} />;
+    if (posting.mayBePosted && !refusal) return <Banner tone="warning" message={t('post.unconfirmed')} />;
     return isOnline && <FailureBanner error={error} />;
   }
 
