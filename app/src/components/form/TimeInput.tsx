@@ -1,5 +1,6 @@
 import { MINUTES_PER_DAY } from '@releve/core';
 import { Duration } from 'luxon';
+import { minuteText } from '../../utils/minuteText';
 import { InputFrame, type InputProps } from './InputFrame';
 import { PickerBox } from './PickerBox';
 
@@ -10,13 +11,7 @@ export function TimeInput({ value, onChange, ...frame }: InputProps<number | nul
       <PickerBox
         mode="time"
         label={frame.label}
-        value={
-          value === null
-            ? ''
-            : Duration.fromObject({ minutes: value % MINUTES_PER_DAY }, { numberingSystem: 'latn' }).toFormat(
-                'hh:mm',
-              )
-        }
+        value={value === null ? '' : minuteText(value % MINUTES_PER_DAY)}
         onChange={(text) => onChange(text ? Duration.fromISOTime(text).as('minutes') : null)}
         invalid={frame.error !== undefined}
       />

@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY, type Slot } from '@releve/core';
-import { Duration } from 'luxon';
+import { minuteText } from '../../utils/minuteText';
 
 /** The API counts from Sunday, but a French week starts on Monday. */
 export const WEEK = [1, 2, 3, 4, 5, 6, 0] as const;
@@ -31,7 +31,4 @@ export function extentOf([first, ...others]: readonly Record<keyof Hours, number
     : 'someHours';
 }
 
-const clock = (minutes: number) =>
-  Duration.fromObject({ minutes }, { numberingSystem: 'latn' }).toFormat('hh:mm');
-
-export const rangeText = ({ startMin, endMin }: Hours) => `${clock(startMin)}–${clock(endMin)}`;
+export const rangeText = ({ startMin, endMin }: Hours) => `${minuteText(startMin)}–${minuteText(endMin)}`;

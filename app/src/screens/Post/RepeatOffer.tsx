@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fetchClass } from '../../api/classes';
 import { Dialog } from '../../components/Dialog';
 import { Failure } from '../../components/Failure';
 import { Spinner } from '../../components/Spinner';
+import { detailQuery } from '../../live/staleData';
 import { currentLocale } from '../../stores/language';
 import { formRepeating, type PostForm } from './postForm';
 
@@ -19,15 +19,7 @@ interface Props {
 /** Fetches the request that is to be posted again. */
 export function RepeatOffer({ requestId, isFormInUse, onSettled }: Props) {
   const { t } = useTranslation();
-  const {
-    data: request,
-    error,
-    isFetching,
-    refetch,
-  } = useQuery({
-    queryKey: ['repeat', requestId],
-    queryFn: ({ signal }) => fetchClass(requestId, signal),
-  });
+  const { data: request, error, isFetching, refetch } = useQuery(detailQuery(requestId));
   const fill = () => onSettled(request ? formRepeating(request, currentLocale()) : null);
 
   const canFill = request !== undefined && !isFormInUse;

@@ -6,13 +6,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { approveCertification, rejectCertification, reviewQueueQuery } from '../../api/certifications';
+import { fetchAnew } from '../../api/queryClient';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { FailureBanner } from '../../components/FailureBanner';
 import { TextField } from '../../components/form/TextField';
 import { useSubmission } from '../../components/form/useSubmission';
 import { MainButton } from '../../components/MainButton';
-import { refetch } from '../../live/staleData';
 import { space } from '../../theme';
 
 export function Verdict({ pending, onReviewed }: { pending: PendingCertification; onReviewed: () => void }) {
@@ -20,7 +20,7 @@ export function Verdict({ pending, onReviewed }: { pending: PendingCertification
   const [isRejecting, setIsRejecting] = useState(false);
   const finish = () => {
     setIsRejecting(false);
-    refetch(reviewQueueQuery.queryKey);
+    void fetchAnew(reviewQueueQuery.queryKey);
     onReviewed();
   };
   const approval = useMutation({ mutationFn: () => approveCertification(pending.id).then(finish) });
