@@ -6,8 +6,8 @@ import { sampleClass, SAMPLE_PROFILE } from './people';
 import type { ServerProcess } from './processes';
 import { codesIn } from './signIn';
 
-/** Signs up on a server process that has sent no mail yet, and posts a class, as a first user would. */
-export async function signUpAndPost({ url, dataDir }: ServerProcess) {
+/** Signs up on a server process that has sent no mail yet, and sets up a profile. Returns the access token. */
+export async function signUp({ url, dataDir }: ServerProcess): Promise<string> {
   const email = 'sample@example.org';
   await clientOf(url).post('/auth/code/request', { email });
   const outbox = join(dataDir, 'outbox');
@@ -17,10 +17,14 @@ export async function signUpAndPost({ url, dataDir }: ServerProcess) {
   );
   const { accessToken } = (await clientOf(url).post('/auth/code/verify', { email, code: codesIn(mail)[0] }))
     .body;
+  await clientWith(url, accessToken).put('/me/profile', SAMPLE_PROFILE);
+  return accessToken;
+}
 
-  const author = clientWith(url, accessToken);
-  await author.put('/me/profile', SAMPLE_PROFILE);
-  const { id } = (await author.post('/requests', sampleClass(new Date()))).body;
+/** Signs up and posts a class, as a first user would. */
+export async function signUpAndPost(server: ServerProcess) {
+  const accessToken = await signUp(server);
+  const { id } = (await clientWith(server.url, accessToken).post('/requests', sampleClass(new Date()))).body;
   /** The class, as its author reads it on another server. */
   return async (other: { url: string }) =>
     (await clientWith(other.url, accessToken).get(`/requests/${id}`)).body;

@@ -6,10 +6,7 @@ export const randomId = () => uuid().primaryKey().defaultRandom();
 /** Millisecond precision, so an instant survives a trip through `Date` and a cursor unchanged. */
 export const instant = () => timestamp({ withTimezone: true, precision: 3 });
 
-export const bytes = customType<{ data: Buffer; driverData: Uint8Array }>({
-  dataType: () => 'bytea',
-  fromDriver: (value) => Buffer.from(value.buffer, value.byteOffset, value.byteLength),
-});
+export const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 /** The condition of a check constraint on a column that holds one of a few words. */
 export const isOneOf = (column: PgColumn, words: readonly string[]): SQL =>

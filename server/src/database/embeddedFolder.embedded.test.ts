@@ -72,6 +72,28 @@ test('upkeep reuses the space of dead rows, gathers statistics and makes a check
   expect(after.checkpoint).not.toBe(before.checkpoint);
 });
 
+test.each(['global/pg_control', 'PG_VERSION', 'pg_wal'])(
+  'a copy that lacks %s stops the start in two lines, and is not replaced',
+  async (lost) => {
+    const copy = scratchFolder();
+    onTestFinished(() => fs.rmSync(copy, { recursive: true }));
+    fs.cpSync(DATA_DIR, copy, {
+      recursive: true,
+      filter: (path) => path !== join(DATA_DIR, 'database', lost),
+    });
+    const tableFiles = () => fs.readdirSync(join(copy, 'database/base'), { recursive: true });
+    const before = tableFiles();
+
+    const command = spawnCommand(['serve'], { DATA_DIR: copy });
+    onTestFinished(async () => void (await command.stop('SIGKILL')));
+    expect([await command.exited, command.output()]).toEqual([
+      1,
+      expect.stringMatching(/^The database in DATA_DIR .*\n.*\n$/),
+    ]);
+    expect(tableFiles()).toEqual(before);
+  },
+);
+
 test('a second start or an import is refused, even while the owner is too busy to run a timer', async () => {
   const owner = await served();
   owner.child.kill('SIGSTOP');
