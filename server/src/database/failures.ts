@@ -1,8 +1,10 @@
 const DEADLOCK = '40P01';
 const DEADLOCK_ATTEMPTS = 5;
 
-// A broken connection (08), a server starting or stopping (57P) or full (53300), and the network's own codes.
-const OUTAGE_CODE = /^(08...|57P0.|53300|25P03|E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH))$/;
+// A connection broken (08, 25P03) or refused (28, 3D000), a server starting or stopping (57P) or full
+// (53300), and the network's own codes.
+const OUTAGE_CODE =
+  /^(08...|25P03|28...|3D000|57P0.|53300|E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|\w+UNREACH))$/;
 // node-postgres gives these no code.
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout e|Client .* not queryable|connect ENOENT)/;
 

@@ -109,6 +109,25 @@ test.each(['fast', 'immediate'] as const)(
   },
 );
 
+test.each([
+  ['barred', 'alter user barred nologin'],
+  ['dropped', 'drop database dropped (force)'],
+])('a server that is up and refuses connections (%s) gives 503 too', async (name, statement) => {
+  await queryOnce(cluster.url, `create user ${name}`);
+  await queryOnce(cluster.url, `create database ${name} owner ${name}`);
+  const databaseUrl = Object.assign(new URL(name, cluster.url), { username: name }).href;
+  const app = await startTestApp({ database: await openPostgres(databaseUrl), databaseUrl });
+  onTestFinished(app.close);
+
+  await queryOnce(cluster.url, statement);
+  await queryOnce(
+    cluster.url,
+    `select pg_terminate_backend(pid, ${WAIT_MS}) from pg_stat_activity where usename = '${name}'`,
+  );
+  expect(outcomeOf(await app.nobody.get('/health'))).toBe('503 database_unavailable');
+  expect(outcomeOf(await app.nobody.get('/health'))).toBe('503 database_unavailable');
+});
+
 test('a link that goes quiet is noticed: waiting queries fail, and listening resumes', async () => {
   const link = await linkTo(await cluster.createDatabase());
   const { listen, queries } = await opened(link.url);
