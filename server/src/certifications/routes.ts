@@ -8,7 +8,7 @@ import {
   rejectionSchema,
 } from '@releve/core';
 import { z } from 'zod';
-import { acceptUploads, MULTIPART, uploadedFileSchema } from '../files/upload';
+import { acceptUploads, MULTIPART, fileSchema } from '../files/upload';
 import type { Routes } from '../http/routes';
 import { uploadCertification } from './operations';
 import { approveCertification, rejectCertification, reviewQueue } from './review';
@@ -25,7 +25,7 @@ export const certificationRoutes: Routes = (app, { services }, done) => {
       schema: {
         summary: 'Submit a certification for review',
         consumes: MULTIPART,
-        body: certificationUploadSchema.extend({ file: uploadedFileSchema }),
+        body: certificationUploadSchema.extend({ file: fileSchema }),
         response: { 201: z.object({ items: z.array(certificationSchema) }) },
       },
     },

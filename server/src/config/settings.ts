@@ -56,7 +56,10 @@ const environmentSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
     .optional(),
-  SMTP_URL: urlWith(/^smtps?:\/\/[^/]/, 'smtps://user:password@host:465').optional(),
+  SMTP_URL: urlWith(
+    /^smtps?:\/\/[^/]/,
+    'smtps://user:password@host:465, with the password percent-encoded',
+  ).optional(),
   MAIL_FROM: z
     .string()
     .refine(

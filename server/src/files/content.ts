@@ -9,7 +9,8 @@ export interface FileContent {
 }
 
 export const PDF = 'application/pdf';
-const PICTURE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+export const JPEG = 'image/jpeg';
+const PICTURE_TYPES = [JPEG, 'image/png', 'image/webp'];
 
 const PHOTO_SIZE: ResizeOptions = { width: 512, height: 512, fit: 'cover' };
 /** An A4 page at about 200 dots per inch: its small print stays legible. */
@@ -50,7 +51,7 @@ async function redraw(upload: Buffer, size: ResizeOptions): Promise<FileContent>
     .jpeg({ quality: 85 })
     .toBuffer()
     .catch(refuseDamaged);
-  return { mediaType: 'image/jpeg', content };
+  return { mediaType: JPEG, content };
 }
 
 export async function preparePhoto(upload: Buffer): Promise<FileContent> {

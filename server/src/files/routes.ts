@@ -1,12 +1,18 @@
 import { idParamsSchema } from '@releve/core';
 import type { Routes } from '../http/routes';
-import { PDF } from './content';
+import { JPEG, PDF } from './content';
 import { openFile } from './operations';
+import { fileSchema } from './upload';
+
+const response = { 200: { content: { [JPEG]: { schema: fileSchema }, [PDF]: { schema: fileSchema } } } };
 
 export const fileRoutes: Routes = (app, { services }, done) => {
   app.get(
     '/files/:id',
-    { config: { access: 'account' }, schema: { summary: 'A photo or a document', params: idParamsSchema } },
+    {
+      config: { access: 'account' },
+      schema: { summary: 'A photo or a document', params: idParamsSchema, response },
+    },
     async (request, reply) => {
       const { purpose, mediaType, content } = await openFile(services, request.viewer, request.params.id);
       return reply

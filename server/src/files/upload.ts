@@ -4,8 +4,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { Refusal } from '../refusal';
 
-/** The `file` part of a form. */
-export const uploadedFileSchema = z
+export const fileSchema = z
   .instanceof(Buffer, { error: 'required' })
   .meta({ type: 'string', format: 'binary' });
 

@@ -82,6 +82,10 @@ test('the OpenAPI description comes from the schemas', async () => {
     maximum: 240,
   });
   expect(Object.keys(responses)).toEqual(['200', '201', 'default']);
+  expect(Object.keys(paths['/files/{id}'].get.responses[200].content)).toEqual([
+    'image/jpeg',
+    'application/pdf',
+  ]);
   expect([security, paths['/auth/signin'].post.security]).toEqual([[{ token: [] }], []]);
 });
 

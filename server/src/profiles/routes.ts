@@ -1,6 +1,6 @@
 import { availabilitySchema, meSchema, preferencesSchema, profileEditSchema } from '@releve/core';
 import { z } from 'zod';
-import { acceptUploads, MULTIPART, uploadedFileSchema } from '../files/upload';
+import { acceptUploads, MULTIPART, fileSchema } from '../files/upload';
 import type { Routes } from '../http/routes';
 import { readMe } from './me';
 import { saveAvailability, savePhoto, savePreferences, saveProfile } from './operations';
@@ -43,7 +43,7 @@ export const profileRoutes: Routes = (app, { services }, done) => {
       schema: {
         summary: 'Replace my photo',
         consumes: MULTIPART,
-        body: z.object({ file: uploadedFileSchema }),
+        body: z.object({ file: fileSchema }),
         response,
       },
     },
