@@ -24,6 +24,7 @@ export const ERROR_STATUS = {
   too_large: 413,
   unsupported_file: 415,
   id_in_use: 422,
+  address_ambiguous: 422,
   rate_limited: 429,
   internal: 500,
   database_unavailable: 503,
@@ -31,7 +32,7 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
 /** Why one field was refused. Schemas use these as their messages, so a form and a route say the same. */
-export const FIELD_CODES = [
+const FIELD_CODES = [
   'required',
   'invalid',
   'too_long',
@@ -54,6 +55,7 @@ export const FIELD_CODES = [
   'ends_before_start',
   'already_expired',
   'address_not_found',
+  'address_ambiguous',
   'file_empty',
   'file_heic',
   'file_unreadable',

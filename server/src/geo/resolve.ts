@@ -1,15 +1,16 @@
 import type { Place, Point } from '@releve/core';
 import type { Queries } from '../database/database';
 import { Refusal } from '../refusal';
-import { readAddress, type RankedMatch } from './address';
+import { readAddress, type Address, type RankedMatch } from './address';
 import { streetPlace, townLabel, townPlace } from './places';
 import { communesHaving, streetsAnywhere, streetsIn, type Street, type StreetSearch } from './repository';
 import { streetPhraseOf, streetTermsOf, type StreetPhrase } from './streetPhrase';
-import { candidatesOf, clearChoiceOf, isSurelyTown } from './townChoice';
+import { candidatesOf, clearChoiceOf } from './townChoice';
+import { isSurelyTown } from './townEvidence';
 import { spelledAs, type Word } from './words';
 
 const MOST_STRETCHES = 30;
-const KNOWN_STREET_WEIGHT = 20;
+const KNOWN_STREET_WEIGHT = 80;
 
 const exactly = ({ words, number }: StreetPhrase): StreetSearch => ({
   terms: streetTermsOf(words),
@@ -40,44 +41,46 @@ async function narrowByStreet(queries: Queries, candidates: RankedMatch[], phras
     .sort((a, b) => b.weight - a.weight);
 }
 
-function townAlone(candidates: RankedMatch[]): Place | undefined {
-  const match = clearChoiceOf(candidates);
-  return match && townPlace(match, townLabel(match));
-}
+const notFound = () =>
+  new Refusal('address_not_found', 'Address not found: check it, and give postcode and town.');
+const ambiguous = () =>
+  new Refusal('address_ambiguous', 'Several towns match: give the postcode with the town.');
 
-/** When the street is not known, the text stays as typed and stands at the town's centre. */
-async function inTown(queries: Queries, text: string, phrase: StreetPhrase, candidates: RankedMatch[]) {
-  const match = clearChoiceOf(await narrowByStreet(queries, candidates, phrase));
-  if (!match) return undefined;
-  const street = closestOf(await streetsIn(queries, [match], exactly(phrase), MOST_STRETCHES), phrase);
-  return street ?? (isSurelyTown(match) ? townPlace(match, text) : undefined);
-}
-
-/** A street typed without a town is found if only one town has it. */
-async function withoutTown(queries: Queries, words: Word[]) {
+/** The loaded street whose name runs to the end of the text. If several towns have it, none is guessed. */
+async function withoutTown(queries: Queries, words: Word[]): Promise<Place | undefined> {
   const phrase = streetPhraseOf(words);
   if (phrase.words.length === 0 || phrase.words.at(-1) !== words.at(-1)) return undefined;
   const streets = await streetsAnywhere(queries, exactly(phrase), MOST_STRETCHES);
-  if (new Set(streets.map(({ commune }) => commune)).size !== 1) return undefined;
+  if (new Set(streets.map(({ commune }) => commune)).size > 1) throw notFound();
   const withHouse = streets.filter(({ house }) => house !== null);
   return closestOf(withHouse.length > 0 ? withHouse : streets, phrase);
 }
 
-async function placeOf(queries: Queries, text: string, near: Point | undefined): Promise<Place | undefined> {
-  const address = readAddress(text, near);
-  const { words, hasPostcode } = address;
-  const candidates = candidatesOf(address);
-  const [first] = candidates;
-  if (first?.from === 0) return townAlone(candidates);
-  const place =
-    first && (await inTown(queries, text, streetPhraseOf(words.slice(0, first.from)), candidates));
-  return place ?? (hasPostcode || first?.setApart ? undefined : withoutTown(queries, words));
+/** The loaded street that the words before the town name, and the towns that may still be meant. */
+async function inTown(queries: Queries, { words }: Address, candidates: RankedMatch[]) {
+  const from = candidates[0]?.from ?? 0;
+  if (from === 0) return { towns: candidates };
+  const phrase = streetPhraseOf(words.slice(0, from));
+  const towns = await narrowByStreet(queries, candidates, phrase);
+  const match = clearChoiceOf(towns);
+  const streets = match ? await streetsIn(queries, [match], exactly(phrase), MOST_STRETCHES) : [];
+  return { towns, street: closestOf(streets, phrase) };
 }
 
-/** The one place that this text means to someone based at `near`. In doubt, there is none. */
+/** The one place that this text means to someone based at `near`. In doubt, it is refused. */
 export async function resolveAddress(queries: Queries, text: string, near?: Point): Promise<Place> {
-  const place = await placeOf(queries, text, near);
-  if (!place)
-    throw new Refusal('address_not_found', 'Address not found: check it, and give postcode and town.');
-  return place;
+  const address = readAddress(text, near);
+  const { towns, street } = await inTown(queries, address, candidatesOf(address));
+  if (street) return street;
+
+  const [likeliest] = towns;
+  const mayLackTown = !address.hasPostcode && !likeliest?.setApart;
+  const bareStreet = mayLackTown ? await withoutTown(queries, address.words) : undefined;
+  if (bareStreet) return bareStreet;
+
+  if (!likeliest || !isSurelyTown(address, likeliest)) throw notFound();
+  const match = clearChoiceOf(towns);
+  if (!match) throw ambiguous();
+  // With its street unknown, the text stays as typed and stands at the town's centre.
+  return townPlace(match, match.from === 0 ? townLabel(match) : text);
 }

@@ -1,5 +1,5 @@
-import { COMPLEMENTS, LITTLE_WORDS, NUMBER_SUFFIXES, STREET_TYPES } from './vocabulary';
-import { isSignificant, plain, type Word } from './words';
+import { COMPLEMENTS, LITTLE_WORDS, NUMBER_SUFFIXES } from './vocabulary';
+import { isSignificant, isStreetType, plain, type Word } from './words';
 
 export interface HouseNumber {
   digits: number;
@@ -14,8 +14,6 @@ export interface StreetPhrase {
 }
 
 export const houseNumberText = ({ digits, suffix }: HouseNumber) => `${digits} ${suffix}`.trim();
-
-const isStreetType = (word: Word | undefined) => word !== undefined && STREET_TYPES.has(word.text);
 
 /** The words by which a street is found. Its type goes last, since half of all streets begin with "rue". */
 export function streetTermsOf(words: Word[]): string[] {
@@ -35,6 +33,8 @@ function houseNumberAt(words: Word[], position: number) {
   const suffix = joined || (isSuffix ? next : '');
   return { number: { digits: Number(digits), suffix }, position, start: position + (isSuffix ? 2 : 1) };
 }
+
+export const isHouseNumber = (words: Word[]) => houseNumberAt(words, 0)?.start === words.length;
 
 function locate(words: Word[]): { number?: HouseNumber; start: number } {
   const numbers = words.flatMap((_, position) => houseNumberAt(words, position) ?? []);

@@ -89,8 +89,15 @@ describe('resolving with streets loaded', () => {
     expect(outcomeOf(await resolve('5 rue Longue, Zzzz'))).toBe('404 address_not_found');
   });
 
+  it('prefers a loaded street to the city that its name ends with', async () => {
+    await load([addressLine('3', 'Rue Hector Bordeaux', 'nantes', 47.25, -1.55)]);
+    expect((await resolve('3 rue Hector Bordeaux')).body.label).toBe('3 Rue Hector Bordeaux, 44000 Nantes');
+    await load([addressLine('3', 'Rue Hector Bordeaux', 'annecy', 45.9, 6.12)]);
+    expect(outcomeOf(await resolve('3 rue Hector Bordeaux'))).toBe('404 address_not_found');
+  });
+
   it('lets the street choose between namesakes once both are loaded', async () => {
-    expect(outcomeOf(await resolve('7 rue des Filaos, Saint-Denis'))).toBe('404 address_not_found');
+    expect(outcomeOf(await resolve('7 rue des Filaos, Saint-Denis'))).toBe('422 address_ambiguous');
     await load([addressLine('1', 'Rue du Canal', 'saintDenis', 48.93, 2.35)]);
     expect((await resolve('7 rue des Filaos, Saint-Denis')).body.timeZone).toBe('Indian/Reunion');
   });

@@ -1,7 +1,7 @@
 import type { Address, RankedMatch } from './address';
 
 /** How many times likelier than the next a town must be to be taken without asking. */
-const CLEAR_LEAD = 5;
+const CLEAR_LEAD = 20;
 const MOST_CANDIDATES = 50;
 
 /** The towns that explain the most words, likeliest first. */
@@ -24,11 +24,4 @@ export function clearChoiceOf([best, ...others]: RankedMatch[]): RankedMatch | u
     town.commune !== best.town.commune &&
     (best.weight < CLEAR_LEAD * weight || (fit === 'whole' && best.fit !== 'whole'));
   return others.some(isRival) ? undefined : best;
-}
-
-/** Without a comma or a postcode, a name that is short or a saint's is too often just the end of a street's. */
-export function isSurelyTown({ town, weight, setApart }: RankedMatch): boolean {
-  if (setApart) return true;
-  if (/^sainte? \S+$/.test(town.key)) return weight >= 25_000;
-  return town.population >= (town.key.length < 8 ? 10_000 : 1_500);
 }

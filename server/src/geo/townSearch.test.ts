@@ -64,7 +64,12 @@ describe('resolving with no street loaded', () => {
     ['1 avenue Foch à Metz', 'Metz'],
     ['2 rue Gambetta Le Mans', 'Le Mans'],
     ['rue de Poitiers, Vienne', 'Vienne'],
+    ['5 rue Victor Hugo Vannes', 'Vannes'],
+    ['5 rue Victor Hugo Meylan 38', 'Meylan'],
+    ['5 rue Victor Hugo Meylan Isère', 'Meylan'],
     ['3 rue des Lilas, Ambronay', 'Ambronay'],
+    ['3 rue des Lilas, Saint-Nazaire', 'Saint-Nazaire'],
+    ['3 rue des Lilas, Rue, Somme', 'Rue'],
     ['3 rue des Lilas, 01400 Châtillon', 'Châtillon-sur-Chalaronne'],
     ['8 rue Haute, 75011 Paris, 2e étage', 'Paris 11e'],
   ])('keeps %j as typed, at the centre of %s', async (text, city) => {
@@ -97,11 +102,41 @@ describe('resolving with no street loaded', () => {
     'Lyon 75011',
     'Lyon (75)',
     'Paris 21e',
-    'Aix',
-    '3 rue des Lilas, Sainte-Colombe',
-    '3 rue des Lilas, 01400',
+    'Rue Claire Fontaine',
+    '12 rue des Petits Moulins',
+    '12 impasse du Château Gaillard',
+    '12 rue Hector Bourges',
+    '12 place Jean-Luc Vannes',
+    '12 rue Pont-Dijon',
+    '12 rue des 3 Tours',
+    '12 route des Étangs à Suresnes',
+    'rue de la Somme',
+    '12, La Forge',
+    '12 bis Vannes',
+    'Le Collet',
   ])('finds nothing rather than a wrong town for %j', async (text) => {
     expect(outcomeOf(await resolve(text))).toBe('404 address_not_found');
+  });
+
+  it.each([
+    '3 rue des Lilas, Saint-Denis',
+    '3 rue des Lilas Saint-Denis',
+    '3 rue des Lilas, Saint-Louis',
+    '3 rue des Lilas, Sainte-Colombe',
+    '3 rue des Lilas, 01400',
+    'Aix',
+  ])('asks which town %j means, and takes any that it suggests', async (text) => {
+    expect(outcomeOf(await resolve(text))).toBe('422 address_ambiguous');
+    const { items } = (await suggest(text)).body;
+    expect(items.length).toBeGreaterThan(1);
+    for (const place of items) expect((await resolve(place.label)).body).toEqual(place);
+  });
+
+  it("takes a small town run on after a street only near one's base, unless its name is a common one", async () => {
+    const grenoblois = await app.instructor({ baseLat: 45.19, baseLng: 5.72 });
+    expect(outcomeOf(await resolve('5 rue Foch Meylan'))).toBe('404 address_not_found');
+    expect((await resolve('5 rue Foch Meylan', grenoblois)).body.city).toBe('Meylan');
+    expect(outcomeOf(await resolve('Rue Claire Fontaine', grenoblois))).toBe('404 address_not_found');
   });
 
   it.each([
@@ -118,6 +153,8 @@ describe('resolving with no street loaded', () => {
   it("prefers the namesake near one's base", async () => {
     const islander = await app.instructor(REUNION);
     expect((await resolve('3 rue des Lilas, Saint-Denis', islander)).body.timeZone).toBe('Indian/Reunion');
+    const parisian = await app.instructor({ baseLat: 48.86, baseLng: 2.35 });
+    expect((await resolve('3 rue des Lilas, Saint-Denis', parisian)).body.timeZone).toBe('Europe/Paris');
     expect((await resolve('Saint-Denis 93', islander)).body.timeZone).toBe('Europe/Paris');
   });
 });
@@ -170,28 +207,13 @@ describe('what may be sent', () => {
 
   it('answers any mix of address words', async () => {
     const piece = fc.constantFrom(
-      ...[
-        '12',
-        'bis',
-        'rue',
-        'de',
-        'la',
-        'st',
-        'Paris',
-        'indre',
-        'loire',
-        '75011',
-        '974',
-        '3e',
-        'cedex',
-        'France',
-      ],
+      ...'12 bis rue de la st Paris indre loire 75011 974 3e cedex France'.split(' '),
       ...[',', '(', '-', "'", '%', '_', '\\', '½', '😀', '\u0301', 'constructor', '__proto__'],
     );
     await fc.assert(
       fc.asyncProperty(fc.array(piece, { minLength: 1, maxLength: 20 }), async (pieces) => {
         expect((await suggest(pieces.join(' '))).status).toBe(200);
-        expect([200, 404]).toContain((await resolve(pieces.join(' '))).status);
+        expect([200, 404, 422]).toContain((await resolve(pieces.join(' '))).status);
       }),
       { seed: 1, numRuns: 150 },
     );

@@ -59,11 +59,17 @@ export function townsStartingWith(key: string): Town[] {
   return key === '' ? [] : byKey.slice(firstAtOrAfter(byKey, key), firstAtOrAfter(byKey, `${key}\uffff`));
 }
 
+/** How many communes have these words in their name. */
+export const communesBearing = (key: string) =>
+  allTowns().filter((town) => town.key.includes(key) && ` ${town.key} `.includes(` ${key} `)).length;
+
 const NEIGHBOURHOOD_M = 100_000;
+/** Added to every population, so that no village is far likelier than another, or than one of unknown size. */
+const LEAST_SIZE = 200;
 
 /** How likely someone based at `near` is to mean this town: by its size, and much more so if it is close. */
 export function prominenceOf(town: Town, near: Point | undefined): number {
-  const size = town.population + 1;
+  const size = town.population + LEAST_SIZE;
   const closeness = near ? 1 - metresBetween(near, town) / NEIGHBOURHOOD_M : 0;
   if (closeness > 0) return size * (1 + 100 * closeness ** 2);
   // Saint-Denis of Réunion is the larger, yet from afar the bare name means the one by Paris.

@@ -1,7 +1,8 @@
+import { isHouseNumber } from './streetPhrase';
 import { departmentsNamed, districtsOf, townsStartingWith } from './towns';
 import { departmentOf, type Town } from './townTable';
 import { ARTICLES, FIRST_NAMES, LITTLE_WORDS, STREET_TYPES, TITLES } from './vocabulary';
-import { isSignificant, keyOf, plain, spelledAs, wordsOf, type Word } from './words';
+import { isSignificant, isStreetType, keyOf, plain, spelledAs, wordsOf, type Word } from './words';
 
 /** One way to read the end of an address as a town. */
 export interface TownMatch {
@@ -12,6 +13,8 @@ export interface TownMatch {
   fit: 'whole' | 'short' | 'unfinished';
   /** Nothing comes before it, or a comma or a postcode does, so it is not the end of a street's name. */
   setApart: boolean;
+  /** A postcode, a department or an arrondissement was typed with it. */
+  isQualified?: boolean;
   postcode?: string;
 }
 
@@ -21,11 +24,11 @@ const MOST_QUALIFIERS = 3;
 
 const articleOf = (word: Word | undefined) => (word && ARTICLES.has(word.text) ? word.text : '');
 
-/** After "12", "rue de", "place Saint" or "avenue Jean", the street's name goes on. After "Grande Rue" it need not. */
+/** After "rue de", "rue des 2", "place Saint" or "avenue Jean", the street's name goes on. After "Grande Rue" it need not. */
 function leadsOn(before: Word[]): boolean {
   const [last, nextToLast] = before.toReversed().map(({ text }) => text);
   if (last === undefined) return false;
-  if (nextToLast === undefined && /^\d/.test(last)) return true;
+  if (nextToLast === 'des' && /^\d/.test(last)) return true;
   if (LITTLE_WORDS.has(last) || TITLES.has(last)) return true;
   if (STREET_TYPES.has(last)) return !TITLES.has(nextToLast ?? '');
   return FIRST_NAMES.has(last) && !nextToLast?.startsWith('saint');
@@ -52,7 +55,9 @@ function townsBeginning(words: Word[]): Town[] {
 function namedFrom(words: Word[], start: number): TownMatch[] {
   const from = openingOf(words, start);
   const setApart = words[from]?.afterPause === true;
-  if (!setApart && leadsOn(words.slice(0, from))) return [];
+  const before = words.slice(0, from);
+  // A street follows a house number, even after a comma: "12, La Forge".
+  if (isHouseNumber(before) || (!setApart && leadsOn(before))) return [];
 
   const key = keyOf(words.slice(start));
   const towns = townsBeginning(words.slice(start));
@@ -82,6 +87,12 @@ export function bestFitting(matches: TownMatch[]): TownMatch[] {
   return whole.length > 0 ? whole : matches.filter(({ fit }) => fit === 'short');
 }
 
+/** Whether only little words lie between a type of street and the word at `start`. */
+function isNamedStreet(words: Word[], start: number): boolean {
+  const type = words.slice(0, start).findLastIndex(isSignificant);
+  return isStreetType(words[type]) && !words.slice(type + 1, start + 1).some(({ afterPause }) => afterPause);
+}
+
 /** Every reading of the last words as a town's name, perhaps followed by numbers, a department or a region. */
 export function townsByName(words: Word[], qualifiersLeft = MOST_QUALIFIERS): TownMatch[] {
   const last = words.findLast(isSignificant);
@@ -95,7 +106,7 @@ export function townsByName(words: Word[], qualifiersLeft = MOST_QUALIFIERS): To
     return bestFitting(
       namedBefore(words.lastIndexOf(last)).flatMap((match) => {
         const town = match.fit !== 'unfinished' && withNumber(match.town, last);
-        return town ? { ...match, town } : [];
+        return town ? { ...match, town, isQualified: true } : [];
       }),
     );
   }
@@ -104,10 +115,10 @@ export function townsByName(words: Word[], qualifiersLeft = MOST_QUALIFIERS): To
     const canStart = isSignificant(word) || start === words.length - 1;
     if (!canStart || start < words.length - LONGEST_NAME_WORDS) return [];
     const departments = departmentsNamed(keyOf(words.slice(start)));
-    const inArea =
-      departments.length > 0
-        ? namedBefore(start).filter(({ town }) => departments.includes(departmentOf(town.commune)))
-        : [];
+    // "Rue de la Somme" is not the town of Rue, in that department.
+    const inArea = (departments.length > 0 && !isNamedStreet(words, start) ? namedBefore(start) : [])
+      .filter(({ town }) => departments.includes(departmentOf(town.commune)))
+      .map((match) => ({ ...match, isQualified: true }));
     return [...bestFitting(inArea), ...namedFrom(words, start)];
   });
 }

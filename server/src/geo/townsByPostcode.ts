@@ -68,6 +68,7 @@ export function townsByPostcode(words: Word[], position: number, postcode: strin
   return matches.map((match) => ({
     ...match,
     setApart: true,
+    isQualified: true,
     town: districtsOf(match.town).find(({ postcodes }) => postcodes.includes(postcode)) ?? match.town,
     postcode: match.town.postcodes.includes(postcode) ? postcode : undefined,
   }));

@@ -13,17 +13,17 @@ export const STREET_TYPES = setOf(
 
 /** What these introduce is part of a street's name, even if a town is called the same. */
 export const TITLES = setOf(
-  'abbe amiral basse belle bonne capitaine cardinal colonel commandant deux docteur freres general grand ' +
-    'grande haute lieutenant marechal mon mont neuve petit petite porte president professeur quartier quatre ' +
-    'reine roi saint sainte sous trois vieille vieux',
+  'abbe adjudant amiral basse belle bonne capitaine caporal cardinal chanoine colonel commandant derriere deux docteur ' +
+    'freres general gouverneur grand grande haute lieutenant marechal mon mont neuve petit petite porte ' +
+    'president professeur quartier quatre reine roi saint sainte sergent sous trois vieille vieux',
 );
 
 /** The same goes for these: "avenue Vincent Auriol" is not in Auriol. */
 export const FIRST_NAMES = setOf(
   'adolphe albert alexandre alfred alphonse andre antoine auguste camille charles claude edmond edouard emile ' +
-    'ernest etienne eugene felix francois gabriel gaston georges gustave henri jacqueline jacques jean jeanne ' +
-    'joseph jules leon louis louise lucien marcel marguerite marie maurice michel paul philippe pierre raymond ' +
-    'rene robert roger simone victor vincent',
+    'ernest etienne eugene felix francois gabriel gaston georges gustave henri henry jacqueline jacques jean ' +
+    'jeanne joseph jules leon louis louise lucien marcel marguerite marie maurice michel paul philippe pierre ' +
+    'raymond rene robert roger simone victor vincent',
 );
 
 /** These end a street's name and begin directions inside the building. */

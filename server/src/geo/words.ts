@@ -1,4 +1,4 @@
-import { LITTLE_WORDS, LONG_FORMS } from './vocabulary';
+import { LITTLE_WORDS, LONG_FORMS, STREET_TYPES } from './vocabulary';
 
 export interface Word {
   /** In lower case, without accents, and written out if it was abbreviated. */
@@ -35,6 +35,8 @@ export function wordsOf(text: string): Word[] {
 }
 
 export const isSignificant = (word: Word) => !LITTLE_WORDS.has(word.text);
+
+export const isStreetType = (word: Word | undefined) => word !== undefined && STREET_TYPES.has(word.text);
 
 /** What two spellings of one name have in common. */
 export const keyOf = (words: Word[]) =>

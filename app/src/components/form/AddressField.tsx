@@ -30,14 +30,18 @@ export function AddressField<Values extends FieldValues, Parsed>({
   const suggestions = usePlaceSuggestions(unplaced);
 
   // Free text is placed as soon as the field is left, so that the form can say where before it is sent.
-  const { found, isUnknown } = useResolvedPlace(hasLeft ? unplaced : '');
+  const { found, fault } = useResolvedPlace(hasLeft ? unplaced : '');
   useEffect(() => {
     if (found) onChange({ text, place: found });
   }, [found, text, onChange]);
 
-  const error = fieldError ?? (isUnknown ? t('fields.address_not_found') : undefined);
+  const error = fault ? t(`fields.${fault}`) : fieldError;
   function placement() {
-    if (place?.precision === 'town') return t('inputs.townCentre', { city: place.city });
+    if (place?.precision === 'town') {
+      // The label of a town typed alone says which of its namesakes was taken.
+      const isTownAlone = place.label !== text && place.label.startsWith(`${place.city} (`);
+      return t('inputs.townCentre', { city: isTownAlone ? place.label : place.city });
+    }
     return place && place.label !== text ? t('inputs.placedAt', { label: place.label }) : hint;
   }
 

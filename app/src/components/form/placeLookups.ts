@@ -1,9 +1,8 @@
 import type { Place } from '@releve/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { refusalCodeOf } from '../../api/failure';
 import { resolvePlace, suggestPlaces } from '../../api/places';
-import { searchTextSchema } from './typedAddress';
+import { addressFaultOf, searchTextSchema } from './typedAddress';
 
 const PAUSE_MS = 250;
 const SHORTEST_SEARCH = 2;
@@ -44,6 +43,6 @@ export function useResolvedPlace(text: string) {
   });
   return {
     found: enabled ? data : undefined,
-    isUnknown: enabled && refusalCodeOf(error) === 'address_not_found',
+    fault: enabled ? addressFaultOf(error) : undefined,
   };
 }

@@ -101,7 +101,7 @@ export const postFormSchema = ({ mayBePosted }: { mayBePosted: boolean }) =>
 
     const { text, place } = form.address;
     const [discipline] = form.disciplines;
-    if (!place && fields.success) refuse(['address'], 'address_not_found');
+    if (!place && fields.success) refuse(['address'], form.address.fault ?? 'address_not_found');
     // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- zod's way to leave a transform that has refused
     if (!fields.success || !start || !place || !discipline) return z.NEVER;
 

@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { refusalCodeOf } from '../../api/failure';
 import { postRequest } from '../../api/posting';
 import { showRefusedFields } from '../../components/form/refusedFields';
-import { placeOf, searchTextSchema } from '../../components/form/typedAddress';
+import { addressFaultOf, placeOf, searchTextSchema } from '../../components/form/typedAddress';
 import { BLANK_FORM, FIELD_OF, postFormSchema, type CheckedPost, type PostForm } from './postForm';
 
 /** A request keeps its id through every attempt to post it, so that a lost answer cannot make two. */
@@ -49,12 +49,15 @@ export function usePosting(onPosted: (request: PostedRequest) => void) {
   async function placeVenue() {
     const address = form.getValues('address');
     if (!searchTextSchema.safeParse(address.text).success) return;
-    try {
-      const place = await placeOf(address);
-      if (form.getValues('address.text') === address.text) form.setValue('address', { ...address, place });
-    } catch (error) {
-      if (refusalCodeOf(error) !== 'address_not_found') throw error;
-    }
+    const outcome = await placeOf(address).then(
+      (place) => ({ place }),
+      (error: unknown) => {
+        const fault = addressFaultOf(error);
+        if (!fault) throw error;
+        return { fault };
+      },
+    );
+    if (form.getValues('address.text') === address.text) form.setValue('address', { ...address, ...outcome });
   }
 
   async function send(post: CheckedPost) {

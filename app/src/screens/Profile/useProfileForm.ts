@@ -4,9 +4,14 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { changePassword } from '../../api/account';
-import { ApiError, refusalCodeOf } from '../../api/failure';
+import { ApiError } from '../../api/failure';
 import { savePhoto, saveProfile } from '../../api/profile';
-import { placeOf, typedAddressSchema, type TypedAddress } from '../../components/form/typedAddress';
+import {
+  addressFaultOf,
+  placeOf,
+  typedAddressSchema,
+  type TypedAddress,
+} from '../../components/form/typedAddress';
 import { useSubmission } from '../../components/form/useSubmission';
 import { currentLocale } from '../../stores/language';
 import { useMe } from '../../stores/session';
@@ -33,8 +38,9 @@ const valuesOf = (profile: Profile | null): z.input<typeof profileFormSchema> =>
 });
 
 function blameAddress(error: unknown): never {
-  if (refusalCodeOf(error) !== 'address_not_found') throw error;
-  throw new ApiError({ kind: 'refused', code: 'invalid', fields: { baseLabel: 'address_not_found' } });
+  const fault = addressFaultOf(error);
+  if (!fault) throw error;
+  throw new ApiError({ kind: 'refused', code: 'invalid', fields: { baseLabel: fault } });
 }
 
 /** An address left untouched keeps its point: looking it up again could move it. */
