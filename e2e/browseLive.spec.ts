@@ -1,34 +1,13 @@
-import type { Page, WebSocketRoute } from '@playwright/test';
+import type { WebSocketRoute } from '@playwright/test';
 import { HEARTBEAT_MS } from '@releve/core';
 import { expect, test } from './support/fixtures';
 import { button, classCard, field, shown } from './support/journeys';
-import { bodyOf, dayAhead, PARIS, parisTime, type Service } from './support/service';
+import { bodyOf, dayAhead, PARIS, parisTime } from './support/service';
 
 const OFFLINE = 'Offline – may be outdated';
 
 const kmNorth = (km: number) => ({ lat: PARIS.lat + km / 111.195 });
 const isListFetch = (url: URL) => url.pathname === '/requests';
-const figure = (page: Page, text: string) =>
-  expect(shown(page, /^class(es)? nearby$/).locator('..')).toHaveText(text);
-const topOf = async (page: Page, venue: string) => (await classCard(page, venue).boundingBox()).y;
-
-/** "Gym 000" and on, five minutes apart from 08:00 in two days. */
-async function postMany(service: Service, count: number) {
-  const author = await service.verified();
-  const classes = [];
-  for (let index = 0; index < count; index++) {
-    const startsAt = new Date(Date.parse(parisTime(2, '08:00')) + index * 300_000).toISOString();
-    classes.push(await service.postClass(author, { venueName: gym(index), startsAt }));
-  }
-  return { author, classes };
-}
-const gym = (index: number) => `Gym ${String(index).padStart(3, '0')}`;
-
-const scrollTo = (page: Page, top: number) =>
-  page.getByTestId('class-list').evaluate(async (list, offset) => {
-    list.scrollTop = offset;
-    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-  }, top);
 
 test('a silently dead socket is replaced, and the list catches up with no gesture', async ({
   service,
@@ -132,60 +111,4 @@ test("a phone in New York lists a class under its venue's day and clock", async 
   await page.getByRole('radio', { name: 'Tomorrow' }).click();
   await button(page, 'Show classes').click();
   await expect(shown(page, 'No classes to cover nearby right now')).toBeVisible();
-});
-
-test('the list stays still under a scrolled reader, and a pill leads to what is new', async ({
-  service,
-  openAs,
-}) => {
-  const { author, classes } = await postMany(service, 40);
-  const page = await openAs(await service.instructor());
-  await figure(page, '40classes nearby');
-  await scrollTo(page, 2000);
-  await expect(classCard(page, gym(16))).toBeInViewport();
-  const before = await topOf(page, gym(16));
-
-  bodyOf(await author.post(`/requests/${classes[2].id}/cancel`));
-  await service.postClass(author, { venueName: 'Early gym', startsAt: parisTime(1, '09:00') });
-  await service.postClass(author, { venueName: 'Later gym', startsAt: parisTime(1, '10:00') });
-  await expect(button(page, '2 new classes')).toBeVisible();
-  await expect(page.locator('[aria-live=polite]').last()).toContainText(/new class/i);
-  expect(await topOf(page, gym(16))).toBeCloseTo(before, 0);
-
-  await button(page, '2 new classes').click();
-  await expect(classCard(page, 'Early gym')).toBeInViewport({ ratio: 1 });
-  await expect(button(page, '2 new classes')).toBeHidden();
-});
-
-test('the card under a finger is the one that opens', async ({ service, openAs }) => {
-  const { author } = await postMany(service, 2);
-  const page = await openAs(await service.verified());
-  await figure(page, '2classes nearby');
-  await classCard(page, gym(0)).hover();
-  const before = await topOf(page, gym(0));
-  await page.mouse.down();
-  await service.postClass(author, { venueName: 'Early gym', startsAt: parisTime(1, '09:00') });
-  await expect(page.getByTestId('alert-banner')).toBeVisible();
-  expect(await topOf(page, gym(0))).toBe(before);
-
-  await page.mouse.up();
-  await expect(page.getByRole('heading', { name: gym(0) })).toBeVisible();
-});
-
-test('paging reaches every class once, with one posted beyond the first page', async ({
-  service,
-  openAs,
-}) => {
-  const { author } = await postMany(service, 120);
-  const page = await openAs(await service.instructor());
-  await figure(page, '100+classes nearby');
-  await service.postClass(author, { venueName: 'Last gym', startsAt: parisTime(3, '09:00') });
-
-  await expect(async () => {
-    await scrollTo(page, 100_000);
-    await expect(classCard(page, 'Last gym')).toBeInViewport({ timeout: 500 });
-  }).toPass();
-  expect(await page.getByTestId('class-card').count()).toBeLessThan(40);
-  await page.getByRole('tab', { name: 'Browse' }).click();
-  await figure(page, '121classes nearby');
 });

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { Platform, StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { useBottomClearance } from '../../components/Screen';
 import type { ReadingView } from '../../live/readingView';
@@ -11,7 +11,8 @@ import { BrowseCard } from './BrowseCard';
 import { DayTitle } from './DayTitle';
 import { ListEnd } from './ListEnd';
 import { NewClassesPill } from './NewClassesPill';
-import { rowsOf, type Row } from './rows';
+import { orderCells, ROW_ID_PREFIX } from './orderCells';
+import { cardAt, rowsOf, type Row } from './rows';
 
 /** A reader this close to the top has not started down the list. */
 const TOP_POINTS = 40;
@@ -51,15 +52,17 @@ export function ClassFeed({ view, head, isRefreshing, onRefresh }: Props) {
   }
 
   function noteReadingPlace({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const lastIndex =
-      nativeEvent.contentOffset.y > TOP_POINTS ? list.current?.computeVisibleIndices().endIndex : 0;
-    const lastRow = rows.slice(lastIndex, (lastIndex ?? 0) + 2).find((row) => row.type === 'card');
-    view.readDownTo(lastRow?.card ?? null);
+    const inView = nativeEvent.contentOffset.y > TOP_POINTS && list.current?.computeVisibleIndices();
+    view.readDownTo(inView ? cardAt(rows, inView.endIndex) : null);
+  }
+
+  function keepReadingOrder() {
+    if (Platform.OS === 'web' && list.current) orderCells(list.current.getScrollableNode() as HTMLElement);
   }
 
   const renderRow = useCallback(
     ({ item }: ListRenderItemInfo<Row>) => (
-      <View style={styles.row}>
+      <View id={ROW_ID_PREFIX + item.key} style={styles.row}>
         {item.type === 'head' && head}
         {item.type === 'day' && <DayTitle day={item.day} count={item.count} isPartial={item.isPartial} />}
         {item.type === 'card' && <BrowseCard card={item.card} view={view} />}
@@ -93,6 +96,7 @@ export function ClassFeed({ view, head, isRefreshing, onRefresh }: Props) {
           onRefresh={onRefresh}
           onEndReached={() => void listSync.loadMore()}
           onEndReachedThreshold={2}
+          onCommitLayoutEffect={keepReadingOrder}
           onScroll={noteReadingPlace}
           onScrollBeginDrag={view.hold}
           onScrollEndDrag={view.release}

@@ -7,9 +7,9 @@ import { RadiusSlider } from '../../components/form/RadiusSlider';
 import { MainButton } from '../../components/MainButton';
 import { Sheet } from '../../components/Sheet';
 import { NAMED_PERIODS } from '../../live/filters';
+import { useToday } from '../../stores/clock';
 import { changeFilters, useFilters } from '../../stores/filters';
 import { useProfile } from './useProfile';
-import { useToday } from '../../stores/clock';
 
 function PeriodPicker() {
   const { t } = useTranslation();

@@ -30,4 +30,8 @@ export function rowsOf(cards: readonly ListedCard[], hasMore: boolean): Row[] {
   return rows;
 }
 
+/** The card in this row, or the first of the day that it heads. */
+export const cardAt = (rows: readonly Row[], index: number) =>
+  rows.slice(index, index + 2).find((row) => row.type === 'card')?.card ?? null;
+
 export const figureText = (count: number, isPartial: boolean) => `${count}${isPartial ? '+' : ''}`;
