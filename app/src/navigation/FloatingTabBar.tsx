@@ -1,5 +1,6 @@
 import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -24,7 +25,7 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isDark } = usePalette();
+  const { isDark, ground } = usePalette();
   const reportLayout = use(TabBarLayoutCallbackContext);
   const current = state.routes[state.index];
 
@@ -40,6 +41,8 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       onLayout={({ nativeEvent }) => reportLayout?.(nativeEvent.layout)}
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.sm) }]}
     >
+      {/* A list fades out behind the bar, rather than coming out again under it. */}
+      <LinearGradient colors={[`${ground}00`, ground]} locations={[0, 0.5]} style={StyleSheet.absoluteFill} />
       <View style={styles.bar}>
         <BlurView tint={isDark ? 'dark' : 'light'} intensity={60} style={StyleSheet.absoluteFill} />
         <View role="tablist" style={styles.tabs}>
@@ -70,14 +73,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 }
 
 const useStyles = themedStyles((palette) => ({
-  dock: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    paddingHorizontal: space.sm,
-    pointerEvents: 'box-none',
-  },
+  dock: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: space.sm },
   bar: { borderRadius: corners.hero, borderWidth: 1, borderColor: palette.line, overflow: 'hidden' },
   tabs: { flexDirection: 'row', paddingHorizontal: space.xs, backgroundColor: palette.glass },
   tab: {
