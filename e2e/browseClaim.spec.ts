@@ -1,3 +1,5 @@
+import { devices } from '@playwright/test';
+import { requestPagePath } from '@releve/core';
 import { expect, test } from './support/fixtures';
 import { button, classCard, coverButton, shown } from './support/journeys';
 import { bodyOf } from './support/service';
@@ -95,3 +97,23 @@ test('a change of availability on another device enables the button', async ({ s
   await expect(coverButton(page)).toBeEnabled();
   await expect(shown(page, 'outside your weekly time slots')).toBeVisible();
 });
+
+for (const [phone, link] of [
+  ['iPhone 15', 'maps://?daddr=48.86,2.35'],
+  ['Pixel 7', 'geo:0,0?q=48.86,2.35'],
+]) {
+  test(`a mailed link opened on the ${phone} asks its maps app for directions`, async ({
+    service,
+    openAs,
+  }) => {
+    const { id } = await service.postClass(await service.instructor(), { lat: 48.86, lng: 2.35 });
+    const page = await openAs(await service.instructor(), {
+      path: requestPagePath(id),
+      userAgent: devices[phone].userAgent,
+      prepare: (browser) => browser.addInitScript('window.open = (url) => (window.opened = url)'),
+    });
+    await page.getByRole('link', { name: 'Directions' }).click();
+
+    await expect.poll(() => page.evaluate('window.opened')).toBe(link);
+  });
+}

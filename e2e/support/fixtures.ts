@@ -4,7 +4,7 @@ import { stringsIn } from './strings';
 
 interface PhoneOptions extends Pick<
   BrowserContextOptions,
-  'locale' | 'colorScheme' | 'viewport' | 'timezoneId'
+  'locale' | 'colorScheme' | 'viewport' | 'timezoneId' | 'userAgent'
 > {
   path?: string;
   /** Runs before the app loads, to intercept its traffic or its clock. */

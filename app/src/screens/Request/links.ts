@@ -1,5 +1,5 @@
 import type { RequestDetail } from '@releve/core';
-import { Platform } from 'react-native';
+import { isAppleDevice } from './isAppleDevice';
 
 /** An address kept as typed may name its town in any spelling, or only by postcode. */
 export const fullAddress = ({ venueAddress, city }: RequestDetail) =>
@@ -11,11 +11,7 @@ export const fullAddress = ({ venueAddress, city }: RequestDetail) =>
 export function directionsUrl(request: RequestDetail) {
   const { precision, lat, lng } = request;
   const destination = precision === 'town' ? encodeURIComponent(fullAddress(request)) : `${lat},${lng}`;
-  return Platform.select({
-    ios: `maps://?daddr=${destination}`,
-    android: `geo:0,0?q=${destination}`,
-    default: `https://www.openstreetmap.org/directions?to=${destination}`,
-  });
+  return isAppleDevice ? `maps://?daddr=${destination}` : `geo:0,0?q=${destination}`;
 }
 
 export const phoneUrl = (phone: string) => `tel:${phone}`;
