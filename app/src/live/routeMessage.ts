@@ -1,8 +1,9 @@
 import type { ServerMessage } from '@releve/core';
 import { refreshNotices } from '../api/notices';
+import { fetchAnew } from '../api/queryClient';
 import { deliverLocally } from '../notifications/localChannel';
 import { listSync } from '../stores/classList';
-import { detailKey, refetch, refetchOwnAffairs } from './staleData';
+import { detailKey, refetchOwnAffairs } from './staleData';
 
 /**
  * A request event costs a call only when that class's detail is open. One's own classes are refetched on
@@ -15,12 +16,12 @@ export function routeMessage(message: ServerMessage) {
       break;
     case 'request.new':
       listSync.apply({ type: 'opened', card: message.request });
-      refetch(detailKey(message.request.id));
+      void fetchAnew(detailKey(message.request.id));
       break;
     case 'request.covered':
     case 'request.cancelled':
       listSync.apply({ type: 'closed', id: message.id, version: message.version });
-      refetch(detailKey(message.id));
+      void fetchAnew(detailKey(message.id));
       break;
     case 'notification.new':
       deliverLocally(message.notification);
@@ -30,7 +31,7 @@ export function routeMessage(message: ServerMessage) {
       refetchOwnAffairs();
       break;
     case 'review.changed':
-      refetch(['review']);
+      void fetchAnew(['review']);
       break;
     case 'heartbeat':
       break;

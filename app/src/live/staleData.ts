@@ -1,5 +1,5 @@
 import type { RequestDetail } from '@releve/core';
-import { queryOptions, type QueryKey } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import { fetchClass } from '../api/classes';
 import { fetchAnew, queryClient } from '../api/queryClient';
 import { refreshMe } from '../api/session';
@@ -7,17 +7,15 @@ import { listSync } from '../stores/classList';
 
 export const detailKey = (id: string) => ['classes', 'detail', id];
 
-export const refetch = (queryKey: QueryKey) => void fetchAnew(queryKey);
-
 export function refetchOwnAffairs() {
   void refreshMe();
-  refetch(['classes']);
+  void fetchAnew(['classes']);
 }
 
 export function refetchEverything() {
   refetchOwnAffairs();
-  refetch(['notices']);
-  refetch(['review']);
+  void fetchAnew(['notices']);
+  void fetchAnew(['review']);
 }
 
 /** Tells Browse what an answer says of a class, without waiting for a socket that may be down. */
