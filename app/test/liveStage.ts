@@ -20,13 +20,10 @@ export const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 let stop = () => {};
 
-/** Runs each test of the file on a clock that it moves itself. */
+/** Starts each test of the file on Monday morning, and stops its live updates after it. */
 export function stageLiveTests() {
   beforeEach(() => jest.useFakeTimers({ now: MONDAY_MORNING, doNotFake: ['nextTick', 'setImmediate'] }));
-  afterEach(async () => {
-    await act(async () => stop());
-    jest.useRealTimers();
-  });
+  afterEach(() => act(async () => stop()));
 }
 
 /** Starts the signed-in account's live updates on a replayer, which has yet to accept the connection. */

@@ -1,12 +1,10 @@
 import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { heldAnswer, server } from '../../test/fakeServer';
-import { pass, stageLiveTests } from '../../test/liveStage';
+import { pass } from '../../test/liveStage';
 import { signInAs } from '../../test/render';
 import { lastPage } from '../../test/samples';
 import { markNoticesRead, noticesQuery } from './notices';
 import { queryClient } from './queryClient';
-
-stageLiveTests();
 
 it('shows a notice as read when it was marked while the list was first loading', async () => {
   const read = { id: 'notice-1', readAt: new Date().toISOString() };

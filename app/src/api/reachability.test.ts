@@ -7,14 +7,10 @@ const isOnline = () => useConnection.getState().online;
 let stopWatching;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   stopWatching = watchConnection();
 });
 
-afterEach(() => {
-  stopWatching();
-  jest.useRealTimers();
-});
+afterEach(() => stopWatching());
 
 it('finds the server again without a gesture, then stops asking', async () => {
   server.on('GET /health', unreachable());

@@ -184,8 +184,6 @@ const anyClass = fc.record({
   startsAt: fc.nat(2).map((days) => new Date(NOW + days * DAY_MS + 6 * HOUR_MS).toISOString()),
 });
 
-afterEach(() => jest.useRealTimers());
-
 test('whatever the interleaving, the settled list equals a fresh fetch', async () => {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
   const exactly = { minLength: CLASSES, maxLength: CLASSES };

@@ -35,7 +35,6 @@ const latest = () => FakeWebSocket.made.at(-1);
 let socket;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
   FakeWebSocket.made = [];
   globalThis.WebSocket = FakeWebSocket;
@@ -50,7 +49,6 @@ afterEach(() => {
   socket.close();
   Object.assign(globalThis, { WebSocket, MessageEvent });
   jest.spyOn(Math, 'random').mockRestore();
-  jest.useRealTimers();
 });
 
 test('hears messages on a runtime that has no MessageEvent, and skips those it cannot read', () => {

@@ -15,8 +15,6 @@ import { navigationRef } from './navigationRef';
 // The socket has its own tests, and would try to reach a real server.
 jest.mock('../live/useLiveUpdates', () => ({ useLiveUpdates: () => undefined }));
 
-jest.useFakeTimers();
-
 const launch = () => renderAsync(<App />);
 const untilWelcome = () => screen.findByRole('button', { name: 'Send me a code' });
 const untilOn = (route) =>
