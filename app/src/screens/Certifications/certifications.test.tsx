@@ -93,6 +93,14 @@ describe('the form', () => {
     await sees('This file is damaged and cannot be read');
     await sees('30 June 2029');
   });
+
+  it('tells a full account that no room can be made, and what still holds', async () => {
+    server.on('POST /me/certifications', refusal('too_many_documents'));
+    await renew();
+    await pickDay('Expiry date', '2029-06-30');
+    await press('Submit for review');
+    await sees(/limit of 30 documents.*cannot be removed.*remain valid/);
+  });
 });
 
 describe('the banner', () => {
