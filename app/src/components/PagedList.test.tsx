@@ -10,9 +10,11 @@ import { setOnline } from '../stores/connection';
 import { PagedList } from './PagedList';
 import { Text } from './Text';
 
+const Row = jest.fn(({ item }) => <Text>{item.id}</Text>);
+
 function Rows() {
   const query = useInfiniteQuery(pagedQuery(['rows'], '/rows'));
-  return <PagedList query={query} renderItem={({ id }) => <Text>{id}</Text>} empty={<Text>Nothing</Text>} />;
+  return <PagedList query={query} Row={Row} empty={<Text>Nothing</Text>} />;
 }
 
 const gesture = (name) => fireEventAsync(screen.UNSAFE_getByType(FlatList), name);
@@ -75,4 +77,18 @@ it('loses neither a refresh nor the next page when they are asked for together',
   give(pageOf('fresh'));
   await sees('second');
   await sees('fresh');
+});
+
+it('draws a row once, whatever is loaded or refreshed around it', async () => {
+  Row.mockClear();
+  servePages(pageOf('first'), lastPage({ id: 'second' }));
+  await renderScreen(Rows);
+  await sees('first');
+  await gesture('endReached');
+  await sees('second');
+  servePages(pageOf('first'), lastPage({ id: 'third' }));
+  await gesture('refresh');
+  await sees('third');
+
+  expect(Row.mock.calls.map(([{ item }]) => item.id)).toEqual(['first', 'second', 'third']);
 });

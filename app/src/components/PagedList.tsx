@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { failureText } from '../api/failure';
@@ -14,13 +14,18 @@ import { useBottomClearance } from './Screen';
 
 interface Props<Item> {
   query: UseInfiniteQueryResult<Item[]>;
-  renderItem: (item: Item) => ReactElement;
+  Row: ComponentType<{ item: Item }>;
   header?: ReactNode;
   empty: ReactElement;
 }
 
+/** The list draws all its cells again for each batch of rows and each change of layout. The rows are spared. */
+function Cell<Item>({ Row, item }: Pick<Props<Item>, 'Row'> & { item: Item }) {
+  return useMemo(() => <Row item={item} />, [Row, item]);
+}
+
 /** One of the API's lists, which loads more as it is scrolled and keeps its rows when a fetch fails. */
-export function PagedList<Item extends { id: string }>({ query, renderItem, header, empty }: Props<Item>) {
+export function PagedList<Item extends { id: string }>({ query, Row, header, empty }: Props<Item>) {
   const { t } = useTranslation();
   const isOnline = useOnline();
   const [isPulled, setIsPulled] = useState(false);
@@ -42,7 +47,7 @@ export function PagedList<Item extends { id: string }>({ query, renderItem, head
     <FlatList
       tabIndex={0}
       data={data}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item }) => <Cell Row={Row} item={item} />}
       onEndReached={() => setLengthAtEnd(data?.length)}
       refreshing={isPulled}
       onRefresh={refresh}

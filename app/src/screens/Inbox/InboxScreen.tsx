@@ -23,7 +23,7 @@ export function InboxScreen() {
     <Screen title={t('inbox.title')}>
       <PagedList
         query={query}
-        renderItem={(notice) => <NoticeCard notice={notice} />}
+        Row={NoticeCard}
         header={
           <>
             <BannersDeniedHint />

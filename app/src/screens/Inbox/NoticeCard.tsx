@@ -22,7 +22,7 @@ const EMBLEMS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   certification_expiring: { icon: 'certificate', tone: 'warning' },
 };
 
-export function NoticeCard({ notice }: { notice: Notice }) {
+export function NoticeCard({ item: notice }: { item: Notice }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const { tints } = usePalette();

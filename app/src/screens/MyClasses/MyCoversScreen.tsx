@@ -14,7 +14,7 @@ import { StatusPill } from '../Request/StatusPill';
 import { WithdrawAction } from '../Request/WithdrawAction';
 import { useOwnClasses } from './useOwnClasses';
 
-const renderCover = (request: RequestDetail) => (
+const CoverRow = ({ item: request }: { item: RequestDetail }) => (
   <ClassCard card={request} status={<StatusPill request={request} />}>
     <OtherParty request={request} />
     <WithdrawAction request={request} />
@@ -29,7 +29,7 @@ export function MyCoversScreen({ navigation }: TabProps<'MyCovers'>) {
     <Screen title={t('myClasses.coversTitle')}>
       <PagedList
         query={query}
-        renderItem={renderCover}
+        Row={CoverRow}
         header={
           <Segments
             label={t('myClasses.coversTitle')}

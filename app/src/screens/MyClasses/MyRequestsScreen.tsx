@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { REQUEST_SEGMENTS, type RequestDetail } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,13 +17,10 @@ import { StatusPill } from '../Request/StatusPill';
 import { PostedBanner } from './PostedBanner';
 import { useOwnClasses } from './useOwnClasses';
 
-export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) {
+function RequestRow({ item: request }: { item: RequestDetail }) {
   const { t } = useTranslation();
-  const { segment = 'open', postedId, alertedCount } = route.params ?? {};
-  const query = useOwnClasses(myRequestsQuery(segment));
-  const forgetPost = () => navigation.setParams({ postedId: undefined, alertedCount: undefined });
-
-  const renderRequest = (request: RequestDetail) => (
+  const navigation = useNavigation<TabProps<'MyRequests'>['navigation']>();
+  return (
     <ClassCard card={request} status={<StatusPill request={request} />}>
       {request.substitute && <OtherParty request={request} />}
       <View style={styles.actions}>
@@ -35,12 +33,19 @@ export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) 
       </View>
     </ClassCard>
   );
+}
+
+export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) {
+  const { t } = useTranslation();
+  const { segment = 'open', postedId, alertedCount } = route.params ?? {};
+  const query = useOwnClasses(myRequestsQuery(segment));
+  const forgetPost = () => navigation.setParams({ postedId: undefined, alertedCount: undefined });
 
   return (
     <Screen title={t('myClasses.requestsTitle')}>
       <PagedList
         query={query}
-        renderItem={renderRequest}
+        Row={RequestRow}
         header={
           <>
             <Segments

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { PendingCertification } from '@releve/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -8,19 +9,17 @@ import { DisciplinePill } from '../../components/DisciplinePill';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import type { StackProps } from '../../navigation/routes';
 import { useLocale } from '../../stores/language';
 import { usePalette } from '../../theme';
 import { fullName } from '../../utils/fullName';
 import { receivedText } from '../../utils/receivedText';
 
-export function ReviewQueueScreen({ navigation }: StackProps<'ReviewQueue'>) {
-  const { t } = useTranslation();
+function PendingRow({ item }: { item: PendingCertification }) {
+  const { id, applicant, discipline, issuer, createdAt } = item;
   const locale = useLocale();
   const palette = usePalette();
-  const query = useInfiniteQuery(reviewQueueQuery);
-
-  const renderPending = ({ id, applicant, discipline, issuer, createdAt }: PendingCertification) => (
+  const navigation = useNavigation();
+  return (
     <Card
       edge={palette.disciplines[discipline]}
       onPress={() => navigation.navigate('ReviewDocument', { id })}
@@ -32,12 +31,16 @@ export function ReviewQueueScreen({ navigation }: StackProps<'ReviewQueue'>) {
       </Text>
     </Card>
   );
+}
 
+export function ReviewQueueScreen() {
+  const { t } = useTranslation();
+  const query = useInfiniteQuery(reviewQueueQuery);
   return (
     <Screen title={t('review.title')}>
       <PagedList
         query={query}
-        renderItem={renderPending}
+        Row={PendingRow}
         empty={<Blank icon="verified" title={t('review.empty')} message={t('review.emptyHint')} />}
       />
     </Screen>
