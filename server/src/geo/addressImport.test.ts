@@ -56,6 +56,7 @@ describe('a good file', () => {
     ],
     ['with columns in another order', CLEAN.replace(/.+/g, (line) => line.split(';').reverse().join(';'))],
     ['with whole numbers as decimals', CLEAN.replace(/;(1|44000|44109)(?=;)/g, ';$1.0')],
+    ['with exponents', CLEAN.replace('47.21', '4.721E+01').replace('5.36', '536e-2')],
     ['with spaces in column names', CLEAN.replaceAll('_', ' ')],
     ['joined to another', CLEAN + CLEAN],
   ])('gives the same streets %s', async (_, content) => {

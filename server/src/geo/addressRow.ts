@@ -49,7 +49,7 @@ export function addressRowOf(cell: (column: Column) => string): AddressRow | und
   }
   function degrees(column: Column, limit: number): number {
     const expected = `a number of degrees from -${limit} to ${limit}`;
-    const value = Number(matching(column, /^[-+]?\d*[.,]?\d+(e-\d+)?$/i, expected).replace(',', '.'));
+    const value = Number(matching(column, /^[-+]?\d*[.,]?\d+(e[-+]?\d+)?$/i, expected).replace(',', '.'));
     if (Math.abs(value) > limit) throw bad(column, cell(column), expected);
     return value;
   }
