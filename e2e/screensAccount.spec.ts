@@ -87,3 +87,13 @@ test('deleting an account leads to Welcome and reopens the class that it covered
   expect((await substitute.get('/me')).status).toBe(401);
   await expect(classCard(watching, 'Sample studio')).toBeVisible();
 });
+
+test('an account is deleted from the first step of its setup', async ({ service, openAs }) => {
+  const newcomer = await service.account();
+  const page = await openAs(newcomer);
+  await openRow(page, 'Delete account');
+  await button(page, 'Delete for good').click();
+
+  await expect(button(page, 'Send me a code')).toBeVisible();
+  expect((await newcomer.get('/me')).status).toBe(401);
+});

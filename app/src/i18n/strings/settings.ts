@@ -13,6 +13,7 @@ export const en = {
     title: 'Delete your account?',
     message:
       'Your upcoming requests will be cancelled and your covers withdrawn, and the other instructors will be told. Your profile and documents will be erased. This cannot be undone.',
+    withoutProfile: 'Your e-mail address and sign-in details will be erased. This cannot be undone.',
     confirm: 'Delete for good',
   },
   credits: {
@@ -40,6 +41,7 @@ export const fr: typeof en = {
     title: 'Supprimer votre compte\u00a0?',
     message:
       'Vos demandes et vos remplacements à venir seront annulés, et les coachs concernés seront prévenus. Votre profil et vos justificatifs seront effacés. C’est irréversible.',
+    withoutProfile: 'Votre adresse e-mail et vos identifiants seront effacés. C’est irréversible.',
     confirm: 'Supprimer définitivement',
   },
   credits: {

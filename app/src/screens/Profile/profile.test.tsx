@@ -90,6 +90,7 @@ describe('profile setup', () => {
     server.on('DELETE /account', undefined);
     await startSetup();
     await press('Delete account');
+    await sees(/^Your e-mail address and sign-in details will be erased/);
     await press('Delete for good');
     await waitFor(() => expect(useSession.getState().tokens).toBeNull());
     expect(server.calls('DELETE /account')).toHaveLength(1);

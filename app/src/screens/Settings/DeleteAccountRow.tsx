@@ -5,9 +5,11 @@ import { deleteAccount } from '../../api/account';
 import { Dialog } from '../../components/Dialog';
 import { FailureBanner } from '../../components/FailureBanner';
 import { LinkRow } from '../../components/Rows';
+import { useMe } from '../../stores/session';
 
 export function DeleteAccountRow() {
   const { t } = useTranslation();
+  const { profile } = useMe();
   const [isAsking, setIsAsking] = useState(false);
   const deletion = useMutation({ mutationFn: deleteAccount });
   return (
@@ -21,7 +23,7 @@ export function DeleteAccountRow() {
       <Dialog
         visible={isAsking}
         title={t('settings.deletion.title')}
-        message={t('settings.deletion.message')}
+        message={t(profile ? 'settings.deletion.message' : 'settings.deletion.withoutProfile')}
         confirm={{
           label: t('settings.deletion.confirm'),
           tone: 'danger',
