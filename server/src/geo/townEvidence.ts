@@ -39,5 +39,7 @@ export function isSurelyTown(address: Address, match: RankedMatch): boolean {
   if (town.population < VILLAGE || isRoadTo(address, from)) return false;
   // What many communes are named with, many streets are too: "Fontaine", "Moulins", "Saint-Martin".
   const commonness = Math.max(1, communesBearing(town.key) - FEW_BEARERS);
+  if (town.population / commonness >= LARGE_TOWN) return true;
+  // Nearness to the user's base makes up for size.
   return weight / commonness >= (hasOneWordName(address, from) ? CITY : LARGE_TOWN);
 }
