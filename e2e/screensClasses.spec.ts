@@ -68,3 +68,18 @@ test('a long list loads its next page as it is scrolled', async ({ service, open
     await expect(classCard(page, 'Studio 32.')).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
+
+test('Browse keeps its size under another screen, out of the keyboard’s reach', async ({
+  service,
+  openAs,
+}) => {
+  const page = await openAs(await service.verified());
+  const list = page.getByTestId('class-list');
+  await expect(list).toBeVisible();
+  await openRow(page, 'Notifications');
+
+  await expect(list).toBeHidden();
+  await expect(page.locator('[role=tablist]')).toBeHidden();
+  // A list of no height takes itself to be at its end, and goes on to fetch every page.
+  expect(await list.evaluate((element) => element.clientHeight)).toBeGreaterThan(0);
+});

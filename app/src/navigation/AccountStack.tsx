@@ -1,4 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { AvailabilityScreen } from '../screens/Availability/AvailabilityScreen';
 import { CertificationNewScreen } from '../screens/Certifications/CertificationNewScreen';
 import { CertificationsScreen } from '../screens/Certifications/CertificationsScreen';
@@ -10,16 +13,29 @@ import { ReviewQueueScreen } from '../screens/Review/ReviewQueueScreen';
 import { CreditsScreen } from '../screens/Settings/CreditsScreen';
 import { PasswordScreen } from '../screens/Settings/PasswordScreen';
 import { MainTabs } from './MainTabs';
+import { OUT_OF_REACH } from './outOfReach';
 import type { StackRoutes } from './routes';
 
 const Stack = createStackNavigator<StackRoutes>();
 
 // Screens draw their own header. Without `flex`, a card on the web grows with its content instead of scrolling.
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  // On the web a detached screen has no size, so Browse, always at its end, would fetch and draw every page.
+  detachPreviousScreen: Platform.OS === 'web' ? false : undefined,
+};
+
+function Scene({ children }: { children: ReactNode }) {
+  return <View style={[{ flex: 1 }, !useIsFocused() && OUT_OF_REACH]}>{children}</View>;
+}
 
 export function AccountStack() {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+    >
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Request" component={RequestScreen} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
