@@ -82,6 +82,17 @@ test('inserts a posted class, marks and announces it, and drops a covered one', 
   expect(screen.queryByText('Studio Two')).toBeNull();
 });
 
+test("survives a row's size being reported after the list has shrunk", async () => {
+  const { say } = await browse(pageOf([TONIGHT, TOMORROW]));
+  let cell = card('Studio Two');
+  while (!cell.props.onLayout) cell = cell.parent;
+  const reportSize = cell.props.onLayout;
+
+  await say(covered(TOMORROW.id));
+
+  expect(() => reportSize({ nativeEvent: { layout: { width: 390, height: 120 } } })).not.toThrow();
+});
+
 test('drops a class when it starts', async () => {
   const soon = classAt('Studio Soon', '2027-06-14T08:01:00Z');
   await browse(pageOf([soon]));

@@ -9,6 +9,7 @@ import { listSync, useClassList } from '../../stores/classList';
 import { space } from '../../theme';
 import { BrowseCard } from './BrowseCard';
 import { DayTitle } from './DayTitle';
+import { FeedCell } from './FeedCell';
 import { ListEnd } from './ListEnd';
 import { NewClassesPill } from './NewClassesPill';
 import { orderCells, ROW_ID_PREFIX } from './orderCells';
@@ -88,6 +89,7 @@ export function ClassFeed({ view, head, isRefreshing, onRefresh }: Props) {
           renderItem={renderRow}
           keyExtractor={keyOf}
           getItemType={typeOf}
+          CellRendererComponent={FeedCell}
           ListFooterComponent={
             <ListEnd isEmpty={shown.length === 0} isRefreshing={isRefreshing} onRetry={onRefresh} />
           }
