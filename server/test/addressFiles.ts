@@ -15,6 +15,7 @@ const TOWNS = {
   ambronay: '01500;01007;Ambronay;',
   annecy: '74000;74010;Annecy;74010',
   seynod: '74600;74010;Annecy;74268',
+  boulogneSurMer: '62200;62160;Boulogne-sur-Mer;',
   saintDenis: '93200;93066;Saint-Denis;',
   saintDenisReunion: '97400;97411;Saint-Denis;',
 };

@@ -136,4 +136,12 @@ describe('suggesting with streets loaded', () => {
       '7 Rue des Filaos, 97400 Saint-Denis',
     ]);
   });
+
+  it('does so too for towns that go by the same first word', async () => {
+    await load([addressLine('3', 'Rue des Lilas', 'boulogneSurMer', 50.72, 1.61)]);
+    expect((await labelsFor('3 rue des Lilas, Boulogne')).slice(0, 2)).toEqual([
+      '3 rue des Lilas, Boulogne-Billancourt (92100)',
+      '3 Rue des Lilas, 62200 Boulogne-sur-Mer',
+    ]);
+  });
 });

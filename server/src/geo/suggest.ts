@@ -4,6 +4,7 @@ import { readAddress, type Address, type RankedMatch } from './address';
 import { streetPlace, townLabel, townPlace } from './places';
 import { streetsAnywhere, streetsIn, type Street, type StreetSearch } from './repository';
 import { streetPhraseOf, streetTermsOf } from './streetPhrase';
+import { candidatesOf, contendersOf } from './townChoice';
 import { likeliestTowns, prominenceOf, townWithCode } from './towns';
 import { STREET_TYPES } from './vocabulary';
 import type { Word } from './words';
@@ -27,6 +28,7 @@ function centreOf({ text, words }: Address, match: RankedMatch): Place {
 
 /** Reads the words before the town as a street, once for each word at which a town may start. */
 async function* streetsBefore(queries: Queries, address: Address, towns: RankedMatch[]) {
+  const contenders = contendersOf(candidatesOf(address));
   for (const from of new Set(towns.map((match) => match.from))) {
     const search = searchFor(address.words.slice(0, from));
     if (!search) continue;
@@ -35,8 +37,9 @@ async function* streetsBefore(queries: Queries, address: Address, towns: RankedM
     for (const match of likeliest) {
       const own = streets.filter(({ commune }) => commune === match.town.commune);
       yield* own.map((street) => streetPlace(street, search.number));
-      // A town named in full is offered even if only its namesakes' streets are loaded.
-      if (own.length === 0 && match.setApart && match.fit === 'whole') yield centreOf(address, match);
+      // A town that may well be meant is offered even if only its namesakes' streets are loaded.
+      const mayBeMeant = streets.length === 0 || match.fit === 'whole' || contenders.includes(match);
+      if (own.length === 0 && match.setApart && mayBeMeant) yield centreOf(address, match);
     }
   }
 }

@@ -16,12 +16,18 @@ export function candidatesOf({ towns }: Address): RankedMatch[] {
     .filter(({ fit }, rank) => fit === 'whole' || rank < MOST_CANDIDATES);
 }
 
-/** The first candidate, unless another could well be meant. */
-export function clearChoiceOf([best, ...others]: RankedMatch[]): RankedMatch | undefined {
+/** The first candidate, and those that could well be meant instead. */
+export function contendersOf([best, ...others]: RankedMatch[]): RankedMatch[] {
+  if (!best) return [];
   // A town alone is answered with its department, so the choice among namesakes is there to be seen.
-  if (!best || (best.fit === 'whole' && best.from === 0)) return best;
+  if (best.fit === 'whole' && best.from === 0) return [best];
   const isRival = ({ weight, fit, town }: RankedMatch) =>
     town.commune !== best.town.commune &&
     (best.weight < CLEAR_LEAD * weight || (fit === 'whole' && best.fit !== 'whole'));
-  return others.some(isRival) ? undefined : best;
+  return [best, ...others.filter(isRival)];
+}
+
+export function clearChoiceOf(candidates: RankedMatch[]): RankedMatch | undefined {
+  const [best, rival] = contendersOf(candidates);
+  return rival ? undefined : best;
 }

@@ -123,6 +123,8 @@ describe('resolving with no street loaded', () => {
     '3 rue des Lilas, Saint-Louis',
     '3 rue des Lilas, Sainte-Colombe',
     '3 rue des Lilas, 01400',
+    '3 rue des Lilas, Aix',
+    '3 rue des Lilas, Boulogne',
     'Aix',
   ])('asks which town %j means, and takes any that it suggests', async (text) => {
     expect(outcomeOf(await resolve(text))).toBe('422 address_ambiguous');
@@ -168,10 +170,24 @@ describe('suggesting with no street loaded', () => {
     ['aix', 'Aix-en-Provence (13)'],
     ['6900', 'Lyon 3e (69003)'],
     ['12 rue des Lilas, nante', '12 rue des Lilas, Nantes (44)'],
+    ['12 rue des Lilas, Mont', '12 rue des Lilas, Montpellier (34)'],
     ['12 rue de Paris 69003 Ly', '12 rue de Paris, Lyon 3e (69003)'],
     ['3 rue des Lilas Ambronay', '3 rue des Lilas, Ambronay (01500)'],
   ])('starts %j with %s', async (text, label) => {
     expect((await labelsFor(text))[0]).toBe(label);
+  });
+
+  it.each([
+    ['Boulogne', 'Boulogne-Billancourt'],
+    ['Neuilly', 'Neuilly-sur-Seine'],
+    ['Saint-Maur', 'Saint-Maur-des-Fossés'],
+  ])('offers a Parisian the town that goes by %j before the village of that name', async (name, city) => {
+    const parisian = await app.instructor({ baseLat: 48.86, baseLng: 2.35 });
+    const cities = (await suggest(`3 rue des Lilas, ${name}`, parisian)).body.items.map(
+      (place) => place.city,
+    );
+    expect(cities[0]).toBe(city);
+    expect(cities).toContain(name);
   });
 
   it('offers the namesakes that resolving cannot choose between, eight at most', async () => {
