@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, renameSync, writeFileSync } from 'node:fs';
-import { readdir, readFile, rm } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { digestOf } from '../accounts/secrets';
 import { prepareDataDir } from '../config/dataDir';
 import type { Mail, Mailer } from './mailer';
 
 const outboxIn = (dataDir: string) => join(dataDir, 'outbox');
 
+/** Names the recipient in the file's name, so that erasing their mail reads no file. */
+const endingFor = (address: string) => `-${digestOf(address)}.json`;
+
 /** In one go, so that a mail taken from the queue is there before its reader's account can be deleted. */
 function fileMail(dataDir: string, mail: Mail) {
-  const name = `${new Date().toISOString().replaceAll(':', '-')}-${randomUUID()}.json`;
+  const name = `${new Date().toISOString().replaceAll(':', '-')}-${randomUUID()}${endingFor(mail.to)}`;
   // Written elsewhere first, so that whoever watches the outbox never reads half a file.
   const draft = join(dataDir, `.${name}`);
   mkdirSync(outboxIn(dataDir), { recursive: true });
@@ -33,9 +37,7 @@ export function outboxMailer(dataDir: string): Mailer {
 export async function eraseFromOutbox(dataDir: string, address: string) {
   const outbox = outboxIn(dataDir);
   if (!existsSync(outbox)) return;
-  for (const name of await readdir(outbox)) {
-    // Another deletion may have just removed the file.
-    const content = await readFile(join(outbox, name), 'utf8').catch(() => '');
-    if (content.includes(`"to": ${JSON.stringify(address)}`)) await rm(join(outbox, name), { force: true });
-  }
+  const ending = endingFor(address);
+  for (const name of await readdir(outbox))
+    if (name.endsWith(ending)) await rm(join(outbox, name), { force: true });
 }
