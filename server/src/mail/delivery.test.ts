@@ -128,6 +128,7 @@ describe('through an SMTP server', () => {
 
   test.each([
     ['an unknown recipient', '550 5.1.1 No such user', undefined, []],
+    ['a domain that takes no mail', '556 5.1.10 Null MX', undefined, []],
     ['a full mailbox', '452 4.2.2 Over quota', undefined, ['refused']],
     ['a refusal to relay', '550 Relay not permitted', undefined, ['refused']],
     ['a refused sender', '553 5.7.1 Sender not owned by user', undefined, ['refused']],
