@@ -1,13 +1,13 @@
-import './src/i18n/setup';
+import '@/i18n/setup';
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { watchConnection } from './src/api/reachability';
-import { Providers } from './src/components/Providers';
-import { Entrance } from './src/navigation/Entrance';
-import { restoreLanguage } from './src/stores/language';
-import { restoreSession } from './src/stores/session';
-import { FONT_FILES } from './src/theme';
+import { watchConnection } from '@/api/reachability';
+import { Providers } from '@/components/Providers';
+import { SessionGate } from '@/navigation/SessionGate';
+import { restoreLanguage } from '@/stores/language';
+import { restoreSession } from '@/stores/session';
+import { FONT_FILES } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -22,5 +22,5 @@ export function App() {
     });
   }, []);
 
-  return <Providers>{isReady && <Entrance />}</Providers>;
+  return <Providers>{isReady && <SessionGate />}</Providers>;
 }

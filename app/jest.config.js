@@ -14,6 +14,7 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/nativeMocks.ts'],
   setupFilesAfterEnv: ['quietConsole', 'stillTimers', 'freshStart'].map(
     (name) => `<rootDir>/test/${name}.ts`,

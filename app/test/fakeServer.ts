@@ -1,17 +1,17 @@
 import { ERROR_STATUS } from '@releve/core';
 import { AxiosError } from 'axios';
-import { http } from '../src/api/transport';
+import { http } from '@/api/transport';
 
 /** An answer that is not a success: a status with a body, or a fault of the network. */
-class Setback {
+class ClaimFailure {
   constructor(readonly outcome) {}
 }
 
-export const httpError = (status, data?) => new Setback({ response: { status, data } });
+export const httpError = (status, data?) => new ClaimFailure({ response: { status, data } });
 export const refusal = (code, fields?) =>
   httpError(ERROR_STATUS[code], { error: { code, message: code, fields } });
-export const unreachable = () => new Setback({ code: AxiosError.ERR_NETWORK });
-export const timedOut = () => new Setback({ code: AxiosError.ETIMEDOUT });
+export const unreachable = () => new ClaimFailure({ code: AxiosError.ERR_NETWORK });
+export const timedOut = () => new ClaimFailure({ code: AxiosError.ETIMEDOUT });
 
 /** An answer that the test holds back until it calls `give`. */
 export function heldAnswer() {
@@ -48,7 +48,7 @@ http.defaults.adapter = async (config) => {
   calls.push(call);
   const canned = answers.has(route) ? answers.get(route) : refusal('not_found');
   const data = await (typeof canned === 'function' ? canned(call) : canned);
-  if (data instanceof Setback)
+  if (data instanceof ClaimFailure)
     throw new AxiosError(route, data.outcome.code, config, null, data.outcome.response);
   return { status: 200, statusText: 'OK', headers: {}, config, data };
 };

@@ -1,11 +1,11 @@
-import '../src/i18n/setup';
+import '@/i18n/setup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
-import { queryClient } from '../src/api/queryClient';
-import { setOnline } from '../src/stores/connection';
-import { useLanguage } from '../src/stores/language';
-import { endSession } from '../src/stores/session';
+import { queryClient } from '@/api/queryClient';
+import { setOnline } from '@/stores/connection';
+import { useLanguage } from '@/stores/language';
+import { endSession } from '@/stores/session';
 import { server } from './fakeServer';
 
 configure({ asyncUtilTimeout: 20_000 });

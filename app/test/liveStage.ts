@@ -1,7 +1,7 @@
 import type { Card, Page, ServerMessage } from '@releve/core';
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { startLiveUpdates } from '../src/live/liveUpdates';
+import { startLiveUpdates } from '@/live/liveUpdates';
 import { createReplayer } from './replayer';
 
 /** Monday 14 June 2027, 10:00 in Paris. */

@@ -6,11 +6,11 @@ import {
 } from '@react-navigation/native';
 import { renderAsync } from '@testing-library/react-native';
 import { View } from 'react-native';
-import { Providers } from '../src/components/Providers';
-import { linking } from '../src/navigation/linking';
-import { navigationRef } from '../src/navigation/navigationRef';
-import { useLanguage } from '../src/stores/language';
-import { setMe, setTokens, useSession } from '../src/stores/session';
+import { Providers } from '@/components/Providers';
+import { linking } from '@/navigation/linking';
+import { useLanguage } from '@/stores/language';
+import { setMe, setTokens, useSession } from '@/stores/session';
+import { navigationRef } from '@/utils/navigationRef';
 import { server } from './fakeServer';
 import { sampleMe, sampleTokens } from './samples';
 

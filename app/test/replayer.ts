@@ -1,5 +1,5 @@
 import type { ClientMessage, ServerMessage } from '@releve/core';
-import type { OpenSocket, SocketListener } from '../src/live/socket';
+import type { OpenSocket, SocketListener } from '@/live/socket';
 
 /** Stands in for the server's socket: the test says when it opens, what it says and when it drops. */
 export function createReplayer() {

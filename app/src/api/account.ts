@@ -1,5 +1,5 @@
 import type { PasswordChange } from '@releve/core';
-import { endSession } from '../stores/session';
+import { endSession } from '@/stores/session';
 import { callApi } from './client';
 import { ApiError, failureOf } from './failure';
 import { refreshMe } from './session';

@@ -1,9 +1,9 @@
 import { LIMITS, type CertificationUpload, type PendingCertification } from '@releve/core';
-import { sendUpload, transferTimeout, type ProgressListener } from '../uploads/sendUpload';
-import type { Upload } from '../uploads/upload';
 import { callApi } from './client';
 import { pagedQuery } from './pages';
+import { sendUpload, transferTimeout, type ProgressListener } from './sendUpload';
 import { refreshMe } from './session';
+import type { Upload } from './upload';
 
 export function submitCertification(
   details: CertificationUpload,

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
+import { readForAccount, writeForAccount } from '@/stores/accountStorage';
+import { useConnection } from '@/stores/connection';
+import { setMe, setTokens, useSession } from '@/stores/session';
 import { heldAnswer, httpError, refusal, server, timedOut, unreachable } from '../../test/fakeServer';
 import { signInAs } from '../../test/render';
 import { sampleMe, sampleTokens } from '../../test/samples';
-import { readForAccount, writeForAccount } from '../stores/accountStorage';
-import { useConnection } from '../stores/connection';
-import { setMe, setTokens, useSession } from '../stores/session';
 import { callApi } from './client';
 import { failureOf } from './failure';
 import { queryClient } from './queryClient';
@@ -115,7 +115,7 @@ describe('signing out', () => {
     const late = heldAnswer();
     server.on('GET /me', late.answer);
     writeForAccount('list', ['a card']);
-    queryClient.setQueryData(['classes'], ['a class']);
+    queryClient.setQueryData(['requests'], ['a class']);
     const inFlight = refreshMe();
 
     handOverToB();
@@ -123,7 +123,7 @@ describe('signing out', () => {
     await inFlight;
 
     expect(useSession.getState().me).toBeNull();
-    expect(queryClient.getQueryData(['classes'])).toBeUndefined();
+    expect(queryClient.getQueryData(['requests'])).toBeUndefined();
     await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
   });
 

@@ -1,6 +1,6 @@
 import type { Tokens } from '@releve/core';
 import type { AxiosRequestConfig } from 'axios';
-import { endSession, onSignOut, setTokens, useSession } from '../stores/session';
+import { endSession, onSignOut, setTokens, useSession } from '@/stores/session';
 import { ApiError, refusalCodeOf } from './failure';
 import { send } from './transport';
 

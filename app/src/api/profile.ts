@@ -1,8 +1,8 @@
 import type { Availability, Me, Preferences, ProfileEdit } from '@releve/core';
-import { sendUpload, type ProgressListener } from '../uploads/sendUpload';
-import type { Upload } from '../uploads/upload';
 import { callApi } from './client';
+import { sendUpload, type ProgressListener } from './sendUpload';
 import { adoptSavedMe } from './session';
+import type { Upload } from './upload';
 
 const putMine = (url: string, data: object) => adoptSavedMe(callApi<Me>({ method: 'PUT', url, data }));
 

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { useConnection } from '../stores/connection';
-import { onSignOut } from '../stores/session';
+import { useConnection } from '@/stores/connection';
+import { onSignOut } from '@/stores/session';
 
 // Nothing waits for the network or retries unseen: a failure is shown, and reconnecting fetches again.
 export const queryClient = new QueryClient({

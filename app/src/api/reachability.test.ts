@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
+import { setOnline, useConnection } from '@/stores/connection';
 import { server, unreachable } from '../../test/fakeServer';
-import { setOnline, useConnection } from '../stores/connection';
 import { watchConnection } from './reachability';
 
 const isOnline = () => useConnection.getState().online;

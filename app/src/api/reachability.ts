@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { SECOND_MS } from '@releve/core';
 import { AppState } from 'react-native';
-import { useConnection } from '../stores/connection';
+import { useConnection } from '@/stores/connection';
 import { send } from './transport';
 
 const FIRST_PAUSE_MS = SECOND_MS;

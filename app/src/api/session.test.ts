@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { HOUR_MS } from '@releve/core';
 import { getItemAsync } from 'expo-secure-store';
+import { useSession } from '@/stores/session';
 import { heldAnswer, refusal, server, timedOut, unreachable } from '../../test/fakeServer';
 import { pass } from '../../test/liveStage';
 import { signInAs } from '../../test/render';
 import { sampleMe, sampleProfile, sampleTokens } from '../../test/samples';
-import { useSession } from '../stores/session';
 import { saveAvailability, savePreferences } from './profile';
 import { refreshMe, signOut } from './session';
 

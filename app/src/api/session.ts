@@ -6,7 +6,7 @@ import {
   type PasswordSignIn,
   type Tokens,
 } from '@releve/core';
-import { endSession, setMe, setTokens, useSession } from '../stores/session';
+import { endSession, setMe, setTokens, useSession } from '@/stores/session';
 import { bearer, callApi, exchangeRefreshToken, isUnauthenticated } from './client';
 import { isOutage } from './failure';
 import { send } from './transport';

@@ -1,6 +1,6 @@
 import { errorBodySchema, SECOND_MS } from '@releve/core';
 import axios, { AxiosError, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
-import { setOnline } from '../stores/connection';
+import { setOnline } from '@/stores/connection';
 import { ApiError, type ApiFailure } from './failure';
 import { serverUrl } from './serverUrl';
 

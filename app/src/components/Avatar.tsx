@@ -1,8 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { Image, View } from 'react-native';
 import { Avatar as PaperAvatar } from 'react-native-paper';
-import { readFileAsDataUrl } from '../api/files';
-import { corners, lettering, usePalette } from '../theme';
+import { readFileAsDataUrl } from '@/api/files';
+import { corners, textStyles, usePalette } from '@/theme';
 
 interface Props {
   name: string;
@@ -27,7 +27,7 @@ export function Avatar({ name, photoUrl, size = 44 }: Props) {
           size={size}
           label={initial.toUpperCase()}
           color={palette.accent}
-          labelStyle={{ fontFamily: lettering.heading.fontFamily }}
+          labelStyle={{ fontFamily: textStyles.heading.fontFamily }}
           style={{ backgroundColor: palette.tints.accent }}
         />
       ) : (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { corners, space, TOUCH_TARGET, usePalette, type Tone } from '../theme';
+import { corners, space, TOUCH_TARGET, usePalette, type Tone } from '@/theme';
 import { Icon } from './Icon';
 import { IconAction } from './IconAction';
 import type { IconName } from './icons';

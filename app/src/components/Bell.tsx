@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from 'react-native-paper';
-import { useMe } from '../stores/session';
-import { themedStyles } from '../theme';
+import { useMe } from '@/stores/session';
+import { themedStyles } from '@/theme';
 import { IconAction } from './IconAction';
 
 const HIGHEST_SHOWN = 99;
@@ -19,7 +19,7 @@ export function Bell() {
       <IconAction
         icon="bell"
         label={count > 0 ? t('common.bellUnread', { count }) : t('common.bell')}
-        onPress={() => navigation.navigate('Inbox')}
+        onPress={() => navigation.navigate('Notifications')}
       />
       {count > 0 && (
         <View aria-hidden style={styles.corner}>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { corners, space, TOUCH_TARGET, usePalette } from '../theme';
+import { corners, space, TOUCH_TARGET, usePalette } from '@/theme';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Spinner } from './Spinner';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { corners, space, themedStyles } from '../theme';
+import { corners, space, themedStyles } from '@/theme';
 import { Touchable } from './Touchable';
 
 interface Props {

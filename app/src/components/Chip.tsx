@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { corners, space, themedStyles, TOUCH_TARGET } from '../theme';
+import { corners, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { corners, space, themedStyles } from '../theme';
+import { corners, space, themedStyles } from '@/theme';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import { DISCIPLINE_NAMES, type Discipline } from '@releve/core';
-import { useLocale } from '../stores/language';
-import { usePalette, washOf } from '../theme';
+import { useLocale } from '@/stores/language';
+import { usePalette, washOf } from '@/theme';
 import { ColouredPill } from './Pill';
 
 export function DisciplinePill({ discipline }: { discipline: Discipline }) {

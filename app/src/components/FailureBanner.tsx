@@ -1,5 +1,5 @@
-import { failureText } from '../api/failure';
-import { useLocale } from '../stores/language';
+import { failureText } from '@/api/failure';
+import { useLocale } from '@/stores/language';
 import { Banner } from './Banner';
 
 /** Why an action failed, or nothing when it has not. */

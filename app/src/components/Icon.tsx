@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { usePalette, type Ink } from '../theme';
+import { usePalette, type Ink } from '@/theme';
 import { ICONS, type IconName } from './icons';
 
 interface Props {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { corners, TOUCH_TARGET, type Ink } from '../theme';
+import { corners, TOUCH_TARGET, type Ink } from '@/theme';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Touchable } from './Touchable';

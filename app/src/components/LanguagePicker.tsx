@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { chooseLanguage, useLocale } from '../stores/language';
+import { chooseLanguage, useLocale } from '@/stores/language';
 import { Segments } from './Segments';
 
 // Each language goes by its own name, so that its readers can find it from the other.

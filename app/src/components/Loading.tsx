@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme';
+import { space } from '@/theme';
 import { Spinner } from './Spinner';
 
 export function Loading() {

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import { CONTROL_HEIGHT, corners, space, themedStyles, usePalette } from '../theme';
+import { CONTROL_HEIGHT, corners, space, themedStyles, usePalette } from '@/theme';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useOnline } from '../stores/connection';
+import { useOnline } from '@/stores/connection';
 import { Banner } from './Banner';
 
 /** Shows only while the server cannot be reached. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PHONE_WIDTH, space, themedStyles } from '../theme';
+import { PHONE_WIDTH, space, themedStyles } from '@/theme';
 
 interface Props {
   visible: boolean;

@@ -1,12 +1,12 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
+import { pagedQuery } from '@/api/pages';
+import { setOnline } from '@/stores/connection';
 import { heldAnswer, server, timedOut, unreachable } from '../../test/fakeServer';
 import { press, sees } from '../../test/gestures';
 import { renderScreen } from '../../test/render';
 import { lastPage } from '../../test/samples';
-import { pagedQuery } from '../api/pages';
-import { setOnline } from '../stores/connection';
 import { PagedList } from './PagedList';
 import { Text } from './Text';
 

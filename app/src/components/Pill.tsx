@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { corners, space, usePalette, type Tone } from '../theme';
+import { corners, space, usePalette, type Tone } from '@/theme';
 import { Text } from './Text';
 
 export function ColouredPill({ label, colour, ground }: { label: string; colour: string; ground: string }) {

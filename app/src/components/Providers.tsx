@@ -6,9 +6,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { queryClient } from '../api/queryClient';
-import { PHONE_WIDTH, themedStyles, usePalette } from '../theme';
-import { paperThemeOf } from '../theme/libraryThemes';
+import { queryClient } from '@/api/queryClient';
+import { PHONE_WIDTH, themedStyles, usePalette } from '@/theme';
+import { paperThemeOf } from '@/theme/libraryThemes';
 
 /** What every screen expects around it, in a column of a phone's width. */
 export function Providers({ children }: { children: ReactNode }) {

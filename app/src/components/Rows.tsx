@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { CONTROL_HEIGHT, corners, space, themedStyles, type Tone } from '../theme';
+import { CONTROL_HEIGHT, corners, space, themedStyles, type Tone } from '@/theme';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, themedStyles } from '../theme';
+import { space, themedStyles } from '@/theme';
 import { Bell } from './Bell';
 import { IconAction } from './IconAction';
 import { Text } from './Text';

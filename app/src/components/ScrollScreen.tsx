@@ -1,6 +1,6 @@
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { space } from '../theme';
+import { space } from '@/theme';
 import { Screen, useBottomClearance, type ScreenProps } from './Screen';
 
 /** Kept between the caret and the keyboard: the pinned action, and an error or the first suggestions. */

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { corners, space, themedStyles } from '../theme';
+import { corners, space, themedStyles } from '@/theme';
 import { Text } from './Text';
 
 export function SectionTitle({ title, aside }: { title: string; aside?: string }) {

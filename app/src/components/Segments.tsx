@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { corners, space, themedStyles, TOUCH_TARGET } from '../theme';
+import { corners, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { corners, space, themedStyles } from '../theme';
+import { corners, space, themedStyles } from '@/theme';
 import { IconAction } from './IconAction';
 import { Overlay } from './Overlay';
 import { Text } from './Text';

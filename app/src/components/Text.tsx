@@ -1,12 +1,12 @@
 import { Text as NativeText, type TextProps } from 'react-native';
-import { lettering, usePalette, type Ink, type Lettering } from '../theme';
+import { textStyles, usePalette, type Ink, type TextVariant } from '@/theme';
 
 interface Props extends TextProps {
-  variant?: Lettering;
+  variant?: TextVariant;
   ink?: Ink;
 }
 
 export function Text({ variant = 'body', ink = 'text', style, ...props }: Props) {
   const palette = usePalette();
-  return <NativeText {...props} style={[lettering[variant], { color: palette[ink] }, style]} />;
+  return <NativeText {...props} style={[textStyles[variant], { color: palette[ink] }, style]} />;
 }

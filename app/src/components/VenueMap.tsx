@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { z } from 'zod';
-import { corners, usePalette } from '../theme';
+import { corners, usePalette } from '@/theme';
 
 const SPAN_DEGREES = 0.012;
 

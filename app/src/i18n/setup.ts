@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { currentLocale, useLanguage } from '../stores/language';
+import { currentLocale, useLanguage } from '@/stores/language';
 import { declarePageLanguage } from './pageLanguage';
 import { stringsIn, type Strings } from './resources';
 

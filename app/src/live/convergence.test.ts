@@ -1,21 +1,21 @@
 import { compareCards, DAY_MS, HOUR_MS, type Card, type Page, type ServerMessage } from '@releve/core';
 import fc from 'fast-check';
 import { createStore } from 'zustand';
+import { listedCards, type ListQuery } from '@/browse/listReducer';
+import { createListSync, INITIAL_LIST_STATE, RETRY_MS } from '@/browse/listSync';
 import { createReplayer } from '../../test/replayer';
 import { sampleCard } from '../../test/samples';
-import { listedCards, type ListQuery } from './classList';
-import { createListSync, INITIAL_LIST_STATE, RETRY_MS } from './listSync';
 import { openServerLink, SILENCE_LIMIT_MS } from './serverLink';
 
 const NOW = Date.parse('2027-06-14T06:00:00Z');
 const PAGE_SIZE = 2;
-const CLASSES = 7;
+const REQUESTS = 7;
 
 const pick = <Item>(items: Item[], choice: number) => items[choice % items.length];
 
 /** A server, an app and a network that delays, reorders, repeats and loses what passes between them. */
-function createWorld(classes: Card[], openAtFirst: boolean[]) {
-  const rows = classes.map((card, index) => ({ card, open: openAtFirst[index] }));
+function createWorld(requests: Card[], openAtFirst: boolean[]) {
+  const rows = requests.map((card, index) => ({ card, open: openAtFirst[index] }));
   const replayer = createReplayer();
   const store = createStore(() => INITIAL_LIST_STATE);
   let calls: { read: () => Page<Card>; page?: Page<Card>; resolve; reject }[] = [];
@@ -73,7 +73,7 @@ function createWorld(classes: Card[], openAtFirst: boolean[]) {
   }
 
   const steps = {
-    toggleClass(choice: number) {
+    toggleRequest(choice: number) {
       const row = pick(rows, choice);
       row.open = !row.open;
       row.card = { ...row.card, version: row.card.version + 1 };
@@ -154,7 +154,7 @@ const flush = () => new Promise((resolve) => setImmediate(resolve));
 type StepName = keyof ReturnType<typeof createWorld>['steps'];
 
 const STEP_WEIGHTS: Record<StepName, number> = {
-  toggleClass: 10,
+  toggleRequest: 10,
   serverHears: 6,
   serverReads: 6,
   answerArrives: 5,
@@ -178,7 +178,7 @@ const anyStep = fc.tuple(
   fc.nat(59),
 );
 
-const anyClass = fc.record({
+const anyRequest = fc.record({
   discipline: fc.constantFrom('yoga', 'hiit', 'aqua'),
   distanceM: fc.constantFrom(800, 5000, 5001, 29_000, 90_000),
   startsAt: fc.nat(2).map((days) => new Date(NOW + days * DAY_MS + 6 * HOUR_MS).toISOString()),
@@ -186,16 +186,16 @@ const anyClass = fc.record({
 
 test('whatever the interleaving, the settled list equals a fresh fetch', async () => {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
-  const exactly = { minLength: CLASSES, maxLength: CLASSES };
+  const exactly = { minLength: REQUESTS, maxLength: REQUESTS };
 
   await fc.assert(
     fc.asyncProperty(
-      fc.array(anyClass, exactly),
+      fc.array(anyRequest, exactly),
       fc.array(fc.boolean(), exactly),
       fc.array(anyStep, { maxLength: 60, size: 'max' }),
-      async (classes, openAtFirst, steps) => {
+      async (requests, openAtFirst, steps) => {
         jest.setSystemTime(NOW);
-        const cards = classes.map((fields, index) => sampleCard({ ...fields, id: `R${index}`, version: 1 }));
+        const cards = requests.map((fields, index) => sampleCard({ ...fields, id: `R${index}`, version: 1 }));
         const world = createWorld(cards, openAtFirst);
         try {
           world.steps.filter(0);
@@ -210,7 +210,7 @@ test('whatever the interleaving, the settled list equals a fresh fetch', async (
             .filter((card) => !frontier || compareCards(card, frontier) <= 0);
           expect(world.listed()).toEqual(loadedRange);
 
-          for (let page = 0; page < CLASSES && world.list().frontier; page++) {
+          for (let page = 0; page < REQUESTS && world.list().frontier; page++) {
             world.steps.loadMore();
             await flush();
             await world.settle();

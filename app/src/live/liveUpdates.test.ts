@@ -1,23 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CLOSE_UNAUTHENTICATED, HEARTBEAT_MS, SECOND_MS } from '@releve/core';
 import { QueryObserver } from '@tanstack/react-query';
+import { queryClient } from '@/api/queryClient';
+import { changeFilters, useFilters } from '@/browse/filtersStore';
+import { listedCards } from '@/browse/listReducer';
+import { listSync, useBrowseList } from '@/browse/listStore';
+import { POLL_MS, RETRY_MS, SOCKET_PATIENCE_MS } from '@/browse/listSync';
+import { endSession, setMe } from '@/stores/session';
 import { heldAnswer, server, unreachable } from '../../test/fakeServer';
 import { covered, pageOf, pass, posted, stageLiveTests, startLive } from '../../test/liveStage';
 import { signInAs } from '../../test/render';
 import { sampleCard, sampleMe, sampleProfile } from '../../test/samples';
-import { queryClient } from '../api/queryClient';
-import { listSync, useClassList } from '../stores/classList';
-import { changeFilters, useFilters } from '../stores/filters';
-import { endSession, setMe } from '../stores/session';
-import { listedCards } from './classList';
-import { POLL_MS, RETRY_MS, SOCKET_PATIENCE_MS } from './listSync';
 import { SILENCE_LIMIT_MS } from './serverLink';
 
-const classNumber = (number: number, overrides = {}) =>
+const requestNumber = (number: number, overrides = {}) =>
   sampleCard({ id: `R${number}`, startsAt: `2027-06-15T1${number}:00:00.000Z`, ...overrides });
-const [R1, R2, R3, R4] = [1, 2, 3, 4].map((number) => classNumber(number));
+const [R1, R2, R3, R4] = [1, 2, 3, 4].map((number) => requestNumber(number));
 
-const listed = () => listedCards(useClassList.getState().list, new Date()).map(({ id }) => id);
+const listed = () => listedCards(useBrowseList.getState().list, new Date()).map(({ id }) => id);
 const serve = (answer) => server.on('GET /requests', answer);
 const fetches = () => server.calls('GET /requests');
 
@@ -89,7 +89,9 @@ describe('the list', () => {
       changeFilters({ radiusKm });
       await ready();
     }
-    const [near, middle, far] = [1, 20, 80].map((km, index) => classNumber(index, { distanceM: km * 1000 }));
+    const [near, middle, far] = [1, 20, 80].map((km, index) =>
+      requestNumber(index, { distanceM: km * 1000 }),
+    );
     answers[30].give(pageOf([near, middle]));
     await pass();
     answers[100].give(pageOf([near, middle, far]));
@@ -114,10 +116,10 @@ describe('the list', () => {
   test.each([
     ['failed', unreachable(), () => pass(RETRY_MS)],
     ['was cut short by a resync', heldAnswer().answer, () => listSync.resync()],
-  ])('brings a further page whose fetch %s, without being asked again', async (_, setback, recover) => {
+  ])('brings a further page whose fetch %s, without being asked again', async (_, failure, recover) => {
     const serveSecondPage = (answer) =>
       serve(({ params }) => (params.cursor ? answer : pageOf([R1], 'next')));
-    serveSecondPage(setback);
+    serveSecondPage(failure);
     await (await startLive()).connect();
     void listSync.loadMore();
     await pass();
@@ -155,21 +157,21 @@ describe('the list', () => {
     setMe(sampleMe({ profile: sampleProfile({ baseLat: 48.9 }) }));
     await connect();
 
-    expect(useClassList.getState().list.known).toMatchObject([{ id: 'R1', distanceM: 9000 }]);
+    expect(useBrowseList.getState().list.known).toMatchObject([{ id: 'R1', distanceM: 9000 }]);
   });
 
   test('loads and polls where sockets are blocked, until one gets through', async () => {
     serve(pageOf([R1]));
     const { connect } = await startLive();
     await pass(SOCKET_PATIENCE_MS);
-    expect([listed(), useClassList.getState().live]).toEqual([['R1'], false]);
+    expect([listed(), useBrowseList.getState().live]).toEqual([['R1'], false]);
 
     serve(pageOf([R2]));
     await pass(POLL_MS);
     expect(listed()).toEqual(['R2']);
 
     await connect();
-    expect(useClassList.getState().live).toBe(true);
+    expect(useBrowseList.getState().live).toBe(true);
   });
 
   test('tries again by itself after a failure', async () => {
@@ -178,7 +180,7 @@ describe('the list', () => {
     serve(pageOf([R1]));
     await pass(RETRY_MS);
 
-    expect([listed(), useClassList.getState().failure]).toEqual([['R1'], null]);
+    expect([listed(), useBrowseList.getState().failure]).toEqual([['R1'], null]);
   });
 
   test('moves "today" on at midnight at the venues', async () => {
@@ -188,7 +190,7 @@ describe('the list', () => {
     await pass(60 * SECOND_MS);
 
     expect(fetches()[0].params).toMatchObject({ from: '2027-06-14', to: '2027-06-14' });
-    expect(useClassList.getState().list.query).toMatchObject({ from: '2027-06-15', to: '2027-06-15' });
+    expect(useBrowseList.getState().list.query).toMatchObject({ from: '2027-06-15', to: '2027-06-15' });
   });
 });
 
@@ -210,7 +212,7 @@ describe('the socket', () => {
   test("refetches one's own lists for one's own news, and never for strangers' classes", async () => {
     const { say } = await liveWith(R1);
     const queryFn = jest.fn(async () => []);
-    const unsubscribe = new QueryObserver(queryClient, { queryKey: ['classes', 'mine'], queryFn }).subscribe(
+    const unsubscribe = new QueryObserver(queryClient, { queryKey: ['requests', 'mine'], queryFn }).subscribe(
       () => {},
     );
     const callCounts = () => [queryFn.mock.calls.length, server.calls('GET /me').length, fetches().length];

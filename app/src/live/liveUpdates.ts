@@ -1,18 +1,18 @@
 import { dayIn, SECOND_MS, type Profile } from '@releve/core';
 import throttle from 'lodash.throttle';
 import { AppState } from 'react-native';
-import { renewTokens } from '../api/client';
-import { listSync, readStoredCards, storeCards, useClassList } from '../stores/classList';
-import { runClock, useClock } from '../stores/clock';
-import { useConnection } from '../stores/connection';
-import { readStoredFilters, useFilters } from '../stores/filters';
-import { useSession } from '../stores/session';
-import { queryFor } from './filters';
-import { POLL_MS } from './listSync';
+import { renewTokens } from '@/api/client';
+import { queryFor } from '@/browse/filters';
+import { readStoredFilters, useFilters } from '@/browse/filtersStore';
+import { listSync, readStoredCards, storeCards, useBrowseList } from '@/browse/listStore';
+import { POLL_MS } from '@/browse/listSync';
+import { refetchEverything } from '@/requests/queries';
+import { runClock, useClock } from '@/stores/clock';
+import { useConnection } from '@/stores/connection';
+import { useSession } from '@/stores/session';
 import { routeMessage } from './routeMessage';
 import { openServerLink } from './serverLink';
 import type { OpenSocket } from './socket';
-import { refetchEverything } from './staleData';
 
 const baseOf = (profile: Profile | null | undefined) => [profile?.baseLat, profile?.baseLng].join();
 
@@ -33,7 +33,7 @@ export function startLiveUpdates(openSocket: OpenSocket) {
     const profile = useSession.getState().me?.profile;
     if (phase !== 'running' || !profile) return;
     const query = queryFor(useFilters.getState(), profile.radiusKm, dayIn(new Date(), profile.timeZone));
-    if (JSON.stringify(query) === JSON.stringify(useClassList.getState().list.query)) return;
+    if (JSON.stringify(query) === JSON.stringify(useBrowseList.getState().list.query)) return;
     link.watch(query.radiusKm);
     listSync.setQuery(query);
   }
@@ -54,7 +54,7 @@ export function startLiveUpdates(openSocket: OpenSocket) {
 
   const storeCardsSoon = throttle(storeCards, SECOND_MS);
   const polling = setInterval(() => {
-    if (!useClassList.getState().live) refetchEverything();
+    if (!useBrowseList.getState().live) refetchEverything();
   }, POLL_MS);
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
@@ -65,7 +65,7 @@ export function startLiveUpdates(openSocket: OpenSocket) {
     runClock(),
     useClock.subscribe(followFilters),
     useFilters.subscribe(followFilters),
-    useClassList.subscribe(({ answered }) => answered && storeCardsSoon()),
+    useBrowseList.subscribe(({ answered }) => answered && storeCardsSoon()),
     useConnection.subscribe(({ online }, before) => {
       if (online && !before.online) catchUp();
     }),

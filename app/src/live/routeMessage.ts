@@ -1,9 +1,9 @@
 import type { ServerMessage } from '@releve/core';
-import { refreshNotices } from '../api/notices';
-import { fetchAnew } from '../api/queryClient';
-import { deliverLocally } from '../notifications/localChannel';
-import { listSync } from '../stores/classList';
-import { detailKey, refetchOwnAffairs } from './staleData';
+import { refreshNotifications } from '@/api/notifications';
+import { fetchAnew } from '@/api/queryClient';
+import { listSync } from '@/browse/listStore';
+import { deliverLocally } from '@/notifications/localChannel';
+import { detailKey, refetchMeAndRequests } from '@/requests/queries';
 
 /**
  * A request event costs a call only when that class's detail is open. One's own classes are refetched on
@@ -25,10 +25,10 @@ export function routeMessage(message: ServerMessage) {
       break;
     case 'notification.new':
       deliverLocally(message.notification);
-      void refreshNotices();
+      void refreshNotifications();
       break;
     case 'me.changed':
-      refetchOwnAffairs();
+      refetchMeAndRequests();
       break;
     case 'review.changed':
       void fetchAnew(['review']);

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { serverUrl } from '../api/serverUrl';
+import { serverUrl } from '@/api/serverUrl';
 import { startLiveUpdates } from './liveUpdates';
 import { openServerSocket } from './socket';
 

@@ -2,18 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { AvailabilityScreen } from '../screens/Availability/AvailabilityScreen';
-import { CertificationNewScreen } from '../screens/Certifications/CertificationNewScreen';
-import { CertificationsScreen } from '../screens/Certifications/CertificationsScreen';
-import { InboxScreen } from '../screens/Inbox/InboxScreen';
-import { ProfileEditScreen } from '../screens/Profile/ProfileEditScreen';
-import { RequestScreen } from '../screens/Request/RequestScreen';
-import { ReviewDocumentScreen } from '../screens/Review/ReviewDocumentScreen';
-import { ReviewQueueScreen } from '../screens/Review/ReviewQueueScreen';
-import { CreditsScreen } from '../screens/Settings/CreditsScreen';
-import { PasswordScreen } from '../screens/Settings/PasswordScreen';
+import { AvailabilityScreen } from '@/screens/Availability/AvailabilityScreen';
+import { CertificationNewScreen } from '@/screens/Certifications/CertificationNewScreen';
+import { CertificationsScreen } from '@/screens/Certifications/CertificationsScreen';
+import { NotificationsScreen } from '@/screens/Notifications/NotificationsScreen';
+import { ProfileEditScreen } from '@/screens/Profile/ProfileEditScreen';
+import { RequestScreen } from '@/screens/Request/RequestScreen';
+import { ReviewDocumentScreen } from '@/screens/Review/ReviewDocumentScreen';
+import { ReviewQueueScreen } from '@/screens/Review/ReviewQueueScreen';
+import { CreditsScreen } from '@/screens/Settings/CreditsScreen';
+import { PasswordScreen } from '@/screens/Settings/PasswordScreen';
+import { HIDDEN_SCREEN_STYLE } from './hiddenScreenStyle';
 import { MainTabs } from './MainTabs';
-import { OUT_OF_REACH } from './outOfReach';
 import type { StackRoutes } from './routes';
 
 const Stack = createStackNavigator<StackRoutes>();
@@ -27,7 +27,7 @@ const SCREEN_OPTIONS = {
 };
 
 function Scene({ children }: { children: ReactNode }) {
-  return <View style={[{ flex: 1 }, !useIsFocused() && OUT_OF_REACH]}>{children}</View>;
+  return <View style={[{ flex: 1 }, !useIsFocused() && HIDDEN_SCREEN_STYLE]}>{children}</View>;
 }
 
 export function AccountStack() {
@@ -38,7 +38,7 @@ export function AccountStack() {
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Request" component={RequestScreen} />
-      <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
       <Stack.Screen name="Certifications" component={CertificationsScreen} />
       <Stack.Screen name="CertificationNew" component={CertificationNewScreen} />

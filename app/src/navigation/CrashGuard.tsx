@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { Component, type ReactNode } from 'react';
-import { Blank } from '../components/Blank';
-import { Button } from '../components/Button';
+import { Button } from '@/components/Button';
+import { EmptyView } from '@/components/EmptyView';
 
 /** A fault in drawing a screen offers a fresh start instead of closing the app. */
 export class CrashGuard extends Component<{ children: ReactNode }> {
@@ -12,9 +12,9 @@ export class CrashGuard extends Component<{ children: ReactNode }> {
   override render() {
     if (!this.state.hasCrashed) return this.props.children;
     return (
-      <Blank icon="warning" title={t('common.crashed')}>
+      <EmptyView icon="warning" title={t('common.crashed')}>
         <Button label={t('common.retry')} onPress={() => this.setState({ hasCrashed: false })} />
-      </Blank>
+      </EmptyView>
     );
   }
 }

@@ -4,11 +4,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Icon } from '../components/Icon';
-import type { IconName } from '../components/icons';
-import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
-import { corners, space, themedStyles, TOUCH_TARGET, usePalette } from '../theme';
+import { Icon } from '@/components/Icon';
+import type { IconName } from '@/components/icons';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { corners, space, themedStyles, TOUCH_TARGET, usePalette } from '@/theme';
 import type { TabRoutes } from './routes';
 
 const TABS: { name: keyof TabRoutes; icon: IconName }[] = [

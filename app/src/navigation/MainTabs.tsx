@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { BrowseScreen } from '../screens/Browse/BrowseScreen';
-import { MyCoversScreen } from '../screens/MyClasses/MyCoversScreen';
-import { MyRequestsScreen } from '../screens/MyClasses/MyRequestsScreen';
-import { PostScreen } from '../screens/Post/PostScreen';
-import { SettingsTab } from '../screens/Settings/SettingsTab';
-import { useSession } from '../stores/session';
+import { BrowseScreen } from '@/screens/Browse/BrowseScreen';
+import { MyCoversScreen } from '@/screens/MyRequests/MyCoversScreen';
+import { MyRequestsScreen } from '@/screens/MyRequests/MyRequestsScreen';
+import { PostScreen } from '@/screens/Post/PostScreen';
+import { SettingsTab } from '@/screens/Settings/SettingsTab';
+import { useSession } from '@/stores/session';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabRoutes } from './routes';
 import { TabScene } from './TabScene';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Blank } from '../components/Blank';
-import { Button } from '../components/Button';
-import { Screen } from '../components/Screen';
+import { Button } from '@/components/Button';
+import { EmptyView } from '@/components/EmptyView';
+import { Screen } from '@/components/Screen';
 import type { TabRoutes } from './routes';
 
 /** What an instructor's tab shows to a reviewer who has no profile. */
@@ -11,9 +11,9 @@ export function ProfileNeeded({ tab }: { tab: keyof TabRoutes }) {
   const navigation = useNavigation();
   return (
     <Screen title={t(`tabs.${tab}`)}>
-      <Blank icon="person" title={t('common.profileNeeded')} message={t('common.profileNeededHint')}>
+      <EmptyView icon="person" title={t('common.profileNeeded')} message={t('common.profileNeededHint')}>
         <Button label={t('common.createProfile')} onPress={() => navigation.navigate('ProfileEdit')} />
-      </Blank>
+      </EmptyView>
     </Screen>
   );
 }

@@ -1,12 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useLiveUpdates } from '../live/useLiveUpdates';
-import { AlertBanner } from '../notifications/AlertBanner';
-import { usePalette } from '../theme';
-import { navigationThemeOf } from '../theme/libraryThemes';
+import { useLiveUpdates } from '@/live/useLiveUpdates';
+import { NotificationBanner } from '@/notifications/NotificationBanner';
+import { usePalette } from '@/theme';
+import { navigationThemeOf } from '@/theme/libraryThemes';
+import { navigationRef } from '@/utils/navigationRef';
 import { AccountStack } from './AccountStack';
 import { linking } from './linking';
-import { navigationRef } from './navigationRef';
 
 const PAGE_TITLE = { formatter: () => 'Relève' };
 
@@ -18,7 +18,7 @@ export function SignedIn() {
   return (
     <NavigationContainer ref={navigationRef} theme={theme} linking={linking} documentTitle={PAGE_TITLE}>
       <AccountStack />
-      <AlertBanner />
+      <NotificationBanner />
     </NavigationContainer>
   );
 }

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMe } from '../stores/session';
-import { OUT_OF_REACH } from './outOfReach';
+import { useMe } from '@/stores/session';
+import { HIDDEN_SCREEN_STYLE } from './hiddenScreenStyle';
 import { ProfileNeeded } from './ProfileNeeded';
 import type { TabRoutes } from './routes';
 
@@ -11,7 +11,7 @@ export function TabScene({ tab, children }: { tab: keyof TabRoutes; children: Re
   const isFocused = useIsFocused();
   const { profile } = useMe();
   return (
-    <View style={[styles.scene, !isFocused && OUT_OF_REACH]}>
+    <View style={[styles.scene, !isFocused && HIDDEN_SCREEN_STYLE]}>
       {profile || tab === 'Settings' ? children : <ProfileNeeded tab={tab} />}
     </View>
   );

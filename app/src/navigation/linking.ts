@@ -1,9 +1,9 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { APP_PATH, REQUEST_SEGMENTS, requestPagePath } from '@releve/core';
 import { getLinkingURL } from 'expo-linking';
-import { onSignOut } from '../stores/session';
+import { onSignOut } from '@/stores/session';
+import { navigationRef } from '@/utils/navigationRef';
 import { forgetLink } from './forgetLink';
-import { navigationRef } from './navigationRef';
 import type { StackRoutes } from './routes';
 
 const segmentNamed = (name: string) => REQUEST_SEGMENTS.find((segment) => segment === name);
@@ -27,7 +27,7 @@ export const linking: LinkingOptions<StackRoutes> = {
         },
       },
       Request: requestPagePath(':id').slice(APP_PATH.length),
-      Inbox: 'notifications',
+      Notifications: 'notifications',
       ProfileEdit: 'profile',
       Certifications: 'certifications',
       CertificationNew: 'certifications/new',

@@ -16,7 +16,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Request: { id: string };
-  Inbox: undefined;
+  Notifications: undefined;
   ProfileEdit: undefined;
   Certifications: undefined;
   /** `replacedId` names a certification to renew or send again, from which to fill the form. */

@@ -1,8 +1,8 @@
-import type { Notice } from '@releve/core';
+import type { Notification } from '@releve/core';
 import { askForBannersOnce } from './permission';
 import type { PushChannel } from './pushChannel';
 
-const listeners = new Set<(notice: Notice) => void>();
+const listeners = new Set<(notification: Notification) => void>();
 
 /** Its alerts come from the app's own socket, so it hears them only while the app runs. */
 export const localChannel: PushChannel = {
@@ -13,6 +13,6 @@ export const localChannel: PushChannel = {
   },
 };
 
-export function deliverLocally(notice: Notice) {
-  for (const listener of listeners) listener(notice);
+export function deliverLocally(notification: Notification) {
+  for (const listener of listeners) listener(notification);
 }

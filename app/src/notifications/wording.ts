@@ -1,10 +1,10 @@
-import { dayText, DISCIPLINE_NAMES, payText, type Locale, type Notice } from '@releve/core';
+import { dayText, DISCIPLINE_NAMES, payText, type Locale, type Notification } from '@releve/core';
 import { t } from 'i18next';
-import { classLine } from '../utils/classText';
+import { requestLine } from '@/utils/requestText';
 
-export function noticeWording({ kind, request, certification }: Notice, locale: Locale) {
+export function notificationWording({ kind, request, certification }: Notification, locale: Locale) {
   if (kind !== 'certification_reviewed' && kind !== 'certification_expiring') {
-    const parts = request ? [classLine(request, locale)] : [];
+    const parts = request ? [requestLine(request, locale)] : [];
     if (request && kind === 'new_nearby') parts.push(payText(request.payCents, locale));
     return { title: t(`alerts.titles.${kind}`), body: parts.join(' · ') };
   }

@@ -1,4 +1,4 @@
-export * from './lettering';
+export * from './textStyles';
 export * from './metrics';
 export * from './palettes';
 export * from './usePalette';

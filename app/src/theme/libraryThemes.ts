@@ -1,7 +1,7 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
-import { lettering } from './lettering';
 import type { Palette } from './palettes';
+import { textStyles } from './textStyles';
 
 // Each font file holds one weight, and asking for another makes Android fall back to the system's font.
 const asBundled = { fontWeight: 'normal', letterSpacing: 0 } as const;
@@ -12,9 +12,9 @@ export function paperThemeOf(palette: Palette): MD3Theme {
     ...base,
     fonts: configureFonts({
       config: {
-        bodyLarge: { ...lettering.body, ...asBundled },
-        labelLarge: { ...lettering.label, ...asBundled },
-        labelSmall: { ...lettering.label, ...asBundled },
+        bodyLarge: { ...textStyles.body, ...asBundled },
+        labelLarge: { ...textStyles.label, ...asBundled },
+        labelSmall: { ...textStyles.label, ...asBundled },
       },
     }),
     colors: {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../components/Button';
-import { InputFrame, type InputProps } from '../components/form/InputFrame';
-import { Icon } from '../components/Icon';
-import { Spinner } from '../components/Spinner';
-import { Text } from '../components/Text';
-import { space } from '../theme';
+import type { Upload } from '@/api/upload';
+import { Button } from '@/components/Button';
+import { InputFrame, type InputProps } from '@/components/form/InputFrame';
+import { Icon } from '@/components/Icon';
+import { Spinner } from '@/components/Spinner';
+import { Text } from '@/components/Text';
+import { space } from '@/theme';
 import { pickDocument, pickPhoto } from './pickers';
-import type { Upload } from './upload';
 import { usePicking } from './usePicking';
 
 export function DocumentInput({ value, onChange, error, ...frame }: InputProps<Upload | null, Upload>) {

@@ -4,15 +4,15 @@ import { Image } from 'expo-image';
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { downloadDocument } from '../api/certifications';
-import { Banner } from '../components/Banner';
-import { Blank } from '../components/Blank';
-import { Button } from '../components/Button';
-import { Failure } from '../components/Failure';
-import { Loading } from '../components/Loading';
-import { corners, themedStyles } from '../theme';
+import { downloadDocument } from '@/api/certifications';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { EmptyView } from '@/components/EmptyView';
+import { Failure } from '@/components/Failure';
+import { Loading } from '@/components/Loading';
+import { corners, themedStyles } from '@/theme';
 import { discardCopy, keepCopy } from './localCopy';
-import { viewer } from './viewer';
+import { documentViewer } from './documentViewer';
 
 type Props = Pick<Certification, 'fileUrl' | 'fileType'>;
 
@@ -36,7 +36,7 @@ export function DocumentView(file: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { data: uri, error, isFetching, refetch } = useLocalCopy(file);
-  const { Frame, openOutside } = viewer;
+  const { Frame, openOutside } = documentViewer;
   const opening = useMutation({ mutationFn: openOutside });
   if (uri === undefined) return isFetching ? <Loading /> : <Failure error={error} onRetry={refetch} />;
 
@@ -58,7 +58,7 @@ export function DocumentView(file: Props) {
           <Frame uri={uri} label={label} />
         </View>
       ) : (
-        <Blank icon="document" title={t('uploads.opensElsewhere')} />
+        <EmptyView icon="document" title={t('uploads.opensElsewhere')} />
       )}
       {openOutside && (
         <Button

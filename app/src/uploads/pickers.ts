@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import type { PickedAsset } from './upload';
+import type { PickedAsset } from '@/api/upload';
 
 /** Opens a system picker, which needs no permission. Null when the user backs out. */
 export type Picker = () => Promise<PickedAsset | null>;

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import type { PickedAsset, Upload } from './upload';
+import type { PickedAsset, Upload } from '@/api/upload';
 
 /** Enough to read the small print of an A4 page. */
 const LONGEST_SIDE = 2400;

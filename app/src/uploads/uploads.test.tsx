@@ -1,6 +1,7 @@
 import { LIMITS, MINUTE_MS } from '@releve/core';
 import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { sendUpload } from '@/api/sendUpload';
 import { server } from '../../test/fakeServer';
 import { offerDocument, offerPhoto, partsOf } from '../../test/files';
 import { press } from '../../test/gestures';
@@ -8,7 +9,6 @@ import { renderScreen, signInAs } from '../../test/render';
 import { DocumentInput } from './DocumentInput';
 import { pickDocument } from './pickers';
 import { prepareUpload } from './prepareUpload';
-import { sendUpload } from './sendUpload';
 
 async function choose(button) {
   const onChange = jest.fn();

@@ -1,9 +1,9 @@
 import { LIMITS } from '@releve/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import type { Upload } from '@/api/upload';
 import type { Picker } from './pickers';
 import { prepareUpload } from './prepareUpload';
-import type { Upload } from './upload';
 
 const fits = (upload: Upload) => upload.size <= LIMITS.fileBytes;
 

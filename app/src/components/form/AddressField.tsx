@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { space, TOUCH_TARGET } from '../../theme';
+import { space, TOUCH_TARGET } from '@/theme';
 import { Icon } from '../Icon';
 import { RowGroup } from '../Rows';
 import { Text } from '../Text';

@@ -1,6 +1,6 @@
 import { DISCIPLINE_NAMES, DISCIPLINES, type Discipline } from '@releve/core';
 import { View } from 'react-native';
-import { useLocale } from '../../stores/language';
+import { useLocale } from '@/stores/language';
 import { Chip, ChipRow } from '../Chip';
 import { InputFrame, type InputProps } from './InputFrame';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
+import { space } from '@/theme';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
 

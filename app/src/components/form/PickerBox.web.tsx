@@ -1,4 +1,4 @@
-import { lettering, usePalette } from '../../theme';
+import { textStyles, usePalette } from '@/theme';
 import { pickerBoxStyle, type PickerBoxProps } from './pickerShape';
 
 export function PickerBox({ mode, label, onChange, invalid, ...range }: PickerBoxProps) {
@@ -15,8 +15,8 @@ export function PickerBox({ mode, label, onChange, invalid, ...range }: PickerBo
         width: '100%',
         boxSizing: 'border-box',
         borderStyle: 'solid',
-        fontFamily: lettering.body.fontFamily,
-        fontSize: lettering.body.fontSize,
+        fontFamily: textStyles.body.fontFamily,
+        fontSize: textStyles.body.fontSize,
         color: palette.text,
         colorScheme: palette.isDark ? 'dark' : 'light',
       }}

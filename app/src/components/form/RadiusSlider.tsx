@@ -3,7 +3,7 @@ import { LIMITS } from '@releve/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { TOUCH_TARGET, usePalette } from '../../theme';
+import { TOUCH_TARGET, usePalette } from '@/theme';
 import { Chip, ChipRow } from '../Chip';
 import { InputFrame, type InputProps } from './InputFrame';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
-import { UploadProgress } from '../../uploads/UploadProgress';
+import { space } from '@/theme';
 import { FailureBanner } from '../FailureBanner';
 import { MainButton } from '../MainButton';
 import { OfflineBanner } from '../OfflineBanner';
 import { CheckFields } from './CheckFields';
+import { UploadProgress } from './UploadProgress';
 import type { Submission } from './useSubmission';
 
 interface Props {

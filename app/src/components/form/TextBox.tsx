@@ -2,7 +2,7 @@ import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { CONTROL_HEIGHT, corners, space, TOUCH_TARGET, usePalette } from '../../theme';
+import { CONTROL_HEIGHT, corners, space, TOUCH_TARGET, usePalette } from '@/theme';
 import { IconAction } from '../IconAction';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'label' | 'error' | 'ref' | 'theme'> {

@@ -1,4 +1,4 @@
-import { CONTROL_HEIGHT, corners, space, type Palette } from '../../theme';
+import { CONTROL_HEIGHT, corners, space, type Palette } from '@/theme';
 
 /** A day or a time of day, in the text that HTML's inputs use: `2027-06-30`, `18:00`, or empty. */
 export interface PickerBoxProps {

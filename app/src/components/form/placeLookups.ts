@@ -1,7 +1,7 @@
 import type { Place } from '@releve/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { resolvePlace, suggestPlaces } from '../../api/places';
+import { resolvePlace, suggestPlaces } from '@/api/places';
 import { addressFaultOf, searchTextSchema } from './typedAddress';
 
 const PAUSE_MS = 250;

@@ -1,5 +1,5 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-import { failureOf } from '../../api/failure';
+import { failureOf } from '@/api/failure';
 
 /**
  * Puts the server's refusals beside the fields that they name; `renamed` maps the API's names to the form's.

@@ -1,7 +1,7 @@
 import { resolveQuerySchema, type Place } from '@releve/core';
 import { z } from 'zod';
-import { refusalCodeOf } from '../../api/failure';
-import { resolvePlace } from '../../api/places';
+import { refusalCodeOf } from '@/api/failure';
+import { resolvePlace } from '@/api/places';
 
 /** Why the server could not place a text, if that is what this error says. */
 export function addressFaultOf(error: unknown) {

@@ -1,7 +1,7 @@
 import type { Availability } from '@releve/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkRow } from '../../components/Rows';
+import { LinkRow } from '@/components/Rows';
 import { DaySheet } from './DaySheet';
 import { extentOf, hoursOn, nameKeyOf, rangeText, type Weekday } from './week';
 

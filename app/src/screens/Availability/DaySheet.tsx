@@ -1,17 +1,17 @@
 import { LIMITS, MINUTES_PER_DAY, type Availability } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Chip, ChipRow } from '../../components/Chip';
-import { Field } from '../../components/form/Field';
-import { InputFrame } from '../../components/form/InputFrame';
-import { SubmitBar } from '../../components/form/SubmitBar';
-import { TimeInput } from '../../components/form/TimeInput';
-import { IconAction } from '../../components/IconAction';
-import { Segments } from '../../components/Segments';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { space } from '../../theme';
+import { Button } from '@/components/Button';
+import { Chip, ChipRow } from '@/components/Chip';
+import { Field } from '@/components/form/Field';
+import { InputFrame } from '@/components/form/InputFrame';
+import { SubmitBar } from '@/components/form/SubmitBar';
+import { TimeInput } from '@/components/form/TimeInput';
+import { IconAction } from '@/components/IconAction';
+import { Segments } from '@/components/Segments';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { space } from '@/theme';
 import { useDayForm } from './useDayForm';
 import { extentOf, EXTENTS, nameKeyOf, WEEK, type Weekday } from './week';
 

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { Pill } from '../../components/Pill';
-import { Remark } from '../../components/Remark';
-import { Text } from '../../components/Text';
-import type { ListedCard } from '../../live/classList';
-import type { ReadingView } from '../../live/readingView';
-import { useSession } from '../../stores/session';
-import { corners, space, themedStyles } from '../../theme';
-import { ClassCard } from '../Request/ClassCard';
-import { obstacleTo } from '../Request/obstacle';
+import type { ListedCard } from '@/browse/listReducer';
+import type { ReadingView } from '@/browse/readingView';
+import { IconNote } from '@/components/IconNote';
+import { Pill } from '@/components/Pill';
+import { Text } from '@/components/Text';
+import { claimBlockerFor } from '@/requests/claimBlocker';
+import { RequestCard } from '@/requests/RequestCard';
+import { useSession } from '@/stores/session';
+import { corners, space, themedStyles } from '@/theme';
 
 const SLIDE = { points: 48, ms: 320 };
 
@@ -33,15 +33,15 @@ export const BrowseCard = memo(function BrowseCard({ card, view }: { card: Liste
   const { t } = useTranslation();
   const styles = useStyles();
   const isNew = useStore(view.store, ({ marked }) => marked.has(card.id));
-  const obstacle = useSession(({ me }) => me && obstacleTo(card, me, new Date())?.kind);
+  const blocker = useSession(({ me }) => me && claimBlockerFor(card, me, new Date())?.kind);
   const slide = useSlideIn(card.id, isNew);
 
   return (
     <Animated.View style={slide}>
-      <ClassCard
+      <RequestCard
         card={card}
         status={card.mine && <Pill label={t('request.brief.own')} />}
-        remark={obstacle && <Remark icon="blocked" ink="muted" text={t(`request.brief.${obstacle}`)} />}
+        note={blocker && <IconNote icon="blocked" ink="muted" text={t(`request.brief.${blocker}`)} />}
       />
       {isNew && (
         <View style={styles.ring}>

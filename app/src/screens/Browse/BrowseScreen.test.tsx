@@ -1,20 +1,20 @@
 import { MINUTE_MS, SECOND_MS } from '@releve/core';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { RETRY_MS, SOCKET_PATIENCE_MS } from '@/browse/listSync';
 import { heldAnswer, server, timedOut, unreachable } from '../../../test/fakeServer';
 import { covered, pageOf, pass, posted, stageLiveTests, startLive } from '../../../test/liveStage';
 import { renderScreen } from '../../../test/render';
 import { sampleCard, sampleCertification, sampleMe, sampleProfile } from '../../../test/samples';
-import { RETRY_MS, SOCKET_PATIENCE_MS } from '../../live/listSync';
 import { BrowseScreen } from './BrowseScreen';
 
 const EMPTY = 'No classes to cover nearby right now';
 const OFFLINE = 'Offline – may be outdated';
 
-const classAt = (venueName: string, startsAt: string, overrides = {}) =>
+const requestAt = (venueName: string, startsAt: string, overrides = {}) =>
   sampleCard({ id: venueName, venueName, startsAt, ...overrides });
-const TONIGHT = classAt('Studio One', '2027-06-14T16:00:00Z');
-const TOMORROW = classAt('Studio Two', '2027-06-15T16:00:00Z');
+const TONIGHT = requestAt('Studio One', '2027-06-14T16:00:00Z');
+const TOMORROW = requestAt('Studio Two', '2027-06-15T16:00:00Z');
 
 const serve = (answer) => server.on('GET /requests', answer);
 const lastParams = () => server.calls('GET /requests').at(-1).params;
@@ -42,7 +42,7 @@ test('shows placeholders, then each class in its day, and opens the one tapped',
   expect(screen.queryByText(EMPTY)).toBeNull();
 
   page.give(
-    pageOf([TONIGHT, TOMORROW, classAt('Studio Three', '2027-06-17T06:30:00Z', { precision: 'town' })]),
+    pageOf([TONIGHT, TOMORROW, requestAt('Studio Three', '2027-06-17T06:30:00Z', { precision: 'town' })]),
   );
   await pass();
   for (const title of ['Today', 'Tomorrow', 'Thursday 17 June', 'Live'])
@@ -94,7 +94,7 @@ test("survives a row's size being reported after the list has shrunk", async () 
 });
 
 test('drops a class when it starts', async () => {
-  const soon = classAt('Studio Soon', '2027-06-14T08:01:00Z');
+  const soon = requestAt('Studio Soon', '2027-06-14T08:01:00Z');
   await browse(pageOf([soon]));
   expect(card('Studio Soon')).toBeTruthy();
   await pass(MINUTE_MS);
@@ -106,7 +106,7 @@ test("files and filters a class under its venue's day", async () => {
   await tap('button', 'Filters');
   await tap('radio', 'Tomorrow');
   await tap('button', 'Show classes');
-  await say(posted(classAt('Studio Late', '2027-06-14T22:30:00Z')), posted(TONIGHT));
+  await say(posted(requestAt('Studio Late', '2027-06-14T22:30:00Z')), posted(TONIGHT));
 
   expect(lastParams()).toMatchObject({ from: '2027-06-15', to: '2027-06-15' });
   expect(within(card('Studio Late')).getByText('Tue 15 Jun · 00:30–01:30')).toBeTruthy();
@@ -126,8 +126,8 @@ test('filters govern the fetch, the socket and live cards alike, and reset in on
 
   await say(
     posted(TONIGHT),
-    posted(classAt('Pool Far', TONIGHT.startsAt, { discipline: 'aqua', distanceM: 5001 })),
-    posted(classAt('Pool Near', TONIGHT.startsAt, { discipline: 'aqua', distanceM: 5000 })),
+    posted(requestAt('Pool Far', TONIGHT.startsAt, { discipline: 'aqua', distanceM: 5001 })),
+    posted(requestAt('Pool Near', TONIGHT.startsAt, { discipline: 'aqua', distanceM: 5000 })),
   );
   expect(screen.getAllByTestId('class-card')).toEqual([card('Pool Near')]);
 

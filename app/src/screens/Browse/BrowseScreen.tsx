@@ -4,33 +4,33 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { failureText } from '../../api/failure';
-import { refreshMe } from '../../api/session';
-import { Banner } from '../../components/Banner';
-import { IconAction } from '../../components/IconAction';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { Remark } from '../../components/Remark';
-import { Screen } from '../../components/Screen';
-import { POLL_MS } from '../../live/listSync';
-import type { ReadingView } from '../../live/readingView';
-import { listSync, useClassList } from '../../stores/classList';
-import { useOnline } from '../../stores/connection';
-import { space } from '../../theme';
-import { VerificationBanner } from '../Certifications/VerificationBanner';
-import { ClassFeed } from './ClassFeed';
+import { failureText } from '@/api/failure';
+import { refreshMe } from '@/api/session';
+import { listSync, useBrowseList } from '@/browse/listStore';
+import { POLL_MS } from '@/browse/listSync';
+import type { ReadingView } from '@/browse/readingView';
+import { VerificationBanner } from '@/certifications/VerificationBanner';
+import { Banner } from '@/components/Banner';
+import { IconAction } from '@/components/IconAction';
+import { IconNote } from '@/components/IconNote';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { Screen } from '@/components/Screen';
+import { useOnline } from '@/stores/connection';
+import { space } from '@/theme';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 import { GreetingCard } from './GreetingCard';
+import { RequestFeed } from './RequestFeed';
 import { useReadingView } from './useReadingView';
 
 function Head({ view, onEditFilters }: { view: ReadingView; onEditFilters: () => void }) {
   const { t } = useTranslation();
-  const isPolled = useClassList(({ answered, live, failure }) => answered && !live && !failure);
+  const isPolled = useBrowseList(({ answered, live, failure }) => answered && !live && !failure);
   return (
     <View style={styles.head}>
       <GreetingCard view={view} />
       {isPolled && (
-        <Remark icon="info" ink="muted" text={t('browse.notLiveHint', { seconds: POLL_MS / SECOND_MS })} />
+        <IconNote icon="info" ink="muted" text={t('browse.notLiveHint', { seconds: POLL_MS / SECOND_MS })} />
       )}
       <VerificationBanner />
       <FilterChips onEdit={onEditFilters} />
@@ -42,7 +42,7 @@ export function BrowseScreen() {
   const { t } = useTranslation();
   const view = useReadingView();
   const online = useOnline();
-  const failure = useClassList((state) => state.failure);
+  const failure = useBrowseList((state) => state.failure);
   const hasCards = useStore(view.store, ({ shown }) => shown.length > 0);
   const [isFiltering, setFiltering] = useState(false);
   const [isRefreshing, setRefreshing] = useState(false);
@@ -57,7 +57,7 @@ export function BrowseScreen() {
   // Without a socket, nothing else would bring in what was just done on another screen.
   useFocusEffect(
     useCallback(() => {
-      if (!useClassList.getState().live) void listSync.resync();
+      if (!useBrowseList.getState().live) void listSync.resync();
     }, []),
   );
 
@@ -81,7 +81,7 @@ export function BrowseScreen() {
           )}
         </View>
       )}
-      <ClassFeed view={view} head={head} isRefreshing={isRefreshing} onRefresh={refresh} />
+      <RequestFeed view={view} head={head} isRefreshing={isRefreshing} onRefresh={refresh} />
       <FilterSheet visible={isFiltering} onDismiss={() => setFiltering(false)} />
     </Screen>
   );

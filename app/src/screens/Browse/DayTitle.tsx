@@ -1,10 +1,10 @@
 import { dayText, shiftDay } from '@releve/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionTitle } from '../../components/SectionTitle';
-import { useToday } from '../../stores/clock';
-import { useLocale } from '../../stores/language';
-import { capitalised } from '../../utils/classText';
+import { SectionTitle } from '@/components/SectionTitle';
+import { useToday } from '@/stores/clock';
+import { useLocale } from '@/stores/language';
+import { capitalised } from '@/utils/requestText';
 import { figureText, type DayRow } from './rows';
 
 export const DayTitle = memo(function DayTitle({ day, count, isPartial }: Omit<DayRow, 'type' | 'key'>) {

@@ -1,10 +1,10 @@
 import { dayText, DISCIPLINE_NAMES } from '@releve/core';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Chip, ChipRow } from '../../components/Chip';
-import { hasFilters, NO_FILTERS } from '../../live/filters';
-import { changeFilters, useFilters } from '../../stores/filters';
-import { useLocale } from '../../stores/language';
+import { hasFilters, NO_FILTERS } from '@/browse/filters';
+import { changeFilters, useFilters } from '@/browse/filtersStore';
+import { Button } from '@/components/Button';
+import { Chip, ChipRow } from '@/components/Chip';
+import { useLocale } from '@/stores/language';
 import { useProfile } from './useProfile';
 
 /** An active filter is lit and leaves on a tap; an idle one opens the filters. */

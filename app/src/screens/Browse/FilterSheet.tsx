@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../components/Chip';
-import { DayInput } from '../../components/form/DayInput';
-import { DisciplinePicker } from '../../components/form/DisciplinePicker';
-import { InputFrame } from '../../components/form/InputFrame';
-import { RadiusSlider } from '../../components/form/RadiusSlider';
-import { MainButton } from '../../components/MainButton';
-import { Sheet } from '../../components/Sheet';
-import { NAMED_PERIODS } from '../../live/filters';
-import { useToday } from '../../stores/clock';
-import { changeFilters, useFilters } from '../../stores/filters';
+import { NAMED_PERIODS } from '@/browse/filters';
+import { changeFilters, useFilters } from '@/browse/filtersStore';
+import { Chip, ChipRow } from '@/components/Chip';
+import { DayInput } from '@/components/form/DayInput';
+import { DisciplinePicker } from '@/components/form/DisciplinePicker';
+import { InputFrame } from '@/components/form/InputFrame';
+import { RadiusSlider } from '@/components/form/RadiusSlider';
+import { MainButton } from '@/components/MainButton';
+import { Sheet } from '@/components/Sheet';
+import { useToday } from '@/stores/clock';
 import { useProfile } from './useProfile';
 
 function PeriodPicker() {

@@ -3,14 +3,14 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Spinner } from '../../components/Spinner';
-import { Text } from '../../components/Text';
-import type { ReadingView } from '../../live/readingView';
-import { useClassList } from '../../stores/classList';
-import { useNow } from '../../stores/clock';
-import { useOnline } from '../../stores/connection';
-import { useMe } from '../../stores/session';
-import { corners, DARK, space, usePalette } from '../../theme';
+import { useBrowseList } from '@/browse/listStore';
+import type { ReadingView } from '@/browse/readingView';
+import { Spinner } from '@/components/Spinner';
+import { Text } from '@/components/Text';
+import { useNow } from '@/stores/clock';
+import { useOnline } from '@/stores/connection';
+import { useMe } from '@/stores/session';
+import { corners, DARK, space, usePalette } from '@/theme';
 import { figureText } from './rows';
 import { useProfile } from './useProfile';
 
@@ -32,7 +32,7 @@ function Figure({ value, label }: { value: string; label: string }) {
 function Freshness() {
   const { t } = useTranslation();
   const online = useOnline();
-  const freshness = useClassList(({ answered, failure, live }) => {
+  const freshness = useBrowseList(({ answered, failure, live }) => {
     if (!answered && !failure) return 'updating';
     return live && !failure && online ? 'live' : 'notLive';
   });
@@ -61,8 +61,8 @@ export function GreetingCard({ view }: { view: ReadingView }) {
     (held) => held.kind === 'cover' && !hasStarted(held, now),
   ).length;
   const nearby = useStore(view.store, ({ shown, waiting }) => shown.length + waiting.length);
-  const hasMore = useClassList(({ list }) => list.frontier !== null);
-  const isKnown = useClassList(({ answered }) => answered) || nearby > 0;
+  const hasMore = useBrowseList(({ list }) => list.frontier !== null);
+  const isKnown = useBrowseList(({ answered }) => answered) || nearby > 0;
 
   return (
     <LinearGradient colors={heroGradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>

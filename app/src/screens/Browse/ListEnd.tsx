@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Blank } from '../../components/Blank';
-import { Button } from '../../components/Button';
-import { Failure } from '../../components/Failure';
-import { PRESETS_KM } from '../../components/form/RadiusSlider';
-import { Loading } from '../../components/Loading';
-import { hasFilters, NO_FILTERS } from '../../live/filters';
-import { useClassList } from '../../stores/classList';
-import { changeFilters, useFilters } from '../../stores/filters';
-import { corners, space, themedStyles } from '../../theme';
+import { hasFilters, NO_FILTERS } from '@/browse/filters';
+import { changeFilters, useFilters } from '@/browse/filtersStore';
+import { useBrowseList } from '@/browse/listStore';
+import { Button } from '@/components/Button';
+import { EmptyView } from '@/components/EmptyView';
+import { Failure } from '@/components/Failure';
+import { PRESETS_KM } from '@/components/form/RadiusSlider';
+import { Loading } from '@/components/Loading';
+import { corners, space, themedStyles } from '@/theme';
 import { useProfile } from './useProfile';
 
 function Placeholders() {
@@ -33,7 +33,7 @@ function NothingNearby() {
   const widerKm = PRESETS_KM.find((km) => km > (filters.radiusKm ?? profile.radiusKm));
   const isFiltered = hasFilters(filters);
   return (
-    <Blank icon="browse" title={t('browse.empty')} message={t('browse.emptyHint')}>
+    <EmptyView icon="browse" title={t('browse.empty')} message={t('browse.emptyHint')}>
       {widerKm !== undefined && (
         <Button
           label={t('browse.widen', { km: widerKm })}
@@ -43,7 +43,7 @@ function NothingNearby() {
       {isFiltered && (
         <Button kind="text" label={t('browse.filters.clear')} onPress={() => changeFilters(NO_FILTERS)} />
       )}
-    </Blank>
+    </EmptyView>
   );
 }
 
@@ -55,8 +55,8 @@ interface Props {
 
 /** What follows the last card, or stands in for the cards when there are none. */
 export function ListEnd({ isEmpty, isRefreshing, onRetry }: Props) {
-  const failure = useClassList((state) => (isRefreshing ? null : state.failure));
-  const isComplete = useClassList(({ answered, list }) => answered && list.frontier === null);
+  const failure = useBrowseList((state) => (isRefreshing ? null : state.failure));
+  const isComplete = useBrowseList(({ answered, list }) => answered && list.frontier === null);
   if (!isEmpty) return isComplete || failure ? null : <Loading />;
   if (failure) return <Failure error={failure} onRetry={onRetry} />;
   return isComplete ? <NothingNearby /> : <Placeholders />;

@@ -1,5 +1,5 @@
 import type { Day } from '@releve/core';
-import type { ListedCard } from '../../live/classList';
+import type { ListedCard } from '@/browse/listReducer';
 
 export interface DayRow {
   type: 'day';

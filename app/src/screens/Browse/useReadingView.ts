@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { DISCIPLINE_NAMES } from '@releve/core';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
-import type { ListedCard } from '../../live/classList';
-import { createReadingView } from '../../live/readingView';
-import { useClassList } from '../../stores/classList';
-import { useClock } from '../../stores/clock';
-import { currentLocale } from '../../stores/language';
-import { announce } from '../../utils/announce';
-import { awayText, whenText } from '../../utils/classText';
+import type { ListedCard } from '@/browse/listReducer';
+import { useBrowseList } from '@/browse/listStore';
+import { createReadingView } from '@/browse/readingView';
+import { useClock } from '@/stores/clock';
+import { currentLocale } from '@/stores/language';
+import { announce } from '@/utils/announce';
+import { awayText, whenText } from '@/utils/requestText';
 
 function arrivalText([card, ...others]: ListedCard[]) {
   if (!card || others.length > 0) return t('browse.newClasses', { count: others.length + 1 });
@@ -20,7 +20,7 @@ function arrivalText([card, ...others]: ListedCard[]) {
 export function useReadingView() {
   const navigation = useNavigation();
   const [view] = useState(() =>
-    createReadingView(useClassList, (cards) => {
+    createReadingView(useBrowseList, (cards) => {
       if (navigation.isFocused()) announce(arrivalText(cards));
     }),
   );

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { dayText, DISCIPLINE_NAMES, type Certification } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Pill } from '../../components/Pill';
-import { Text } from '../../components/Text';
-import { useToday } from '../../stores/clock';
-import { useLocale } from '../../stores/language';
-import { space, usePalette } from '../../theme';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Pill } from '@/components/Pill';
+import { Text } from '@/components/Text';
+import { useToday } from '@/stores/clock';
+import { useLocale } from '@/stores/language';
+import { space, usePalette } from '@/theme';
 
 const TONES = { pending: 'warning', approved: 'success', rejected: 'danger', expired: 'neutral' } as const;
 
@@ -24,14 +24,14 @@ export function CertificationCard({ certification, isReplaced }: Props) {
   const navigation = useNavigation();
   const { id, discipline, issuer, number, expiresOn, status, rejectReason } = certification;
   const hasExpired = expiresOn < useToday();
-  const standing = status === 'approved' && hasExpired ? 'expired' : status;
+  const shownStatus = status === 'approved' && hasExpired ? 'expired' : status;
   const day = dayText(expiresOn, locale, 'withYear');
 
   return (
     <Card testID="certification" edge={usePalette().disciplines[discipline]}>
       <View style={styles.heading}>
         <Text variant="subheading">{DISCIPLINE_NAMES[locale][discipline]}</Text>
-        <Pill label={t(`certifications.status.${standing}`)} tone={TONES[standing]} />
+        <Pill label={t(`certifications.status.${shownStatus}`)} tone={TONES[shownStatus]} />
       </View>
       <View>
         <Text variant="small">{issuer}</Text>

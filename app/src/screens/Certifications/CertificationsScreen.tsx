@@ -1,13 +1,13 @@
 import type { Certification } from '@releve/core';
 import { useTranslation } from 'react-i18next';
-import { Blank } from '../../components/Blank';
-import { MainButton } from '../../components/MainButton';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import type { StackProps } from '../../navigation/routes';
-import { useMe } from '../../stores/session';
+import { newestFirst } from '@/certifications/newestFirst';
+import { EmptyView } from '@/components/EmptyView';
+import { MainButton } from '@/components/MainButton';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import type { StackProps } from '@/navigation/routes';
+import { useMe } from '@/stores/session';
 import { CertificationCard } from './CertificationCard';
-import { newestFirst } from './newestFirst';
 
 const replaces = (later: Certification, earlier: Certification) =>
   later.discipline === earlier.discipline && (later.status !== 'rejected' || earlier.status === 'rejected');
@@ -24,7 +24,11 @@ export function CertificationsScreen({ navigation }: StackProps<'Certifications'
     >
       <OfflineBanner />
       {certifications.length === 0 && (
-        <Blank icon="certificate" title={t('certifications.empty')} message={t('certifications.emptyHint')} />
+        <EmptyView
+          icon="certificate"
+          title={t('certifications.empty')}
+          message={t('certifications.emptyHint')}
+        />
       )}
       {certifications.map((certification, index) => (
         <CertificationCard

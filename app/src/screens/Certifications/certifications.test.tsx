@@ -1,15 +1,15 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Settings } from 'luxon';
+import { VerificationBanner } from '@/certifications/VerificationBanner';
+import { useClock } from '@/stores/clock';
 import { refusal, server } from '../../../test/fakeServer';
 import { offerDocument, partsOf } from '../../../test/files';
 import { AWKWARD_TEXT, press, sees } from '../../../test/gestures';
 import { pickDay } from '../../../test/pickers';
 import { renderScreen } from '../../../test/render';
 import { sampleCertification, sampleMe, sampleProfile } from '../../../test/samples';
-import { useClock } from '../../stores/clock';
 import { CertificationNewScreen } from './CertificationNewScreen';
 import { CertificationsScreen } from './CertificationsScreen';
-import { VerificationBanner } from './VerificationBanner';
 
 const JUNE_30_AT_0030_IN_PARIS = new Date('2027-06-29T22:30:00Z');
 const rejected = sampleCertification({ id: 'rejected', status: 'rejected', rejectReason: AWKWARD_TEXT });

@@ -3,17 +3,17 @@ import { SystemZone } from 'luxon';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AddressField } from '../../components/form/AddressField';
-import { DayInput } from '../../components/form/DayInput';
-import { DisciplinePicker } from '../../components/form/DisciplinePicker';
-import { Field } from '../../components/form/Field';
-import { TextField } from '../../components/form/TextField';
-import { TimeInput } from '../../components/form/TimeInput';
-import { SectionTitle } from '../../components/SectionTitle';
-import { Text } from '../../components/Text';
-import { VenueMap } from '../../components/VenueMap';
-import { useNow } from '../../stores/clock';
-import { space } from '../../theme';
+import { AddressField } from '@/components/form/AddressField';
+import { DayInput } from '@/components/form/DayInput';
+import { DisciplinePicker } from '@/components/form/DisciplinePicker';
+import { Field } from '@/components/form/Field';
+import { TextField } from '@/components/form/TextField';
+import { TimeInput } from '@/components/form/TimeInput';
+import { SectionTitle } from '@/components/SectionTitle';
+import { Text } from '@/components/Text';
+import { VenueMap } from '@/components/VenueMap';
+import { useNow } from '@/stores/clock';
+import { space } from '@/theme';
 import type { CheckedPost, PostForm } from './postForm';
 
 export function PostFields({ control }: { control: Control<PostForm, unknown, CheckedPost> }) {

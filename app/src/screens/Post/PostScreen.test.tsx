@@ -1,13 +1,13 @@
 import { dayIn, instantOfWallTime, shiftDay } from '@releve/core';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { en as post } from '@/i18n/strings/post';
+import { setOnline } from '@/stores/connection';
+import { navigationRef } from '@/utils/navigationRef';
 import { refusal, server, timedOut, unreachable } from '../../../test/fakeServer';
 import { fill, press, sees } from '../../../test/gestures';
 import { pickDay, pickTime } from '../../../test/pickers';
 import { renderScreen } from '../../../test/render';
 import { sampleDetail, samplePlace } from '../../../test/samples';
-import { en as post } from '../../i18n/strings/post';
-import { navigationRef } from '../../navigation/navigationRef';
-import { setOnline } from '../../stores/connection';
 import { PostScreen } from './PostScreen';
 
 const DAY = shiftDay(dayIn(new Date(), 'Europe/Paris'), 2);
@@ -140,8 +140,8 @@ it('cannot post offline, and can again when the server is back', async () => {
 });
 
 describe('after a lost answer', () => {
-  async function loseAnswer(setback) {
-    server.on('POST /requests', setback);
+  async function loseAnswer(failure) {
+    server.on('POST /requests', failure);
     const stage = await renderScreen(PostScreen);
     await fillIn();
     await postUntil(1);

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { refusalCodeOf } from '../../api/failure';
-import { Banner } from '../../components/Banner';
-import { Dialog } from '../../components/Dialog';
-import { FailureBanner } from '../../components/FailureBanner';
-import { CheckFields } from '../../components/form/CheckFields';
-import { MainButton } from '../../components/MainButton';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { refetchOwnAffairs } from '../../live/staleData';
-import type { TabProps } from '../../navigation/routes';
-import { useOnline } from '../../stores/connection';
+import { refusalCodeOf } from '@/api/failure';
+import { Banner } from '@/components/Banner';
+import { Dialog } from '@/components/Dialog';
+import { FailureBanner } from '@/components/FailureBanner';
+import { CheckFields } from '@/components/form/CheckFields';
+import { MainButton } from '@/components/MainButton';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import type { TabProps } from '@/navigation/routes';
+import { refetchMeAndRequests } from '@/requests/queries';
+import { useOnline } from '@/stores/connection';
 import { PostFields } from './PostFields';
 import { RepeatOffer } from './RepeatOffer';
 import { usePosting } from './usePosting';
@@ -19,7 +19,7 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
   const isOnline = useOnline();
   const repeatId = route.params?.repeatId;
   const posting = usePosting(({ id, alertedCount }) => {
-    refetchOwnAffairs();
+    refetchMeAndRequests();
     navigation.navigate('MyRequests', {
       segment: 'open',
       postedId: id,

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/Dialog';
-import { Failure } from '../../components/Failure';
-import { Spinner } from '../../components/Spinner';
-import { detailQuery } from '../../live/staleData';
-import { currentLocale } from '../../stores/language';
+import { Dialog } from '@/components/Dialog';
+import { Failure } from '@/components/Failure';
+import { Spinner } from '@/components/Spinner';
+import { detailQuery } from '@/requests/queries';
+import { currentLocale } from '@/stores/language';
 import { formRepeating, type PostForm } from './postForm';
 
 interface Props {

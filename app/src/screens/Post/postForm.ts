@@ -15,7 +15,7 @@ import {
   type RequestDetail,
 } from '@releve/core';
 import { z } from 'zod';
-import { searchTextSchema, typedAddressSchema, type TypedAddress } from '../../components/form/typedAddress';
+import { searchTextSchema, typedAddressSchema, type TypedAddress } from '@/components/form/typedAddress';
 
 /** The form as typed. */
 export interface PostForm {

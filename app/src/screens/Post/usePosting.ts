@@ -4,10 +4,10 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { refusalCodeOf } from '../../api/failure';
-import { postRequest } from '../../api/posting';
-import { showRefusedFields } from '../../components/form/refusedFields';
-import { addressFaultOf, placeOf, searchTextSchema } from '../../components/form/typedAddress';
+import { refusalCodeOf } from '@/api/failure';
+import { postRequest } from '@/api/posting';
+import { showRefusedFields } from '@/components/form/refusedFields';
+import { addressFaultOf, placeOf, searchTextSchema } from '@/components/form/typedAddress';
 import { BLANK_FORM, FIELD_OF, postFormSchema, type CheckedPost, type PostForm } from './postForm';
 
 /** A request keeps its id through every attempt to post it, so that a lost answer cannot make two. */

@@ -1,14 +1,14 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
-import { InputFrame, type InputProps } from '../../components/form/InputFrame';
-import { useMe } from '../../stores/session';
-import { corners, space } from '../../theme';
-import { pickPhoto } from '../../uploads/pickers';
-import type { Upload } from '../../uploads/upload';
-import { usePicking } from '../../uploads/usePicking';
+import type { Upload } from '@/api/upload';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { InputFrame, type InputProps } from '@/components/form/InputFrame';
+import { useMe } from '@/stores/session';
+import { corners, space } from '@/theme';
+import { pickPhoto } from '@/uploads/pickers';
+import { usePicking } from '@/uploads/usePicking';
 
 const SIZE = 64;
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { AddressField } from '../../components/form/AddressField';
-import { DisciplinePicker } from '../../components/form/DisciplinePicker';
-import { Field } from '../../components/form/Field';
-import { RadiusSlider } from '../../components/form/RadiusSlider';
-import { TextField } from '../../components/form/TextField';
-import { SectionTitle } from '../../components/SectionTitle';
+import { AddressField } from '@/components/form/AddressField';
+import { DisciplinePicker } from '@/components/form/DisciplinePicker';
+import { Field } from '@/components/form/Field';
+import { RadiusSlider } from '@/components/form/RadiusSlider';
+import { TextField } from '@/components/form/TextField';
+import { SectionTitle } from '@/components/SectionTitle';
 import { PhotoInput } from './PhotoInput';
 import type { ProfileForm } from './useProfileForm';
 

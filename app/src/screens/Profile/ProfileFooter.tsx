@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { SubmitBar } from '../../components/form/SubmitBar';
-import { Text } from '../../components/Text';
+import { SubmitBar } from '@/components/form/SubmitBar';
+import { Text } from '@/components/Text';
 import type { ProfileForm } from './useProfileForm';
 
 export function ProfileFooter({ label, form }: { label: string; form: ProfileForm }) {

@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { useSession } from '@/stores/session';
 import { heldAnswer, refusal, server, timedOut, unreachable } from '../../../test/fakeServer';
 import { offerDocument, offerPhoto, partsOf } from '../../../test/files';
 import { AWKWARD_TEXT, fill, press, sees } from '../../../test/gestures';
 import { pickDay } from '../../../test/pickers';
 import { renderScreen } from '../../../test/render';
 import { sampleMe, samplePlace, sampleProfile } from '../../../test/samples';
-import { useSession } from '../../stores/session';
 import { ProfileEditScreen } from './ProfileEditScreen';
 import { ProfileSetupScreen } from './ProfileSetupScreen';
 

@@ -3,20 +3,20 @@ import { LIMITS, newPasswordSchema, phoneText, profileEditSchema, type Profile }
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { changePassword } from '../../api/account';
-import { ApiError } from '../../api/failure';
-import { savePhoto, saveProfile } from '../../api/profile';
+import { changePassword } from '@/api/account';
+import { ApiError } from '@/api/failure';
+import { savePhoto, saveProfile } from '@/api/profile';
+import type { Upload } from '@/api/upload';
 import {
   addressFaultOf,
   placeOf,
   typedAddressSchema,
   type TypedAddress,
-} from '../../components/form/typedAddress';
-import { useSubmission } from '../../components/form/useSubmission';
-import { currentLocale } from '../../stores/language';
-import { useMe } from '../../stores/session';
-import type { Upload } from '../../uploads/upload';
-import { unlessBlank } from '../../utils/unlessBlank';
+} from '@/components/form/typedAddress';
+import { useSubmission } from '@/components/form/useSubmission';
+import { currentLocale } from '@/stores/language';
+import { useMe } from '@/stores/session';
+import { unlessBlank } from '@/utils/unlessBlank';
 
 // The fields go by the API's names, so that its refusals find their place.
 const profileFormSchema = profileEditSchema.omit({ baseLat: true, baseLng: true, locale: true }).extend({

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { Button } from '@/components/Button';
 
 export function BackToList() {
   const { t } = useTranslation();

@@ -1,39 +1,39 @@
 import { canWithdraw, startsWithinSlots } from '@releve/core';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
-import { MainButton } from '../../components/MainButton';
-import { Remark } from '../../components/Remark';
-import { useNow } from '../../stores/clock';
-import { useOnline } from '../../stores/connection';
-import { useMe } from '../../stores/session';
-import { obstacleTo } from './obstacle';
-import type { KnownClass } from './standing';
+import { Banner } from '@/components/Banner';
+import { IconNote } from '@/components/IconNote';
+import { MainButton } from '@/components/MainButton';
+import { claimBlockerFor } from '@/requests/claimBlocker';
+import type { KnownRequest } from '@/requests/shownStatus';
+import { useNow } from '@/stores/clock';
+import { useOnline } from '@/stores/connection';
+import { useMe } from '@/stores/session';
+import { ClaimBlockerBanner } from './ClaimBlockerBanner';
 import type { Claim } from './useClaim';
-import { WhyNot } from './WhyNot';
 
 /** The cover button of someone else's open class, under whatever should be known before tapping it. */
-export function ClaimPanel({ lesson, claim }: { lesson: KnownClass; claim: Claim }) {
+export function ClaimPanel({ request, claim }: { request: KnownRequest; claim: Claim }) {
   const { t } = useTranslation();
   const me = useMe();
   const now = useNow();
   const online = useOnline();
-  const obstacle = obstacleTo(lesson, me, now);
-  const { setback } = claim;
+  const blocker = claimBlockerFor(request, me, now);
+  const { failure } = claim;
 
   function explanation() {
-    if (setback === 'unknown')
+    if (failure === 'unknown')
       return <Banner tone="warning" icon="clock" message={t('request.claim.checking')} />;
-    if (obstacle) return <WhyNot obstacle={obstacle} discipline={lesson.discipline} />;
-    if (!online) return <Remark icon="offline" ink="warning" text={t('request.why.offline')} />;
-    if (setback === 'notReceived') return <Banner tone="danger" message={t('request.claim.notReceived')} />;
-    if (setback) return <Banner tone="danger" message={t(`errors.${setback}`)} />;
+    if (blocker) return <ClaimBlockerBanner blocker={blocker} discipline={request.discipline} />;
+    if (!online) return <IconNote icon="offline" ink="warning" text={t('request.why.offline')} />;
+    if (failure === 'notReceived') return <Banner tone="danger" message={t('request.claim.notReceived')} />;
+    if (failure) return <Banner tone="danger" message={t(`errors.${failure}`)} />;
     return (
       <>
-        {!canWithdraw(lesson, now) && (
-          <Remark icon="clock" ink="warning" text={t('request.claim.noWithdrawal')} />
+        {!canWithdraw(request, now) && (
+          <IconNote icon="clock" ink="warning" text={t('request.claim.noWithdrawal')} />
         )}
-        {!startsWithinSlots(lesson, me.slots) && (
-          <Remark icon="info" ink="muted" text={t('request.claim.outsideSlots')} />
+        {!startsWithinSlots(request, me.slots) && (
+          <IconNote icon="info" ink="muted" text={t('request.claim.outsideSlots')} />
         )}
       </>
     );
@@ -45,7 +45,7 @@ export function ClaimPanel({ lesson, claim }: { lesson: KnownClass; claim: Claim
       <MainButton
         label={t('request.claim.action')}
         busy={claim.isSending}
-        disabled={obstacle !== null || !online}
+        disabled={blocker !== null || !online}
         onPress={claim.send}
       />
     </>

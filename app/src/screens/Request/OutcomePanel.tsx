@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { fadeInAt } from '../../animations/entering';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import { corners, space, usePalette } from '../../theme';
+import { fadeInAt } from '@/animations/entering';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { corners, space, usePalette } from '@/theme';
 import type { Outcome } from './outcome';
 
 export function OutcomePanel({ tone, icon, title, hint }: Outcome) {

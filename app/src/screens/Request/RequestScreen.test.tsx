@@ -1,5 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { navigationRef } from '@/utils/navigationRef';
+import { refusal, server, unreachable } from '../../../test/fakeServer';
+import { stageLiveTests } from '../../../test/liveStage';
 import {
   contact,
   COVER,
@@ -12,11 +15,8 @@ import {
   substitute,
   tap,
   WON,
-} from '../../../test/classPage';
-import { refusal, server, unreachable } from '../../../test/fakeServer';
-import { stageLiveTests } from '../../../test/liveStage';
+} from '../../../test/requestPage';
 import { sampleCard, sampleCertification, sampleMe, sampleProfile } from '../../../test/samples';
-import { navigationRef } from '../../navigation/navigationRef';
 
 stageLiveTests();
 

@@ -1,47 +1,47 @@
 import type { RequestDetail } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { failureText } from '../../api/failure';
-import { Banner } from '../../components/Banner';
-import { Blank } from '../../components/Blank';
-import { Card } from '../../components/Card';
-import { DisciplinePill } from '../../components/DisciplinePill';
-import { Failure } from '../../components/Failure';
-import { Loading } from '../../components/Loading';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { Text } from '../../components/Text';
-import { VenueMap } from '../../components/VenueMap';
-import type { StackProps } from '../../navigation/routes';
-import { useNow } from '../../stores/clock';
-import { useOnline } from '../../stores/connection';
-import { space, usePalette } from '../../theme';
+import { failureText } from '@/api/failure';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { DisciplinePill } from '@/components/DisciplinePill';
+import { EmptyView } from '@/components/EmptyView';
+import { Failure } from '@/components/Failure';
+import { Loading } from '@/components/Loading';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { Text } from '@/components/Text';
+import { VenueMap } from '@/components/VenueMap';
+import type { StackProps } from '@/navigation/routes';
+import { LinkButton } from '@/requests/LinkButton';
+import { directionsUrl } from '@/requests/links';
+import { hasOtherParty, OtherParty } from '@/requests/OtherParty';
+import { isDetailed, shownStatusOf, type KnownRequest } from '@/requests/shownStatus';
+import { StatusPill } from '@/requests/StatusPill';
+import { WithdrawAction } from '@/requests/WithdrawAction';
+import { useNow } from '@/stores/clock';
+import { useOnline } from '@/stores/connection';
+import { space, usePalette } from '@/theme';
 import { BackToList } from './BackToList';
-import { ClassFacts } from './ClassFacts';
-import { LinkButton } from './LinkButton';
-import { directionsUrl } from './links';
-import { hasOtherParty, OtherParty } from './OtherParty';
 import { PinnedActions } from './PinnedActions';
-import { isDetailed, standingOf, type KnownClass } from './standing';
-import { StatusPill } from './StatusPill';
-import { isUnknownClass, useKnownClass } from './useKnownClass';
-import { WithdrawAction } from './WithdrawAction';
+import { RequestFacts } from './RequestFacts';
+import { isUnknownRequest, useKnownRequest } from './useKnownRequest';
 
-function TitleCard({ lesson }: { lesson: KnownClass }) {
+function TitleCard({ request }: { request: KnownRequest }) {
   return (
-    <Card edge={usePalette().disciplines[lesson.discipline]}>
+    <Card edge={usePalette().disciplines[request.discipline]}>
       <Text role="heading" variant="title">
-        {lesson.venueName}
+        {request.venueName}
       </Text>
       <View style={styles.pills}>
-        <DisciplinePill discipline={lesson.discipline} />
-        <StatusPill request={lesson} />
+        <DisciplinePill discipline={request.discipline} />
+        <StatusPill request={request} />
       </View>
     </Card>
   );
 }
 
-function Particulars({ request }: { request: RequestDetail }) {
+function RequestDetails({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const now = useNow();
   const party = hasOtherParty(request) && (
@@ -53,7 +53,7 @@ function Particulars({ request }: { request: RequestDetail }) {
   return (
     <>
       {request.contact && party}
-      <ClassFacts lesson={request} />
+      <RequestFacts request={request} />
       {request.notes !== null && (
         <Card>
           <Text variant="small" ink="muted">
@@ -64,7 +64,7 @@ function Particulars({ request }: { request: RequestDetail }) {
       )}
       {!request.contact && party}
       <VenueMap point={request} label={request.venueName} />
-      {standingOf(request, now) === 'open' && (
+      {shownStatusOf(request, now) === 'open' && (
         <View>
           <LinkButton icon="directions" label={t('request.directions')} url={directionsUrl(request)} />
         </View>
@@ -74,29 +74,29 @@ function Particulars({ request }: { request: RequestDetail }) {
   );
 }
 
-function ClassPage({ id }: { id: string }) {
+function RequestPage({ id }: { id: string }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const { lesson, query } = useKnownClass(id);
+  const { request, query } = useKnownRequest(id);
   const retry = () => void query.refetch();
 
   function stopgap() {
-    if (isUnknownClass(query.error)) {
+    if (isUnknownRequest(query.error)) {
       return (
-        <Blank icon="warning" title={t('request.missing')}>
+        <EmptyView icon="warning" title={t('request.missing')}>
           <BackToList />
-        </Blank>
+        </EmptyView>
       );
     }
     return query.error ? <Failure error={query.error} onRetry={retry} /> : <Loading />;
   }
 
-  if (!lesson) return <ScrollScreen title={t('request.title')}>{stopgap()}</ScrollScreen>;
+  if (!request) return <ScrollScreen title={t('request.title')}>{stopgap()}</ScrollScreen>;
 
   return (
     <ScrollScreen
       title={t('request.title')}
-      footer={<PinnedActions lesson={lesson} readAt={query.dataUpdatedAt} />}
+      footer={<PinnedActions request={request} readAt={query.dataUpdatedAt} />}
     >
       <OfflineBanner />
       {online && query.error && (
@@ -106,8 +106,8 @@ function ClassPage({ id }: { id: string }) {
           action={{ label: t('common.retry'), onPress: retry }}
         />
       )}
-      <TitleCard lesson={lesson} />
-      {isDetailed(lesson) ? <Particulars request={lesson} /> : <ClassFacts lesson={lesson} />}
+      <TitleCard request={request} />
+      {isDetailed(request) ? <RequestDetails request={request} /> : <RequestFacts request={request} />}
       {online && query.isPending && <Loading />}
     </ScrollScreen>
   );
@@ -115,7 +115,7 @@ function ClassPage({ id }: { id: string }) {
 
 /** A tapped banner can hand this screen another class, and nothing of the first must carry over. */
 export function RequestScreen({ route }: StackProps<'Request'>) {
-  return <ClassPage key={route.params.id} id={route.params.id} />;
+  return <RequestPage key={route.params.id} id={route.params.id} />;
 }
 
 const styles = StyleSheet.create({ pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

@@ -2,11 +2,11 @@ import { MINUTE_MS } from '@releve/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
-import { COVER, coverButton, DETAIL, LOST, OPEN, open, startsAt, tap, WON } from '../../../test/classPage';
+import { RETRY_MS } from '@/browse/listSync';
 import { heldAnswer, refusal, server, timedOut, unreachable } from '../../../test/fakeServer';
 import { covered, pass, posted, stageLiveTests } from '../../../test/liveStage';
+import { COVER, coverButton, DETAIL, LOST, OPEN, open, startsAt, tap, WON } from '../../../test/requestPage';
 import { sampleCard, sampleMe } from '../../../test/samples';
-import { RETRY_MS } from '../../live/listSync';
 
 const CONFIRMED = "You're confirmed";
 const TAKEN = 'Already covered';

@@ -1,8 +1,8 @@
 import { endOf } from '@releve/core';
 import { t } from 'i18next';
-import type { IconName } from '../../components/icons';
-import type { Tone } from '../../theme';
-import { isDetailed, type KnownClass, type Standing } from './standing';
+import type { IconName } from '@/components/icons';
+import { isDetailed, type KnownRequest, type ShownStatus } from '@/requests/shownStatus';
+import type { Tone } from '@/theme';
 
 export interface Outcome {
   tone: Tone;
@@ -12,9 +12,9 @@ export interface Outcome {
 }
 
 /** How things stand, in words, for a class that the viewer cannot claim. */
-export function outcomeOf(lesson: KnownClass, standing: Standing, now: Date): Outcome {
-  const detail = isDetailed(lesson) ? lesson : null;
-  switch (standing) {
+export function outcomeOf(request: KnownRequest, shownStatus: ShownStatus, now: Date): Outcome {
+  const detail = isDetailed(request) ? request : null;
+  switch (shownStatus) {
     case 'open':
       return {
         tone: 'accent',
@@ -23,7 +23,7 @@ export function outcomeOf(lesson: KnownClass, standing: Standing, now: Date): Ou
         hint: t('request.outcome.waitingHint'),
       };
     case 'myCover':
-      return endOf(lesson) <= now
+      return endOf(request) <= now
         ? { tone: 'success', icon: 'confirmed', title: t('request.outcome.taught') }
         : {
             tone: 'success',
@@ -32,7 +32,7 @@ export function outcomeOf(lesson: KnownClass, standing: Standing, now: Date): Ou
             hint: t('request.outcome.confirmedHint', { name: detail?.requester?.firstName }),
           };
     case 'covered':
-      return lesson.mine
+      return request.mine
         ? { tone: 'success', icon: 'confirmed', title: t('request.outcome.found') }
         : {
             tone: 'neutral',
@@ -51,7 +51,7 @@ export function outcomeOf(lesson: KnownClass, standing: Standing, now: Date): Ou
       return {
         tone: 'warning',
         icon: 'clock',
-        title: t(lesson.mine ? 'request.outcome.notCovered' : 'request.outcome.started'),
+        title: t(request.mine ? 'request.outcome.notCovered' : 'request.outcome.started'),
       };
   }
 }

@@ -1,15 +1,15 @@
 import { COVER_BLOCKS, type CoverBlock } from '@releve/core';
 import { useEffect, useState } from 'react';
-import { refusalCodeOf } from '../../api/failure';
-import { queryClient } from '../../api/queryClient';
-import { detailKey } from '../../live/staleData';
-import { isDetailed, type KnownClass } from './standing';
-import { useClassAction } from './useClassAction';
+import { refusalCodeOf } from '@/api/failure';
+import { queryClient } from '@/api/queryClient';
+import { detailKey } from '@/requests/queries';
+import { isDetailed, type KnownRequest } from '@/requests/shownStatus';
+import { useRequestAction } from '@/requests/useRequestAction';
 
 const DOUBLE_TAP_MS = 500;
 
 /** What became of a tap that did not win. Without an answer it is `unknown` until the class is read again. */
-export type Setback = CoverBlock | 'unknown' | 'notReceived';
+export type ClaimFailure = CoverBlock | 'unknown' | 'notReceived';
 
 interface FailedTap {
   refusal: CoverBlock | undefined;
@@ -18,8 +18,8 @@ interface FailedTap {
 }
 
 /** A win is never assumed here: it shows only when the server's own description of the class says so. */
-export function useClaim(lesson: KnownClass, readAt: number) {
-  const action = useClassAction(lesson, 'claim');
+export function useClaim(request: KnownRequest, readAt: number) {
+  const action = useRequestAction(request, 'claim');
   const [failed, setFailed] = useState<FailedTap | null>(null);
   const [justTapped, setJustTapped] = useState(false);
 
@@ -36,22 +36,22 @@ export function useClaim(lesson: KnownClass, readAt: number) {
       onError: (error) =>
         setFailed({
           refusal: COVER_BLOCKS.find((code) => code === refusalCodeOf(error)),
-          version: lesson.version,
-          lastReadAt: queryClient.getQueryState(detailKey(lesson.id))?.dataUpdatedAt ?? 0,
+          version: request.version,
+          lastReadAt: queryClient.getQueryState(detailKey(request.id))?.dataUpdatedAt ?? 0,
         }),
     });
   }
 
-  function setback(): Setback | null {
+  function failure(): ClaimFailure | null {
     // Once the class has changed, it tells its own story.
-    if (failed?.version !== lesson.version) return null;
+    if (failed?.version !== request.version) return null;
     if (readAt === failed.lastReadAt) return failed.refusal ?? 'unknown';
     if (!failed.refusal) return 'notReceived';
     // A refusal lasts only as long as the server would repeat it.
-    return isDetailed(lesson) ? lesson.coverBlock : failed.refusal;
+    return isDetailed(request) ? request.coverBlock : failed.refusal;
   }
 
-  return { send, isSending: action.isPending, justTapped, setback: setback() };
+  return { send, isSending: action.isPending, justTapped, failure: failure() };
 }
 
 export type Claim = ReturnType<typeof useClaim>;

@@ -1,24 +1,24 @@
 import { dayText, type PendingCertification } from '@releve/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { reviewQueueQuery } from '../../api/certifications';
-import { useMorePages } from '../../api/pages';
-import { Banner } from '../../components/Banner';
-import { Blank } from '../../components/Blank';
-import { Button } from '../../components/Button';
-import { DisciplinePill } from '../../components/DisciplinePill';
-import { Failure } from '../../components/Failure';
-import { Loading } from '../../components/Loading';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { FactRow, RowGroup } from '../../components/Rows';
-import { Screen } from '../../components/Screen';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import type { StackProps } from '../../navigation/routes';
-import { useLocale } from '../../stores/language';
-import { useMe } from '../../stores/session';
-import { DocumentView } from '../../uploads/DocumentView';
-import { fullName } from '../../utils/fullName';
-import { Verdict } from './Verdict';
+import { reviewQueueQuery } from '@/api/certifications';
+import { useMorePages } from '@/api/pages';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { DisciplinePill } from '@/components/DisciplinePill';
+import { EmptyView } from '@/components/EmptyView';
+import { Failure } from '@/components/Failure';
+import { Loading } from '@/components/Loading';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { FactRow, RowGroup } from '@/components/Rows';
+import { Screen } from '@/components/Screen';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import type { StackProps } from '@/navigation/routes';
+import { useLocale } from '@/stores/language';
+import { useMe } from '@/stores/session';
+import { DocumentView } from '@/uploads/DocumentView';
+import { fullName } from '@/utils/fullName';
+import { ReviewActions } from './ReviewActions';
 
 function Application({ pending, onReviewed }: { pending: PendingCertification; onReviewed: () => void }) {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ function Application({ pending, onReviewed }: { pending: PendingCertification; o
         isOwn ? (
           <Banner tone="neutral" message={t('review.own')} />
         ) : (
-          <Verdict pending={pending} onReviewed={onReviewed} />
+          <ReviewActions pending={pending} onReviewed={onReviewed} />
         )
       }
     >
@@ -70,9 +70,9 @@ export function ReviewDocumentScreen({ navigation, route }: StackProps<'ReviewDo
       ) : error ? (
         <Failure error={error} onRetry={refetch} />
       ) : (
-        <Blank icon="verified" title={t('review.gone')} message={t('review.goneHint')}>
+        <EmptyView icon="verified" title={t('review.gone')} message={t('review.goneHint')}>
           <Button label={t('review.backToQueue')} onPress={backToQueue} />
-        </Blank>
+        </EmptyView>
       )}
     </Screen>
   );

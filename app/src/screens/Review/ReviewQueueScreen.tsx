@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { PendingCertification } from '@releve/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { reviewQueueQuery } from '../../api/certifications';
-import { Blank } from '../../components/Blank';
-import { Card } from '../../components/Card';
-import { DisciplinePill } from '../../components/DisciplinePill';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useLocale } from '../../stores/language';
-import { usePalette } from '../../theme';
-import { fullName } from '../../utils/fullName';
-import { receivedText } from '../../utils/receivedText';
+import { reviewQueueQuery } from '@/api/certifications';
+import { Card } from '@/components/Card';
+import { DisciplinePill } from '@/components/DisciplinePill';
+import { EmptyView } from '@/components/EmptyView';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useLocale } from '@/stores/language';
+import { usePalette } from '@/theme';
+import { fullName } from '@/utils/fullName';
+import { receivedText } from '@/utils/receivedText';
 
 function PendingRow({ item }: { item: PendingCertification }) {
   const { id, applicant, discipline, issuer, createdAt } = item;
@@ -41,7 +41,7 @@ export function ReviewQueueScreen() {
       <PagedList
         query={query}
         Row={PendingRow}
-        empty={<Blank icon="verified" title={t('review.empty')} message={t('review.emptyHint')} />}
+        empty={<EmptyView icon="verified" title={t('review.empty')} message={t('review.emptyHint')} />}
       />
     </Screen>
   );

@@ -1,12 +1,12 @@
 import type { Profile } from '@releve/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { savePreferences } from '../../api/profile';
-import { FailureBanner } from '../../components/FailureBanner';
-import { RowGroup, SwitchRow } from '../../components/Rows';
-import { SectionTitle } from '../../components/SectionTitle';
-import { Text } from '../../components/Text';
-import { BannersDeniedHint } from '../Inbox/BannersDeniedHint';
+import { savePreferences } from '@/api/profile';
+import { FailureBanner } from '@/components/FailureBanner';
+import { RowGroup, SwitchRow } from '@/components/Rows';
+import { SectionTitle } from '@/components/SectionTitle';
+import { Text } from '@/components/Text';
+import { BannersDeniedHint } from '@/notifications/BannersDeniedHint';
 
 const SWITCHES = [
   { name: 'alertBanners', icon: 'bell' },

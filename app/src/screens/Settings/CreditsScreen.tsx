@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { Text } from '../../components/Text';
+import { Card } from '@/components/Card';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { Text } from '@/components/Text';
 
 const SOURCES = [
   { use: 'communes', name: 'Etalab · Insee · La Poste', terms: 'Licence Ouverte · data.gouv.fr' },

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { Card } from '../../components/Card';
-import { Pill } from '../../components/Pill';
-import { Text } from '../../components/Text';
-import { useMe } from '../../stores/session';
-import { space } from '../../theme';
-import { fullName } from '../../utils/fullName';
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { Pill } from '@/components/Pill';
+import { Text } from '@/components/Text';
+import { useMe } from '@/stores/session';
+import { space } from '@/theme';
+import { fullName } from '@/utils/fullName';
 
 const TONES = { none: 'neutral', pending: 'warning', verified: 'success', rejected: 'danger' } as const;
 

@@ -2,18 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { passwordChangeSchema } from '@releve/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { changePassword } from '../../api/account';
-import { Blank } from '../../components/Blank';
-import { Button } from '../../components/Button';
-import { FormExit } from '../../components/form/FormExit';
-import { SubmitBar } from '../../components/form/SubmitBar';
-import { TextField } from '../../components/form/TextField';
-import { useSubmission } from '../../components/form/useSubmission';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import type { StackProps } from '../../navigation/routes';
-import { useMe } from '../../stores/session';
-import { unlessBlank } from '../../utils/unlessBlank';
-import { FreshCodePrompt } from './FreshCodePrompt';
+import { FreshCodePrompt } from '@/account/FreshCodePrompt';
+import { changePassword } from '@/api/account';
+import { Button } from '@/components/Button';
+import { EmptyView } from '@/components/EmptyView';
+import { FormExit } from '@/components/form/FormExit';
+import { SubmitBar } from '@/components/form/SubmitBar';
+import { TextField } from '@/components/form/TextField';
+import { useSubmission } from '@/components/form/useSubmission';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import type { StackProps } from '@/navigation/routes';
+import { useMe } from '@/stores/session';
+import { unlessBlank } from '@/utils/unlessBlank';
 
 const passwordFormSchema = passwordChangeSchema.extend({
   currentPassword: unlessBlank(passwordChangeSchema.shape.currentPassword.unwrap()),
@@ -32,9 +32,9 @@ export function PasswordScreen({ navigation }: StackProps<'Password'>) {
   if (submission.isSaved) {
     return (
       <ScrollScreen title={t('password.title')}>
-        <Blank icon="confirmed" title={t('password.saved')}>
+        <EmptyView icon="confirmed" title={t('password.saved')}>
           <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-        </Blank>
+        </EmptyView>
       </ScrollScreen>
     );
   }

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { signOut } from '../../api/session';
-import { LanguagePicker } from '../../components/LanguagePicker';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { LinkRow, RowGroup } from '../../components/Rows';
-import { ScrollScreen } from '../../components/ScrollScreen';
-import { SectionTitle } from '../../components/SectionTitle';
-import type { TabProps } from '../../navigation/routes';
-import { useMe } from '../../stores/session';
+import { DeleteAccountRow } from '@/account/DeleteAccountRow';
+import { signOut } from '@/api/session';
+import { LanguagePicker } from '@/components/LanguagePicker';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { LinkRow, RowGroup } from '@/components/Rows';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { SectionTitle } from '@/components/SectionTitle';
+import type { TabProps } from '@/navigation/routes';
+import { useMe } from '@/stores/session';
 import { AlertSwitches } from './AlertSwitches';
-import { DeleteAccountRow } from './DeleteAccountRow';
 import { IdentityCard } from './IdentityCard';
 
 export function SettingsTab({ navigation }: TabProps<'Settings'>) {

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { useSession } from '@/stores/session';
 import { refusal, server, unreachable } from '../../../test/fakeServer';
 import { AWKWARD_TEXT, fill, press, sees } from '../../../test/gestures';
 import { renderScreen } from '../../../test/render';
 import { sampleMe, sampleProfile } from '../../../test/samples';
-import { useSession } from '../../stores/session';
 import { CreditsScreen } from './CreditsScreen';
 import { PasswordScreen } from './PasswordScreen';
 import { SettingsTab } from './SettingsTab';

@@ -3,12 +3,12 @@ import { codeVerificationSchema } from '@releve/core';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { requestCode, signInWithCode } from '../../api/session';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { TextField } from '../../components/form/TextField';
-import { MainButton } from '../../components/MainButton';
-import { currentLocale } from '../../stores/language';
+import { requestCode, signInWithCode } from '@/api/session';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/form/TextField';
+import { MainButton } from '@/components/MainButton';
+import { currentLocale } from '@/stores/language';
 import { SignInFailure } from './SignInFailure';
 
 /** Takes the code that was mailed to `email`. */

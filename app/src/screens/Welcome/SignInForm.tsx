@@ -4,12 +4,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { requestCode, signInWithPassword } from '../../api/session';
-import { Button } from '../../components/Button';
-import { TextField } from '../../components/form/TextField';
-import { MainButton } from '../../components/MainButton';
-import { Segments } from '../../components/Segments';
-import { currentLocale } from '../../stores/language';
+import { requestCode, signInWithPassword } from '@/api/session';
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/form/TextField';
+import { MainButton } from '@/components/MainButton';
+import { Segments } from '@/components/Segments';
+import { currentLocale } from '@/stores/language';
 import { SignInFailure } from './SignInFailure';
 
 const signInSchema = z.discriminatedUnion('method', [

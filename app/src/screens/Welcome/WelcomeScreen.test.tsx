@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { Providers } from '@/components/Providers';
+import { useSession } from '@/stores/session';
 import { refusal, server, timedOut } from '../../../test/fakeServer';
 import { fill, press, sees } from '../../../test/gestures';
 import { sampleTokens } from '../../../test/samples';
-import { Providers } from '../../components/Providers';
-import { useSession } from '../../stores/session';
 import { WelcomeScreen } from './WelcomeScreen';
 
 const bodiesOf = (route) => server.calls(route).map(({ body }) => body);

@@ -2,12 +2,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { LanguagePicker } from '../../components/LanguagePicker';
-import { useBottomClearance } from '../../components/Screen';
-import { space } from '../../theme';
+import { LanguagePicker } from '@/components/LanguagePicker';
+import { useBottomClearance } from '@/components/Screen';
+import { space } from '@/theme';
 import { CodeForm } from './CodeForm';
-import { Masthead } from './Masthead';
 import { SignInForm } from './SignInForm';
+import { WelcomeHeader } from './WelcomeHeader';
 
 /** Kept between the caret and the keyboard: a hint and the button. */
 const ROOM_UNDER_CARET = 120;
@@ -23,7 +23,7 @@ export function WelcomeScreen() {
       contentContainerStyle={styles.page}
     >
       <StatusBar style="light" />
-      <Masthead />
+      <WelcomeHeader />
       <View style={[styles.forms, { paddingBottom: clearance }]}>
         {sent.isAwaitingCode ? (
           <CodeForm email={sent.email} onChangeEmail={() => setSent({ ...sent, isAwaitingCode: false })} />

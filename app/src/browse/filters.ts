@@ -1,0 +1,49 @@
+import {
+  daySchema,
+  disciplineSchema,
+  radiusKmSchema,
+  shiftDay,
+  weekPositionIn,
+  type Day,
+} from '@releve/core';
+import { z } from 'zod';
+import type { ListQuery } from './listReducer';
+
+export const NAMED_PERIODS = ['any', 'today', 'tomorrow', 'week'] as const;
+
+export const filtersSchema = z.object({
+  /** Null follows the profile's radius. */
+  radiusKm: radiusKmSchema.nullable(),
+  disciplines: z.array(disciplineSchema),
+  /** A named period moves with the calendar; chosen days stay. */
+  period: z.union([z.enum(NAMED_PERIODS), z.object({ from: daySchema, to: daySchema })]),
+});
+export type Filters = z.infer<typeof filtersSchema>;
+
+export const NO_FILTERS: Filters = { radiusKm: null, disciplines: [], period: 'any' };
+
+export const hasFilters = ({ radiusKm, disciplines, period }: Filters) =>
+  radiusKm !== null || disciplines.length > 0 || period !== 'any';
+
+function daysOf(period: Filters['period'], today: Day): Pick<ListQuery, 'from' | 'to'> {
+  switch (period) {
+    case 'any':
+      return {};
+    case 'today':
+      return { from: today, to: today };
+    case 'tomorrow':
+      return { from: shiftDay(today, 1), to: shiftDay(today, 1) };
+    case 'week': {
+      const daysToSunday = (7 - weekPositionIn(today, 'UTC').weekday) % 7;
+      return { from: today, to: shiftDay(today, daysToSunday) };
+    }
+    default:
+      return period;
+  }
+}
+
+export const queryFor = (filters: Filters, profileRadiusKm: number, today: Day): ListQuery => ({
+  radiusKm: filters.radiusKm ?? profileRadiusKm,
+  disciplines: filters.disciplines,
+  ...daysOf(filters.period, today),
+});

@@ -1,0 +1,82 @@
+import { createStore } from 'zustand';
+import { stageLiveTests } from '../../test/liveStage';
+import { sampleCard } from '../../test/samples';
+import { reduceList, type ListChange } from './listReducer';
+import { INITIAL_LIST_STATE } from './listSync';
+import { createReadingView, LONGEST_TOUCH_MS, MARK_MS, TOUCH_GRACE_MS } from './readingView';
+
+const at = (hour: number) => sampleCard({ id: `${hour}h`, startsAt: `2027-06-15T${hour}:00:00.000Z` });
+const idsOf = (cards) => cards.map(({ id }) => id);
+
+function read(...hours: number[]) {
+  const source = createStore(() => INITIAL_LIST_STATE);
+  const onArrival = jest.fn();
+  const view = createReadingView(source, (cards) => onArrival(idsOf(cards)));
+  view.follow();
+  function apply(...changes: ListChange[]) {
+    for (const change of changes) source.setState(({ list }) => ({ list: reduceList(list, change) }));
+    jest.advanceTimersByTime(100);
+  }
+  apply(
+    { type: 'filtered', query: { radiusKm: 15, disciplines: [] } },
+    { type: 'resynced', page: { items: hours.map(at), nextCursor: null } },
+  );
+  function seen() {
+    const { shown, waiting, marked } = view.store.getState();
+    return { shown: idsOf(shown), waiting: idsOf(waiting), marked: [...marked] };
+  }
+  const post = (...posted: number[]) => apply(...posted.map((hour) => ({ type: 'opened', card: at(hour) })));
+  return { view, apply, post, seen, onArrival };
+}
+
+stageLiveTests();
+
+test('a new card takes its sorted place, is announced once and is marked for a while', () => {
+  const { post, seen, onArrival } = read(10, 14);
+  post(12, 12);
+  expect(seen()).toEqual({ shown: ['10h', '12h', '14h'], waiting: [], marked: ['12h'] });
+
+  jest.advanceTimersByTime(MARK_MS);
+  expect(seen().marked).toEqual([]);
+  expect(onArrival.mock.calls).toEqual([[['12h']]]);
+});
+
+test('nothing moves under a finger, nor just after it lifts', () => {
+  const { view, apply, post, seen } = read(10, 14);
+  view.hold();
+  post(12);
+  apply({ type: 'closed', id: '10h', version: 2 });
+  view.release();
+  jest.advanceTimersByTime(TOUCH_GRACE_MS - 1);
+  expect(seen().shown).toEqual(['10h', '14h']);
+
+  jest.advanceTimersByTime(1);
+  expect(seen().shown).toEqual(['12h', '14h']);
+});
+
+test('a touch whose end is never reported does not freeze the list', () => {
+  const { view, post, seen } = read(10);
+  view.hold();
+  post(12);
+  jest.advanceTimersByTime(LONGEST_TOUCH_MS);
+  expect(seen().shown).toEqual(['10h', '12h']);
+});
+
+test('for a scrolled reader, cards below come in and cards above wait, unless they close first', () => {
+  const { view, apply, post, seen, onArrival } = read(10, 14, 18);
+  view.readDownTo(view.store.getState().shown[1]);
+  post(11, 12, 16);
+  apply({ type: 'closed', id: '11h', version: 2 });
+  expect(seen()).toEqual({ shown: ['10h', '14h', '16h', '18h'], waiting: ['12h'], marked: ['16h'] });
+
+  view.readDownTo(null);
+  expect(seen()).toEqual({ shown: ['10h', '12h', '14h', '16h', '18h'], waiting: [], marked: ['16h', '12h'] });
+  expect(onArrival.mock.calls.flat(2).sort()).toEqual(['11h', '12h', '16h']);
+});
+
+test('a resync that changes nothing redraws nothing', () => {
+  const { view, apply } = read(10, 14);
+  const before = view.store.getState();
+  apply({ type: 'resyncBegan' }, { type: 'resynced', page: { items: [at(10), at(14)], nextCursor: null } });
+  expect(view.store.getState()).toBe(before);
+});

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { DayInput } from '@/components/form/DayInput';
+import { DisciplinePicker } from '@/components/form/DisciplinePicker';
+import { Field } from '@/components/form/Field';
+import { TextField } from '@/components/form/TextField';
+import { Text } from '@/components/Text';
+import { useToday } from '@/stores/clock';
+import { DocumentInput } from '@/uploads/DocumentInput';
+import type { useCertificationForm } from './useCertificationForm';
+
+export function CertificationFields({ control }: Pick<ReturnType<typeof useCertificationForm>, 'control'>) {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <>
+      <Text variant="small" ink="muted">
+        {t('certifications.form.intro')}
+      </Text>
+      <Field control={control} name="disciplines">
+        {(input) => <DisciplinePicker label={t('certifications.form.disciplines')} {...input} />}
+      </Field>
+      <TextField
+        control={control}
+        name="number"
+        label={t('certifications.form.number')}
+        autoCorrect={false}
+      />
+      <TextField
+        control={control}
+        name="issuer"
+        label={t('certifications.form.issuer')}
+        hint={t('certifications.form.issuerHint')}
+      />
+      <Field control={control} name="expiresOn">
+        {(input) => <DayInput label={t('certifications.form.expiresOn')} min={today} {...input} />}
+      </Field>
+      <Field control={control} name="file">
+        {(input) => <DocumentInput label={t('certifications.form.document')} {...input} />}
+      </Field>
+    </>
+  );
+}

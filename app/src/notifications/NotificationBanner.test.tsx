@@ -1,0 +1,134 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { openSettings } from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+import { endSession } from '@/stores/session';
+import { server } from '../../test/fakeServer';
+import { pass, stageLiveTests, startLive } from '../../test/liveStage';
+import { renderScreen, signInAs } from '../../test/render';
+import { sampleCard, sampleCertification, sampleMe, sampleProfile } from '../../test/samples';
+import { localChannel } from './localChannel';
+import { NotificationBanner, BANNER_MS } from './NotificationBanner';
+import { enableBanners } from './permission';
+import { notificationWording } from './wording';
+
+const phone = jest.mocked(Notifications);
+
+const NOTIFICATION = {
+  id: 'notice-1',
+  kind: 'new_nearby',
+  requestId: 'request-1',
+  request: sampleCard({ startsAt: '2027-06-15T16:00:00Z' }),
+  certification: null,
+};
+const LINE = 'Yoga · Sample studio · Tue 15 Jun · 18:00–19:00';
+const OPENED = { name: 'Request', params: { id: 'request-1' } };
+const tapOn = (data) => ({ notification: { request: { content: { data } } } });
+
+async function listen(status, me = sampleMe()) {
+  phone.getPermissionsAsync.mockResolvedValue({ status });
+  const { currentRoute } = await renderScreen(NotificationBanner, { me });
+  const { connect, say } = await startLive();
+  await connect();
+  return {
+    currentRoute,
+    notify: (fields?) => say({ type: 'notification.new', notification: { ...NOTIFICATION, ...fields } }),
+  };
+}
+
+stageLiveTests();
+beforeEach(() => jest.clearAllMocks());
+
+test.each([
+  ['iOS', 'undetermined'],
+  ['Android', 'denied'],
+])('makes the channel, then asks once, when %s has never prompted and says %s', async (_, status) => {
+  signInAs();
+  phone.getPermissionsAsync.mockResolvedValue({ status, canAskAgain: true });
+  await localChannel.register();
+  await localChannel.register();
+
+  const [channelMade] = phone.setNotificationChannelAsync.mock.invocationCallOrder;
+  expect(phone.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(phone.requestPermissionsAsync.mock.invocationCallOrder[0]).toBeGreaterThan(channelMade);
+});
+
+test("shows the phone's banner, whose tap opens the class and marks the alert read", async () => {
+  const { notify, currentRoute } = await listen('granted');
+  await notify();
+  const [[{ content }]] = phone.scheduleNotificationAsync.mock.calls;
+  expect(content).toMatchObject({ title: 'New class nearby', body: `${LINE} · €35` });
+  expect(screen.queryByTestId('alert-banner')).toBeNull();
+
+  await act(async () => phone.addNotificationResponseReceivedListener.mock.lastCall[0](tapOn(content.data)));
+  await pass();
+  expect(currentRoute()).toMatchObject(OPENED);
+  expect(server.calls('POST /me/notifications/read')).toMatchObject([{ body: { ids: ['notice-1'] } }]);
+});
+
+test('opens the class whose banner started the app', async () => {
+  phone.getLastNotificationResponse.mockReturnValueOnce(tapOn({ id: 'notice-1', requestId: 'request-1' }));
+  const { currentRoute } = await listen('granted');
+  expect(currentRoute()).toMatchObject(OPENED);
+});
+
+test('when denied, shows a banner of its own for a while, and does not ask again', async () => {
+  const { notify, currentRoute } = await listen('denied');
+  await notify();
+  expect(screen.getByText('New class nearby')).toBeTruthy();
+  await pass(BANNER_MS);
+  expect(screen.queryByTestId('alert-banner')).toBeNull();
+
+  await notify({ id: 'notice-2' });
+  fireEvent.press(screen.getByText('New class nearby'));
+  await pass();
+  expect(currentRoute()).toMatchObject(OPENED);
+  expect(phone.scheduleNotificationAsync).not.toHaveBeenCalled();
+  expect(phone.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test("the switch silences new classes, never news of one's own", async () => {
+  const { notify } = await listen('granted', sampleMe({ profile: sampleProfile({ alertBanners: false }) }));
+  await notify();
+  await notify({ kind: 'cancelled' });
+  expect(phone.scheduleNotificationAsync.mock.calls).toMatchObject([
+    [{ content: { title: 'Class cancelled', body: LINE } }],
+  ]);
+});
+
+test("an account's banners leave with it", async () => {
+  await listen('granted');
+  await act(async () => endSession());
+  expect(phone.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [true, 1, 0],
+  [false, 0, 1],
+])(
+  'enabling, when the phone can ask again (%s), prompts or opens its settings',
+  async (canAskAgain, prompts, visits) => {
+    phone.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain });
+    await enableBanners();
+    expect(phone.requestPermissionsAsync).toHaveBeenCalledTimes(prompts);
+    expect(openSettings).toHaveBeenCalledTimes(visits);
+  },
+);
+
+test.each([
+  ['certification_reviewed', {}, 'Certification approved', 'You can now cover Yoga classes.'],
+  [
+    'certification_reviewed',
+    { status: 'rejected', rejectReason: 'Blurred' },
+    'Certification rejected',
+    'Yoga · Blurred',
+  ],
+  [
+    'certification_expiring',
+    { expiresOn: '2027-06-30' },
+    'Certification expiring soon',
+    'ends on 30 June 2027',
+  ],
+])('words %s with %j', (kind, fields, title, body) => {
+  const notification = { kind, request: null, certification: sampleCertification(fields) };
+  expect(notificationWording(notification, 'en')).toEqual({ title, body: expect.stringContaining(body) });
+});

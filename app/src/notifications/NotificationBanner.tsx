@@ -1,0 +1,92 @@
+import { SECOND_MS, type Notification } from '@releve/core';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/Icon';
+import { IconAction } from '@/components/IconAction';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { useLocale } from '@/stores/language';
+import { onSignOut } from '@/stores/session';
+import { corners, space, themedStyles } from '@/theme';
+import { localChannel } from './localChannel';
+import { openNotification } from './openNotification';
+import { startBanners } from './startBanners';
+import { systemBanners } from './systemBanners';
+import { notificationWording } from './wording';
+
+export const BANNER_MS = 7 * SECOND_MS;
+
+onSignOut(() => void systemBanners.dismissAll());
+
+/** Listens for alerts, and shows the latest over the header when the phone's own banners cannot. */
+export function NotificationBanner() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const locale = useLocale();
+  const { top } = useSafeAreaInsets();
+  const [notification, setNotification] = useState<Notification | null>(null);
+  const wording = notification && notificationWording(notification, locale);
+
+  useEffect(() => startBanners(localChannel, setNotification), []);
+  useEffect(() => {
+    if (!notification) return;
+    const timer = setTimeout(() => setNotification(null), BANNER_MS);
+    return () => clearTimeout(timer);
+  }, [notification]);
+  useAnnouncement(wording ? `${wording.title}. ${wording.body}` : undefined);
+
+  if (!notification || !wording) return null;
+
+  const open = () => {
+    setNotification(null);
+    openNotification(notification);
+  };
+
+  return (
+    <Animated.View
+      role="alert"
+      testID="alert-banner"
+      entering={FadeInUp}
+      style={[styles.banner, { top: top + space.xs }]}
+    >
+      <Touchable onPress={open} style={styles.target}>
+        <Icon name="bell" size={24} ink="accent" weight="duotone" />
+        <View style={styles.words}>
+          <Text variant="label">{wording.title}</Text>
+          <Text variant="caption" ink="neutral" numberOfLines={2}>
+            {wording.body}
+          </Text>
+        </View>
+      </Touchable>
+      <IconAction icon="close" ink="muted" label={t('common.close')} onPress={() => setNotification(null)} />
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  banner: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: corners.panel,
+    borderWidth: 1,
+    borderColor: palette.accent,
+    backgroundColor: palette.raised,
+  },
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+    paddingLeft: space.md,
+    borderRadius: corners.panel,
+  },
+  words: { flex: 1 },
+}));

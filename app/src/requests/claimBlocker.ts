@@ -1,0 +1,54 @@
+import {
+  coverBlockFor,
+  findOverlap,
+  type Card,
+  type Commitment,
+  type Day,
+  type Me,
+  type VerificationStatus,
+} from '@releve/core';
+
+/** What keeps this instructor from someone else's open class, precisely enough to say how to lift it. */
+export type ClaimBlocker =
+  | {
+      kind: 'pending' | 'unverified' | 'rejected' | 'uncertified' | 'disciplinePending' | 'unavailable';
+    }
+  | { kind: 'lapsed'; lastDay: Day }
+  | { kind: 'overlap'; other: Commitment };
+
+const unverifiedBlocker = (status: VerificationStatus): ClaimBlocker => ({
+  kind: status === 'pending' || status === 'rejected' ? status : 'unverified',
+});
+
+function uncertifiedBlocker(card: Card, { certifications }: Me): ClaimBlocker {
+  const held = certifications.filter(({ discipline }) => discipline === card.discipline);
+  if (held.some(({ status }) => status === 'pending')) return { kind: 'disciplinePending' };
+  const lastDay = held
+    .filter(({ status }) => status === 'approved')
+    .map(({ expiresOn }) => expiresOn)
+    .sort()
+    .at(-1);
+  return lastDay ? { kind: 'lapsed', lastDay } : { kind: 'uncertified' };
+}
+
+export function claimBlockerFor(card: Card, me: Me, now: Date): ClaimBlocker | null {
+  const { verificationStatus, available } = me.profile ?? { verificationStatus: 'none', available: false };
+  // The account can be a moment ahead of the card, and a class just won does not overlap itself.
+  const commitments = me.commitments.filter(({ id }) => id !== card.id);
+  const claimant = { verificationStatus, available, certifications: me.certifications, commitments };
+
+  switch (coverBlockFor({ ...card, status: 'open', myCover: false }, claimant, now)) {
+    case 'not_verified':
+      return unverifiedBlocker(verificationStatus);
+    case 'not_certified':
+      return uncertifiedBlocker(card, me);
+    case 'unavailable':
+      return { kind: 'unavailable' };
+    case 'overlap': {
+      const other = findOverlap(card, commitments);
+      return other ? { kind: 'overlap', other } : null;
+    }
+    default:
+      return null;
+  }
+}

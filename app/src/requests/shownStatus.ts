@@ -1,0 +1,14 @@
+import { hasStarted, type Card, type RequestDetail } from '@releve/core';
+
+/** A class as far as it is known: offline, or before its detail arrives, only its card is. */
+export type KnownRequest = Card | RequestDetail;
+
+export const isDetailed = (request: KnownRequest): request is RequestDetail => 'status' in request;
+
+export type ShownStatus = 'open' | 'covered' | 'myCover' | 'cancelled' | 'expired';
+
+/** Where a class stands for the viewer now. An open class expires on the clock, with no word from the server. */
+export function shownStatusOf(request: KnownRequest, now: Date): ShownStatus {
+  if (!isDetailed(request) || request.status === 'open') return hasStarted(request, now) ? 'expired' : 'open';
+  return request.status === 'covered' && request.myCover ? 'myCover' : request.status;
+}

@@ -1,0 +1,115 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { useStore } from 'zustand';
+import { listSync, useBrowseList } from '@/browse/listStore';
+import type { ReadingView } from '@/browse/readingView';
+import { useBottomClearance } from '@/components/Screen';
+import { space } from '@/theme';
+import { BrowseCard } from './BrowseCard';
+import { DayTitle } from './DayTitle';
+import { FeedCell } from './FeedCell';
+import { ListEnd } from './ListEnd';
+import { NewRequestsPill } from './NewRequestsPill';
+import { orderCells, ROW_ID_PREFIX } from './orderCells';
+import { cardAt, rowsOf, type Row } from './rows';
+
+/** A reader this close to the top has not started down the list. */
+const TOP_POINTS = 40;
+
+interface Props {
+  view: ReadingView;
+  head: ReactElement;
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
+
+const keyOf = ({ key }: Row) => key;
+const typeOf = ({ type }: Row) => type;
+
+export function RequestFeed({ view, head, isRefreshing, onRefresh }: Props) {
+  const list = useRef<FlashListRef<Row>>(null);
+  const soughtId = useRef<string>(undefined);
+  const clearance = useBottomClearance();
+  const shown = useStore(view.store, (state) => state.shown);
+  const waiting = useStore(view.store, (state) => state.waiting);
+  const query = useBrowseList((state) => state.list.query);
+  const hasMore = useBrowseList((state) => state.list.frontier !== null);
+  const rows = useMemo(() => rowsOf(shown, hasMore), [shown, hasMore]);
+
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [query]);
+  useEffect(() => {
+    const index = rows.findIndex(({ key }) => key === soughtId.current);
+    if (index < 0) return;
+    soughtId.current = undefined;
+    void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+  }, [rows]);
+
+  function showWaiting() {
+    soughtId.current = waiting[0]?.id;
+    view.readDownTo(null);
+  }
+
+  function noteReadingPlace({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const inView = nativeEvent.contentOffset.y > TOP_POINTS && list.current?.computeVisibleIndices();
+    view.readDownTo(inView ? cardAt(rows, inView.endIndex) : null);
+  }
+
+  function keepReadingOrder() {
+    if (Platform.OS === 'web' && list.current) orderCells(list.current.getScrollableNode() as HTMLElement);
+  }
+
+  const renderRow = useCallback(
+    ({ item }: ListRenderItemInfo<Row>) => (
+      <View id={ROW_ID_PREFIX + item.key} style={styles.row}>
+        {item.type === 'head' && head}
+        {item.type === 'day' && <DayTitle day={item.day} count={item.count} isPartial={item.isPartial} />}
+        {item.type === 'card' && <BrowseCard card={item.card} view={view} />}
+      </View>
+    ),
+    [head, view],
+  );
+
+  return (
+    <View style={styles.feed}>
+      <View
+        style={styles.feed}
+        onTouchStart={view.hold}
+        onTouchEnd={view.release}
+        onTouchCancel={view.release}
+        onPointerDown={view.hold}
+        onPointerUp={view.release}
+      >
+        <FlashList
+          ref={list}
+          testID="class-list"
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          CellRendererComponent={FeedCell}
+          ListFooterComponent={
+            <ListEnd isEmpty={shown.length === 0} isRefreshing={isRefreshing} onRetry={onRefresh} />
+          }
+          contentContainerStyle={{ paddingBottom: clearance }}
+          refreshing={isRefreshing}
+          onRefresh={onRefresh}
+          onEndReached={() => void listSync.loadMore()}
+          onEndReachedThreshold={2}
+          onCommitLayoutEffect={keepReadingOrder}
+          onScroll={noteReadingPlace}
+          onScrollBeginDrag={view.hold}
+          onScrollEndDrag={view.release}
+        />
+      </View>
+      {waiting.length > 0 && <NewRequestsPill count={waiting.length} onPress={showWaiting} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  feed: { flex: 1 },
+  row: { paddingHorizontal: space.lg, paddingTop: space.sm },
+});

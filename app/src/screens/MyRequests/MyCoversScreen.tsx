@@ -1,0 +1,53 @@
+import { COVER_PERIODS, type CoverPeriod, type RequestDetail } from '@releve/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { myCoversQuery } from '@/api/myRequests';
+import { Button } from '@/components/Button';
+import { EmptyView } from '@/components/EmptyView';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { Segments } from '@/components/Segments';
+import type { TabProps } from '@/navigation/routes';
+import { OtherParty } from '@/requests/OtherParty';
+import { RequestCard } from '@/requests/RequestCard';
+import { StatusPill } from '@/requests/StatusPill';
+import { WithdrawAction } from '@/requests/WithdrawAction';
+import { useOwnRequests } from './useOwnRequests';
+
+const CoverRow = ({ item: request }: { item: RequestDetail }) => (
+  <RequestCard card={request} status={<StatusPill request={request} />}>
+    <OtherParty request={request} />
+    <WithdrawAction request={request} />
+  </RequestCard>
+);
+
+export function MyCoversScreen({ navigation }: TabProps<'MyCovers'>) {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<CoverPeriod>('upcoming');
+  const query = useOwnRequests(myCoversQuery(period));
+  return (
+    <Screen title={t('myClasses.coversTitle')}>
+      <PagedList
+        query={query}
+        Row={CoverRow}
+        header={
+          <Segments
+            label={t('myClasses.coversTitle')}
+            options={COVER_PERIODS.map((value) => ({ value, label: t(`myClasses.periods.${value}`) }))}
+            value={period}
+            onChange={setPeriod}
+          />
+        }
+        empty={
+          <EmptyView
+            icon="covers"
+            title={t(`myClasses.noCovers.${period}`)}
+            message={t('myClasses.noCoversHint')}
+          >
+            <Button label={t('myClasses.browse')} onPress={() => navigation.navigate('Browse')} />
+          </EmptyView>
+        }
+      />
+    </Screen>
+  );
+}

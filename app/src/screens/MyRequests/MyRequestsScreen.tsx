@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { REQUEST_SEGMENTS, type RequestDetail } from '@releve/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { myRequestsQuery } from '@/api/myRequests';
+import { Button } from '@/components/Button';
+import { EmptyView } from '@/components/EmptyView';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { Segments } from '@/components/Segments';
+import type { TabProps } from '@/navigation/routes';
+import { CancelAction } from '@/requests/CancelAction';
+import { OtherParty } from '@/requests/OtherParty';
+import { RequestCard } from '@/requests/RequestCard';
+import { StatusPill } from '@/requests/StatusPill';
+import { space } from '@/theme';
+import { PostedBanner } from './PostedBanner';
+import { useOwnRequests } from './useOwnRequests';
+
+function RequestRow({ item: request }: { item: RequestDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<TabProps<'MyRequests'>['navigation']>();
+  return (
+    <RequestCard card={request} status={<StatusPill request={request} />}>
+      {request.substitute && <OtherParty request={request} />}
+      <View style={styles.actions}>
+        <CancelAction request={request} />
+        <Button
+          kind="text"
+          label={t('myClasses.postAgain')}
+          onPress={() => navigation.navigate('Post', { repeatId: request.id })}
+        />
+      </View>
+    </RequestCard>
+  );
+}
+
+export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) {
+  const { t } = useTranslation();
+  const { segment = 'open', postedId, alertedCount } = route.params ?? {};
+  const query = useOwnRequests(myRequestsQuery(segment));
+  const forgetPost = () => navigation.setParams({ postedId: undefined, alertedCount: undefined });
+
+  return (
+    <Screen title={t('myClasses.requestsTitle')}>
+      <PagedList
+        query={query}
+        Row={RequestRow}
+        header={
+          <>
+            <Segments
+              label={t('myClasses.requestsTitle')}
+              options={REQUEST_SEGMENTS.map((value) => ({ value, label: t(`myClasses.segments.${value}`) }))}
+              value={segment}
+              onChange={(chosen) => navigation.setParams({ segment: chosen })}
+            />
+            {postedId !== undefined && segment === 'open' && (
+              <PostedBanner postedId={postedId} alertedCount={alertedCount} onDismiss={forgetPost} />
+            )}
+          </>
+        }
+        empty={
+          <EmptyView
+            icon="requests"
+            title={t(`myClasses.noRequests.${segment}`)}
+            message={t('myClasses.noRequestsHint')}
+          >
+            <Button label={t('myClasses.post')} onPress={() => navigation.navigate('Post')} />
+          </EmptyView>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+});

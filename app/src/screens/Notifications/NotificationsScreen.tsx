@@ -1,0 +1,45 @@
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { markEveryNotificationRead, notificationsQuery } from '@/api/notifications';
+import { Button } from '@/components/Button';
+import { EmptyView } from '@/components/EmptyView';
+import { FailureBanner } from '@/components/FailureBanner';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { BannersDeniedHint } from '@/notifications/BannersDeniedHint';
+import { useMe } from '@/stores/session';
+import { NotificationCard } from './NotificationCard';
+
+/** Being on show does not make a notice read: an unread alert is what gets mailed to someone who is away. */
+export function NotificationsScreen() {
+  const { t } = useTranslation();
+  const { profile, unreadCount } = useMe();
+  const query = useInfiniteQuery({ ...notificationsQuery, enabled: profile !== null });
+  const reading = useMutation({ mutationFn: markEveryNotificationRead });
+  const empty = <EmptyView icon="bell" title={t('inbox.empty')} message={t('inbox.emptyHint')} />;
+  if (!profile) return <Screen title={t('inbox.title')}>{empty}</Screen>;
+
+  return (
+    <Screen title={t('inbox.title')}>
+      <PagedList
+        query={query}
+        Row={NotificationCard}
+        header={
+          <>
+            <BannersDeniedHint />
+            <FailureBanner error={reading.error} />
+            {unreadCount > 0 && (
+              <Button
+                icon="check"
+                label={t('inbox.readAll')}
+                busy={reading.isPending}
+                onPress={() => reading.mutate(unreadCount)}
+              />
+            )}
+          </>
+        }
+        empty={empty}
+      />
+    </Screen>
+  );
+}

@@ -1,6 +1,0 @@
-import type { Viewer } from './viewerShape';
-
-export const viewer: Viewer = {
-  Frame: ({ uri, label }) => <iframe src={uri} title={label} style={{ flex: 1, border: 0 }} />,
-  openOutside: ({ uri }) => Promise.resolve(window.open(uri)),
-};
