@@ -8,6 +8,63 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
+/** From low to high: each may import only those before it. */
+const SERVER_ORDER = [
+  'operatorError.ts',
+  'packaged.ts',
+  'refusal.ts',
+  'paging.ts',
+  'secrets.ts',
+  'caller.ts',
+  'config',
+  'database',
+  'logging.ts',
+  'mailers',
+  'services.ts',
+  'mail',
+  'views',
+  'events',
+  'http',
+  'accounts',
+  'files',
+  'geo',
+  'profiles',
+  'notifications',
+  'alerts',
+  'requests',
+  'certifications',
+  'reminders',
+  'me',
+  'realtime',
+  'api',
+  'housekeeping.ts',
+  'serve.ts',
+  'demo',
+  'cli.ts',
+];
+
+const PACKAGE_ZONES = [
+  { target: './core', from: ['./app', './server'] },
+  { target: './app', from: './server' },
+  { target: './server', from: './app' },
+  { target: ['./core', './app', './server'], from: ['./e2e', './bench'] },
+];
+
+/** Rejects upward imports under `root`, tests aside. A rule's options replace earlier ones, hence PACKAGE_ZONES. */
+function importOrder(root, order) {
+  const paths = order.map((name) => `./${root}/${name}`);
+  const zones = paths.slice(0, -1).map((target, index) => ({
+    target,
+    from: paths.slice(index + 1),
+    message: `${order[index]} may import only what is listed before it in eslint.config.js.`,
+  }));
+  return {
+    files: [`${root}/**`],
+    ignores: TESTS,
+    rules: { 'import-x/no-restricted-paths': ['error', { zones: [...PACKAGE_ZONES, ...zones] }] },
+  };
+}
+
 const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 export default defineConfig(
@@ -26,19 +83,10 @@ export default defineConfig(
       'no-console': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': 'error',
-      'import-x/no-restricted-paths': [
-        'error',
-        {
-          zones: [
-            { target: './core', from: ['./app', './server'] },
-            { target: './app', from: './server' },
-            { target: './server', from: './app' },
-            { target: ['./core', './app', './server'], from: ['./e2e', './bench'] },
-          ],
-        },
-      ],
+      'import-x/no-restricted-paths': ['error', { zones: PACKAGE_ZONES }],
     },
   },
+  importOrder('server/src', SERVER_ORDER),
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   {
     files: ['{core,server,app}/src/**/*.{ts,tsx}', 'app/*.{ts,tsx}'],

@@ -4,15 +4,15 @@ import { expect } from './support/fixtures';
 import {
   approve,
   button,
-  classCard,
+  requestCard,
   cover,
   coverButton,
   field,
   openTab,
-  postClass,
+  postRequest,
   setUpProfile,
   shown,
-  submitClass,
+  submitRequest,
 } from './support/journeys';
 
 const VENUE = 'Sample studio';
@@ -32,8 +32,8 @@ test('2. a class posted nearby arrives live, with a banner that opens it', async
   const banner = b.getByTestId('alert-banner').getByText(VENUE);
 
   await Promise.all([
-    postClass(a, VENUE),
-    expect(classCard(b, VENUE))
+    postRequest(a, VENUE),
+    expect(requestCard(b, VENUE))
       .toContainText(/18:00–19:00/, { timeout: 60_000 })
       .then(() => banner.click()),
   ]);
@@ -46,19 +46,19 @@ test('3. a tap confirms the substitute, and the request moves to Covered with th
   member,
 }) => {
   const [a, b] = [await member('A'), await member('B')];
-  await postClass(a, VENUE);
+  await postRequest(a, VENUE);
 
   await cover(b, VENUE);
 
   await expect(b.getByRole('link', { name: 'Directions' })).toBeVisible();
   await expect(shown(a, 'No open requests')).toBeVisible();
   await segment(a, 'Covered').click();
-  await expect(classCard(a, VENUE)).toBeVisible();
+  await expect(requestCard(a, VENUE)).toBeVisible();
   await expect(shown(a, 'Sample B Tester')).toBeVisible();
 });
 
 test('4. of two who tap together, exactly one is confirmed', async ({ applicant, member }) => {
-  await postClass(await applicant('A'), VENUE);
+  await postRequest(await applicant('A'), VENUE);
   const rivals = [await member('B'), await member('C')];
 
   // Neither claim reaches the server until both have been tapped.
@@ -67,7 +67,7 @@ test('4. of two who tap together, exactly one is confirmed', async ({ applicant,
     await page.route('**/claim*', async (route) => {
       if (held.push(route) === rivals.length) await Promise.all(held.map((claim) => claim.continue()));
     });
-    await classCard(page, VENUE).click();
+    await requestCard(page, VENUE).click();
   }
   await Promise.all(rivals.map((page) => coverButton(page).click()));
 
@@ -76,10 +76,10 @@ test('4. of two who tap together, exactly one is confirmed', async ({ applicant,
 });
 
 test('5. someone pending review sees the button disabled, and why', async ({ applicant }) => {
-  await postClass(await applicant('A'), VENUE);
+  await postRequest(await applicant('A'), VENUE);
   const b = await applicant('B');
 
-  await classCard(b, VENUE).click();
+  await requestCard(b, VENUE).click();
 
   await expect(coverButton(b)).toBeDisabled();
   await expect(shown(b, 'Your certification is pending review.')).toBeVisible();
@@ -87,11 +87,11 @@ test('5. someone pending review sees the button disabled, and why', async ({ app
 
 test("6. one's own request has no cover button", async ({ member }) => {
   const a = await member('A');
-  await postClass(a, VENUE);
+  await postRequest(a, VENUE);
 
   await openTab(a, 'Browse');
-  await expect(classCard(a, VENUE)).toContainText('Your request');
-  await classCard(a, VENUE).click();
+  await expect(requestCard(a, VENUE)).toContainText('Your request');
+  await requestCard(a, VENUE).click();
 
   await expect(button(a, 'Cancel request')).toBeVisible();
   await expect(coverButton(a)).toBeHidden();
@@ -99,12 +99,12 @@ test("6. one's own request has no cover button", async ({ member }) => {
 
 test('7. a class that overlaps a cover is refused, naming that cover', async ({ applicant, member }) => {
   const [a, b] = [await applicant('A'), await member('B')];
-  await postClass(a, VENUE);
-  await postClass(a, 'Other club', { time: '18:30' });
+  await postRequest(a, VENUE);
+  await postRequest(a, 'Other club', { time: '18:30' });
   await cover(b, VENUE);
   await button(b, 'Back').click();
 
-  await classCard(b, 'Other club').click();
+  await requestCard(b, 'Other club').click();
 
   await expect(shown(b, 'This class overlaps one of yours')).toContainText(VENUE);
   await expect(coverButton(b)).toBeDisabled();
@@ -114,7 +114,7 @@ test('8. a start ten minutes away is refused, and nothing is saved', async ({ ap
   const a = await applicant('A');
   const soon = new Date(Date.now() + 10 * MINUTE_MS);
 
-  await submitClass(a, VENUE, {
+  await submitRequest(a, VENUE, {
     day: dayIn(soon, 'Europe/Paris'),
     time: clockText(soon, 'Europe/Paris', 'en'),
   });
@@ -127,7 +127,7 @@ test('8. a start ten minutes away is refused, and nothing is saved', async ({ ap
 
 test('9. cancelling a covered request tells the substitute', async ({ applicant, member }) => {
   const [a, b] = [await applicant('A'), await member('B')];
-  await postClass(a, VENUE);
+  await postRequest(a, VENUE);
   await cover(b, VENUE);
 
   await segment(a, 'Covered').click();
@@ -135,7 +135,7 @@ test('9. cancelling a covered request tells the substitute', async ({ applicant,
   await button(a, 'Yes, cancel it').click();
 
   await segment(a, 'Cancelled').click();
-  await expect(classCard(a, VENUE)).toContainText('Cancelled');
+  await expect(requestCard(a, VENUE)).toContainText('Cancelled');
   await expect(shown(b, 'This class was cancelled')).toBeVisible();
   await button(b, 'Back').click();
   await button(b, /^Notifications/).click();
@@ -145,14 +145,14 @@ test('9. cancelling a covered request tells the substitute', async ({ applicant,
 });
 
 test('10. offline, Browse keeps its list, says so, and covers nothing', async ({ applicant, member }) => {
-  await postClass(await applicant('A'), VENUE);
+  await postRequest(await applicant('A'), VENUE);
   const b = await member('B');
-  await expect(classCard(b, VENUE)).toBeVisible();
+  await expect(requestCard(b, VENUE)).toBeVisible();
 
   await b.context().setOffline(true);
 
   await expect(shown(b, 'Offline – may be outdated')).toBeVisible();
-  await classCard(b, VENUE).click();
+  await requestCard(b, VENUE).click();
   await expect(coverButton(b)).toBeDisabled();
 
   await b.context().setOffline(false);
@@ -160,9 +160,9 @@ test('10. offline, Browse keeps its list, says so, and covers nothing', async ({
 });
 
 test('12. an approval verifies its owner and enables the button, live', async ({ applicant, reviewer }) => {
-  await postClass(await applicant('A'), VENUE);
+  await postRequest(await applicant('A'), VENUE);
   const b = await applicant('B');
-  await classCard(b, VENUE).click();
+  await requestCard(b, VENUE).click();
   await expect(coverButton(b)).toBeDisabled();
 
   await approve(reviewer, 'Sample B');

@@ -1,6 +1,6 @@
 import { test } from './support/community';
 import { expect, signIn } from './support/fixtures';
-import { button, classCard, cover, field, openRow, openTab, postClass, shown } from './support/journeys';
+import { button, requestCard, cover, field, openRow, openTab, postRequest, shown } from './support/journeys';
 import { dayAhead } from './support/service';
 import { stringsIn } from './support/strings';
 
@@ -48,9 +48,9 @@ const choose = (page, name) => page.getByRole('radio', { name, exact: true }).cl
 test('11. in French, every screen is in French', async ({ applicant, member, openAs, reviewer, service }) => {
   test.slow();
   const [a, b] = [await member('A'), await member('B')];
-  await postClass(a, 'Salle Une', { day: dayAhead(3) });
-  await postClass(a, 'Salle Deux');
-  await postClass(b, 'Salle Trois', { day: dayAhead(4) });
+  await postRequest(a, 'Salle Une', { day: dayAhead(3) });
+  await postRequest(a, 'Salle Deux');
+  await postRequest(b, 'Salle Trois', { day: dayAhead(4) });
   await openTab(b, 'Browse');
   await cover(b, 'Salle Une');
   await button(b, 'Back').click();
@@ -87,7 +87,7 @@ test('11. in French, every screen is in French', async ({ applicant, member, ope
     await openRow(b, fr.browse.filters.title);
     await expectFrench(b, fr.browse.filters.show);
     await button(b, fr.browse.filters.show).click();
-    await classCard(b, 'Salle Deux').click();
+    await requestCard(b, 'Salle Deux').click();
     await expectFrench(b, fr.request.postedBy);
     await goBack(b);
     await openRow(b, fr.common.bell);
@@ -107,7 +107,7 @@ test('11. in French, every screen is in French', async ({ applicant, member, ope
     }
     await openTab(b, fr.tabs.MyCovers);
     await expectFrench(b, fr.request.withdraw.action);
-    await classCard(b, 'Salle Une').click();
+    await requestCard(b, 'Salle Une').click();
     await expectFrench(b, fr.request.outcome.confirmed);
     await switchToFrench(a);
     await openTab(a, fr.tabs.MyRequests);

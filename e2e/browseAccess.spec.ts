@@ -1,6 +1,6 @@
 import { requestPagePath } from '@releve/core';
 import { expect, test } from './support/fixtures';
-import { button, classCard, shown } from './support/journeys';
+import { button, requestCard, shown } from './support/journeys';
 import { expectLegible } from './support/legibility';
 import { bodyOf, parisTime } from './support/service';
 import { stringsIn } from './support/strings';
@@ -22,15 +22,15 @@ for (const { language, ...device } of PHONES) {
     await expectLegible(page);
 
     await service.approve(person);
-    await service.postClass(person, {
+    await service.postRequest(person, {
       venueName: 'Own studio',
       startsAt: parisTime(1, '08:00'),
       discipline: 'body_pump',
     });
     for (const discipline of ['spinning', 'pilates', 'hiit', 'zumba', 'aqua', 'other', 'yoga']) {
-      await service.postClass(author, { discipline, city: 'Saint-Rémy-lès-Chevreuse', payCents: 49_950 });
+      await service.postRequest(author, { discipline, city: 'Saint-Rémy-lès-Chevreuse', payCents: 49_950 });
     }
-    await expect(classCard(page, 'Own studio')).toBeVisible();
+    await expect(requestCard(page, 'Own studio')).toBeVisible();
     await expectLegible(page);
 
     await button(page, browse.filters.title).click();
@@ -48,9 +48,9 @@ for (const { language, ...device } of PHONES) {
     const other = await service.verified({ phone: '06 12 34 56 78' });
     const person = await service.verified({ locale: language });
     const venueName = 'Centre sportif intercommunal Georges-Carpentier';
-    const open = await service.postClass(other, { venueName, notes: 'Tapis fournis.\nBadge à l’accueil.' });
-    const overlapping = await service.postClass(other, { venueName, startsAt: parisTime(2, '18:30') });
-    const own = await service.postClass(person, { startsAt: parisTime(3, '18:00') });
+    const open = await service.postRequest(other, { venueName, notes: 'Tapis fournis.\nBadge à l’accueil.' });
+    const overlapping = await service.postRequest(other, { venueName, startsAt: parisTime(2, '18:30') });
+    const own = await service.postRequest(person, { startsAt: parisTime(3, '18:00') });
     bodyOf(await other.post(`/requests/${own.id}/claim`));
     const page = await openAs(person, { locale: language, ...device, path: requestPagePath(open.id) });
 

@@ -1,7 +1,7 @@
 import { devices } from '@playwright/test';
 import { requestPagePath } from '@releve/core';
 import { expect, test } from './support/fixtures';
-import { button, classCard, coverButton, shown } from './support/journeys';
+import { button, requestCard, coverButton, shown } from './support/journeys';
 import { bodyOf } from './support/service';
 
 const CONFIRMED = "You're confirmed";
@@ -19,12 +19,12 @@ test.describe('when the network fails at the tap', () => {
     },
   ]) {
     test(name, async ({ service, openAs }) => {
-      const { id } = await service.postClass(await service.instructor());
+      const { id } = await service.postRequest(await service.instructor());
       // With no socket, only the app's own asking can find out.
       const page = await openAs(await service.verified(), {
         prepare: (phone) => phone.routeWebSocket(/realtime/, (socket) => socket.close()),
       });
-      await classCard(page, 'Sample studio').click();
+      await requestCard(page, 'Sample studio').click();
       await expect(shown(page, 'Posted by')).toBeVisible();
 
       let isCut = false;
@@ -51,9 +51,9 @@ test.describe('when the network fails at the tap', () => {
 
 test('a double tap claims once, and the second half opens nothing', async ({ service, openAs }) => {
   const author = await service.instructor();
-  await service.postClass(author);
+  await service.postRequest(author);
   const page = await openAs(await service.verified());
-  await classCard(page, 'Sample studio').click();
+  await requestCard(page, 'Sample studio').click();
   await coverButton(page).dblclick({ delay: 60 });
 
   await expect(shown(page, CONFIRMED)).toBeVisible();
@@ -66,9 +66,9 @@ test('an open detail and the list follow a class that is covered, reopened and c
   openAs,
 }) => {
   const [author, rival] = [await service.instructor(), await service.verified()];
-  const { id } = await service.postClass(author);
+  const { id } = await service.postRequest(author);
   const page = await openAs(await service.verified());
-  await classCard(page, 'Sample studio').click();
+  await requestCard(page, 'Sample studio').click();
   await expect(coverButton(page)).toBeEnabled();
 
   bodyOf(await rival.post(`/requests/${id}/claim`));
@@ -85,12 +85,12 @@ test('an open detail and the list follow a class that is covered, reopened and c
 });
 
 test('a change of availability on another device enables the button', async ({ service, openAs }) => {
-  await service.postClass(await service.instructor());
+  await service.postRequest(await service.instructor());
   const person = await service.verified();
   bodyOf(await person.put('/me/availability', { available: false, slots: [] }));
   const page = await openAs(person);
-  await expect(classCard(page, 'Sample studio')).toContainText('You are unavailable');
-  await classCard(page, 'Sample studio').click();
+  await expect(requestCard(page, 'Sample studio')).toContainText('You are unavailable');
+  await requestCard(page, 'Sample studio').click();
   await expect(coverButton(page)).toBeDisabled();
 
   bodyOf(await person.put('/me/availability', { available: true, slots: [] }));
@@ -106,7 +106,7 @@ for (const [phone, link] of [
     service,
     openAs,
   }) => {
-    const { id } = await service.postClass(await service.instructor(), { lat: 48.86, lng: 2.35 });
+    const { id } = await service.postRequest(await service.instructor(), { lat: 48.86, lng: 2.35 });
     const page = await openAs(await service.instructor(), {
       path: requestPagePath(id),
       userAgent: devices[phone].userAgent,

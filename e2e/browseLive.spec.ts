@@ -1,7 +1,7 @@
 import type { WebSocketRoute } from '@playwright/test';
 import { HEARTBEAT_MS } from '@releve/core';
 import { expect, test } from './support/fixtures';
-import { button, classCard, field, shown } from './support/journeys';
+import { button, requestCard, field, shown } from './support/journeys';
 import { bodyOf, dayAhead, PARIS, parisTime } from './support/service';
 
 const OFFLINE = 'Offline – may be outdated';
@@ -14,7 +14,7 @@ test('a silently dead socket is replaced, and the list catches up with no gestur
   openAs,
 }) => {
   const author = await service.verified();
-  const first = await service.postClass(author, { venueName: 'First gym' });
+  const first = await service.postRequest(author, { venueName: 'First gym' });
   const sockets: WebSocketRoute[] = [];
   const page = await openAs(await service.instructor(), {
     async prepare(phone) {
@@ -26,23 +26,23 @@ test('a silently dead socket is replaced, and the list catches up with no gestur
   for (const socket of sockets) socket.onMessage(() => {});
 
   bodyOf(await (await service.verified()).post(`/requests/${first.id}/claim`));
-  await service.postClass(author, { venueName: 'Second gym' });
-  await expect(classCard(page, 'First gym')).toBeVisible();
+  await service.postRequest(author, { venueName: 'Second gym' });
+  await expect(requestCard(page, 'First gym')).toBeVisible();
   await page.clock.fastForward(2 * HEARTBEAT_MS);
 
-  await expect(classCard(page, 'Second gym')).toBeVisible();
-  await expect(classCard(page, 'First gym')).toBeHidden();
+  await expect(requestCard(page, 'Second gym')).toBeVisible();
+  await expect(requestCard(page, 'First gym')).toBeHidden();
 });
 
 test('where sockets are blocked, the list loads and says that it is not live', async ({
   service,
   openAs,
 }) => {
-  await service.postClass(await service.instructor());
+  await service.postRequest(await service.instructor());
   const page = await openAs(await service.instructor(), {
     prepare: (phone) => phone.routeWebSocket(/realtime/, (socket) => socket.close()),
   });
-  await expect(classCard(page, 'Sample studio')).toBeVisible();
+  await expect(requestCard(page, 'Sample studio')).toBeVisible();
   await expect(shown(page, 'Not live')).toBeVisible();
 });
 
@@ -51,29 +51,29 @@ test('the stored list shows before any answer, and a lost connection comes back 
   openAs,
 }) => {
   const author = await service.instructor();
-  await service.postClass(author, { venueName: 'First gym' });
+  await service.postRequest(author, { venueName: 'First gym' });
   const page = await openAs(await service.instructor());
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('First gym'));
 
   await page.route(isListFetch, () => {});
   await page.reload();
-  await expect(classCard(page, 'First gym')).toBeVisible();
+  await expect(requestCard(page, 'First gym')).toBeVisible();
   await expect(shown(page, 'Updating')).toBeVisible();
   await expect(shown(page, 'taking too long')).toBeVisible({ timeout: 30_000 });
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 
   await page.context().setOffline(true);
   await expect(shown(page, OFFLINE)).toBeVisible();
-  await service.postClass(author, { venueName: 'Second gym' });
+  await service.postRequest(author, { venueName: 'Second gym' });
   await page.context().setOffline(false);
   await expect(shown(page, OFFLINE)).toBeHidden();
-  await expect(classCard(page, 'Second gym')).toBeVisible();
+  await expect(requestCard(page, 'Second gym')).toBeVisible();
 });
 
 test('filters survive a restart, govern live classes, and reset in one tap', async ({ service, openAs }) => {
   const author = await service.instructor();
   const post = (venueName: string, values = {}) =>
-    service.postClass(author, { venueName, discipline: 'aqua', ...kmNorth(25), ...values });
+    service.postRequest(author, { venueName, discipline: 'aqua', ...kmNorth(25), ...values });
   await post('Near yoga', { discipline: 'yoga', ...kmNorth(1) });
   await post('Far pool');
   const page = await openAs(await service.instructor());
@@ -91,18 +91,18 @@ test('filters survive a restart, govern live classes, and reset in one tap', asy
   await post('Too late', { startsAt: parisTime(4, '00:00') });
   await post('Not aqua', { discipline: 'hiit' });
   await post('Live pool', { startsAt: parisTime(3, '23:59') });
-  await expect(classCard(page, 'Live pool')).toBeVisible();
+  await expect(requestCard(page, 'Live pool')).toBeVisible();
   await expect(page.getByTestId('class-card')).toHaveCount(2);
-  await expect(classCard(page, 'Far pool')).toBeVisible();
+  await expect(requestCard(page, 'Far pool')).toBeVisible();
 
   await button(page, 'Reset').click();
   await expect(page.getByTestId('class-card')).toHaveText([/Near yoga/]);
 });
 
 test("a phone in New York lists a class under its venue's day and clock", async ({ service, openAs }) => {
-  await service.postClass(await service.instructor(), { startsAt: parisTime(2, '00:30') });
+  await service.postRequest(await service.instructor(), { startsAt: parisTime(2, '00:30') });
   const page = await openAs(await service.instructor(), { timezoneId: 'America/New_York' });
-  await expect(classCard(page, 'Sample studio')).toContainText('00:30–01:30');
+  await expect(requestCard(page, 'Sample studio')).toContainText('00:30–01:30');
   await expect(
     page.getByRole('heading', { name: new RegExp(` ${Number(dayAhead(2).slice(8))} `) }),
   ).toBeVisible();

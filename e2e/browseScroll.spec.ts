@@ -1,21 +1,21 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { button, classCard, shown } from './support/journeys';
+import { button, requestCard, shown } from './support/journeys';
 import { bodyOf, parisTime, type Service } from './support/service';
 
 const figure = (page: Page, text: string) =>
   expect(shown(page, /^class(es)? nearby$/).locator('..')).toHaveText(text);
-const topOf = async (page: Page, venue: string) => (await classCard(page, venue).boundingBox()).y;
+const topOf = async (page: Page, venue: string) => (await requestCard(page, venue).boundingBox()).y;
 
 /** "Gym 000" and on, five minutes apart from 08:00 in two days. */
 async function postMany(service: Service, count: number) {
   const author = await service.verified();
-  const classes = [];
+  const requests = [];
   for (let index = 0; index < count; index++) {
     const startsAt = new Date(Date.parse(parisTime(2, '08:00')) + index * 300_000).toISOString();
-    classes.push(await service.postClass(author, { venueName: gym(index), startsAt }));
+    requests.push(await service.postRequest(author, { venueName: gym(index), startsAt }));
   }
-  return { author, classes };
+  return { author, requests };
 }
 const gym = (index: number) => `Gym ${String(index).padStart(3, '0')}`;
 
@@ -29,22 +29,22 @@ test('the list stays still under a scrolled reader, and a pill leads to what is 
   service,
   openAs,
 }) => {
-  const { author, classes } = await postMany(service, 40);
+  const { author, requests } = await postMany(service, 40);
   const page = await openAs(await service.instructor());
   await figure(page, '40classes nearby');
   await scrollTo(page, 2000);
-  await expect(classCard(page, gym(16))).toBeInViewport();
+  await expect(requestCard(page, gym(16))).toBeInViewport();
   const before = await topOf(page, gym(16));
 
-  bodyOf(await author.post(`/requests/${classes[2].id}/cancel`));
-  await service.postClass(author, { venueName: 'Early gym', startsAt: parisTime(1, '09:00') });
-  await service.postClass(author, { venueName: 'Later gym', startsAt: parisTime(1, '10:00') });
+  bodyOf(await author.post(`/requests/${requests[2].id}/cancel`));
+  await service.postRequest(author, { venueName: 'Early gym', startsAt: parisTime(1, '09:00') });
+  await service.postRequest(author, { venueName: 'Later gym', startsAt: parisTime(1, '10:00') });
   await expect(button(page, '2 new classes')).toBeVisible();
   await expect(page.locator('[aria-live=polite]').last()).toContainText(/new class/i);
   expect(await topOf(page, gym(16))).toBeCloseTo(before, 0);
 
   await button(page, '2 new classes').click();
-  await expect(classCard(page, 'Early gym')).toBeInViewport({ ratio: 1 });
+  await expect(requestCard(page, 'Early gym')).toBeInViewport({ ratio: 1 });
   await expect(button(page, '2 new classes')).toBeHidden();
 });
 
@@ -52,25 +52,30 @@ test('the keyboard meets the cards from top to bottom, after scrolling and live 
   service,
   openAs,
 }) => {
-  const { author, classes } = await postMany(service, 30);
+  const { author, requests } = await postMany(service, 30);
   const page = await openAs(await service.verified());
   await figure(page, '30classes nearby');
   await scrollTo(page, 2000);
   await scrollTo(page, 0);
-  await classCard(page, gym(0)).focus();
+  await requestCard(page, gym(0)).focus();
 
-  await service.postClass(author, { venueName: 'Early gym', startsAt: parisTime(1, '09:00') });
-  await service.postClass(author, { venueName: 'Middle gym', startsAt: parisTime(2, '08:02') });
-  bodyOf(await author.post(`/requests/${classes[2].id}/cancel`));
-  await expect(classCard(page, gym(2))).toBeHidden();
-  await expect(classCard(page, gym(0))).toBeFocused();
+  await service.postRequest(author, { venueName: 'Early gym', startsAt: parisTime(1, '09:00') });
+  await service.postRequest(author, { venueName: 'Middle gym', startsAt: parisTime(2, '08:02') });
+  bodyOf(await author.post(`/requests/${requests[2].id}/cancel`));
+  await expect(requestCard(page, gym(2))).toBeHidden();
+  await expect(requestCard(page, gym(0))).toBeFocused();
 
   await page.keyboard.press('Shift+Tab');
-  await expect(classCard(page, 'Early gym')).toBeFocused();
-  for (const venue of [gym(0), 'Middle gym', gym(1), ...classes.slice(3).map(({ venueName }) => venueName)]) {
-    await classCard(page, venue).waitFor();
+  await expect(requestCard(page, 'Early gym')).toBeFocused();
+  for (const venue of [
+    gym(0),
+    'Middle gym',
+    gym(1),
+    ...requests.slice(3).map(({ venueName }) => venueName),
+  ]) {
+    await requestCard(page, venue).waitFor();
     await page.keyboard.press('Tab');
-    await expect(classCard(page, venue)).toBeFocused();
+    await expect(requestCard(page, venue)).toBeFocused();
   }
 });
 
@@ -78,10 +83,10 @@ test('the card under a finger is the one that opens', async ({ service, openAs }
   const { author } = await postMany(service, 2);
   const page = await openAs(await service.verified());
   await figure(page, '2classes nearby');
-  await classCard(page, gym(0)).hover();
+  await requestCard(page, gym(0)).hover();
   const before = await topOf(page, gym(0));
   await page.mouse.down();
-  await service.postClass(author, { venueName: 'Early gym', startsAt: parisTime(1, '09:00') });
+  await service.postRequest(author, { venueName: 'Early gym', startsAt: parisTime(1, '09:00') });
   await expect(page.getByTestId('alert-banner')).toBeVisible();
   expect(await topOf(page, gym(0))).toBe(before);
 
@@ -96,12 +101,12 @@ test('paging reaches every class once, despite a failed page and a class posted 
   const { author } = await postMany(service, 120);
   const page = await openAs(await service.instructor());
   await figure(page, '100+classes nearby');
-  await service.postClass(author, { venueName: 'Last gym', startsAt: parisTime(3, '09:00') });
+  await service.postRequest(author, { venueName: 'Last gym', startsAt: parisTime(3, '09:00') });
   await page.route(/\/requests\?.*cursor=/, (route) => route.fulfill({ status: 500 }), { times: 1 });
 
   await expect(async () => {
     await scrollTo(page, 100_000);
-    await expect(classCard(page, 'Last gym')).toBeInViewport({ timeout: 500 });
+    await expect(requestCard(page, 'Last gym')).toBeInViewport({ timeout: 500 });
   }).toPass();
   expect(await page.getByTestId('class-card').count()).toBeLessThan(40);
   await page.getByRole('tab', { name: 'Browse' }).click();

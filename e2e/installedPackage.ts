@@ -31,7 +31,7 @@ async function checkServe(command: string) {
     await checkWebApp(service.url);
     const [requester, substitute] = [await service.verified(), await service.verified()];
     const place = bodyOf(await requester.get('/geo/resolve?address=75011'));
-    const { id } = await service.postClass(requester, { lat: place.lat, lng: place.lng });
+    const { id } = await service.postRequest(requester, { lat: place.lat, lng: place.lng });
     const listed = async () => bodyOf(await substitute.get('/requests')).items.map((card) => card.id);
     assert.deepEqual(await listed(), [id]);
     assert.equal(outcomeOf(await substitute.post(`/requests/${id}/claim`)), '200');

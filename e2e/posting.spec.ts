@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { button, field, openTab, shown, submitClass } from './support/journeys';
+import { button, field, openTab, shown, submitRequest } from './support/journeys';
 import { expectLegible } from './support/legibility';
 import { bodyOf } from './support/service';
 
@@ -21,7 +21,7 @@ test('a post whose answer is lost is sent again, and makes one request', async (
   const author = await service.verified();
   const page = await openAs(author);
   await loseNextAnswer(page);
-  await submitClass(page, 'Sample studio');
+  await submitRequest(page, 'Sample studio');
   await expect(shown(page, /may have been posted/)).toBeVisible();
 
   await button(page, 'Post the request').click();
@@ -37,7 +37,7 @@ test('a post changed after a lost answer is not passed off as posted', async ({ 
   const author = await service.verified();
   const page = await openAs(author);
   await loseNextAnswer(page);
-  await submitClass(page, 'Sample studio');
+  await submitRequest(page, 'Sample studio');
   await expect(shown(page, /may have been posted/)).toBeVisible();
   const posted = await openRequestsOf(author);
 

@@ -11,9 +11,9 @@ async function check(page, landmark) {
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`an instructor's own screens are accessible, ${colorScheme}`, async ({ service, openAs }) => {
     const [person, other] = [await service.verified(), await service.verified({ phone: '0612345678' })];
-    const own = await service.postClass(person);
+    const own = await service.postRequest(person);
     bodyOf(await other.post(`/requests/${own.id}/claim`));
-    const taken = await service.postClass(other, { startsAt: parisTime(3, '18:00') });
+    const taken = await service.postRequest(other, { startsAt: parisTime(3, '18:00') });
     bodyOf(await person.post(`/requests/${taken.id}/claim`));
     const page = await openAs(person, { colorScheme });
 

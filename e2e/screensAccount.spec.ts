@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, classCard, field, openRow, openTab, shown } from './support/journeys';
+import { button, requestCard, field, openRow, openTab, shown } from './support/journeys';
 import { bodyOf, parisTime } from './support/service';
 
 test('availability: slots up to midnight decide alerts, and the switch stops them', async ({
@@ -22,7 +22,7 @@ test('availability: slots up to midnight decide alerts, and the switch stops the
   await expect(page.getByText('22:00–24:00')).toHaveCount(7);
 
   const alertedAt = async (time) =>
-    (await service.postClass(requester, { startsAt: parisTime(2, time) })).alertedCount;
+    (await service.postRequest(requester, { startsAt: parisTime(2, time) })).alertedCount;
   expect([await alertedAt('21:59'), await alertedAt('23:59'), await alertedAt('00:00')]).toEqual([0, 1, 0]);
 
   const available = page.getByRole('switch', { name: 'Available for covers' });
@@ -71,7 +71,7 @@ test('deleting an account leads to Welcome and reopens the class that it covered
   openAs,
 }) => {
   const [requester, substitute] = [await service.verified(), await service.verified()];
-  const { id } = await service.postClass(requester);
+  const { id } = await service.postRequest(requester);
   bodyOf(await substitute.post(`/requests/${id}/claim`));
   const watching = await openAs(requester);
   await openTab(watching, 'My requests');
@@ -85,7 +85,7 @@ test('deleting an account leads to Welcome and reopens the class that it covered
   await expect(button(leaving, 'Send me a code')).toBeVisible();
   expect(await leaving.evaluate(() => JSON.stringify(localStorage))).not.toContain(substitute.email);
   expect((await substitute.get('/me')).status).toBe(401);
-  await expect(classCard(watching, 'Sample studio')).toBeVisible();
+  await expect(requestCard(watching, 'Sample studio')).toBeVisible();
 });
 
 test('an account is deleted from the first step of its setup', async ({ service, openAs }) => {

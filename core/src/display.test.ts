@@ -19,9 +19,9 @@ describe('display', () => {
   });
 
   it("shows a class in its venue's zone", () => {
-    const lesson = { startsAt: '2027-06-14T22:30:00Z', durationMin: 45, timeZone: 'Europe/Paris' };
-    expect(dateText(lesson.startsAt, lesson.timeZone, 'fr', 'long')).toBe('mardi 15 juin');
-    expect(hoursText(lesson, 'en')).toBe('00:30–01:15');
+    const request = { startsAt: '2027-06-14T22:30:00Z', durationMin: 45, timeZone: 'Europe/Paris' };
+    expect(dateText(request.startsAt, request.timeZone, 'fr', 'long')).toBe('mardi 15 juin');
+    expect(hoursText(request, 'en')).toBe('00:30–01:15');
   });
 
   it('shows a calendar day unshifted', () => {

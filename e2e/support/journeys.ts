@@ -11,7 +11,7 @@ export const openTab = (page: Page, name: string) => page.getByRole('tab', { nam
 /** A row or a card, by any part of its text. */
 export const openRow = (page: Page, name: string) => page.getByRole('button', { name }).click();
 export const coverButton = (page: Page) => button(page, "I'll cover this class");
-export const classCard = (page: Page, venue: string) =>
+export const requestCard = (page: Page, venue: string) =>
   page.getByTestId('class-card').and(page.getByRole('button')).filter({ hasText: venue });
 
 /** Fills in both steps of Profile setup, for a yoga instructor in the 11th arrondissement of Paris. */
@@ -48,7 +48,7 @@ export async function approve(reviewer: Page, firstName: string) {
 }
 
 /** Submits an hour of yoga about 2 km from the base of `setUpProfile`, tomorrow at 18:00 unless told otherwise. */
-export async function submitClass(page: Page, venue: string, { day = dayAhead(1), time = '18:00' } = {}) {
+export async function submitRequest(page: Page, venue: string, { day = dayAhead(1), time = '18:00' } = {}) {
   await openTab(page, 'Post');
   await field(page, 'Venue name').fill(venue);
   await field(page, 'Venue address').fill('1 rue de Rivoli, 75004 Paris');
@@ -60,16 +60,16 @@ export async function submitClass(page: Page, venue: string, { day = dayAhead(1)
   await button(page, 'Post the request').click();
 }
 
-export async function postClass(...request: Parameters<typeof submitClass>) {
+export async function postRequest(...request: Parameters<typeof submitRequest>) {
   const [page, venue] = request;
-  await submitClass(...request);
+  await submitRequest(...request);
   await expect(shown(page, 'Request posted')).toBeVisible();
-  await expect(classCard(page, venue)).toBeVisible();
+  await expect(requestCard(page, venue)).toBeVisible();
 }
 
 /** From Browse, to the confirmed class. */
 export async function cover(page: Page, venue: string) {
-  await classCard(page, venue).click();
+  await requestCard(page, venue).click();
   await coverButton(page).click();
   await expect(shown(page, "You're confirmed")).toBeVisible();
 }

@@ -108,7 +108,7 @@ export async function launchService(settings: Record<string, string> = {}, entry
   }
 
   /** Posts an hour of yoga in central Paris, in two days at 18:00 unless told otherwise. */
-  const postClass = async (
+  const postRequest = async (
     author: Awaited<ReturnType<typeof account>>,
     values: Record<string, unknown> = {},
   ) =>
@@ -137,7 +137,7 @@ export async function launchService(settings: Record<string, string> = {}, entry
     pending,
     approve,
     verified,
-    postClass,
+    postRequest,
   };
 }
 export type Service = Awaited<ReturnType<typeof launchService>>;

@@ -1,9 +1,9 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@releve/core';
-import { forgetOldSignIns } from './accounts/erasure';
-import { mailNotices } from './alerts/mailing';
 import { forgetOldCounts } from './alerts/nearby';
-import { remindOfExpiries, remindOfOpenRequests } from './alerts/reminders';
 import { dropExpiredMail } from './mail/delivery';
+import { forgetOldSignIns } from './accounts/expiry';
+import { mailNotifications } from './notifications/mailing';
+import { remindOfExpiries, remindOfOpenRequests } from './reminders/reminders';
 import { expireStartedRequests } from './requests/expiry';
 import type { Services } from './services';
 
@@ -19,7 +19,7 @@ export const JOBS: Job[] = [
   { name: 'expired requests', everyMs: MINUTE_MS, run: expireStartedRequests },
   { name: 'certification reminders', everyMs: HOUR_MS, run: remindOfExpiries },
   { name: 'old alert counts', everyMs: HOUR_MS, run: forgetOldCounts },
-  { name: 'notification mail', everyMs: SECOND_MS, run: mailNotices },
+  { name: 'notification mail', everyMs: SECOND_MS, run: mailNotifications },
   { name: 'old sign-ins', everyMs: 10 * MINUTE_MS, run: forgetOldSignIns },
   { name: 'expired mail', everyMs: HOUR_MS, run: dropExpiredMail },
   { name: 'database upkeep', everyMs: 10 * MINUTE_MS, run: ({ database }) => database.maintain() },

@@ -7,7 +7,7 @@ import { bearer } from '../test/client';
 import { callRoute, stageEveryRoute } from '../test/everyRoute';
 import { SAMPLE_PROFILE } from '../test/people';
 import { PASSWORD, visitorOf } from '../test/signIn';
-import { buildServer } from './http/server';
+import { buildServer } from './api/server';
 
 const app = useTestApp();
 const STREET = 'Hiddenstreet';
@@ -31,7 +31,7 @@ test('a call of any route is logged without its token, password or addresses', a
 
 test('a refused statement is logged with its constraint and without its values', async () => {
   const person = await app.account();
-  const alter = (change: string) => app.database.queries.execute(sql.raw(`alter table profiles ${change}`));
+  const alter = (change: string) => app.database.db.execute(sql.raw(`alter table profiles ${change}`));
   await alter('add constraint refuse_all check (false)');
   onTestFinished(async () => void (await alter('drop constraint refuse_all')));
 
@@ -42,8 +42,8 @@ test('a refused statement is logged with its constraint and without its values',
 });
 
 test.each([
-  ['after a colon', () => app.database.queries.execute(sql`select ${STREET}::text::uuid`)],
-  ['in mid-sentence', () => app.database.queries.execute(sql`select now() at time zone ${STREET}`)],
+  ['after a colon', () => app.database.db.execute(sql`select ${STREET}::text::uuid`)],
+  ['in mid-sentence', () => app.database.db.execute(sql`select now() at time zone ${STREET}`)],
   ['from JSON', async () => JSON.parse(STREET)],
 ])('an error that quotes a value %s is logged without it', async (_, fail) => {
   await fail().catch((err) => app.services.log.error({ err }));

@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@releve/core';
 import type { FastifyInstance } from 'fastify';
+import { buildServer } from './api/server';
 import type { Settings } from './config/settings';
 import { rootCauseOf } from './database/failures';
 import { JOBS, startHousekeeping } from './housekeeping';
-import { buildServer } from './http/server';
 import { startMailDelivery } from './mail/delivery';
 import { OperatorError } from './operatorError';
 import { createServices, type Services } from './services';

@@ -3,9 +3,9 @@ import type { Settings } from './config/settings';
 import type { Database } from './database/database';
 import { openDatabase } from './database/open';
 import { createLog } from './logging';
-import type { Mailer } from './mail/mailer';
-import { outboxMailer } from './mail/outbox';
-import { smtpMailer } from './mail/smtpMailer';
+import type { Mailer } from './mailers/mailer';
+import { outboxMailer } from './mailers/outbox';
+import { smtpMailer } from './mailers/smtpMailer';
 
 /** What operations need from outside. */
 export interface Services {

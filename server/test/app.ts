@@ -1,12 +1,12 @@
 import { rmSync } from 'node:fs';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { buildServer } from '../src/api/server';
 import { readSettings } from '../src/config/settings';
 import type { Database } from '../src/database/database';
 import { JOBS } from '../src/housekeeping';
-import { buildServer } from '../src/http/server';
 import { createLog } from '../src/logging';
 import { sendNextMail } from '../src/mail/delivery';
-import type { Mail } from '../src/mail/mailer';
+import type { Mail } from '../src/mailers/mailer';
 import { createServices } from '../src/services';
 import { clientOf } from './client';
 import { emptyTables, freshDatabase } from './databases';

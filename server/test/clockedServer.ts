@@ -1,7 +1,7 @@
 // The API as a process of its own, with no periodic job, reading the time from a file that the test writes.
 import { readFileSync } from 'node:fs';
+import { buildServer } from '../src/api/server';
 import { readSettings } from '../src/config/settings';
-import { buildServer } from '../src/http/server';
 import { createServices } from '../src/services';
 
 const settings = readSettings({ LOG_LEVEL: 'error', ...process.env });

@@ -24,9 +24,9 @@ export async function freshDatabase(): Promise<{ database: Database; databaseUrl
   return { database: await databaseOn(pglite), databaseUrl: '' };
 }
 
-async function tableNames({ queries }: Database) {
+async function tableNames({ db }: Database) {
   const statement = sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`;
-  return (await rowsOf<{ name: string }>(queries, statement)).map(({ name }) => name);
+  return (await rowsOf<{ name: string }>(db, statement)).map(({ name }) => name);
 }
 
 export async function emptyTables(database: Database) {
@@ -39,7 +39,7 @@ export async function everyRow(database: Database) {
   const lines = [];
   for (const name of await tableNames(database)) {
     const statement = sql`select stored::text as text from ${sql.identifier(name)} as stored order by 1`;
-    const rows = await rowsOf<{ text: string }>(database.queries, statement);
+    const rows = await rowsOf<{ text: string }>(database.db, statement);
     lines.push(...rows.map(({ text }) => `${name}: ${text}`));
   }
   return lines;

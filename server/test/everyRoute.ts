@@ -43,11 +43,11 @@ export async function stageEveryRoute(app: TestApp) {
   const requester = await personOf('requester', 1);
   const substitute = await personOf('substitute', 2);
   const stranger = await personOf('stranger', 3);
-  const { id } = await app.postClass(requester);
+  const { id } = await app.postRequest(requester);
   await substitute.post(`/requests/${id}/claim`);
-  await app.postClass(requester, { discipline: 'aqua' });
+  await app.postRequest(requester, { discipline: 'aqua' });
   const pending = await app.certify(requester, { status: 'pending', number: 'Number of the requester' });
-  const [notice] = (await requester.get('/me/notifications')).body.items;
+  const [notification] = (await requester.get('/me/notifications')).body.items;
 
   const email = 'visitor@example.org';
   const page = { limit: 30 };
@@ -69,11 +69,11 @@ export async function stageEveryRoute(app: TestApp) {
     'GET /me/requests': { query: { ...page, segment: 'covered' } },
     'GET /me/covers': { query: { ...page, when: 'upcoming' } },
     'GET /me/notifications': { query: page },
-    'POST /me/notifications/read': { json: { ids: [notice.id] } },
+    'POST /me/notifications/read': { json: { ids: [notification.id] } },
     'GET /requests': {
       query: { ...page, radiusKm: 15, discipline: 'aqua', from: '2027-01-01', to: '2027-12-31' },
     },
-    'POST /requests': { json: app.newClass({ notes: 'Notes', precision: 'street' }) },
+    'POST /requests': { json: app.newRequest({ notes: 'Notes', precision: 'street' }) },
     'GET /requests/:id': { id },
     'POST /requests/:id/claim': { id, query: { version: 2 } },
     'POST /requests/:id/withdraw': { id, query: { version: 2 } },
@@ -88,5 +88,12 @@ export async function stageEveryRoute(app: TestApp) {
     'POST /auth/signout': {},
     'DELETE /account': {},
   };
-  return { requester, substitute, stranger, reviewer: await app.reviewer(), noticeId: notice.id, calls };
+  return {
+    requester,
+    substitute,
+    stranger,
+    reviewer: await app.reviewer(),
+    notificationId: notification.id,
+    calls,
+  };
 }

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { vi } from 'vitest';
 import { clientOf, clientWith } from './client';
-import { sampleClass, SAMPLE_PROFILE } from './people';
+import { sampleRequest, SAMPLE_PROFILE } from './people';
 import type { ServerProcess } from './processes';
 import { codesIn } from './signIn';
 
@@ -24,7 +24,8 @@ export async function signUp({ url, dataDir }: ServerProcess): Promise<string> {
 /** Signs up and posts a class, as a first user would. */
 export async function signUpAndPost(server: ServerProcess) {
   const accessToken = await signUp(server);
-  const { id } = (await clientWith(server.url, accessToken).post('/requests', sampleClass(new Date()))).body;
+  const { id } = (await clientWith(server.url, accessToken).post('/requests', sampleRequest(new Date())))
+    .body;
   /** The class, as its author reads it on another server. */
   return async (other: { url: string }) =>
     (await clientWith(other.url, accessToken).get(`/requests/${id}`)).body;

@@ -31,7 +31,7 @@ export const SAMPLE_PROFILE = {
 };
 
 /** A valid body for `POST /requests`: an hour of yoga in Paris, a day from now. */
-export const sampleClass = (now: Date, values: Record<string, unknown> = {}) => ({
+export const sampleRequest = (now: Date, values: Record<string, unknown> = {}) => ({
   id: randomUUID(),
   venueName: 'Sample studio',
   venueAddress: '1 rue de Rivoli, 75004 Paris',
@@ -49,22 +49,22 @@ type CertificationOptions = Partial<typeof certifications.$inferInsert>;
 
 /** Writes people straight into the database, and gives each a signed-in client of the server at `url`. */
 export function peopleOf({ database, now }: Pick<Services, 'database' | 'now'>, url: string) {
-  const { queries } = database;
+  const { db } = database;
 
   async function account(email = `sample-${randomUUID()}@example.org`) {
-    const [{ id: userId }] = await queries
+    const [{ id: userId }] = await db
       .insert(users)
       .values({ email, createdAt: now() })
       .onConflictDoUpdate({ target: users.email, set: { email } })
       .returning();
     let openedAt = now();
-    let tokens = await openSession(queries, userId, 'code', openedAt);
+    let tokens = await openSession(db, userId, 'code', openedAt);
 
     /** A valid access token, however far the clock has moved. */
     async function token() {
       if (now().getTime() - openedAt.getTime() >= 15 * MINUTE_MS) {
         openedAt = now();
-        tokens = await openSession(queries, userId, 'code', openedAt);
+        tokens = await openSession(db, userId, 'code', openedAt);
       }
       return tokens.accessToken;
     }
@@ -74,7 +74,7 @@ export function peopleOf({ database, now }: Pick<Services, 'database' | 'now'>, 
 
   async function instructor({ email, slots = WHOLE_WEEK, ...values }: InstructorOptions = {}) {
     const person = await account(email);
-    const [profile] = await queries
+    const [profile] = await db
       .insert(profiles)
       .values({
         userId: person.userId,
@@ -84,13 +84,13 @@ export function peopleOf({ database, now }: Pick<Services, 'database' | 'now'>, 
       })
       .returning();
     const rows = slots.map((slot) => ({ ...slot, profileId: profile.id }));
-    if (rows.length > 0) await queries.insert(availabilitySlots).values(rows);
+    if (rows.length > 0) await db.insert(availabilitySlots).values(rows);
     return { ...person, profile, profileId: profile.id };
   }
 
   /** Adds a certification, approved unless told otherwise. The profile's status is left as it is. */
   async function certify(owner: { userId: string; profileId: string }, values: CertificationOptions = {}) {
-    const [file] = await queries
+    const [file] = await db
       .insert(files)
       .values({
         ownerId: owner.userId,
@@ -100,7 +100,7 @@ export function peopleOf({ database, now }: Pick<Services, 'database' | 'now'>, 
         createdAt: now(),
       })
       .returning({ id: files.id });
-    const [certification] = await queries
+    const [certification] = await db
       .insert(certifications)
       .values({
         profileId: owner.profileId,
@@ -126,18 +126,18 @@ export function peopleOf({ database, now }: Pick<Services, 'database' | 'now'>, 
     return person;
   }
 
-  const newClass = (values?: Record<string, unknown>) => sampleClass(now(), values);
+  const newRequest = (values?: Record<string, unknown>) => sampleRequest(now(), values);
 
   /** Posts through the API, and returns the class's detail. */
-  async function postClass(author: Pick<Account, 'post'>, values: Record<string, unknown> = {}) {
-    const { status, body } = await author.post('/requests', newClass(values));
+  async function postRequest(author: Pick<Account, 'post'>, values: Record<string, unknown> = {}) {
+    const { status, body } = await author.post('/requests', newRequest(values));
     if (status !== 201) throw new Error(`Posting answered ${status}: ${JSON.stringify(body)}`);
     return body;
   }
 
   type Account = Awaited<ReturnType<typeof account>>;
   const reviewer = () => account(REVIEWER_EMAIL);
-  return { account, instructor, verified, reviewer, certify, newClass, postClass };
+  return { account, instructor, verified, reviewer, certify, newRequest, postRequest };
 }
 export type People = ReturnType<typeof peopleOf>;
 export type Person = Awaited<ReturnType<People['instructor']>>;

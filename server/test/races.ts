@@ -1,11 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@releve/core';
 import { and, eq } from 'drizzle-orm';
-import { notifications } from '../src/database/tables/alerts';
+import { notifications } from '../src/database/tables/notifications';
 import { requests } from '../src/database/tables/requests';
 import type { Services } from '../src/services';
-import { classRow, insertClasses } from './classes';
 import { outcomeOf, type Answer } from './client';
 import { peopleOf } from './people';
+import { requestRow, insertRequests } from './requests';
 
 /** Servers on one database, over which the claims of a race are spread. */
 interface Track extends Pick<Services, 'database' | 'now'> {
@@ -35,48 +35,45 @@ async function prepare(track: Track) {
   const people = peopleOf(track, track.urls[0]);
   const requester = await people.instructor();
   /** Each race has hours of its own, so that earlier wins are in nobody's way. */
-  async function addClass(race: number, minutesLater = 0) {
+  async function addRequest(race: number, minutesLater = 0) {
     const startsAt = new Date(firstStartMs + race * 2 * HOUR_MS + minutesLater * MINUTE_MS).toISOString();
-    const row = classRow(people.newClass({ startsAt }), { requesterId: requester.profileId });
-    await insertClasses(track.database.queries, [row]);
+    const row = requestRow(people.newRequest({ startsAt }), { requesterId: requester.profileId });
+    await insertRequests(track.database.db, [row]);
     return row.id;
   }
   const firstStartMs = track.now().getTime() + DAY_MS;
   const urlFor = (turn: number) => track.urls[turn % track.urls.length];
-  return { people, addClass, urlFor, queries: track.database.queries };
+  return { people, addRequest, urlFor, db: track.database.db };
 }
 
 /** Fifty people claim one class at once. */
-export async function raceForOneClass(track: Track, races: number): Promise<Endings> {
-  const { people, addClass, urlFor, queries } = await prepare(track);
+export async function raceForOneRequest(track: Track, races: number): Promise<Endings> {
+  const { people, addRequest, urlFor, db } = await prepare(track);
   const crowd = await Promise.all(Array.from({ length: CROWD }, () => people.verified()));
   const endings = [];
   for (let race = 0; race < races; race++) {
-    const id = await addClass(race);
+    const id = await addRequest(race);
     const answers = await Promise.all(
       crowd.map((person, place) => person.at(urlFor(race + place)).post(`/requests/${id}/claim`)),
     );
     const winner = crowd[answers.findIndex(({ status }) => status === 200)];
-    const [{ substituteId }] = await queries.select().from(requests).where(eq(requests.id, id));
+    const [{ substituteId }] = await db.select().from(requests).where(eq(requests.id, id));
     const holder = substituteId === winner?.profileId ? 'the winner' : 'no winner';
-    const notices = await queries.$count(notifications, eq(notifications.requestId, id));
-    endings.push(`${summaryOf(answers)}; ${holder} holds it; ${notices} notice`);
+    const notified = await db.$count(notifications, eq(notifications.requestId, id));
+    endings.push(`${summaryOf(answers)}; ${holder} holds it; ${notified} notice`);
   }
   return tally(endings);
 }
 
 /** One person claims two overlapping classes at once. */
-export async function raceForOverlappingClasses(track: Track, races: number): Promise<Endings> {
-  const { people, addClass, urlFor, queries } = await prepare(track);
+export async function raceForOverlappingRequests(track: Track, races: number): Promise<Endings> {
+  const { people, addRequest, urlFor, db } = await prepare(track);
   const claimant = await people.verified();
   const countHeld = () =>
-    queries.$count(
-      requests,
-      and(eq(requests.substituteId, claimant.profileId), eq(requests.status, 'covered')),
-    );
+    db.$count(requests, and(eq(requests.substituteId, claimant.profileId), eq(requests.status, 'covered')));
   const endings = [];
   for (let race = 0; race < races; race++) {
-    const ids = [await addClass(race), await addClass(race, 30)];
+    const ids = [await addRequest(race), await addRequest(race, 30)];
     const heldBefore = await countHeld();
     const answers = await Promise.all(
       ids.map((id, place) => claimant.at(urlFor(race + place)).post(`/requests/${id}/claim`)),

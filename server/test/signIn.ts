@@ -1,4 +1,4 @@
-import type { Mail } from '../src/mail/mailer';
+import type { Mail } from '../src/mailers/mailer';
 import type { TestApp } from './app';
 import { clientOf } from './client';
 

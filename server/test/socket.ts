@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { SOCKET_PATH, serverMessageSchema, type ServerMessage } from '@releve/core';
 import { WebSocket } from 'ws';
 import type { Database } from '../src/database/database';
-import { publish } from '../src/realtime/events';
+import { publish } from '../src/events/events';
 
 type MessageOf<Type> = Extract<ServerMessage, { type: Type }>;
 
@@ -57,7 +57,7 @@ export async function socketOf(
 
 /** Sends a notification with no subject to this profile's sockets. */
 export const sendMarker = (database: Database, profileId: string, id: string) =>
-  publish(database.queries, {
+  publish(database.db, {
     type: 'notice.sent',
     notice: {
       id,

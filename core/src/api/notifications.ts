@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { certificationSchema } from './certifications';
 import { idSchema, orRequired } from './fields';
-import { classSummarySchema } from './requests';
+import { requestSummarySchema } from './requests';
 
 export const NOTIFICATION_KINDS = [
   'new_nearby',
@@ -16,12 +16,12 @@ export const NOTIFICATION_KINDS = [
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 /** It carries its subject, a class or a certification, so that showing it needs no further call. */
-export const noticeSchema = z.object({
+export const notificationSchema = z.object({
   id: z.string(),
   profileId: z.string(),
   kind: z.enum(NOTIFICATION_KINDS),
   requestId: z.string().nullable(),
-  request: classSummarySchema.nullable(),
+  request: requestSummarySchema.nullable(),
   certification: certificationSchema
     .pick({ id: true, discipline: true, status: true, expiresOn: true, rejectReason: true })
     .nullable(),
@@ -29,8 +29,8 @@ export const noticeSchema = z.object({
   createdAt: z.string(),
 });
 /** A notification of the API; the name `Notification` is the browser's. */
-export type Notice = z.infer<typeof noticeSchema>;
+export type Notification = z.infer<typeof notificationSchema>;
 
-export const readNoticesSchema = z.object({
+export const readNotificationsSchema = z.object({
   ids: z.array(idSchema, orRequired()).max(10 * LIMITS.pageSize.max, 'too_long'),
 });

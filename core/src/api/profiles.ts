@@ -15,7 +15,7 @@ import {
 } from './fields';
 import { phoneSchema } from './phone';
 import { addressSchema } from './places';
-import { classSummarySchema } from './requests';
+import { requestSummarySchema } from './requests';
 
 export const VERIFICATION_STATUSES = ['none', 'pending', 'verified', 'rejected'] as const;
 export type VerificationStatus = (typeof VERIFICATION_STATUSES)[number];
@@ -84,7 +84,7 @@ const profileSchema = z.object({
 export type Profile = z.infer<typeof profileSchema>;
 
 /** A class, not yet over, that one covers, or that one has posted and is open or covered. */
-const commitmentSchema = classSummarySchema.extend({ kind: z.enum(['cover', 'request']) });
+const commitmentSchema = requestSummarySchema.extend({ kind: z.enum(['cover', 'request']) });
 export type Commitment = z.infer<typeof commitmentSchema>;
 
 export const meSchema = z.object({

@@ -34,7 +34,7 @@ export const COVER_BLOCKS = [
 export type CoverBlock = (typeof COVER_BLOCKS)[number];
 
 /** What names a class in a line of text: in an alert, a mail or an overlap message. */
-export const classSummarySchema = z.object({
+export const requestSummarySchema = z.object({
   id: z.string(),
   discipline: disciplineSchema,
   venueName: z.string(),
@@ -44,9 +44,9 @@ export const classSummarySchema = z.object({
   timeZone: z.string(),
   payCents: z.number(),
 });
-export type ClassSummary = z.infer<typeof classSummarySchema>;
+export type RequestSummary = z.infer<typeof requestSummarySchema>;
 
-export const cardSchema = classSummarySchema.extend({
+export const cardSchema = requestSummarySchema.extend({
   version: z.number(),
   distanceM: z.number(),
   precision: z.enum(PRECISIONS),
@@ -67,7 +67,7 @@ export const requestDetailSchema = cardSchema.extend({
   /** Null once the requester has deleted their account. */
   requester: z.object({ firstName: z.string(), photoUrl: z.string().nullable() }).nullable(),
   coverBlock: z.enum(COVER_BLOCKS).nullable(),
-  /** The viewer is the substitute, or was when the class was cancelled. */
+  /** The caller is the substitute, or was when the class was cancelled. */
   myCover: z.boolean(),
   substitute: z
     .object({

@@ -5,7 +5,7 @@ import type { Discipline } from '../disciplines';
 import { LIMITS } from '../limits';
 import { dayIn, epochMs, hasStarted, HOUR_MS, spansOverlap, type TimeSpan } from '../time';
 
-export interface ClassToCover extends TimeSpan {
+export interface RequestToCover extends TimeSpan {
   status: RequestStatus;
   discipline: Discipline;
   timeZone: string;
@@ -24,37 +24,37 @@ export interface Claimant {
 
 /** A certification holds through the whole of its last day, at the venue. */
 export function isCertifiedFor(
-  lesson: Pick<ClassToCover, 'discipline' | 'startsAt' | 'timeZone'>,
+  request: Pick<RequestToCover, 'discipline' | 'startsAt' | 'timeZone'>,
   certifications: readonly Credential[],
 ): boolean {
   return certifications.some(
     ({ discipline, status, expiresOn }) =>
-      discipline === lesson.discipline &&
+      discipline === request.discipline &&
       status === 'approved' &&
-      expiresOn >= dayIn(lesson.startsAt, lesson.timeZone),
+      expiresOn >= dayIn(request.startsAt, request.timeZone),
   );
 }
 
-export const findOverlap = <Held extends TimeSpan>(lesson: TimeSpan, commitments: readonly Held[]) =>
-  commitments.find((held) => spansOverlap(held, lesson));
+export const findOverlap = <Held extends TimeSpan>(request: TimeSpan, commitments: readonly Held[]) =>
+  commitments.find((held) => spansOverlap(held, request));
 
-/** Why the class itself is out of someone's reach, whatever their standing, or null. */
-export function classBlockFor(lesson: ClassToCover, now: Date): CoverBlock | null {
-  if (lesson.mine) return 'own_request';
-  if (lesson.status === 'covered') return lesson.myCover ? null : 'already_covered';
-  return lesson.status !== 'open' || hasStarted(lesson, now) ? 'request_closed' : null;
+/** Why the class itself cannot be claimed by someone, whatever their eligibility, or null. */
+export function requestBlockFor(request: RequestToCover, now: Date): CoverBlock | null {
+  if (request.mine) return 'own_request';
+  if (request.status === 'covered') return request.myCover ? null : 'already_covered';
+  return request.status !== 'open' || hasStarted(request, now) ? 'request_closed' : null;
 }
 
 /** Why this person cannot cover this class, or null. It explains the button and refuses the claim alike. */
-export function coverBlockFor(lesson: ClassToCover, claimant: Claimant, now: Date): CoverBlock | null {
-  const classBlock = classBlockFor(lesson, now);
-  if (classBlock || lesson.status === 'covered') return classBlock;
+export function coverBlockFor(request: RequestToCover, claimant: Claimant, now: Date): CoverBlock | null {
+  const requestBlock = requestBlockFor(request, now);
+  if (requestBlock || request.status === 'covered') return requestBlock;
   if (claimant.verificationStatus !== 'verified') return 'not_verified';
-  if (!isCertifiedFor(lesson, claimant.certifications)) return 'not_certified';
+  if (!isCertifiedFor(request, claimant.certifications)) return 'not_certified';
   if (!claimant.available) return 'unavailable';
-  return findOverlap(lesson, claimant.commitments) ? 'overlap' : null;
+  return findOverlap(request, claimant.commitments) ? 'overlap' : null;
 }
 
 /** Counted in real hours, so a clock change moves the deadline's wall time. */
-export const canWithdraw = (lesson: Pick<TimeSpan, 'startsAt'>, now: Date) =>
-  epochMs(lesson.startsAt) - now.getTime() > LIMITS.withdrawalHours * HOUR_MS;
+export const canWithdraw = (request: Pick<TimeSpan, 'startsAt'>, now: Date) =>
+  epochMs(request.startsAt) - now.getTime() > LIMITS.withdrawalHours * HOUR_MS;

@@ -8,7 +8,7 @@ import { verificationStatusOf } from './verification';
 const timeZone = 'Europe/Paris';
 const now = new Date('2027-06-20T10:00+02:00');
 const yoga = { discipline: 'yoga', status: 'approved', expiresOn: '2027-06-30' };
-const lesson = {
+const request = {
   status: 'open',
   discipline: 'yoga',
   startsAt: '2027-06-21T18:00+02:00',
@@ -19,8 +19,8 @@ const lesson = {
 };
 const claimant = { verificationStatus: 'verified', available: true, certifications: [yoga], commitments: [] };
 
-const blockOf = (lessonChanges, claimantChanges = {}) =>
-  coverBlockFor({ ...lesson, ...lessonChanges }, { ...claimant, ...claimantChanges }, now);
+const blockOf = (requestChanges, claimantChanges = {}) =>
+  coverBlockFor({ ...request, ...requestChanges }, { ...claimant, ...claimantChanges }, now);
 
 describe('the cover rule', () => {
   it('gives the first reason that applies', () => {
@@ -31,7 +31,7 @@ describe('the cover rule', () => {
       ['not_verified', {}, { verificationStatus: 'pending' }],
       ['not_certified', {}, { certifications: [{ ...yoga, status: 'pending' }] }],
       ['unavailable', {}, { available: false }],
-      ['overlap', {}, { commitments: [lesson] }],
+      ['overlap', {}, { commitments: [request] }],
       [null, {}, {}],
     ];
     faults.forEach(([reason], first) => {
@@ -46,7 +46,7 @@ describe('the cover rule', () => {
   });
 
   it('never tells the substitute that their class is taken', () => {
-    expect(blockOf({ status: 'covered', myCover: true }, { commitments: [lesson] })).toBeNull();
+    expect(blockOf({ status: 'covered', myCover: true }, { commitments: [request] })).toBeNull();
   });
 
   it.each([

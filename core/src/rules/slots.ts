@@ -7,8 +7,8 @@ export const WHOLE_WEEK: readonly Slot[] = Array.from({ length: 7 }, (_, weekday
   endMin: MINUTES_PER_DAY,
 }));
 
-export function startsWithinSlots(lesson: { startsAt: Instant; timeZone: string }, slots: readonly Slot[]) {
-  const { weekday, minuteOfDay } = weekPositionIn(lesson.startsAt, lesson.timeZone);
+export function startsWithinSlots(request: { startsAt: Instant; timeZone: string }, slots: readonly Slot[]) {
+  const { weekday, minuteOfDay } = weekPositionIn(request.startsAt, request.timeZone);
   return slots.some(
     (slot) => slot.weekday === weekday && slot.startMin <= minuteOfDay && minuteOfDay < slot.endMin,
   );

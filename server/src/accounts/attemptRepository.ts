@@ -1,18 +1,18 @@
 import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import { signInAttempts } from '../database/tables/accounts';
 
 type AttemptRow = typeof signInAttempts.$inferSelect;
 export type AttemptKind = AttemptRow['kind'];
 
 /** Until the transaction ends, other processes wait to count the same attempts. */
-export async function lockAttempts(tx: Queries, key: string) {
+export async function lockAttempts(tx: DbClient, key: string) {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
 }
 
 /** When the `nth` latest matching attempt was made, if there are that many since `since`. */
 export async function nthLatestAttempt(
-  tx: Queries,
+  tx: DbClient,
   { kind, email, network }: { kind: AttemptKind; email?: string; network?: string },
   nth: number,
   since: Date,
@@ -34,20 +34,20 @@ export async function nthLatestAttempt(
   return attempt?.madeAt;
 }
 
-export async function insertAttempt(tx: Queries, attempt: typeof signInAttempts.$inferInsert) {
+export async function insertAttempt(tx: DbClient, attempt: typeof signInAttempts.$inferInsert) {
   await tx.insert(signInAttempts).values(attempt);
 }
 
-export async function deleteAttempt(queries: Queries, id: string) {
-  await queries.delete(signInAttempts).where(eq(signInAttempts.id, id));
+export async function deleteAttempt(db: DbClient, id: string) {
+  await db.delete(signInAttempts).where(eq(signInAttempts.id, id));
 }
 
-export async function deleteAttemptsOn(tx: Queries, email: string) {
+export async function deleteAttemptsOn(tx: DbClient, email: string) {
   await tx.delete(signInAttempts).where(eq(signInAttempts.email, email));
 }
 
-export async function deleteAttemptsUntil(queries: Queries, kind: AttemptKind, until: Date) {
-  await queries
+export async function deleteAttemptsUntil(db: DbClient, kind: AttemptKind, until: Date) {
+  await db
     .delete(signInAttempts)
     .where(and(eq(signInAttempts.kind, kind), lte(signInAttempts.madeAt, until)));
 }

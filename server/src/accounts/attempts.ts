@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@releve/core';
 import ipaddr from 'ipaddr.js';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import { Refusal } from '../refusal';
 import {
   deleteAttemptsUntil,
@@ -38,7 +38,7 @@ export function networkOf(ip: string) {
 
 /** Records an attempt and returns its id, or refuses it if a limit is reached. */
 export async function countAttempt(
-  tx: Queries,
+  tx: DbClient,
   attempt: { kind: AttemptKind; email?: string; network: string },
   now: Date,
 ) {
@@ -61,9 +61,9 @@ export async function countAttempt(
 }
 
 /** Attempts hold IP addresses, so they are kept no longer than a limit looks back. */
-export async function forgetOldAttempts(queries: Queries, now: Date) {
+export async function forgetOldAttempts(db: DbClient, now: Date) {
   for (const [kind, limits] of Object.entries(LIMITS_BY_KIND)) {
     const keptMs = Math.max(...limits.map(({ withinMs }) => withinMs));
-    await deleteAttemptsUntil(queries, kind as AttemptKind, new Date(now.getTime() - keptMs));
+    await deleteAttemptsUntil(db, kind as AttemptKind, new Date(now.getTime() - keptMs));
   }
 }

@@ -1,20 +1,20 @@
+import type { Caller } from '../caller';
 import { Refusal } from '../refusal';
+import { digestOf } from '../secrets';
 import type { Services } from '../services';
-import { digestOf } from './secrets';
-import { findBearer } from './sessionRepository';
-import type { Viewer } from './viewer';
+import { findTokenHolder } from './sessionRepository';
 
 export const signedOut = () => new Refusal('unauthenticated', 'Sign in, or refresh the access token.');
 
 /** Who holds this access token. Refuses one that is missing, unknown, expired or revoked. */
-export async function authenticate(services: Services, token: string | undefined): Promise<Viewer> {
-  const bearer = token && (await findBearer(services.database.queries, digestOf(token)));
-  if (!bearer || bearer.tokenExpiresAt <= services.now()) throw signedOut();
-  const { profile, ...account } = bearer;
+export async function authenticate(services: Services, token: string | undefined): Promise<Caller> {
+  const holder = token && (await findTokenHolder(services.database.db, digestOf(token)));
+  if (!holder || holder.tokenExpiresAt <= services.now()) throw signedOut();
+  const { profile, ...account } = holder;
   return {
     ...account,
     role: services.reviewerEmails.has(account.email) ? 'reviewer' : 'instructor',
-    instructor: profile && {
+    profile: profile && {
       id: profile.id,
       base: { lat: profile.lat, lng: profile.lng },
       radiusKm: profile.radiusKm,

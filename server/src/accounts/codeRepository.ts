@@ -1,9 +1,9 @@
 import { and, eq, gt, lt, lte, or, sql } from 'drizzle-orm';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import { signInCodes } from '../database/tables/accounts';
 
 export async function saveCode(
-  tx: Queries,
+  tx: DbClient,
   code: { email: string; network: string; codeHash: string; expiresAt: Date },
 ) {
   const row = { ...code, tries: 0, triesFromElsewhere: 0 };
@@ -15,7 +15,7 @@ export async function saveCode(
 
 /** Spends a try on each of the address's codes that still allows one from `network`, and returns their hashes. */
 export async function spendTry(
-  tx: Queries,
+  tx: DbClient,
   { email, network }: { email: string; network: string },
   allowed: { tries: number; triesFromElsewhere: number },
   now: Date,
@@ -39,10 +39,10 @@ export async function spendTry(
   return codes.map(({ codeHash }) => codeHash);
 }
 
-export async function deleteCodesOf(tx: Queries, email: string) {
+export async function deleteCodesOf(tx: DbClient, email: string) {
   await tx.delete(signInCodes).where(eq(signInCodes.email, email));
 }
 
-export async function deleteExpiredCodes(queries: Queries, now: Date) {
-  await queries.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
+export async function deleteExpiredCodes(db: DbClient, now: Date) {
+  await db.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
 }

@@ -1,11 +1,11 @@
 import { MINUTE_MS, type CodeRequest, type CodeVerification, type Tokens } from '@releve/core';
 import { queueMail } from '../mail/queue';
 import { Refusal } from '../refusal';
+import { digestOf, newCode } from '../secrets';
 import type { Services } from '../services';
 import { countAttempt } from './attempts';
 import { CODE_MAILS } from './codeMail';
 import { deleteCodesOf, saveCode, spendTry } from './codeRepository';
-import { digestOf, newCode } from './secrets';
 import { openSession } from './sessions';
 import { ensureUser, findAccount } from './userRepository';
 

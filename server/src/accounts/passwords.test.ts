@@ -30,7 +30,7 @@ describe('signing in', () => {
     await accountWithPassword('un été à la piscine'.normalize('NFC'));
     expect((await from().signIn(EMAIL, 'un été à la piscine'.normalize('NFD'))).status).toBe(200);
     expect(outcomeOf(await from().signIn(EMAIL, 'un ete a la piscine'))).toBe('401 invalid_credentials');
-    expect((await findAccount(app.database.queries, EMAIL))?.passwordHash).toMatch(/^\$argon2id\$/);
+    expect((await findAccount(app.database.db, EMAIL))?.passwordHash).toMatch(/^\$argon2id\$/);
   });
 
   test('runs Argon2 once whether the address has a password, has none, or is unknown', async () => {

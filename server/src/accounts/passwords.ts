@@ -1,6 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import { MINUTE_MS, type PasswordChange, type PasswordSignIn, type Tokens } from '@releve/core';
-import { publish } from '../realtime/events';
+import type { Caller } from '../caller';
+import { publish } from '../events/events';
 import { invalidField, Refusal } from '../refusal';
 import type { Services } from '../services';
 import { deleteAttempt } from './attemptRepository';
@@ -10,7 +11,6 @@ import { isCommonPassword } from './commonPasswords';
 import { deleteOtherSessions, findSession } from './sessionRepository';
 import { openSession } from './sessions';
 import { findAccount, lockUser, savePasswordHash } from './userRepository';
-import type { Viewer } from './viewer';
 
 const FRESH_CODE_MS = 30 * MINUTE_MS;
 
@@ -26,14 +26,14 @@ async function checkPassword(
   const attemptId = await database.transaction((tx) =>
     countAttempt(tx, { kind: 'password', email, network }, now()),
   );
-  const account = await findAccount(database.queries, email);
+  const account = await findAccount(database.db, email);
   if (!account?.passwordHash) {
     // Hashing takes as long as verifying, so the delay does not tell who has an account.
     await hashPassword(password);
     return null;
   }
   if (!(await verify(account.passwordHash, password))) return null;
-  await deleteAttempt(database.queries, attemptId);
+  await deleteAttempt(database.db, attemptId);
   return account;
 }
 
@@ -55,40 +55,40 @@ export async function signIn(
 /** A token alone cannot change the password: that takes a recent code, or the current password. */
 async function proveOwnership(
   services: Services,
-  viewer: Viewer,
+  caller: Caller,
   password: string | undefined,
   network: string,
 ) {
-  const { queries } = services.database;
-  const session = await findSession(queries, viewer.sessionId);
+  const { db } = services.database;
+  const session = await findSession(db, caller.sessionId);
   if (!session) throw signedOut();
   const ageMs = services.now().getTime() - session.createdAt.getTime();
   if (session.openedWith === 'code' && ageMs <= FRESH_CODE_MS) return;
 
-  if (!(await findAccount(queries, viewer.email))?.passwordHash) {
+  if (!(await findAccount(db, caller.email))?.passwordHash) {
     throw new Refusal('fresh_code_required', 'Sign in with a new code to set a password.');
   }
   if (!password) throw invalidField('currentPassword', 'required');
-  if (!(await checkPassword(services, { email: viewer.email, password }, network))) {
+  if (!(await checkPassword(services, { email: caller.email, password }, network))) {
     throw invalidField('currentPassword', 'wrong_password');
   }
 }
 
 export async function changePassword(
   services: Services,
-  viewer: Viewer,
+  caller: Caller,
   change: PasswordChange,
   network: string,
 ) {
   if (await isCommonPassword(change.password)) throw invalidField('password', 'password_too_common');
-  await proveOwnership(services, viewer, change.currentPassword, network);
+  await proveOwnership(services, caller, change.currentPassword, network);
   const passwordHash = await hashPassword(change.password);
   await services.database.transaction(async (tx) => {
-    await lockUser(tx, viewer.userId);
+    await lockUser(tx, caller.userId);
     // Another session may have changed the password meanwhile, and so ended this one.
-    if (!(await findSession(tx, viewer.sessionId))) throw signedOut();
-    await savePasswordHash(tx, viewer.userId, passwordHash);
-    await deleteOtherSessions(tx, viewer.userId, viewer.sessionId);
-    await publish(tx, { type: 'sessions.ended', userId: viewer.userId });
+    if (!(await findSession(tx, caller.sessionId))) throw signedOut();
+    await savePasswordHash(tx, caller.userId, passwordHash);
+    await deleteOtherSessions(tx, caller.userId, caller.sessionId);
+    await publish(tx, { type: 'sessions.ended', userId: caller.userId });
   });
 }

@@ -10,7 +10,6 @@ import { z } from 'zod';
 import type { Routes } from '../http/routes';
 import { countAttempt, networkOf } from './attempts';
 import { requestCode, verifyCode } from './codes';
-import { deleteAccount } from './erasure';
 import { changePassword, signIn } from './passwords';
 import { refreshSession, signOut } from './sessions';
 
@@ -62,8 +61,8 @@ export const accountRoutes: Routes = (app, { services }, done) => {
   app.post(
     '/auth/signout',
     { config, schema: { summary: 'End this session', response } },
-    async ({ viewer }, reply) => {
-      await signOut(services, viewer);
+    async ({ caller }, reply) => {
+      await signOut(services, caller);
       return reply.status(204).send();
     },
   );
@@ -73,16 +72,8 @@ export const accountRoutes: Routes = (app, { services }, done) => {
       config,
       schema: { summary: 'Set the password, and end other sessions', body: passwordChangeSchema, response },
     },
-    async ({ viewer, body, ip }, reply) => {
-      await changePassword(services, viewer, body, networkOf(ip));
-      return reply.status(204).send();
-    },
-  );
-  app.delete(
-    '/account',
-    { config, schema: { summary: 'Delete the account and its personal data', response } },
-    async ({ viewer }, reply) => {
-      await deleteAccount(services, viewer);
+    async ({ caller, body, ip }, reply) => {
+      await changePassword(services, caller, body, networkOf(ip));
       return reply.status(204).send();
     },
   );

@@ -1,11 +1,11 @@
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
 import { accessTokens, sessions, users } from '../database/tables/accounts';
 import { profiles } from '../database/tables/profiles';
 
-const bearerQuery = preparedQuery('bearer', (queries) =>
-  queries
+const selectTokenHolder = preparedQuery('token_holder', (db) =>
+  db
     .select({
       userId: users.id,
       sessionId: accessTokens.sessionId,
@@ -21,26 +21,26 @@ const bearerQuery = preparedQuery('bearer', (queries) =>
 );
 
 /** Who holds this access token, expired or not. Every call pays for this query, so it is prepared once. */
-export async function findBearer(queries: Queries, tokenHash: string) {
-  const [bearer] = await bearerQuery(queries).execute({ tokenHash });
-  return bearer;
+export async function findTokenHolder(db: DbClient, tokenHash: string) {
+  const [holder] = await selectTokenHolder(db).execute({ tokenHash });
+  return holder;
 }
 
-export async function insertSession(tx: Queries, session: typeof sessions.$inferInsert) {
+export async function insertSession(tx: DbClient, session: typeof sessions.$inferInsert) {
   await tx.insert(sessions).values(session);
 }
 
-export async function insertAccessToken(tx: Queries, token: typeof accessTokens.$inferInsert) {
+export async function insertAccessToken(tx: DbClient, token: typeof accessTokens.$inferInsert) {
   await tx.insert(accessTokens).values(token);
 }
 
-export async function findSession(queries: Queries, id: string) {
-  const [session] = await queries.select().from(sessions).where(eq(sessions.id, id));
+export async function findSession(db: DbClient, id: string) {
+  const [session] = await db.select().from(sessions).where(eq(sessions.id, id));
   return session;
 }
 
 /** Returns the session's id, unless it has ended. */
-export async function extendSession(tx: Queries, refreshTokenHash: string, now: Date, expiresAt: Date) {
+export async function extendSession(tx: DbClient, refreshTokenHash: string, now: Date, expiresAt: Date) {
   const [session] = await tx
     .update(sessions)
     .set({ expiresAt })
@@ -49,15 +49,15 @@ export async function extendSession(tx: Queries, refreshTokenHash: string, now: 
   return session?.id;
 }
 
-export async function deleteSession(tx: Queries, id: string) {
+export async function deleteSession(tx: DbClient, id: string) {
   await tx.delete(sessions).where(eq(sessions.id, id));
 }
 
-export async function deleteOtherSessions(tx: Queries, userId: string, keptId: string) {
+export async function deleteOtherSessions(tx: DbClient, userId: string, keptId: string) {
   await tx.delete(sessions).where(and(eq(sessions.userId, userId), ne(sessions.id, keptId)));
 }
 
-export async function deleteExpiredSessions(queries: Queries, now: Date) {
-  await queries.delete(accessTokens).where(lte(accessTokens.expiresAt, now));
-  await queries.delete(sessions).where(lte(sessions.expiresAt, now));
+export async function deleteExpiredSessions(db: DbClient, now: Date) {
+  await db.delete(accessTokens).where(lte(accessTokens.expiresAt, now));
+  await db.delete(sessions).where(lte(sessions.expiresAt, now));
 }

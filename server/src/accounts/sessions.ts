@@ -1,26 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, type Tokens } from '@releve/core';
-import type { Queries } from '../database/database';
-import { publish } from '../realtime/events';
+import type { Caller } from '../caller';
+import type { DbClient } from '../database/database';
+import { publish } from '../events/events';
 import { Refusal } from '../refusal';
+import { digestOf, newToken } from '../secrets';
 import type { Services } from '../services';
-import { digestOf, newToken } from './secrets';
 import { deleteSession, extendSession, insertAccessToken, insertSession } from './sessionRepository';
-import type { Viewer } from './viewer';
 
 const ACCESS_MS = 15 * MINUTE_MS;
 const IDLE_SESSION_MS = 60 * DAY_MS;
 
 const after = (now: Date, ms: number) => new Date(now.getTime() + ms);
 
-async function issueAccessToken(tx: Queries, sessionId: string, now: Date) {
+async function issueAccessToken(tx: DbClient, sessionId: string, now: Date) {
   const token = newToken();
   await insertAccessToken(tx, { tokenHash: digestOf(token), sessionId, expiresAt: after(now, ACCESS_MS) });
   return token;
 }
 
 export async function openSession(
-  tx: Queries,
+  tx: DbClient,
   userId: string,
   openedWith: 'code' | 'password',
   now: Date,
@@ -48,7 +48,7 @@ export function refreshSession(services: Services, refreshToken: string) {
   });
 }
 
-export const signOut = ({ database }: Services, { sessionId, userId }: Viewer) =>
+export const signOut = ({ database }: Services, { sessionId, userId }: Caller) =>
   database.transaction(async (tx) => {
     await deleteSession(tx, sessionId);
     await publish(tx, { type: 'sessions.ended', userId });

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import { users } from '../database/tables/accounts';
 import { profiles } from '../database/tables/profiles';
 
 /** The id of the account with this address, which is created if there is none. */
-export async function ensureUser(tx: Queries, email: string, now: Date) {
+export async function ensureUser(tx: DbClient, email: string, now: Date) {
   const [user] = await tx
     .insert(users)
     .values({ email, createdAt: now })
@@ -14,8 +14,8 @@ export async function ensureUser(tx: Queries, email: string, now: Date) {
   return user.id;
 }
 
-export async function findAccount(queries: Queries, email: string) {
-  const [account] = await queries
+export async function findAccount(db: DbClient, email: string) {
+  const [account] = await db
     .select({
       id: users.id,
       passwordHash: users.passwordHash,
@@ -29,16 +29,16 @@ export async function findAccount(queries: Queries, email: string) {
 }
 
 /** Sign-ins and changes of password take turns on this lock. */
-export async function lockUser(tx: Queries, id: string) {
+export async function lockUser(tx: DbClient, id: string) {
   const [user] = await tx.select().from(users).where(eq(users.id, id)).for('no key update');
   return user;
 }
 
-export async function savePasswordHash(tx: Queries, id: string, passwordHash: string) {
+export async function savePasswordHash(tx: DbClient, id: string, passwordHash: string) {
   await tx.update(users).set({ passwordHash }).where(eq(users.id, id));
 }
 
 /** The profile, sessions, files and all else that is the account's own follow by cascade. */
-export async function deleteUser(tx: Queries, id: string) {
+export async function deleteUser(tx: DbClient, id: string) {
   await tx.delete(users).where(eq(users.id, id));
 }

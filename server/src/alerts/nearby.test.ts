@@ -1,23 +1,23 @@
 import { describe, expect, it } from 'vitest';
 import { useTestApp } from '../../test/app';
-import { noticesOf } from '../../test/notices';
+import { notificationsOf } from '../../test/notifications';
 import { northOfParis, type Person } from '../../test/people';
-import { alertCounts } from '../database/tables/alerts';
+import { alertCounts } from '../database/tables/notifications';
 
 const app = useTestApp();
 
 const REUNION = { lat: -20.8789, lng: 55.4481 };
 const alertsOf = async (person: Person) =>
-  (await noticesOf(person, 'new_nearby')).map(({ requestId }) => requestId);
+  (await notificationsOf(person, 'new_nearby')).map(({ requestId }) => requestId);
 const alertedBy = async (values = {}) =>
-  (await app.postClass(await app.verified({ slots: [] }), values)).alertedCount;
+  (await app.postRequest(await app.verified({ slots: [] }), values)).alertedCount;
 
 describe('who is alerted', () => {
   it('is everyone who could take the class, but never its author', async () => {
     const [author, first, second] = [await app.verified(), await app.verified(), await app.verified()];
     await app.certify(second, { expiresOn: '2030-01-01' });
 
-    const { id, alertedCount } = await app.postClass(author);
+    const { id, alertedCount } = await app.postRequest(author);
 
     expect(alertedCount).toBe(2);
     expect(await Promise.all([author, first, second].map(alertsOf))).toEqual([[], [id], [id]]);
@@ -91,7 +91,7 @@ describe('the daily cap', () => {
   async function capped() {
     const [author, reader] = [await app.verified({ slots: [] }), await app.verified()];
     const counts = [];
-    for (let post = 0; post < 21; post++) counts.push((await app.postClass(author)).alertedCount);
+    for (let post = 0; post < 21; post++) counts.push((await app.postRequest(author)).alertedCount);
     expect(counts).toEqual([...Array(20).fill(1), 0]);
     return { author, reader };
   }
@@ -106,7 +106,7 @@ describe('the daily cap', () => {
 
     app.clock.set('2027-03-03T12:00Z');
     await app.housekeep();
-    expect(await app.database.queries.select().from(alertCounts)).toMatchObject([{ day: '2027-03-02' }]);
+    expect(await app.database.db.select().from(alertCounts)).toMatchObject([{ day: '2027-03-02' }]);
   });
 
   it('holds back neither other people’s alerts nor news of one’s own classes', async () => {
@@ -114,15 +114,15 @@ describe('the daily cap', () => {
     await app.verified();
     expect(await alertedBy()).toBe(1);
 
-    const { id } = await app.postClass(reader, { startsAt: '2027-04-01T10:00Z' });
+    const { id } = await app.postRequest(reader, { startsAt: '2027-04-01T10:00Z' });
     await author.post(`/requests/${id}/claim`);
-    expect(await noticesOf(reader, 'covered')).toHaveLength(1);
+    expect(await notificationsOf(reader, 'covered')).toHaveLength(1);
   });
 });
 
 it('alerts again for a reopened class, except the one who withdrew', async () => {
   const [author, substitute, other] = [await app.verified(), await app.verified(), await app.verified()];
-  const { id } = await app.postClass(author);
+  const { id } = await app.postRequest(author);
   await substitute.post(`/requests/${id}/claim`);
   await substitute.post(`/requests/${id}/withdraw`);
   expect(await Promise.all([author, substitute, other].map(alertsOf))).toEqual([[], [id], [id, id]]);

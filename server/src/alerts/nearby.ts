@@ -1,9 +1,9 @@
 import { dayIn, HOUR_MS, MINUTE_MS, shiftDay } from '@releve/core';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
-import { publish } from '../realtime/events';
-import { classSummaryOf } from '../requests/classSummary';
+import { publish } from '../events/events';
 import type { Services } from '../services';
+import { requestSummaryOf } from '../views/requestSummary';
 import { deleteCountsBefore, insertAlerts } from './nearbyRepository';
 
 const URGENT_WITHIN_MS = 12 * HOUR_MS;
@@ -11,7 +11,7 @@ const URGENT_WITHIN_MS = 12 * HOUR_MS;
 const MAIL_DELAY_MS = 2 * MINUTE_MS;
 
 /** Alerts everyone who could cover a class just posted or reopened, and says how many they are. */
-export async function alertNearby(tx: Queries, request: RequestRow, now: Date, withdrawnBy?: string) {
+export async function alertNearby(tx: DbClient, request: RequestRow, now: Date, withdrawnBy?: string) {
   const urgent = request.startsAt.getTime() - now.getTime() <= URGENT_WITHIN_MS;
   const alerted = await insertAlerts(tx, {
     request,
@@ -23,7 +23,7 @@ export async function alertNearby(tx: Queries, request: RequestRow, now: Date, w
   if (alerted > 0) {
     await publish(tx, {
       type: 'alerts.sent',
-      request: classSummaryOf(request),
+      request: requestSummaryOf(request),
       requestVersion: request.version,
       createdAt: now.toISOString(),
     });
@@ -33,4 +33,4 @@ export async function alertNearby(tx: Queries, request: RequestRow, now: Date, w
 
 /** No zone is still on the day before UTC's yesterday. */
 export const forgetOldCounts = ({ database, now }: Services) =>
-  deleteCountsBefore(database.queries, shiftDay(dayIn(now(), 'UTC'), -1));
+  deleteCountsBefore(database.db, shiftDay(dayIn(now(), 'UTC'), -1));

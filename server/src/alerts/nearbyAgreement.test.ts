@@ -12,7 +12,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { useTestApp } from '../../test/app';
 import { PARIS } from '../../test/people';
-import { alertCounts } from '../database/tables/alerts';
+import { alertCounts } from '../database/tables/notifications';
 import { alertedProfiles } from './nearbyRepository';
 
 const app = useTestApp();
@@ -53,7 +53,7 @@ const candidateNear = (centre: Point) =>
     ),
   });
 
-const classNear = (centre: Point) =>
+const requestNear = (centre: Point) =>
   fc.record({
     venue: pointNear(centre),
     discipline,
@@ -80,18 +80,18 @@ it.each(CENTRES)('alerts exactly those whom the shared rules pick, around %j', a
   }
 
   let alerts = 0;
-  for (const { venue, ...values } of fc.sample(classNear(centre), { seed, numRuns: 40 })) {
-    await app.database.queries.delete(alertCounts);
-    const lesson = await app.postClass(author, { ...venue, ...values });
+  for (const { venue, ...values } of fc.sample(requestNear(centre), { seed, numRuns: 40 })) {
+    await app.database.db.delete(alertCounts);
+    const request = await app.postRequest(author, { ...venue, ...values });
     const expected = people.filter(
       (person) =>
         person.available &&
         person.verified &&
         isWithinRadius(metresBetween(person.base, venue), person.radiusKm) &&
-        isCertifiedFor(lesson, person.certifications) &&
-        startsWithinSlots(lesson, person.slots),
+        isCertifiedFor(request, person.certifications) &&
+        startsWithinSlots(request, person.slots),
     );
-    const alerted = await alertedProfiles(app.database.queries, lesson.id, lesson.version);
+    const alerted = await alertedProfiles(app.database.db, request.id, request.version);
     expect(alerted.map(({ profileId }) => profileId).sort()).toEqual(expected.map(({ id }) => id).sort());
     alerts += alerted.length;
   }

@@ -1,9 +1,9 @@
 import { LIMITS, weekPositionIn, type Day } from '@releve/core';
 import { and, eq, lt, sql } from 'drizzle-orm';
-import { rowsOf, type Queries } from '../database/database';
+import { rowsOf, type DbClient } from '../database/database';
 import { metresFrom } from '../database/distance';
-import { mayReach } from '../database/reach';
-import { alertCounts, notifications } from '../database/tables/alerts';
+import { radiusBoxContains } from '../database/radiusBox';
+import { alertCounts, notifications } from '../database/tables/notifications';
 import type { RequestRow } from '../database/tables/requests';
 
 interface Round {
@@ -20,7 +20,7 @@ interface Round {
  * Profiles and counters are locked in id order: in any other, concurrent posts deadlock.
  */
 export async function insertAlerts(
-  tx: Queries,
+  tx: DbClient,
   { request, exceptId, countedOn, mailDueAt, createdAt }: Round,
 ) {
   const { weekday, minuteOfDay } = weekPositionIn(request.startsAt, request.timeZone);
@@ -29,7 +29,7 @@ export async function insertAlerts(
     sql`
       with near as (
         select id from profiles
-        where available and verification_status = 'verified' and ${mayReach(request)}
+        where available and verification_status = 'verified' and ${radiusBoxContains(request)}
           and ${metresFrom(request, sql`base_lat`, sql`base_lng`)} <= radius_km * 1000
           and id is distinct from ${request.requesterId} and id is distinct from ${exceptId}
       ), certified as (
@@ -61,12 +61,12 @@ export async function insertAlerts(
 }
 
 /** The notifications of one round of alerts: only these record a version. */
-export const alertedProfiles = (queries: Queries, requestId: string, requestVersion: number) =>
-  queries
+export const alertedProfiles = (db: DbClient, requestId: string, requestVersion: number) =>
+  db
     .select({ id: notifications.id, profileId: notifications.profileId })
     .from(notifications)
     .where(and(eq(notifications.requestId, requestId), eq(notifications.requestVersion, requestVersion)));
 
-export async function deleteCountsBefore(queries: Queries, day: Day) {
-  await queries.delete(alertCounts).where(lt(alertCounts.day, day));
+export async function deleteCountsBefore(db: DbClient, day: Day) {
+  await db.delete(alertCounts).where(lt(alertCounts.day, day));
 }

@@ -1,6 +1,6 @@
 import { dayIn, LIMITS, type Certification, type CertificationUpload } from '@releve/core';
-import { instructorOf, type Viewer } from '../accounts/viewer';
-import type { Queries } from '../database/database';
+import { requireProfile, type Caller } from '../caller';
+import type { DbClient } from '../database/database';
 import { prepareDocument, type FileContent } from '../files/content';
 import { countDocuments, insertFile } from '../files/repository';
 import { timeZoneAt } from '../geo/timeZone';
@@ -11,7 +11,7 @@ import { findSameUpload, insertCertifications } from './repository';
 import { settleVerification } from './verification';
 import { certificationOf } from './view';
 
-async function storeDocument(tx: Queries, ownerId: string, document: FileContent, createdAt: Date) {
+async function storeDocument(tx: DbClient, ownerId: string, document: FileContent, createdAt: Date) {
   if ((await countDocuments(tx, ownerId)) >= LIMITS.documentsPerAccount) {
     throw new Refusal(
       'too_many_documents',
@@ -24,24 +24,24 @@ async function storeDocument(tx: Queries, ownerId: string, document: FileContent
 /** Makes a certification for each discipline, all sharing the document. Sent again, it finds them instead. */
 export async function uploadCertification(
   { database, now }: Services,
-  viewer: Viewer,
+  caller: Caller,
   upload: CertificationUpload,
   file: Buffer,
 ): Promise<Certification[]> {
-  const instructor = instructorOf(viewer);
+  const callerProfile = requireProfile(caller);
   const { disciplines, number, issuer, expiresOn } = upload;
   const createdAt = now();
-  if (expiresOn < dayIn(createdAt, timeZoneAt(instructor.base)))
+  if (expiresOn < dayIn(createdAt, timeZoneAt(callerProfile.base)))
     throw invalidField('expiresOn', 'already_expired');
   const document = await prepareDocument(file);
 
   return database.transaction(async (tx) => {
-    const profile = await lockProfile(tx, instructor.id);
+    const profile = await lockProfile(tx, callerProfile.id);
     const earlier = await findSameUpload(tx, profile.id, upload, document.content);
     const missing = disciplines.filter((discipline) => !earlier.some((row) => row.discipline === discipline));
     if (missing.length === 0) return earlier.map(certificationOf);
 
-    const fileId = earlier[0]?.fileId ?? (await storeDocument(tx, viewer.userId, document, createdAt));
+    const fileId = earlier[0]?.fileId ?? (await storeDocument(tx, caller.userId, document, createdAt));
     const added = await insertCertifications(
       tx,
       missing.map((discipline) => ({

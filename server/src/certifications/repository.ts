@@ -1,6 +1,6 @@
 import type { CertificationStatus, CertificationUpload } from '@releve/core';
 import { and, desc, eq, getTableColumns, inArray, ne, sql } from 'drizzle-orm';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import { certifications, type CertificationRow } from '../database/tables/certifications';
 import { files } from '../database/tables/files';
 import { profiles } from '../database/tables/profiles';
@@ -11,31 +11,28 @@ type Review = Pick<CertificationRow, 'status' | 'rejectReason' | 'reviewedBy' | 
 
 const filedColumns = { ...getTableColumns(certifications), mediaType: files.mediaType };
 const withItsFile = eq(files.id, certifications.fileId);
-const selectFiled = (queries: Queries) =>
-  queries.select(filedColumns).from(certifications).innerJoin(files, withItsFile);
+const selectFiled = (db: DbClient) =>
+  db.select(filedColumns).from(certifications).innerJoin(files, withItsFile);
 
 /** Newest first. */
-export const certificationsOf = (queries: Queries, profileId: string): Promise<FiledCertification[]> =>
-  selectFiled(queries)
+export const certificationsOf = (db: DbClient, profileId: string): Promise<FiledCertification[]> =>
+  selectFiled(db)
     .where(eq(certifications.profileId, profileId))
     .orderBy(desc(certifications.createdAt), certifications.fileId, certifications.discipline);
 
-export async function findCertification(
-  queries: Queries,
-  id: string,
-): Promise<FiledCertification | undefined> {
-  const [certification] = await selectFiled(queries).where(eq(certifications.id, id));
+export async function findCertification(db: DbClient, id: string): Promise<FiledCertification | undefined> {
+  const [certification] = await selectFiled(db).where(eq(certifications.id, id));
   return certification;
 }
 
 /** The rows that this very upload has already made, unless they were rejected. */
 export const findSameUpload = (
-  queries: Queries,
+  db: DbClient,
   profileId: string,
   upload: CertificationUpload,
   content: Buffer,
 ): Promise<FiledCertification[]> =>
-  selectFiled(queries).where(
+  selectFiled(db).where(
     and(
       eq(certifications.profileId, profileId),
       ne(certifications.status, 'rejected'),
@@ -47,11 +44,11 @@ export const findSameUpload = (
     ),
   );
 
-export const insertCertifications = (tx: Queries, rows: (typeof certifications.$inferInsert)[]) =>
+export const insertCertifications = (tx: DbClient, rows: (typeof certifications.$inferInsert)[]) =>
   tx.insert(certifications).values(rows).returning();
 
-export async function statusesOf(queries: Queries, profileId: string): Promise<CertificationStatus[]> {
-  const rows = await queries
+export async function statusesOf(db: DbClient, profileId: string): Promise<CertificationStatus[]> {
+  const rows = await db
     .selectDistinct({ status: certifications.status })
     .from(certifications)
     .where(eq(certifications.profileId, profileId));
@@ -59,7 +56,7 @@ export async function statusesOf(queries: Queries, profileId: string): Promise<C
 }
 
 /** Takes the profile's lock, as `lockProfile` does, for the owner of a certification. */
-export async function lockApplicant(tx: Queries, certificationId: string) {
+export async function lockApplicant(tx: DbClient, certificationId: string) {
   const [applicant] = await tx
     .select({ id: profiles.id, userId: profiles.userId })
     .from(profiles)
@@ -69,7 +66,7 @@ export async function lockApplicant(tx: Queries, certificationId: string) {
   return applicant;
 }
 
-export async function recordReview(tx: Queries, id: string, review: Review): Promise<void> {
+export async function recordReview(tx: DbClient, id: string, review: Review): Promise<void> {
   await tx.update(certifications).set(review).where(eq(certifications.id, id));
 }
 
@@ -80,8 +77,8 @@ interface QueueSlice {
 }
 
 /** Oldest first. */
-export const pendingCertifications = (queries: Queries, { exceptUserId, after, count }: QueueSlice) =>
-  queries
+export const pendingCertifications = (db: DbClient, { exceptUserId, after, count }: QueueSlice) =>
+  db
     .select({ ...filedColumns, applicant: { firstName: profiles.firstName, lastName: profiles.lastName } })
     .from(certifications)
     .innerJoin(files, withItsFile)

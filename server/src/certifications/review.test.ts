@@ -15,7 +15,7 @@ const approve = (reviewer, { id }) => reviewer.post(`/review/certifications/${id
 const reject = (reviewer, { id }, reason = 'Unreadable') =>
   reviewer.post(`/review/certifications/${id}/reject`, { reason });
 const statusOf = async (person) => (await person.get('/me')).body.profile.verificationStatus;
-const noticesOf = async (person) => (await person.get('/me/notifications')).body.items;
+const notificationsOf = async (person) => (await person.get('/me/notifications')).body.items;
 
 async function pendingReview(fields = {}) {
   const [applicant, reviewer] = [await app.instructor({ lastName: 'Applicant' }), await app.reviewer()];
@@ -65,7 +65,7 @@ describe('a verdict', () => {
       kind: 'certification_reviewed',
       certification: { id: certification.id, status: 'approved' },
     });
-    const { id } = await app.postClass(await app.instructor());
+    const { id } = await app.postRequest(await app.instructor());
     expect(outcomeOf(await applicant.post(`/requests/${id}/claim`))).toBe('200');
   });
 
@@ -90,7 +90,7 @@ describe('a verdict', () => {
     expect(outcomeOf(await reject(reviewer, items[0]))).toBe('410 already_reviewed');
     expect(outcomeOf(await approve(reviewer, items[1]))).toBe('410 already_reviewed');
     expect(outcomeOf(await reject(reviewer, items[1], 'Another reason'))).toBe('410 already_reviewed');
-    expect(await noticesOf(applicant)).toHaveLength(2);
+    expect(await notificationsOf(applicant)).toHaveLength(2);
   });
 
   it('is given once when two clash', async () => {

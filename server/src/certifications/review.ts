@@ -1,6 +1,6 @@
 import type { Certification, Page, PageQuery, PendingCertification } from '@releve/core';
-import type { Viewer } from '../accounts/viewer';
-import { notify } from '../alerts/notify';
+import type { Caller } from '../caller';
+import { notify } from '../notifications/notify';
 import { pageOf, positionOf } from '../paging';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -13,10 +13,10 @@ type Verdict = { status: 'approved'; rejectReason: null } | { status: 'rejected'
 /** A reviewer's own certifications wait in the others' queues. */
 export async function reviewQueue(
   { database }: Services,
-  reviewer: Viewer,
+  reviewer: Caller,
   { cursor, limit }: PageQuery,
 ): Promise<Page<PendingCertification>> {
-  const rows = await pendingCertifications(database.queries, {
+  const rows = await pendingCertifications(database.db, {
     exceptUserId: reviewer.userId,
     after: positionOf(cursor),
     count: limit + 1,
@@ -26,7 +26,7 @@ export async function reviewQueue(
 }
 
 /** The first verdict stands. The same one again is a retry, and changes nothing. */
-const decide = ({ database, now }: Services, reviewer: Viewer, id: string, verdict: Verdict) =>
+const decide = ({ database, now }: Services, reviewer: Caller, id: string, verdict: Verdict) =>
   database.transaction(async (tx): Promise<Certification> => {
     const applicant = await lockApplicant(tx, id);
     const current = await findCertification(tx, id);
@@ -49,8 +49,8 @@ const decide = ({ database, now }: Services, reviewer: Viewer, id: string, verdi
     return certificationOf(certification);
   });
 
-export const approveCertification = (services: Services, reviewer: Viewer, id: string) =>
+export const approveCertification = (services: Services, reviewer: Caller, id: string) =>
   decide(services, reviewer, id, { status: 'approved', rejectReason: null });
 
-export const rejectCertification = (services: Services, reviewer: Viewer, id: string, reason: string) =>
+export const rejectCertification = (services: Services, reviewer: Caller, id: string, reason: string) =>
   decide(services, reviewer, id, { status: 'rejected', rejectReason: reason });

@@ -29,8 +29,8 @@ export const certificationRoutes: Routes = (app, { services }, done) => {
         response: { 201: z.object({ items: z.array(certificationSchema) }) },
       },
     },
-    async ({ viewer, body }, reply) =>
-      reply.code(201).send({ items: await uploadCertification(services, viewer, body, body.file) }),
+    async ({ caller, body }, reply) =>
+      reply.code(201).send({ items: await uploadCertification(services, caller, body, body.file) }),
   );
 
   app.get(
@@ -43,19 +43,19 @@ export const certificationRoutes: Routes = (app, { services }, done) => {
         response: { 200: pageSchema(pendingCertificationSchema) },
       },
     },
-    ({ viewer, query }) => reviewQueue(services, viewer, query),
+    ({ caller, query }) => reviewQueue(services, caller, query),
   );
 
   app.post(
     '/review/certifications/:id/approve',
     { config, schema: { summary: 'Approve a certification', ...decision } },
-    ({ viewer, params }) => approveCertification(services, viewer, params.id),
+    ({ caller, params }) => approveCertification(services, caller, params.id),
   );
 
   app.post(
     '/review/certifications/:id/reject',
     { config, schema: { summary: 'Reject a certification', ...decision, body: rejectionSchema } },
-    ({ viewer, params, body }) => rejectCertification(services, viewer, params.id, body.reason),
+    ({ caller, params, body }) => rejectCertification(services, caller, params.id, body.reason),
   );
 
   done();

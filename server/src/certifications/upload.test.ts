@@ -11,7 +11,7 @@ const app = useTestApp();
 const upload = (person, fields = {}, file = SAMPLE_PDF) =>
   person.post('/me/certifications', certificationForm(fields, file));
 const idsOf = ({ body }) => body.items.map(({ id }) => id).sort();
-const fileCount = () => app.database.queries.$count(files);
+const fileCount = () => app.database.db.$count(files);
 
 it('makes a pending certification for each discipline, all with one document', async () => {
   const person = await app.instructor();

@@ -1,15 +1,15 @@
 import { sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { useTestApp } from '../../test/app';
-import type { Queries } from './database';
+import type { DbClient } from './database';
 import { isOutage, sqlStateOf } from './failures';
 import { users } from './tables/accounts';
 
 const app = useTestApp();
 
-const addUser = (tx: Queries) =>
+const addUser = (tx: DbClient) =>
   tx.insert(users).values({ email: 'sample@example.org', createdAt: app.clock.now() });
-const announce = (tx: Queries, payload: string) => tx.execute(sql`select pg_notify('sample', ${payload})`);
+const announce = (tx: DbClient, payload: string) => tx.execute(sql`select pg_notify('sample', ${payload})`);
 
 test('a failed transaction keeps nothing, tells nobody and is not run again', async () => {
   const heard: string[] = [];
@@ -18,7 +18,7 @@ test('a failed transaction keeps nothing, tells nobody and is not run again', as
     onListening() {},
     onLost() {},
   });
-  const work = vi.fn(async (tx: Queries) => {
+  const work = vi.fn(async (tx: DbClient) => {
     await announce(tx, 'rolled back');
     await addUser(tx);
     await addUser(tx);
@@ -28,5 +28,5 @@ test('a failed transaction keeps nothing, tells nobody and is not run again', as
 
   await app.database.transaction((tx) => announce(tx, 'committed'));
   await vi.waitFor(() => expect(heard).toEqual(['committed']), 10_000);
-  expect(await app.database.queries.$count(users)).toBe(0);
+  expect(await app.database.db.$count(users)).toBe(0);
 });

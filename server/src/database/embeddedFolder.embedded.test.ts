@@ -34,13 +34,13 @@ test('a first start that was cut short is begun again, in a folder closed to oth
 
 test('each commit is flushed to the disk, and a read is not', async () => {
   const database = await opened();
-  await database.queries.execute(sql`create table flushed (n int)`);
+  await database.db.execute(sql`create table flushed (n int)`);
   const fsync = vi.spyOn(fs, 'fsyncSync');
   onTestFinished(() => fsync.mockRestore());
 
   for (let count = 1; count <= 20; count++) {
     await database.transaction((tx) => tx.execute(sql`insert into flushed values (1)`));
-    await database.queries.execute(sql`select count(*) from flushed`);
+    await database.db.execute(sql`select count(*) from flushed`);
     expect(fsync).toHaveBeenCalledTimes(count);
   }
 });
@@ -56,17 +56,17 @@ test('a disk that fails stops the process with the cause, before the commit is a
 
 test('upkeep reuses the space of dead rows, gathers statistics and makes a checkpoint', async () => {
   const database = await opened();
-  const { queries } = database;
-  await queries.execute(sql`create table churned as select generate_series(1, 5000) as n`);
+  const { db } = database;
+  await db.execute(sql`create table churned as select generate_series(1, 5000) as n`);
   const state = sql`select pg_relation_size('churned') as bytes, reltuples as estimate, checkpoint_lsn as checkpoint
     from pg_class, pg_control_checkpoint() where relname = 'churned'`;
-  const [before] = await rowsOf<{ bytes: number; estimate: number; checkpoint: string }>(queries, state);
+  const [before] = await rowsOf<{ bytes: number; estimate: number; checkpoint: string }>(db, state);
 
   for (let round = 0; round < 8; round++) {
-    await queries.execute(sql`update churned set n = n + 1`);
+    await db.execute(sql`update churned set n = n + 1`);
     await database.maintain();
   }
-  const [after] = await rowsOf<typeof before>(queries, state);
+  const [after] = await rowsOf<typeof before>(db, state);
   expect(after.bytes).toBeLessThan(2.5 * before.bytes);
   expect(after.estimate).toBe(5000);
   expect(after.checkpoint).not.toBe(before.checkpoint);

@@ -4,13 +4,13 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { OperatorError } from '../operatorError';
 import { MIGRATIONS_FOLDER } from '../packaged';
-import type { Database, Queries } from './database';
+import type { Database, DbClient } from './database';
 import { retryingDeadlocks } from './failures';
 import { subscribe } from './postgresListener';
 
 const POOL_SIZE = 10;
 
-const queriesOn = (client: pg.Pool | pg.PoolClient) => drizzle({ client, casing: 'snake_case' });
+const dbClientOn = (client: pg.Pool | pg.PoolClient) => drizzle({ client, casing: 'snake_case' });
 
 /** An unfit server would otherwise fail much later, on some statement or on somebody's name. */
 async function checkFitness(client: pg.PoolClient) {
@@ -26,7 +26,7 @@ async function migrateInTurn(pool: pg.Pool) {
   try {
     await checkFitness(client);
     await client.query("select pg_advisory_lock(hashtext('releve migrations'))");
-    await migrate(queriesOn(client), { migrationsFolder: MIGRATIONS_FOLDER });
+    await migrate(dbClientOn(client), { migrationsFolder: MIGRATIONS_FOLDER });
   } finally {
     // Closing the connection releases the lock.
     client.release(true);
@@ -45,22 +45,22 @@ export async function openPostgres(url: string): Promise<Database> {
     options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
   };
   const pool = new pg.Pool({ ...connection, max: POOL_SIZE, idleTimeoutMillis: MINUTE_MS });
-  const pooled = new Map<pg.PoolClient, Queries>();
+  const pooled = new Map<pg.PoolClient, DbClient>();
   const closing = new AbortController();
 
   // A broken connection fails its query and leaves the pool. Unheard, its event would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => {
     client.on('error', () => undefined);
-    pooled.set(client, queriesOn(client));
+    pooled.set(client, dbClientOn(client));
   });
   pool.on('remove', (client) => pooled.delete(client));
 
   // Given the pool, Drizzle never gives back a connection whose BEGIN failed.
-  async function inTransaction<Result>(work: (tx: Queries) => Promise<Result>) {
+  async function inTransaction<Result>(work: (tx: DbClient) => Promise<Result>) {
     const client = await pool.connect();
     try {
-      return await (pooled.get(client) ?? queriesOn(client)).transaction(work);
+      return await (pooled.get(client) ?? dbClientOn(client)).transaction(work);
     } finally {
       client.release();
     }
@@ -75,7 +75,7 @@ export async function openPostgres(url: string): Promise<Database> {
     throw new OperatorError('The database at DATABASE_URL cannot be used.', { cause });
   });
   return {
-    queries: queriesOn(pool),
+    db: dbClientOn(pool),
     transaction: (work) => retryingDeadlocks(() => inTransaction(work)),
     listen: (channel, listener) =>
       subscribe({ connection, channel, listener, onSilence: dropConnections, closed: closing.signal }),

@@ -130,18 +130,18 @@ test.each([
 
 test('a link that goes quiet is noticed: waiting queries fail, and listening resumes', async () => {
   const link = await linkTo(await cluster.createDatabase());
-  const { listen, queries } = await opened(link.url);
+  const { listen, db } = await opened(link.url);
   const events: string[] = [];
   await listen('sample', {
     onMessage: (payload) => events.push(payload),
     onListening: () => events.push('listening'),
     onLost: () => events.push('lost'),
   });
-  await queries.execute(sql`select`);
+  await db.execute(sql`select`);
 
   link.silence();
-  expect(isOutage(await queries.execute(sql`select`).catch((thrown) => thrown))).toBe(true);
+  expect(isOutage(await db.execute(sql`select`).catch((thrown) => thrown))).toBe(true);
   await vi.waitUntil(() => events.length === 3, WAIT_MS);
-  await queries.execute(sql`notify sample, 'heard'`);
+  await db.execute(sql`notify sample, 'heard'`);
   await vi.waitFor(() => expect(events).toEqual(['listening', 'lost', 'listening', 'heard']), WAIT_MS);
 });

@@ -1,6 +1,6 @@
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
-import type { Queries } from './database';
+import type { DbClient } from './database';
 
 const dialect = new PgDialect({ casing: 'snake_case' });
 
@@ -11,10 +11,10 @@ const dialect = new PgDialect({ casing: 'snake_case' });
 export function preparedRows<Values extends object, Row>(
   name: string,
   write: (value: (key: keyof Values & string) => Placeholder) => SQL,
-): (queries: Queries, values: Values) => Promise<Row[]> {
+): (db: DbClient, values: Values) => Promise<Row[]> {
   const statement = dialect.sqlToQuery(write((key) => sql.placeholder(key)));
-  return async (queries, values) => {
-    const prepared = queries._.session.prepareQuery(statement, undefined, name, false);
+  return async (db, values) => {
+    const prepared = db._.session.prepareQuery(statement, undefined, name, false);
     return ((await prepared.execute(values as Record<string, unknown>)) as { rows: Row[] }).rows;
   };
 }
@@ -22,13 +22,13 @@ export function preparedRows<Values extends object, Row>(
 /** The same for a query from Drizzle's builder, whose values are `sql.placeholder`s. */
 export function preparedQuery<Prepared>(
   name: string,
-  build: (queries: Queries) => { prepare: (name: string) => Prepared },
-): (queries: Queries) => Prepared {
+  build: (db: DbClient) => { prepare: (name: string) => Prepared },
+): (db: DbClient) => Prepared {
   // On PostgreSQL, a connection's successive transactions share one session.
   const bySession = new WeakMap<object, Prepared>();
-  return (queries) => {
-    const prepared = bySession.get(queries._.session) ?? build(queries).prepare(name);
-    bySession.set(queries._.session, prepared);
+  return (db) => {
+    const prepared = bySession.get(db._.session) ?? build(db).prepare(name);
+    bySession.set(db._.session, prepared);
     return prepared;
   };
 }

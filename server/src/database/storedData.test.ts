@@ -41,7 +41,7 @@ afterAll(() => app.close());
 
 test('no released migration has been edited', async () => {
   const applied = await rowsOf(
-    app.database.queries,
+    app.database.db,
     sql`select hash from drizzle.__drizzle_migrations order by id`,
   );
   const files = readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER });
@@ -78,14 +78,14 @@ test('classes and notifications are kept, and an open class can still be found a
   expect(await itemsOf(requester, '/me/requests?segment=cancelled')).toMatchObject([
     { venueName: 'Cancelled studio' },
   ]);
-  const notices = await itemsOf(requester, '/me/notifications');
-  expect(notices.map(({ kind }) => kind)).toEqual(['withdrawn', 'covered', 'covered']);
+  const notifications = await itemsOf(requester, '/me/notifications');
+  expect(notifications.map(({ kind }) => kind)).toEqual(['withdrawn', 'covered', 'covered']);
 
   for (const radiusKm of [5, 100]) {
     const cards = await itemsOf(substitute, `/requests?radiusKm=${radiusKm}&from=2027-03-02&to=2027-03-02`);
     expect(cards).toMatchObject([{ venueName: 'Reopened studio', distanceM: 1490, version: 3 }]);
   }
-  const { requestId } = notices[0];
+  const { requestId } = notifications[0];
   expect((await substitute.post(`/requests/${requestId}/withdraw`)).status).toBe(200);
   expect((await substitute.post(`/requests/${requestId}/claim`)).body).toMatchObject({
     status: 'covered',

@@ -73,7 +73,7 @@ describe('a photo', () => {
     const { photoUrl } = (await sendPhoto(person, picture)).body.profile;
     await Promise.all([1, 2, 3].map(() => sendPhoto(person, picture)));
     expect(outcomeOf(await person.get(photoUrl))).toBe('404 not_found');
-    expect(await app.database.queries.$count(files)).toBe(1);
+    expect(await app.database.db.$count(files)).toBe(1);
   });
 
   it('cannot be a PDF, and the old one stays', async () => {
@@ -121,7 +121,7 @@ describe('a document', () => {
   ])('that is %s is refused with the cause', async (_, content, name, cause) => {
     const answer = await sendDocument(await app.instructor(), await content(), name);
     expect([outcomeOf(answer), answer.body.error.fields]).toEqual(['415 unsupported_file', { file: cause }]);
-    expect(await app.database.queries.$count(files)).toBe(0);
+    expect(await app.database.db.$count(files)).toBe(0);
   });
 });
 

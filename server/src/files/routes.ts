@@ -14,7 +14,7 @@ export const fileRoutes: Routes = (app, { services }, done) => {
       schema: { summary: 'A photo or a document', params: idParamsSchema, response },
     },
     async (request, reply) => {
-      const { purpose, mediaType, content } = await openFile(services, request.viewer, request.params.id);
+      const { purpose, mediaType, content } = await openFile(services, request.caller, request.params.id);
       return reply
         .type(mediaType)
         .headers({

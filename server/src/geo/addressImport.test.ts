@@ -9,7 +9,7 @@ import { OperatorError } from '../operatorError';
 const app = useTestApp();
 const { folder, write, importPaths, load } = useAddressFiles(app);
 
-const stored = () => app.database.queries.select().from(streets).orderBy(streets.commune, streets.name);
+const stored = () => app.database.db.select().from(streets).orderBy(streets.commune, streets.name);
 
 const LINES = [
   addressLine('1', "Rue de l'Écluse", 'nantes', 47.21, -1.55),

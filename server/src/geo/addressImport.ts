@@ -1,4 +1,4 @@
-import type { Database, Queries } from '../database/database';
+import type { Database, DbClient } from '../database/database';
 import { OperatorError } from '../operatorError';
 import { readAddressFile } from './addressFile';
 import type { AddressRow } from './addressRow';
@@ -14,7 +14,7 @@ type Report = (line: string) => void;
 const counted = (count: number) => count.toLocaleString('en');
 
 /** Returns the sentence that sums it up, which is only true once the transaction has committed. */
-async function importFile(tx: Queries, path: string, report: Report): Promise<string> {
+async function importFile(tx: DbClient, path: string, report: Report): Promise<string> {
   const batch: AddressRow[] = [];
   const skipped = { count: 0, firstLine: 0 };
   let loaded = 0;
@@ -42,7 +42,7 @@ async function importFile(tx: Queries, path: string, report: Report): Promise<st
 export async function importAddresses(database: Database, paths: string[], report: Report): Promise<void> {
   for (const path of paths) {
     report(await database.transaction((tx) => importFile(tx, path, report)));
-    await analyseStreets(database.queries);
+    await analyseStreets(database.db);
     await database.maintain();
   }
 }

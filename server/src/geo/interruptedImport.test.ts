@@ -28,7 +28,7 @@ it('shows progress, and when killed keeps the files that it had finished and not
   await command.stop('SIGKILL');
 
   const database = await openDatabase({ dataDir, databaseUrl });
-  const kept = await database.queries.select({ name: streets.name }).from(streets);
+  const kept = await database.db.select({ name: streets.name }).from(streets);
   await database.close();
   expect(kept).toEqual([{ name: 'Rue Haute' }]);
 }, 240_000);

@@ -1,5 +1,5 @@
 import { and, desc, eq, inArray, like, sql, type SQL } from 'drizzle-orm';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import { streets, type StreetRow } from '../database/tables/streets';
 import { houseNumberText, type HouseNumber } from './streetPhrase';
 import type { Town } from './townTable';
@@ -25,11 +25,9 @@ function houseOf(number: HouseNumber | undefined): SQL<string | null> {
   return sql`coalesce(${streets.numbers} ->> ${houseNumberText(number)}::text, ${streets.numbers} ->> ${houseNumberText(other)}::text)`;
 }
 
-function selectStreets(queries: Queries, { number }: StreetSearch) {
+function selectStreets(db: DbClient, { number }: StreetSearch) {
   const { commune, city, postcode, name, terms, lat, lng } = streets;
-  return queries
-    .select({ commune, city, postcode, name, terms, lat, lng, house: houseOf(number) })
-    .from(streets);
+  return db.select({ commune, city, postcode, name, terms, lat, lng, house: houseOf(number) }).from(streets);
 }
 
 const hasTerms = ({ terms, loosely }: StreetSearch) =>
@@ -39,7 +37,7 @@ const hasTerms = ({ terms, loosely }: StreetSearch) =>
 
 /** Reads the streets of these towns only, so it takes no longer with the whole country loaded. */
 export function streetsIn(
-  queries: Queries,
+  db: DbClient,
   towns: { town: Town; postcode?: string }[],
   search: StreetSearch,
   count: number,
@@ -47,7 +45,7 @@ export function streetsIn(
   const communes = towns.map(({ town }) => town.commune);
   const cities = towns.map(({ town }) => town.name);
   const postcodes = towns.map(({ postcode = '' }) => postcode);
-  return selectStreets(queries, search)
+  return selectStreets(db, search)
     .where(and(inArray(streets.commune, communes), hasTerms(search)))
     .orderBy(
       sql`array_position(${sql.param(communes)}::text[], ${streets.commune})`,
@@ -63,16 +61,16 @@ export function streetsIn(
 }
 
 /** The first streets of the index, whatever their town, whose terms are or begin with those searched. */
-export function streetsAnywhere(queries: Queries, search: StreetSearch, count: number): Promise<Street[]> {
-  return selectStreets(queries, search)
+export function streetsAnywhere(db: DbClient, search: StreetSearch, count: number): Promise<Street[]> {
+  return selectStreets(db, search)
     .where(search.loosely ? like(streets.terms, `${search.terms.join(' ')}%`) : hasTerms(search))
     .orderBy(streets.terms, streets.commune)
     .limit(count);
 }
 
 /** For each of these communes that has streets loaded, whether the one searched is among them. */
-export async function communesHaving(queries: Queries, communes: string[], search: StreetSearch) {
-  const rows = await queries
+export async function communesHaving(db: DbClient, communes: string[], search: StreetSearch) {
+  const rows = await db
     .select({ commune: streets.commune, hasStreet: sql<boolean>`bool_or(${hasTerms(search)})` })
     .from(streets)
     .where(inArray(streets.commune, communes))
@@ -81,7 +79,7 @@ export async function communesHaving(queries: Queries, communes: string[], searc
 }
 
 /** Adds streets, and houses to the streets already known. A row that would not change is not written. */
-export async function mergeStreets(tx: Queries, rows: StreetRow[]): Promise<void> {
+export async function mergeStreets(tx: DbClient, rows: StreetRow[]): Promise<void> {
   await tx.execute(sql`
     insert into streets
     select * from jsonb_populate_recordset(null::streets, ${JSON.stringify(rows)}::text::jsonb)
@@ -94,6 +92,6 @@ export async function mergeStreets(tx: Queries, rows: StreetRow[]): Promise<void
 }
 
 /** Until this runs, the planner believes the table as small as it was. */
-export async function analyseStreets(queries: Queries): Promise<void> {
-  await queries.execute(sql`analyze streets`);
+export async function analyseStreets(db: DbClient): Promise<void> {
+  await db.execute(sql`analyze streets`);
 }

@@ -1,5 +1,5 @@
 import type { Place, Point } from '@releve/core';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import { Refusal } from '../refusal';
 import { readAddress, type Address, type RankedMatch } from './address';
 import { streetPlace, townLabel, townPlace } from './places';
@@ -28,10 +28,10 @@ function closestOf(streets: Street[], { words, number }: StreetPhrase): Place | 
 }
 
 /** A street that one namesake has rules out those known to lack it, and weighs against those not loaded. */
-async function narrowByStreet(queries: Queries, candidates: RankedMatch[], phrase: StreetPhrase) {
+async function narrowByStreet(db: DbClient, candidates: RankedMatch[], phrase: StreetPhrase) {
   if (candidates.length < 2) return candidates;
   const communes = candidates.map(({ town }) => town.commune);
-  const hasStreet = await communesHaving(queries, communes, exactly(phrase));
+  const hasStreet = await communesHaving(db, communes, exactly(phrase));
   if (![...hasStreet.values()].includes(true)) return candidates;
   return candidates
     .filter(({ town }) => hasStreet.get(town.commune) !== false)
@@ -47,35 +47,35 @@ const ambiguous = () =>
   new Refusal('address_ambiguous', 'Several towns match: give the postcode with the town.');
 
 /** The loaded street whose name runs to the end of the text. If several towns have it, none is guessed. */
-async function withoutTown(queries: Queries, words: Word[]): Promise<Place | undefined> {
+async function withoutTown(db: DbClient, words: Word[]): Promise<Place | undefined> {
   const phrase = streetPhraseOf(words);
   if (phrase.words.length === 0 || phrase.words.at(-1) !== words.at(-1)) return undefined;
-  const streets = await streetsAnywhere(queries, exactly(phrase), MOST_STRETCHES);
+  const streets = await streetsAnywhere(db, exactly(phrase), MOST_STRETCHES);
   if (new Set(streets.map(({ commune }) => commune)).size > 1) throw notFound();
   const withHouse = streets.filter(({ house }) => house !== null);
   return closestOf(withHouse.length > 0 ? withHouse : streets, phrase);
 }
 
 /** The loaded street that the words before the town name, and the towns that may still be meant. */
-async function inTown(queries: Queries, { words }: Address, candidates: RankedMatch[]) {
+async function inTown(db: DbClient, { words }: Address, candidates: RankedMatch[]) {
   const from = candidates[0]?.from ?? 0;
   if (from === 0) return { towns: candidates };
   const phrase = streetPhraseOf(words.slice(0, from));
-  const towns = await narrowByStreet(queries, candidates, phrase);
+  const towns = await narrowByStreet(db, candidates, phrase);
   const match = clearChoiceOf(towns);
-  const streets = match ? await streetsIn(queries, [match], exactly(phrase), MOST_STRETCHES) : [];
+  const streets = match ? await streetsIn(db, [match], exactly(phrase), MOST_STRETCHES) : [];
   return { towns, street: closestOf(streets, phrase) };
 }
 
 /** The one place that this text means to someone based at `near`. In doubt, it is refused. */
-export async function resolveAddress(queries: Queries, text: string, near?: Point): Promise<Place> {
+export async function resolveAddress(db: DbClient, text: string, near?: Point): Promise<Place> {
   const address = readAddress(text, near);
-  const { towns, street } = await inTown(queries, address, candidatesOf(address));
+  const { towns, street } = await inTown(db, address, candidatesOf(address));
   if (street) return street;
 
   const [likeliest] = towns;
   const mayLackTown = !address.hasPostcode && !likeliest?.setApart;
-  const bareStreet = mayLackTown ? await withoutTown(queries, address.words) : undefined;
+  const bareStreet = mayLackTown ? await withoutTown(db, address.words) : undefined;
   if (bareStreet) return bareStreet;
 
   if (!likeliest || !isSurelyTown(address, likeliest)) throw notFound();

@@ -6,7 +6,7 @@ import { suggestPlaces } from './suggest';
 const config = { access: 'account' } as const;
 
 export const geoRoutes: Routes = (app, { services }, done) => {
-  const { queries } = services.database;
+  const { db } = services.database;
 
   app.get(
     '/geo/suggest',
@@ -18,7 +18,7 @@ export const geoRoutes: Routes = (app, { services }, done) => {
         response: { 200: suggestionsSchema },
       },
     },
-    async ({ viewer, query }) => ({ items: await suggestPlaces(queries, query.q, viewer.instructor?.base) }),
+    async ({ caller, query }) => ({ items: await suggestPlaces(db, query.q, caller.profile?.base) }),
   );
 
   app.get(
@@ -31,7 +31,7 @@ export const geoRoutes: Routes = (app, { services }, done) => {
         response: { 200: placeSchema },
       },
     },
-    ({ viewer, query }) => resolveAddress(queries, query.address, viewer.instructor?.base),
+    ({ caller, query }) => resolveAddress(db, query.address, caller.profile?.base),
   );
 
   done();

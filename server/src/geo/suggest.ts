@@ -1,5 +1,5 @@
 import { LIMITS, type Place, type Point } from '@releve/core';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import { readAddress, type Address, type RankedMatch } from './address';
 import { streetPlace, townLabel, townPlace } from './places';
 import { streetsAnywhere, streetsIn, type Street, type StreetSearch } from './repository';
@@ -27,13 +27,13 @@ function centreOf({ text, words }: Address, match: RankedMatch): Place {
 }
 
 /** Reads the words before the town as a street, once for each word at which a town may start. */
-async function* streetsBefore(queries: Queries, address: Address, towns: RankedMatch[]) {
+async function* streetsBefore(db: DbClient, address: Address, towns: RankedMatch[]) {
   const contenders = contendersOf(candidatesOf(address));
   for (const from of new Set(towns.map((match) => match.from))) {
     const search = searchFor(address.words.slice(0, from));
     if (!search) continue;
     const likeliest = towns.filter((match) => match.from === from).slice(0, TOWNS_SEARCHED);
-    const streets = await streetsIn(queries, likeliest, search, LIMITS.suggestions);
+    const streets = await streetsIn(db, likeliest, search, LIMITS.suggestions);
     for (const match of likeliest) {
       const own = streets.filter(({ commune }) => commune === match.town.commune);
       yield* own.map((street) => streetPlace(street, search.number));
@@ -45,11 +45,11 @@ async function* streetsBefore(queries: Queries, address: Address, towns: RankedM
 }
 
 /** A common name is found in the towns nearby, and a rare one wherever it is. */
-async function* streetsWithoutTown(queries: Queries, words: Word[], near: Point | undefined) {
+async function* streetsWithoutTown(db: DbClient, words: Word[], near: Point | undefined) {
   const search = searchFor(words);
   if (!search) return;
   const towns = likeliestTowns(near, TOWNS_SEARCHED).map((town) => ({ town }));
-  const nearby = await streetsIn(queries, towns, search, LIMITS.suggestions);
+  const nearby = await streetsIn(db, towns, search, LIMITS.suggestions);
   yield* nearby.map((street) => streetPlace(street, search.number));
 
   const prominence = ({ commune }: Street) => {
@@ -60,22 +60,22 @@ async function* streetsWithoutTown(queries: Queries, words: Word[], near: Point 
   const type = search.terms.at(-1) ?? '';
   const hasType = STREET_TYPES.has(type);
   const terms = hasType ? search.terms.slice(0, -1) : search.terms;
-  const anywhere = (await streetsAnywhere(queries, { ...search, terms }, STREETS_RANKED))
+  const anywhere = (await streetsAnywhere(db, { ...search, terms }, STREETS_RANKED))
     .filter((street) => !hasType || street.terms.endsWith(` ${type}`))
     .sort((a, b) => prominence(b) - prominence(a));
   for (const street of anywhere) yield streetPlace(street, search.number);
 }
 
 /** Places from the likeliest down, each sought only when those before it have been taken. */
-async function* placesFor(queries: Queries, address: Address, near: Point | undefined) {
+async function* placesFor(db: DbClient, address: Address, near: Point | undefined) {
   const { words, towns, hasPostcode } = address;
   const setApart = towns.filter((match) => match.setApart);
   const runOn = towns.filter((match) => !match.setApart);
   for (const match of setApart) if (match.from === 0) yield townPlace(match, townLabel(match));
-  yield* streetsBefore(queries, address, setApart);
+  yield* streetsBefore(db, address, setApart);
   if (hasPostcode || setApart.some(({ from }) => from > 0)) return;
-  yield* streetsWithoutTown(queries, words, near);
-  yield* streetsBefore(queries, address, runOn);
+  yield* streetsWithoutTown(db, words, near);
+  yield* streetsBefore(db, address, runOn);
 }
 
 /** For when no street fits: what was typed, in each town that may follow it. */
@@ -85,7 +85,7 @@ function* centresFor(address: Address) {
 }
 
 /** What someone based at `near` may be in the middle of typing. */
-export async function suggestPlaces(queries: Queries, text: string, near?: Point): Promise<Place[]> {
+export async function suggestPlaces(db: DbClient, text: string, near?: Point): Promise<Place[]> {
   const address = readAddress(text, near);
   const places = new Map<string, Place>();
   const fillFrom = async (source: Iterable<Place> | AsyncIterable<Place>) => {
@@ -94,7 +94,7 @@ export async function suggestPlaces(queries: Queries, text: string, near?: Point
       if (places.size === LIMITS.suggestions) return;
     }
   };
-  await fillFrom(placesFor(queries, address, near));
+  await fillFrom(placesFor(db, address, near));
   if (places.size === 0) await fillFrom(centresFor(address));
   return [...places.values()];
 }

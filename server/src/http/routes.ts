@@ -1,9 +1,9 @@
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
-import type { Viewer } from '../accounts/viewer';
+import type { Caller } from '../caller';
 import type { Services } from '../services';
 
 /** Who may call a route. Without a word, only a signed-in account that has a profile. */
-type Access = 'anyone' | 'account' | 'instructor' | 'reviewer';
+type Access = 'anyone' | 'account' | 'profile' | 'reviewer';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -11,7 +11,7 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     /** Set before validation on every route whose access is not `anyone`. */
-    viewer: Viewer;
+    caller: Caller;
   }
 }
 

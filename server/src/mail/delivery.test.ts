@@ -8,10 +8,10 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { useTestApp } from '../../test/app';
 import { freePort } from '../../test/cluster';
 import { scratchFolder } from '../../test/processes';
+import { outboxMailer } from '../mailers/outbox';
+import { smtpMailer } from '../mailers/smtpMailer';
 import { sendNextMail, startMailDelivery } from './delivery';
-import { outboxMailer } from './outbox';
 import { queueMail, type OutgoingMail } from './queue';
-import { smtpMailer } from './smtpMailer';
 
 const app = useTestApp();
 

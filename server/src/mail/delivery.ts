@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@releve/core';
 import type { QueuedMailRow } from '../database/tables/mail';
+import { Undeliverable } from '../mailers/mailer';
 import type { Services } from '../services';
-import { Undeliverable } from './mailer';
 import { deleteExpiredMails, deleteMail, leaseNextMail, MAIL_CHANNEL, postponeMail } from './repository';
 
 /** Longer than a send can take. If the sender dies meanwhile, another takes the mail after this. */
@@ -20,23 +20,23 @@ async function send({ database, mailer, log, now }: Services, mail: QueuedMailRo
     if (!(err instanceof Undeliverable)) {
       log.warn({ err, attempts }, 'A mail could not be sent, and will be tried again');
       const delayMs = Math.min(FIRST_RETRY_MS * 2 ** (attempts - 1), LONGEST_RETRY_MS);
-      return postponeMail(database.queries, id, new Date(now().getTime() + delayMs));
+      return postponeMail(database.db, id, new Date(now().getTime() + delayMs));
     }
     log.warn({ err }, 'A mail was refused for good');
   }
-  await deleteMail(database.queries, id);
+  await deleteMail(database.db, id);
 }
 
 /** Tries the most urgent mail that is due. Returns false when there is none. */
 export async function sendNextMail(services: Services) {
   const now = services.now();
-  const mail = await leaseNextMail(services.database.queries, now, new Date(now.getTime() + LEASE_MS));
+  const mail = await leaseNextMail(services.database.db, now, new Date(now.getTime() + LEASE_MS));
   if (mail) await send(services, mail);
   return mail !== undefined;
 }
 
 export async function dropExpiredMail({ database, log, now }: Services) {
-  const count = await deleteExpiredMails(database.queries, now());
+  const count = await deleteExpiredMails(database.db, now());
   if (count > 0) log.warn({ count }, 'Mail expired before it could be sent');
 }
 

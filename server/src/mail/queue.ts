@@ -1,6 +1,6 @@
 import { DAY_MS } from '@releve/core';
-import type { Queries } from '../database/database';
-import type { Mail } from './mailer';
+import type { DbClient } from '../database/database';
+import type { Mail } from '../mailers/mailer';
 import { insertMails } from './repository';
 
 const PRIORITIES = ['code', 'news', 'alert'] as const;
@@ -14,7 +14,7 @@ export interface OutgoingMail extends Mail {
 }
 
 /** Queues mail with the change that causes it. It leaves once `tx` commits, and never otherwise. */
-export const queueMail = (tx: Queries, mails: OutgoingMail[], now: Date) =>
+export const queueMail = (tx: DbClient, mails: OutgoingMail[], now: Date) =>
   insertMails(
     tx,
     mails.map(({ priority, expiresAt = new Date(now.getTime() + KEPT_MS), ...mail }) => ({

@@ -1,6 +1,6 @@
 import type { Claimant, Slot } from '@releve/core';
 import { and, eq, sql } from 'drizzle-orm';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
 import { users } from '../database/tables/accounts';
 import { certifications } from '../database/tables/certifications';
@@ -8,7 +8,7 @@ import { availabilitySlots, profiles, type ProfileRow } from '../database/tables
 import { Refusal } from '../refusal';
 
 type NewProfile = typeof profiles.$inferInsert;
-type Standing = Omit<Claimant, 'commitments'>;
+type Eligibility = Omit<Claimant, 'commitments'>;
 
 const accountGone = () => new Refusal('unauthenticated', 'This account has been deleted.');
 
@@ -22,14 +22,14 @@ const selectLocked = preparedQuery('lock_profile', (tx) =>
  * Whatever uses or changes someone's right to claim takes this lock first, before any request's.
  * It is weak enough to let alerts, which only refer to the profile, go ahead.
  */
-export async function lockProfile(tx: Queries, id: string): Promise<ProfileRow> {
+export async function lockProfile(tx: DbClient, id: string): Promise<ProfileRow> {
   const [profile] = await selectLocked(tx).execute({ id });
   if (!profile) throw accountGone();
   return profile;
 }
 
-const selectStanding = preparedQuery('standing', (queries) =>
-  queries
+const selectEligibility = preparedQuery('eligibility', (db) =>
+  db
     .select({
       verificationStatus: profiles.verificationStatus,
       available: profiles.available,
@@ -48,15 +48,15 @@ const selectStanding = preparedQuery('standing', (queries) =>
 );
 
 /** What the cover rules need to know of a person, apart from their commitments. */
-export async function standingOf(queries: Queries, id: string): Promise<Standing> {
-  const rows = await selectStanding(queries).execute({ id });
+export async function eligibilityOf(db: DbClient, id: string): Promise<Eligibility> {
+  const rows = await selectEligibility(db).execute({ id });
   if (!rows[0]) throw accountGone();
   const { verificationStatus, available } = rows[0];
   return { verificationStatus, available, certifications: rows.flatMap((row) => row.certification ?? []) };
 }
 
-export async function accountWithProfile(queries: Queries, userId: string) {
-  const [account] = await queries
+export async function accountWithProfile(db: DbClient, userId: string) {
+  const [account] = await db
     .select({ hasPassword: sql<boolean>`${users.passwordHash} is not null`, profile: profiles })
     .from(users)
     .leftJoin(profiles, eq(profiles.userId, users.id))
@@ -66,7 +66,7 @@ export async function accountWithProfile(queries: Queries, userId: string) {
 }
 
 /** The new profile's id, or undefined when the account already has one. */
-export async function insertProfile(tx: Queries, profile: NewProfile): Promise<string | undefined> {
+export async function insertProfile(tx: DbClient, profile: NewProfile): Promise<string | undefined> {
   const [inserted] = await tx
     .insert(profiles)
     .values(profile)
@@ -77,23 +77,23 @@ export async function insertProfile(tx: Queries, profile: NewProfile): Promise<s
 
 /** The update takes the same lock as `lockProfile`. */
 export async function updateProfile(
-  tx: Queries,
+  tx: DbClient,
   userId: string,
   changes: Partial<NewProfile>,
 ): Promise<void> {
   await tx.update(profiles).set(changes).where(eq(profiles.userId, userId));
 }
 
-export function slotsOf(queries: Queries, profileId: string): Promise<Slot[]> {
+export function slotsOf(db: DbClient, profileId: string): Promise<Slot[]> {
   const { weekday, startMin, endMin } = availabilitySlots;
-  return queries
+  return db
     .select({ weekday, startMin, endMin })
     .from(availabilitySlots)
     .where(eq(availabilitySlots.profileId, profileId))
     .orderBy(weekday, startMin);
 }
 
-export async function replaceSlots(tx: Queries, profileId: string, slots: readonly Slot[]): Promise<void> {
+export async function replaceSlots(tx: DbClient, profileId: string, slots: readonly Slot[]): Promise<void> {
   await tx.delete(availabilitySlots).where(eq(availabilitySlots.profileId, profileId));
   if (slots.length > 0)
     await tx.insert(availabilitySlots).values(slots.map((slot) => ({ ...slot, profileId })));

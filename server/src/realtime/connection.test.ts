@@ -40,7 +40,7 @@ describe('signing in', () => {
   it('closes a socket that stays silent for five seconds, having told it nothing', async () => {
     const author = await app.verified();
     const [silent, late] = [await openSocket(app.url), await openSocket(app.url)];
-    await app.postClass(author);
+    await app.postRequest(author);
     app.clock.advance(4999);
     late.send({ type: 'auth', token: await author.token() });
     await late.next('ready');
@@ -68,7 +68,7 @@ describe('signing in', () => {
 
   it('closes the sockets of a session that signs out, and no others', async () => {
     const person = await app.instructor();
-    const { accessToken } = await openSession(app.database.queries, person.userId, 'code', app.clock.now());
+    const { accessToken } = await openSession(app.database.db, person.userId, 'code', app.clock.now());
     const staying = await socketOf(app.url, person);
     const leaving = await socketOf(app.url, { token: async () => accessToken });
 

@@ -8,7 +8,7 @@ import {
 } from '@releve/core';
 import type { WebSocket } from '@fastify/websocket';
 import { authenticate } from '../accounts/authenticate';
-import type { Viewer } from '../accounts/viewer';
+import type { Caller } from '../caller';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import type { Delivery, Subscriber } from './deliveries';
@@ -40,7 +40,7 @@ function parseMessage(text: string): ClientMessage | undefined {
 export class Connection implements Subscriber {
   watchedKm: number | null = null;
   private token = '';
-  private viewer: Viewer | null = null;
+  private caller: Caller | null = null;
   /** Null unless a step is in progress. */
   private waiting: Step[] | null = null;
   private readonly openedAt: number;
@@ -57,7 +57,7 @@ export class Connection implements Subscriber {
   }
 
   hear(delivery: Delivery) {
-    this.inTurn(() => (this.viewer ? delivery(this, this.viewer) : undefined));
+    this.inTurn(() => (this.caller ? delivery(this, this.caller) : undefined));
   }
 
   send(frame: Buffer) {
@@ -65,17 +65,17 @@ export class Connection implements Subscriber {
   }
 
   async reload() {
-    this.viewer = await authenticate(this.services, this.token);
-    return this.viewer;
+    this.caller = await authenticate(this.services, this.token);
+    return this.caller;
   }
 
   /** Applies whatever has fallen due, and drops a socket that has stopped reading. */
   tick(now: Date) {
     const time = now.getTime();
-    if (!this.viewer) {
+    if (!this.caller) {
       const overdue = !this.waiting && time - this.openedAt >= AUTH_WITHIN_MS;
       if (overdue) this.close(CLOSE_UNAUTHENTICATED, 'Send "auth" within 5 seconds.');
-    } else if (time >= this.viewer.tokenExpiresAt.getTime()) {
+    } else if (time >= this.caller.tokenExpiresAt.getTime()) {
       this.close(CLOSE_UNAUTHENTICATED, 'The token has expired.');
     } else if (time - this.lastHeartbeatAt >= HEARTBEAT_MS) {
       this.lastHeartbeatAt = time;
@@ -89,7 +89,7 @@ export class Connection implements Subscriber {
   }
 
   private async answer(message: ClientMessage | undefined) {
-    if (!this.viewer && message?.type !== 'auth') {
+    if (!this.caller && message?.type !== 'auth') {
       this.close(CLOSE_UNAUTHENTICATED, 'The first message must be a valid "auth".');
       return;
     }
@@ -101,8 +101,8 @@ export class Connection implements Subscriber {
     if (message.type === 'auth') this.token = message.token;
     this.watchedKm = message.radiusKm ?? this.watchedKm;
     // Also for `watch`, which may overtake the event of the change of base that prompted it.
-    const { instructor } = await this.reload();
-    this.send(frameOf({ type: 'ready', radiusKm: instructor && (this.watchedKm ?? instructor.radiusKm) }));
+    const { profile } = await this.reload();
+    this.send(frameOf({ type: 'ready', radiusKm: profile && (this.watchedKm ?? profile.radiusKm) }));
   }
 
   private inTurn(step: Step) {

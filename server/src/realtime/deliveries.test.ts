@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { useTestApp } from '../../test/app';
 import { northOfParis, PARIS, type Person } from '../../test/people';
 import { heardSoFar, socketOf, type TestSocket } from '../../test/socket';
-import { publish, requestChanged } from './events';
+import { publish, requestChanged } from '../events/events';
 import { readRequest } from '../requests/repository';
 
 const app = useTestApp();
@@ -16,14 +16,14 @@ const typesHeard = async (live: TestSocket, person: Person) =>
 describe('a new class', () => {
   it('reaches each viewer, verified or not, as the card that Browse gives them', async () => {
     const author = await app.verified();
-    const viewers = [author, await app.instructor(basedAt(northOfParis(4321)))];
-    const sockets = await Promise.all(viewers.map((viewer) => socketOf(app.url, viewer)));
+    const callers = [author, await app.instructor(basedAt(northOfParis(4321)))];
+    const sockets = await Promise.all(callers.map((caller) => socketOf(app.url, caller)));
 
-    await app.postClass(author, { venueName: 'L’Été "}}" $& \\ 🧘', notes: 'Not on the card' });
+    await app.postRequest(author, { venueName: 'L’Été "}}" $& \\ 🧘', notes: 'Not on the card' });
 
-    for (const [index, viewer] of viewers.entries()) {
+    for (const [index, caller] of callers.entries()) {
       const { request } = await sockets[index].next('request.new');
-      expect([request]).toEqual((await viewer.get('/requests')).body.items);
+      expect([request]).toEqual((await caller.get('/requests')).body.items);
     }
   });
 
@@ -33,7 +33,7 @@ describe('a new class', () => {
     const [near, far] = [await app.instructor(basedAt(inside)), await app.instructor(basedAt(outside))];
     const [nearSocket, farSocket] = [await socketOf(app.url, near), await socketOf(app.url, far)];
 
-    await app.postClass(await app.verified());
+    await app.postRequest(await app.verified());
 
     expect(await typesHeard(nearSocket, near)).toEqual(['request.new']);
     expect(await typesHeard(farSocket, far)).toEqual([]);
@@ -41,25 +41,25 @@ describe('a new class', () => {
 
   it('follows the watched radius, wider or narrower than the profile’s', async () => {
     const author = await app.verified();
-    const viewer = await app.instructor();
-    const [wide, narrow] = [await socketOf(app.url, viewer, 50), await socketOf(app.url, viewer)];
+    const caller = await app.instructor();
+    const [wide, narrow] = [await socketOf(app.url, caller, 50), await socketOf(app.url, caller)];
     narrow.send({ type: 'watch', radiusKm: 2 });
     await narrow.next('ready');
 
-    for (const metres of [10_000, 40_000, 60_000]) await app.postClass(author, northOfParis(metres));
+    for (const metres of [10_000, 40_000, 60_000]) await app.postRequest(author, northOfParis(metres));
 
-    expect(await heardSoFar(app, wide, viewer)).toMatchObject([
+    expect(await heardSoFar(app, wide, caller)).toMatchObject([
       { request: { distanceM: 10_000 } },
       { request: { distanceM: 40_000 } },
     ]);
-    expect(await typesHeard(narrow, viewer)).not.toContain('request.new');
+    expect(await typesHeard(narrow, caller)).not.toContain('request.new');
   });
 
   it('is heard by nobody when its transaction fails', async () => {
-    const viewer = await app.instructor();
-    const { id } = await app.postClass(await app.verified());
-    const live = await socketOf(app.url, viewer);
-    await heardSoFar(app, live, viewer);
+    const caller = await app.instructor();
+    const { id } = await app.postRequest(await app.verified());
+    const live = await socketOf(app.url, caller);
+    await heardSoFar(app, live, caller);
 
     const failing = app.database.transaction(async (tx) => {
       await publish(tx, requestChanged(await readRequest(tx, id)));
@@ -67,15 +67,15 @@ describe('a new class', () => {
     });
 
     await expect(failing).rejects.toThrow('Rolled back');
-    expect(await typesHeard(live, viewer)).toEqual([]);
+    expect(await typesHeard(live, caller)).toEqual([]);
   });
 
   it('fits in an event with the longest names', async () => {
-    const viewer = await app.verified();
-    const live = await socketOf(app.url, viewer);
+    const caller = await app.verified();
+    const live = await socketOf(app.url, caller);
     const longest = '🧘'.repeat(120);
 
-    await app.postClass(await app.verified(), { venueName: longest, city: longest });
+    await app.postRequest(await app.verified(), { venueName: longest, city: longest });
 
     expect((await live.next('request.new')).request.city).toBe(longest);
     expect((await live.next('notification.new')).notification.request?.venueName).toBe(longest);
@@ -91,7 +91,7 @@ describe('the life of a class', () => {
     ];
     const live = await socketOf(app.url, onlooker);
 
-    const { id } = await app.postClass(author);
+    const { id } = await app.postRequest(author);
     await substitute.post(`/requests/${id}/claim`);
     await substitute.post(`/requests/${id}/withdraw`);
     await author.post(`/requests/${id}/cancel`);
@@ -115,7 +115,7 @@ describe('the life of a class', () => {
       await typesHeard(substituteSocket, substitute),
     ];
 
-    const { id } = await app.postClass(author, LYON);
+    const { id } = await app.postRequest(author, LYON);
     expect(await heard()).toEqual([['request.new', 'me.changed'], []]);
 
     await substitute.post(`/requests/${id}/claim`);
@@ -147,7 +147,7 @@ describe('notifications', () => {
     const uncertified = await app.verified({ disciplines: ['aqua'] });
     const unalerted = await socketOf(app.url, uncertified);
 
-    await app.postClass(await app.verified(), northOfParis(5000));
+    await app.postRequest(await app.verified(), northOfParis(5000));
 
     for (const [index, person] of alerted.entries()) {
       const { notification } = await sockets[index].next('notification.new');
@@ -162,7 +162,7 @@ describe('notifications', () => {
       await socketOf(app.url, substitute),
       await socketOf(app.url, other),
     ];
-    const { id } = await app.postClass(await app.verified());
+    const { id } = await app.postRequest(await app.verified());
     const first = await otherSocket.next('notification.new');
     await substituteSocket.next('notification.new');
 
@@ -179,11 +179,11 @@ describe('accounts', () => {
     const [author, newcomer] = [await app.verified(), await app.account()];
     const live = await socketOf(app.url, newcomer, 20);
     expect(live.ready.radiusKm).toBeNull();
-    await app.postClass(author);
+    await app.postRequest(author);
     await heardSoFar(app, await socketOf(app.url, author), author);
 
     await newcomer.put('/me/profile', author.profile);
-    const { id } = await app.postClass(author);
+    const { id } = await app.postRequest(author);
 
     expect((await live.next('request.new')).request.id).toBe(id);
     expect(live.unread).toEqual([{ type: 'me.changed' }]);
@@ -196,7 +196,7 @@ describe('accounts', () => {
       await socketOf(app.url, instructor),
     ];
 
-    await publish(app.database.queries, { type: 'review.changed' });
+    await publish(app.database.db, { type: 'review.changed' });
 
     expect(await reviewing.next('review.changed')).toEqual({ type: 'review.changed' });
     expect(await typesHeard(teaching, instructor)).toEqual([]);

@@ -1,6 +1,6 @@
-import { isWithinRadius, metresBetween, type Notice } from '@releve/core';
-import type { Viewer } from '../accounts/viewer';
-import type { AlertsSent, LiveEvent, RequestChanged } from './events';
+import { isWithinRadius, metresBetween, type Notification } from '@releve/core';
+import type { Caller } from '../caller';
+import type { AlertsSent, LiveEvent, RequestChanged } from '../events/events';
 import { frameOf, framesSharing } from './frames';
 
 /** A signed-in socket, as an event sees it. */
@@ -13,7 +13,7 @@ export interface Subscriber {
 }
 
 /** What one event does to one socket. It is prepared once, then run for every socket of the process. */
-export type Delivery = (subscriber: Subscriber, viewer: Viewer) => Promise<unknown> | undefined;
+export type Delivery = (subscriber: Subscriber, caller: Caller) => Promise<unknown> | undefined;
 
 const ME_CHANGED = frameOf({ type: 'me.changed' });
 const REVIEW_CHANGED = frameOf({ type: 'review.changed' });
@@ -30,12 +30,12 @@ function requestMessage({ status, card }: RequestChanged): (distanceM: number, m
 
 function requestDelivery(event: RequestChanged): Delivery {
   const messageFor = requestMessage(event);
-  return (subscriber, { instructor }) => {
-    if (!instructor) return;
-    const mine = instructor.id === event.requesterId;
-    const isParty = mine || instructor.id === event.substituteId;
-    const distanceM = metresBetween(instructor.base, event.venue);
-    if (isParty || isWithinRadius(distanceM, subscriber.watchedKm ?? instructor.radiusKm)) {
+  return (subscriber, { profile }) => {
+    if (!profile) return;
+    const mine = profile.id === event.requesterId;
+    const isParty = mine || profile.id === event.substituteId;
+    const distanceM = metresBetween(profile.base, event.venue);
+    if (isParty || isWithinRadius(distanceM, subscriber.watchedKm ?? profile.radiusKm)) {
       subscriber.send(messageFor(distanceM, mine));
     }
     // Their commitments have changed.
@@ -44,8 +44,11 @@ function requestDelivery(event: RequestChanged): Delivery {
 }
 
 /** `noticeIds` maps each recipient's profile to their own notification. */
-export function alertsDelivery({ request, createdAt }: AlertsSent, noticeIds: Map<string, string>): Delivery {
-  const shared: Omit<Notice, 'id' | 'profileId'> = {
+export function alertsDelivery(
+  { request, createdAt }: AlertsSent,
+  notificationIds: Map<string, string>,
+): Delivery {
+  const shared: Omit<Notification, 'id' | 'profileId'> = {
     kind: 'new_nearby',
     requestId: request.id,
     request,
@@ -54,9 +57,9 @@ export function alertsDelivery({ request, createdAt }: AlertsSent, noticeIds: Ma
     createdAt,
   };
   const complete = framesSharing('notification.new', 'notification', shared);
-  return (subscriber, { instructor }) => {
-    const id = instructor && noticeIds.get(instructor.id);
-    if (id) subscriber.send(complete(`"id":"${id}","profileId":"${instructor.id}"`));
+  return (subscriber, { profile }) => {
+    const id = profile && notificationIds.get(profile.id);
+    if (id) subscriber.send(complete(`"id":"${id}","profileId":"${profile.id}"`));
   };
 }
 
@@ -65,8 +68,8 @@ export function deliveryOf(event: Exclude<LiveEvent, AlertsSent>): Delivery {
     case 'request.changed':
       return requestDelivery(event);
     case 'notice.sent':
-      return (subscriber, { instructor }) => {
-        if (instructor?.id !== event.notice.profileId) return;
+      return (subscriber, { profile }) => {
+        if (profile?.id !== event.notice.profileId) return;
         subscriber.send(frameOf({ type: 'notification.new', notification: event.notice }));
       };
     case 'account.changed':

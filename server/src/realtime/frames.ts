@@ -19,7 +19,7 @@ function textFrame(start: Buffer, asciiEnd: string): Buffer {
 
 export const frameOf = (message: ServerMessage) => textFrame(Buffer.from(JSON.stringify(message)), '');
 
-/** Encodes the part of a message that all share. The function returned adds one viewer's fields, in ASCII. */
+/** Encodes the part of a message that all share. The function returned adds one caller's fields, in ASCII. */
 export function framesSharing(type: ServerMessage['type'], key: string, shared: object) {
   const start = Buffer.from(JSON.stringify({ type, [key]: shared }).slice(0, -'}}'.length));
   return (ownFields: string) => textFrame(start, `,${ownFields}}}`);

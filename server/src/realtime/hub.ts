@@ -2,10 +2,10 @@ import type { Writable } from 'node:stream';
 import type { WebSocket } from '@fastify/websocket';
 import { alertedProfiles } from '../alerts/nearbyRepository';
 import type { ChannelListener } from '../database/database';
+import type { AlertsSent, LiveEvent } from '../events/events';
 import type { Services } from '../services';
 import { CLOSE_GOING_AWAY, CLOSE_TRY_AGAIN, Connection } from './connection';
 import { alertsDelivery, deliveryOf, type Delivery } from './deliveries';
-import type { AlertsSent, LiveEvent } from './events';
 
 /** One timer serves every socket's deadlines and heartbeats. */
 const TICK_MS = 250;
@@ -60,11 +60,7 @@ export class Hub implements ChannelListener {
   }
 
   private async readAlerts(event: AlertsSent): Promise<Delivery> {
-    const rows = await alertedProfiles(
-      this.services.database.queries,
-      event.request.id,
-      event.requestVersion,
-    );
+    const rows = await alertedProfiles(this.services.database.db, event.request.id, event.requestVersion);
     return alertsDelivery(event, new Map(rows.map(({ profileId, id }) => [profileId, id])));
   }
 

@@ -14,23 +14,23 @@ beforeEach(async () => {
 afterEach(() => other.stop());
 
 it('carries a class, its alert and a sign-out to a socket on another process', async () => {
-  const viewer = await app.verified();
-  const live = await socketOf(other.url, viewer);
+  const caller = await app.verified();
+  const live = await socketOf(other.url, caller);
 
-  const { id } = await app.postClass(await app.verified());
+  const { id } = await app.postRequest(await app.verified());
   expect((await live.next('request.new')).request.id).toBe(id);
   expect((await live.next('notification.new')).notification).toMatchObject({
     kind: 'new_nearby',
     requestId: id,
   });
 
-  await viewer.post('/auth/signout');
+  await caller.post('/auth/signout');
   expect(await live.closed).toBe(4401);
 });
 
 it('closes its sockets when it stops hearing the database, and takes none until it hears again', async () => {
-  const [viewer, author] = [await app.instructor(), await app.verified()];
-  const live = await socketOf(other.url, viewer);
+  const [caller, author] = [await app.instructor(), await app.verified()];
+  const live = await socketOf(other.url, caller);
   const database = new URL(app.databaseUrl).pathname.slice(1);
   const administer = (statement: string) => queryOnce(new URL('postgres', app.databaseUrl).href, statement);
 
@@ -41,12 +41,12 @@ it('closes its sockets when it stops hearing the database, and takes none until 
     where datname = '${database}' and query ~ '^(listen |select$)'`);
 
   expect(await live.closed).toBe(1013);
-  expect((await viewer.at(other.url).get('/requests')).status).toBe(200);
+  expect((await caller.at(other.url).get('/requests')).status).toBe(200);
   expect(await (await openSocket(other.url)).closed).toBe(1013);
 
   await administer(`alter database ${database} allow_connections true`);
-  const again = await vi.waitFor(() => socketOf(other.url, viewer), 30_000);
-  const { id } = await app.postClass(author);
+  const again = await vi.waitFor(() => socketOf(other.url, caller), 30_000);
+  const { id } = await app.postRequest(author);
   expect((await again.next('request.new')).request.id).toBe(id);
 });
 

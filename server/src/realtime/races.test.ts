@@ -20,10 +20,10 @@ function delayNextRead() {
   const read = new Promise<void>((resolve) => {
     vi.spyOn(Connection.prototype, 'reload').mockImplementationOnce(function (this: Connection) {
       vi.mocked(authenticate).mockImplementationOnce(async (services, token) => {
-        const viewer = await actual.authenticate(services, token);
+        const caller = await actual.authenticate(services, token);
         resolve();
         await released;
-        return viewer;
+        return caller;
       });
       return this.reload();
     });
@@ -50,7 +50,7 @@ describe('while a socket’s account is being read', () => {
     const [person, author] = [await app.instructor(), await app.verified()];
     const { live, release } = await signingInSlowly(person);
     await person.post('/auth/signout');
-    await app.postClass(author);
+    await app.postRequest(author);
     await serverHasHeard();
 
     release();
@@ -67,7 +67,7 @@ describe('while a socket’s account is being read', () => {
 
     release();
     await live.next('ready');
-    await app.postClass(author, FAR);
+    await app.postRequest(author, FAR);
 
     expect((await live.next('request.new')).request.distanceM).toBe(0);
   });
@@ -78,8 +78,8 @@ describe('while a socket’s account is being read', () => {
     const { read, release } = delayNextRead();
     await moveFar(person);
     await read;
-    await app.postClass(author);
-    const { id } = await app.postClass(author, FAR);
+    await app.postRequest(author);
+    const { id } = await app.postRequest(author, FAR);
     await serverHasHeard();
 
     release();

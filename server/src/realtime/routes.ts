@@ -1,8 +1,8 @@
 import websocket from '@fastify/websocket';
 import { LIMITS, SECOND_MS, SOCKET_PATH } from '@releve/core';
 import type { FastifyInstance } from 'fastify';
+import { LIVE_CHANNEL } from '../events/events';
 import type { Services } from '../services';
-import { LIVE_CHANNEL } from './events';
 import { Hub } from './hub';
 
 const options = {

@@ -3,7 +3,7 @@ import { compareCards, dayIn, EARTH_RADIUS_M, HOUR_MS, metresBetween, REQUEST_ST
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { START, useTestApp } from '../../test/app';
-import { classRow, insertClasses } from '../../test/classes';
+import { requestRow, insertRequests } from '../../test/requests';
 import { requests } from '../database/tables/requests';
 import { browseRequests } from './browse';
 
@@ -69,7 +69,7 @@ function rowsOf({ base, venues, query }) {
       const point = walk(base, radii * query.radiusKm * 1000 + extraMetres, bearing);
       if (snapped) point[snapped] = onCellEdge(point[snapped]);
       const startsAt = new Date(Date.parse(START) + hoursFromNow * HOUR_MS).toISOString();
-      return classRow(app.newClass({ ...point, startsAt, discipline }), { timeZone, status });
+      return requestRow(app.newRequest({ ...point, startsAt, discipline }), { timeZone, status });
     },
   );
 }
@@ -89,15 +89,15 @@ it('lists, page by page, exactly what haversine over every class gives', async (
   await fc.assert(
     fc.asyncProperty(scene, async ({ base, venues, query }) => {
       const rows = rowsOf({ base, venues, query });
-      await app.database.queries.delete(requests);
-      await insertClasses(app.database.queries, rows);
+      await app.database.db.delete(requests);
+      await insertRequests(app.database.db, rows);
       const expected = bruteForce(rows, base, query);
 
-      const viewer = { id: randomUUID(), base, radiusKm: 15 };
+      const caller = { id: randomUUID(), base, radiusKm: 15 };
       let cursor;
       let seen = 0;
       do {
-        const page = await browseRequests(app.services, viewer, { ...query, cursor });
+        const page = await browseRequests(app.services, caller, { ...query, cursor });
         expect(page.items).toMatchObject(expected.slice(seen, (seen += query.limit)));
         expect(page.nextCursor === null).toBe(seen >= expected.length);
         cursor = page.nextCursor;

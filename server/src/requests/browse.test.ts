@@ -1,21 +1,21 @@
 import { cardSchema } from '@releve/core';
 import { beforeEach, expect, it } from 'vitest';
 import { useTestApp } from '../../test/app';
-import { idsOf } from '../../test/classes';
+import { idsOf } from '../../test/requests';
 
 const app = useTestApp();
-let author, viewer;
+let author, caller;
 
-const browse = async (query = '', person = viewer) => (await person.get(`/requests?${query}`)).body;
+const browse = async (query = '', person = caller) => (await person.get(`/requests?${query}`)).body;
 const listed = async (query) => idsOf((await browse(query)).items);
 
 beforeEach(async () => {
-  [author, viewer] = [await app.verified(), await app.instructor()];
+  [author, caller] = [await app.verified(), await app.instructor()];
 });
 
 it('gives the same card as the detail, marked for its author', async () => {
-  const { id } = await app.postClass(author, { lat: 48.9, precision: 'town' });
-  for (const person of [viewer, author]) {
+  const { id } = await app.postRequest(author, { lat: 48.9, precision: 'town' });
+  for (const person of [caller, author]) {
     const card = cardSchema.parse((await person.get(`/requests/${id}`)).body);
     expect(await browse('', person)).toEqual({ items: [card], nextCursor: null });
     expect(card).toMatchObject({ distanceM: 4826, mine: person === author });
@@ -23,22 +23,22 @@ it('gives the same card as the detail, marked for its author', async () => {
 });
 
 it("follows the profile's radius unless given another", async () => {
-  const near = await app.postClass(author, { lat: 48.9 });
-  const far = await app.postClass(author, { lat: 49.2 });
+  const near = await app.postRequest(author, { lat: 48.9 });
+  const far = await app.postRequest(author, { lat: 49.2 });
   expect(await listed('')).toEqual([near.id]);
   expect(await listed('radiusKm=40')).toEqual([near.id, far.id]);
   expect(await listed('radiusKm=4')).toEqual([]);
 });
 
 it('filters by several disciplines', async () => {
-  for (const discipline of ['yoga', 'aqua', 'body_pump']) await app.postClass(author, { discipline });
+  for (const discipline of ['yoga', 'aqua', 'body_pump']) await app.postRequest(author, { discipline });
   const { items } = await browse('discipline=aqua,body_pump');
   expect(items.map(({ discipline }) => discipline).sort()).toEqual(['aqua', 'body_pump']);
 });
 
 it('files a class at 00:30 under its day at the venue', async () => {
   app.clock.set('2027-06-01T09:00:00Z');
-  const { id } = await app.postClass(author, { startsAt: '2027-06-14T22:30:00Z' });
+  const { id } = await app.postRequest(author, { startsAt: '2027-06-14T22:30:00Z' });
   expect(await listed('from=2027-06-15&to=2027-06-15')).toEqual([id]);
   expect(await listed('to=2027-06-14')).toEqual([]);
   expect(await listed('from=2027-06-16')).toEqual([]);
@@ -46,7 +46,7 @@ it('files a class at 00:30 under its day at the venue', async () => {
 });
 
 it('drops a class at its start, before any sweep', async () => {
-  const { id, startsAt } = await app.postClass(author);
+  const { id, startsAt } = await app.postRequest(author);
   app.clock.set(new Date(Date.parse(startsAt) - 1));
   expect(await listed('')).toEqual([id]);
   app.clock.advance(1);
@@ -54,7 +54,7 @@ it('drops a class at its start, before any sweep', async () => {
 });
 
 it('continues after a card that has since been cancelled, and meets a class posted meanwhile', async () => {
-  const at = (hour) => app.postClass(author, { startsAt: `2027-03-05T${hour}:00:00Z` });
+  const at = (hour) => app.postRequest(author, { startsAt: `2027-03-05T${hour}:00:00Z` });
   const [first, last] = [await at(10), await at(12)];
   const { nextCursor } = await browse('limit=1');
   await author.post(`/requests/${first.id}/cancel`);

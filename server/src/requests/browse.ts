@@ -1,6 +1,6 @@
 import { DAY_MS, DISCIPLINES, epochMs, HOUR_MS, type BrowseQuery, type Card, type Page } from '@releve/core';
-import type { Instructor } from '../accounts/viewer';
-import type { Queries } from '../database/database';
+import type { CallerProfile } from '../caller';
+import type { DbClient } from '../database/database';
 import { pageOf, positionOf } from '../paging';
 import type { Services } from '../services';
 import { cardsInCells, type Search } from './browseRepository';
@@ -11,14 +11,14 @@ const FIRST_DAY = '1970-01-01';
 const LAST_DAY = '2999-12-31';
 const BEFORE_ALL = { at: new Date(0), rank: 0, id: '00000000-0000-0000-0000-000000000000' };
 
-function searchOf(viewer: Instructor, query: BrowseQuery, now: Date): Search {
-  const { radiusKm = viewer.radiusKm, discipline = DISCIPLINES, from = FIRST_DAY, to = LAST_DAY } = query;
+function searchOf(caller: CallerProfile, query: BrowseQuery, now: Date): Search {
+  const { radiusKm = caller.radiusKm, discipline = DISCIPLINES, from = FIRST_DAY, to = LAST_DAY } = query;
   const after = positionOf(query.cursor) ?? BEFORE_ALL;
   const earliest = Math.max(now.getTime() + 1, after.at.getTime(), epochMs(from) - WIDEST_OFFSET_MS);
   return {
-    viewerId: viewer.id,
-    lat: viewer.base.lat,
-    lng: viewer.base.lng,
+    callerId: caller.id,
+    lat: caller.base.lat,
+    lng: caller.base.lng,
     radiusKm,
     disciplines: discipline,
     from,
@@ -34,11 +34,11 @@ function searchOf(viewer: Instructor, query: BrowseQuery, now: Date): Search {
 
 export async function browseRequests(
   { database, now }: Services,
-  viewer: Instructor,
+  caller: CallerProfile,
   query: BrowseQuery,
-  findCards: (queries: Queries, search: Search) => Promise<Card[]> = cardsInCells,
+  findCards: (db: DbClient, search: Search) => Promise<Card[]> = cardsInCells,
 ): Promise<Page<Card>> {
-  const cards = await findCards(database.queries, searchOf(viewer, query, now()));
+  const cards = await findCards(database.db, searchOf(caller, query, now()));
   return pageOf(cards, query.limit, ({ startsAt, distanceM, id }) => ({
     at: new Date(startsAt),
     rank: distanceM,

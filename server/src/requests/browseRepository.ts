@@ -1,13 +1,13 @@
 import type { Card, Day, Discipline, Point } from '@releve/core';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import { metresFrom } from '../database/distance';
 import { preparedRows } from '../database/prepared';
-import { reachOf, type Grid, type Reach } from './grid';
+import { searchAreaOf, type Grid, type SearchArea } from './grid';
 
 /** A page of Browse, with every filter given a value so that one prepared statement serves all. */
 export interface Search extends Point {
-  viewerId: string;
+  callerId: string;
   radiusKm: number;
   disciplines: readonly Discipline[];
   from: Day;
@@ -27,7 +27,7 @@ export const passesFilters = (value: SearchValue) => sql`
   status = 'open' and starts_at between ${value('earliest')} and ${value('latest')}
   and starts_on between ${value('from')} and ${value('to')} and discipline = any(${value('disciplines')})`;
 
-export const metresFromViewer = (value: SearchValue) =>
+export const metresFromCaller = (value: SearchValue) =>
   sql`${metresFrom({ lat: value('lat'), lng: value('lng') }, sql`lat`, sql`lng`)}::int`;
 
 export const isInRadiusAndAfterCursor = (value: SearchValue) => sql`
@@ -38,9 +38,9 @@ export const cardColumns = (value: SearchValue) => sql`
   id, discipline, venue_name as "venueName", city,
   to_char(starts_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "startsAt",
   duration_min as "durationMin", time_zone as "timeZone", pay_cents as "payCents", version,
-  metres as "distanceM", precision, currency, requester_id is not distinct from ${value('viewerId')} as mine`;
+  metres as "distanceM", precision, currency, requester_id is not distinct from ${value('callerId')} as mine`;
 
-type CellValue = (key: keyof (Search & Reach)) => SQLWrapper;
+type CellValue = (key: keyof (Search & SearchArea)) => SQLWrapper;
 
 /**
  * A cell's index entries are in time order, so it is read only until it could fill the page alone, or as far
@@ -48,7 +48,7 @@ type CellValue = (key: keyof (Search & Reach)) => SQLWrapper;
  */
 const soonestIn = (grid: Grid, cell: SQLWrapper, until: SQL, value: CellValue) => sql`
   select * from (
-    select id, starts_at, ${metresFromViewer(value)} as metres from requests
+    select id, starts_at, ${metresFromCaller(value)} as metres from requests
     where ${sql.identifier(`${grid}_cell`)} = ${cell} and starts_at <= ${until} and ${passesFilters(value)}
       and lat between ${value('south')} and ${value('north')} and lng between ${value('west')} and ${value('east')}
     order by starts_at offset 0
@@ -57,11 +57,11 @@ const soonestIn = (grid: Grid, cell: SQLWrapper, until: SQL, value: CellValue) =
   order by starts_at fetch first (${value('count')}::int) rows with ties`;
 
 /**
- * The viewer's own cell goes first: if it fills the page, nothing later than its last class can matter in the
+ * The caller's own cell goes first: if it fills the page, nothing later than its last class can matter in the
  * others. All of that reads only the index, and the table is visited for the page alone.
  */
 const cellSearch = (grid: Grid) =>
-  preparedRows<Search & Reach, Card>(`browse_${grid}`, (value) => {
+  preparedRows<Search & SearchArea, Card>(`browse_${grid}`, (value) => {
     const never = sql`'infinity'`;
     const pageEnd = sql`coalesce((select max(starts_at) from home having count(*) >= ${value('count')}), ${never})`;
     return sql`
@@ -78,7 +78,7 @@ const cellSearch = (grid: Grid) =>
 
 const CELL_SEARCHES = { fine: cellSearch('fine'), coarse: cellSearch('coarse') };
 
-export function cardsInCells(queries: Queries, search: Search): Promise<Card[]> {
-  const reach = reachOf(search, search.radiusKm);
-  return CELL_SEARCHES[reach.grid](queries, { ...search, ...reach });
+export function cardsInCells(db: DbClient, search: Search): Promise<Card[]> {
+  const area = searchAreaOf(search, search.radiusKm);
+  return CELL_SEARCHES[area.grid](db, { ...search, ...area });
 }

@@ -1,7 +1,7 @@
-import type { Instructor } from '../accounts/viewer';
-import { notify } from '../alerts/notify';
+import type { CallerProfile } from '../caller';
+import { publish, requestChanged } from '../events/events';
+import { notify } from '../notifications/notify';
 import { lockProfile } from '../profiles/repository';
-import { publish, requestChanged } from '../realtime/events';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { coverRefusal, readCoverBlock } from './coverBlock';
@@ -14,7 +14,7 @@ import { lockRequest, markCovered, withdrawalVersion } from './repository';
  */
 export async function claimRequest(
   services: Services,
-  claimant: Instructor,
+  claimant: CallerProfile,
   id: string,
   seenVersion?: number,
 ) {

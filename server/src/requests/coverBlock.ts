@@ -1,7 +1,7 @@
-import { classBlockFor, coverBlockFor, type ClassToCover, type CoverBlock } from '@releve/core';
-import type { Queries } from '../database/database';
+import { requestBlockFor, coverBlockFor, type RequestToCover, type CoverBlock } from '@releve/core';
+import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
-import { standingOf } from '../profiles/repository';
+import { eligibilityOf } from '../profiles/repository';
 import { Refusal } from '../refusal';
 import { commitmentsDuring } from './listsRepository';
 
@@ -17,18 +17,18 @@ const EXPLANATIONS: Record<CoverBlock, string> = {
 
 export const coverRefusal = (block: CoverBlock) => new Refusal(block, EXPLANATIONS[block]);
 
-const asSeenBy = (request: RequestRow, profileId: string): ClassToCover => ({
+const asSeenBy = (request: RequestRow, profileId: string): RequestToCover => ({
   ...request,
   mine: request.requesterId === profileId,
   myCover: request.substituteId === profileId,
 });
 
-/** Why this person cannot cover this class, or null. Their standing is read only if the class leaves it open. */
-export async function readCoverBlock(queries: Queries, request: RequestRow, profileId: string, now: Date) {
-  const lesson = asSeenBy(request, profileId);
-  const classBlock = classBlockFor(lesson, now);
-  if (classBlock || request.status === 'covered') return classBlock;
-  const standing = await standingOf(queries, profileId);
-  const commitments = await commitmentsDuring(queries, profileId, request, now);
-  return coverBlockFor(lesson, { ...standing, commitments }, now);
+/** Why this person cannot cover this class, or null. Their eligibility is read only if the class leaves it open. */
+export async function readCoverBlock(db: DbClient, request: RequestRow, profileId: string, now: Date) {
+  const toCover = asSeenBy(request, profileId);
+  const requestBlock = requestBlockFor(toCover, now);
+  if (requestBlock || request.status === 'covered') return requestBlock;
+  const eligibility = await eligibilityOf(db, profileId);
+  const commitments = await commitmentsDuring(db, profileId, request, now);
+  return coverBlockFor(toCover, { ...eligibility, commitments }, now);
 }

@@ -2,10 +2,10 @@ import { beforeEach, expect, it } from 'vitest';
 import { useTestApp } from '../../test/app';
 
 const app = useTestApp();
-let requester, substitute, stranger, lesson;
+let requester, substitute, stranger, request;
 
-const act = (person, action) => person.post(`/requests/${lesson.id}/${action}`);
-const seenBy = async (person) => (await person.get(`/requests/${lesson.id}`)).body;
+const act = (person, action) => person.post(`/requests/${request.id}/${action}`);
+const seenBy = async (person) => (await person.get(`/requests/${request.id}`)).body;
 
 beforeEach(async () => {
   requester = await app.instructor({
@@ -21,7 +21,7 @@ beforeEach(async () => {
     disciplines: ['aqua', 'yoga'],
   });
   stranger = await app.verified({ baseLat: 48.9 });
-  lesson = await app.postClass(requester, { notes: 'Room 2' });
+  request = await app.postRequest(requester, { notes: 'Room 2' });
 });
 
 it('shows anyone the class, its distance from their own base and only the first name of its requester', async () => {
@@ -59,6 +59,6 @@ it.each(['cancel', 'withdraw'])('takes the contacts back after "%s"', async (act
 });
 
 it('calls an uncovered class expired from its start, before any sweep', async () => {
-  app.clock.set(lesson.startsAt);
+  app.clock.set(request.startsAt);
   expect(await seenBy(stranger)).toMatchObject({ status: 'expired', coverBlock: 'request_closed' });
 });

@@ -1,4 +1,4 @@
-import { publish } from '../realtime/events';
+import { publish } from '../events/events';
 import type { Services } from '../services';
 import { markExpired } from './repository';
 

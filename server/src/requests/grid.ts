@@ -7,7 +7,7 @@ const WIDEST_FINE_RADIUS_KM = 30;
 export type Grid = keyof typeof CELL_DEGREES;
 
 /** The cells that a circle may touch, and a box around it that is cheaper to test than the circle. */
-export interface Reach {
+export interface SearchArea {
   grid: Grid;
   homeCell: number;
   otherCells: number[];
@@ -29,7 +29,7 @@ const cellAt = (row: number, column: number, grid: Grid) =>
 export const cellOf = ({ lat, lng }: Point, grid: Grid) =>
   cellAt(rowAt(lat, grid), columnAt(lng, grid), grid);
 
-export function reachOf(centre: Point, radiusKm: number): Reach {
+export function searchAreaOf(centre: Point, radiusKm: number): SearchArea {
   const grid = radiusKm <= WIDEST_FINE_RADIUS_KM ? 'fine' : 'coarse';
   // A metre more, because distances are rounded before they meet the radius.
   const angle = (radiusKm * 1000 + 1) / EARTH_RADIUS_M;

@@ -1,11 +1,11 @@
 import { LIMITS, type Commitment, type CoverPeriod, type RequestSegment } from '@releve/core';
 import { and, asc, desc, eq, gt, lt, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
 import { requests, type RequestRow } from '../database/tables/requests';
 import type { Position } from '../paging';
-import { classSummaryOf } from './classSummary';
+import { requestSummaryOf } from '../views/requestSummary';
 
 interface Slice {
   profileId: string;
@@ -47,13 +47,13 @@ const LISTS: Record<ListName, List> = {
   'past covers': { owner: substituteId, holds: (now) => and(isCovered, isBehind(now)), first: 'latest' },
 };
 
-export function sliceOfList(queries: Queries, name: ListName, { profileId, now, after, count }: Slice) {
+export function sliceOfList(db: DbClient, name: ListName, { profileId, now, after, count }: Slice) {
   const { owner, holds, first } = LISTS[name];
   const [direction, beyond] = first === 'soonest' ? [asc, sql`>`] : [desc, sql`<`];
   const isBeyondCursor =
     after &&
     sql`(${requests.startsAt}, ${requests.id}) ${beyond} (${after.at.toISOString()}::timestamptz, ${after.id}::uuid)`;
-  return queries
+  return db
     .select()
     .from(requests)
     .where(and(eq(owner, profileId), holds(now), isBeyondCursor))
@@ -73,24 +73,24 @@ const isHeld = and(
   ),
 );
 
-const selectHeld = preparedQuery('commitments', (queries) =>
-  queries.select().from(requests).where(isHeld).orderBy(requests.startsAt, requests.id),
+const selectHeld = preparedQuery('commitments', (db) =>
+  db.select().from(requests).where(isHeld).orderBy(requests.startsAt, requests.id),
 );
 
-const selectHeldDuring = preparedQuery('commitments_during', (queries) =>
-  queries
+const selectHeldDuring = preparedQuery('commitments_during', (db) =>
+  db
     .select({ startsAt: requests.startsAt, durationMin: requests.durationMin })
     .from(requests)
     .where(and(isHeld, lt(requests.startsAt, sql.placeholder('until')))),
 );
 
-export async function commitmentsOf(queries: Queries, profileId: string, now: Date): Promise<Commitment[]> {
-  const held = await selectHeld(queries).execute({ profileId, now, moment: now });
+export async function commitmentsOf(db: DbClient, profileId: string, now: Date): Promise<Commitment[]> {
+  const held = await selectHeld(db).execute({ profileId, now, moment: now });
   return held.map((request) => ({
-    ...classSummaryOf(request),
+    ...requestSummaryOf(request),
     kind: request.requesterId === profileId ? 'request' : 'cover',
   }));
 }
 
-export const commitmentsDuring = (queries: Queries, profileId: string, lesson: RequestRow, now: Date) =>
-  selectHeldDuring(queries).execute({ profileId, now, moment: lesson.startsAt, until: lesson.endsAt });
+export const commitmentsDuring = (db: DbClient, profileId: string, request: RequestRow, now: Date) =>
+  selectHeldDuring(db).execute({ profileId, now, moment: request.startsAt, until: request.endsAt });

@@ -2,8 +2,8 @@ import { HOUR_MS } from '@releve/core';
 import { eq, sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import { useTestApp } from '../../test/app';
-import { newsOf } from '../../test/classes';
 import { outcomeOf } from '../../test/client';
+import { notificationKindsOf } from '../../test/requests';
 import { several } from '../../test/several';
 import { rowsOf } from '../database/database';
 import { sqlStateOf } from '../database/failures';
@@ -25,7 +25,7 @@ async function behind(hold, call, meanwhile = () => {}) {
   const { answer } = await app.database.transaction(async (tx) => {
     await hold(tx);
     const answer = call();
-    await vi.waitUntil(async () => (await rowsOf(app.database.queries, waiting)).length > 0, {
+    await vi.waitUntil(async () => (await rowsOf(app.database.db, waiting)).length > 0, {
       timeout: 30_000,
     });
     meanwhile();
@@ -36,7 +36,7 @@ async function behind(hold, call, meanwhile = () => {}) {
 
 it('sees an overlapping cover that was committed while the claim waited', async () => {
   const [requester, claimant] = [await app.instructor(), await app.verified()];
-  const [first, second] = await several(2, () => app.postClass(requester));
+  const [first, second] = await several(2, () => app.postRequest(requester));
   const outcome = await behind(
     async (tx) => {
       await lockProfile(tx, claimant.profileId);
@@ -48,20 +48,20 @@ it('sees an overlapping cover that was committed while the claim waited', async 
 });
 
 it('sees that the claimant became unavailable while the claim waited', async () => {
-  const [lesson, claimant] = [await app.postClass(await app.instructor()), await app.verified()];
+  const [request, claimant] = [await app.postRequest(await app.instructor()), await app.verified()];
   const outcome = await behind(
     (tx) => tx.update(profiles).set({ available: false }).where(eq(profiles.id, claimant.profileId)),
-    () => act(claimant, 'claim', lesson),
+    () => act(claimant, 'claim', request),
   );
   expect(outcome).toBe('403 unavailable');
 });
 
 it('sees that the class started while the claim waited', async () => {
-  const [lesson, claimant] = [await app.postClass(await app.instructor()), await app.verified()];
-  app.clock.set(new Date(Date.parse(lesson.startsAt) - 1));
+  const [request, claimant] = [await app.postRequest(await app.instructor()), await app.verified()];
+  app.clock.set(new Date(Date.parse(request.startsAt) - 1));
   const outcome = await behind(
-    (tx) => lockRequest(tx, lesson.id),
-    () => act(claimant, 'claim', lesson),
+    (tx) => lockRequest(tx, request.id),
+    () => act(claimant, 'claim', request),
     () => app.clock.advance(1),
   );
   expect(outcome).toBe('410 request_closed');
@@ -69,25 +69,25 @@ it('sees that the class started while the claim waited', async () => {
 
 it('tells a substitute who was confirmed while the cancellation waited', async () => {
   const [requester, claimant] = [await app.instructor(), await app.verified({ slots: [] })];
-  const lesson = await app.postClass(requester);
+  const request = await app.postRequest(requester);
   await behind(
-    (tx) => markCovered(tx, lesson.id, claimant.profileId, app.clock.now()),
-    () => act(requester, 'cancel', lesson),
+    (tx) => markCovered(tx, request.id, claimant.profileId, app.clock.now()),
+    () => act(requester, 'cancel', request),
   );
-  expect(await newsOf(claimant, lesson.id)).toEqual(['cancelled']);
+  expect(await notificationKindsOf(claimant, request.id)).toEqual(['cancelled']);
 });
 
 it('refuses overlapping covers in the database itself', async () => {
   const [requester, claimant] = [await app.instructor(), await app.verified()];
-  const [first, second] = await several(2, () => app.postClass(requester));
-  const cover = ({ id }) => markCovered(app.database.queries, id, claimant.profileId, app.clock.now());
+  const [first, second] = await several(2, () => app.postRequest(requester));
+  const cover = ({ id }) => markCovered(app.database.db, id, claimant.profileId, app.clock.now());
   await cover(first);
   expect(await cover(second).catch(sqlStateOf)).toBe('23P01');
 });
 
 it('sweeps past a locked class rather than wait for it', async () => {
   const requester = await app.instructor();
-  const [locked, free] = await several(2, () => app.postClass(requester));
+  const [locked, free] = await several(2, () => app.postRequest(requester));
   app.clock.set(locked.startsAt);
   await app.database.transaction(async (tx) => {
     await lockRequest(tx, locked.id);
@@ -111,14 +111,14 @@ it('never deadlocks when neighbours post, claim, withdraw and cancel across each
   );
 
   for (let round = 0; round < 5; round++) {
-    const lessons = await several(8, (n) => app.postClass(people[n], hoursAhead(24 + 16 * round + 2 * n)));
+    const requests = await several(8, (n) => app.postRequest(people[n], hoursAhead(24 + 16 * round + 2 * n)));
     const outcomes = await several(8, async (n) => {
-      const [theirs, alsoTheirs] = [lessons[n ^ 1], lessons[(n + 2) % 8]];
+      const [theirs, alsoTheirs] = [requests[n ^ 1], requests[(n + 2) % 8]];
       return [
         await act(people[n], 'claim', theirs),
         await act(people[n], 'withdraw', theirs),
         await act(people[n], 'claim', alsoTheirs),
-        await act(people[n], 'cancel', lessons[n]),
+        await act(people[n], 'cancel', requests[n]),
       ];
     });
     expect(outcomes.flat().filter((outcome) => outcome >= '500')).toEqual([]);
@@ -131,8 +131,8 @@ it('deletes two accounts that cover each other at once, and leaves neither class
   const witness = await app.verified();
   for (let round = 0; round < 5; round++) {
     const pair = await several(2, () => app.verified());
-    const lessons = await several(2, (n) => app.postClass(pair[n], hoursAhead(24 + 2 * n)));
-    await several(2, (n) => act(pair[n], 'claim', lessons[1 - n]));
+    const requests = await several(2, (n) => app.postRequest(pair[n], hoursAhead(24 + 2 * n)));
+    await several(2, (n) => act(pair[n], 'claim', requests[1 - n]));
 
     const answers = await several(2, (n) => pair[n].delete('/account'));
     expect(answers.map(outcomeOf)).toEqual(['204', '204']);

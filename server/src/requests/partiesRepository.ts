@@ -1,9 +1,9 @@
 import type { Claimant } from '@releve/core';
 import { sql } from 'drizzle-orm';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import { preparedRows } from '../database/prepared';
 
-/** A requester or a substitute. `detailOf` decides how much of this a viewer is shown. */
+/** A requester or a substitute. `detailOf` decides how much of this a caller is shown. */
 export interface Party {
   id: string;
   firstName: string;
@@ -25,7 +25,7 @@ const selectParties = preparedRows<{ ids: string[] }, Party>(
     where p.id = any((select ${value('ids')}::uuid[])::uuid[])`,
 );
 
-export async function partiesById(queries: Queries, ids: string[]): Promise<Map<string | null, Party>> {
-  const parties = await selectParties(queries, { ids });
+export async function partiesById(db: DbClient, ids: string[]): Promise<Map<string | null, Party>> {
+  const parties = await selectParties(db, { ids });
   return new Map(parties.map((party) => [party.id, party]));
 }

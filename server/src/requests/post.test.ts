@@ -1,14 +1,14 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@releve/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { START, useTestApp } from '../../test/app';
-import { classRow, insertClasses, newsOf } from '../../test/classes';
 import { outcomeOf } from '../../test/client';
+import { requestRow, insertRequests, notificationKindsOf } from '../../test/requests';
 
 const app = useTestApp();
 let author;
 beforeEach(async () => void (author = await app.verified()));
 
-const post = (values = {}, person = author) => person.post('/requests', app.newClass(values));
+const post = (values = {}, person = author) => person.post('/requests', app.newRequest(values));
 const fromNow = (ms) => new Date(app.clock.now().getTime() + ms).toISOString();
 const openRequests = async () => (await author.get('/me/requests')).body.items;
 
@@ -16,7 +16,7 @@ describe('posting', () => {
   it('answers with the class and the number alerted', async () => {
     await app.verified();
     await app.verified({ disciplines: ['aqua'] });
-    const body = app.newClass({
+    const body = app.newRequest({
       venueName: `<b>L'Usine</b> 100% {{x}} 🧘`,
       notes: 'Two\nlines',
       payCents: 0,
@@ -39,10 +39,10 @@ describe('posting', () => {
   });
 
   it('hides the number alerted from an unverified author, also on a retry', async () => {
-    const [unverified, body] = [await app.instructor(), app.newClass()];
+    const [unverified, body] = [await app.instructor(), app.newRequest()];
     expect((await unverified.post('/requests', body)).body.alertedCount).toBeNull();
     expect((await unverified.post('/requests', body)).body.alertedCount).toBeNull();
-    expect(await newsOf(author, body.id)).toEqual(['new_nearby']);
+    expect(await notificationKindsOf(author, body.id)).toEqual(['new_nearby']);
   });
 
   it('takes the zone from the venue, not from the author or the body', async () => {
@@ -93,7 +93,7 @@ describe('posting', () => {
     [-90, -180],
     [1e-320, 5e-324],
   ])('accepts a venue at %d, %d, and lists it for someone based there', async (lat, lng) => {
-    const { id } = await app.postClass(author, { lat, lng });
+    const { id } = await app.postRequest(author, { lat, lng });
     const local = await app.instructor({ baseLat: Math.round(lat), baseLng: Math.round(lng) });
     expect((await local.get('/requests')).body.items).toMatchObject([{ id, distanceM: 0 }]);
   });
@@ -114,25 +114,25 @@ describe('posting', () => {
 describe('a post sent again', () => {
   it('makes one request and one round of alerts, whereas a new form makes a second', async () => {
     const neighbour = await app.verified();
-    const body = app.newClass({ startsAt: '2027-03-05T17:00:00Z' });
+    const body = app.newRequest({ startsAt: '2027-03-05T17:00:00Z' });
     const first = await author.post('/requests', body);
     const again = await author.post('/requests', { ...body, startsAt: '2027-03-05T18:00+01:00', notes: ' ' });
 
     expect([first.status, again.status]).toEqual([201, 200]);
     expect(again.body).toEqual(first.body);
-    expect(await newsOf(neighbour, body.id)).toEqual(['new_nearby']);
+    expect(await notificationKindsOf(neighbour, body.id)).toEqual(['new_nearby']);
     expect((await post({ startsAt: body.startsAt })).status).toBe(201);
     expect(await openRequests()).toHaveLength(2);
   });
 
   it('makes one request when the copies arrive together', async () => {
-    const body = app.newClass();
+    const body = app.newRequest();
     const answers = await Promise.all([1, 2, 3].map(() => author.post('/requests', body)));
     expect(answers.map(outcomeOf).sort()).toEqual(['200', '200', '201']);
   });
 
   it('is answered when its start has since come too close, and does not revive a cancelled class', async () => {
-    const body = app.newClass({ startsAt: fromNow(31 * MINUTE_MS) });
+    const body = app.newRequest({ startsAt: fromNow(31 * MINUTE_MS) });
     await author.post('/requests', body);
     await author.post(`/requests/${body.id}/cancel`);
     app.clock.advance(10 * MINUTE_MS);
@@ -145,7 +145,7 @@ describe('a post sent again', () => {
   it.each([{ payCents: 4000 }, { notes: 'Bring mats' }, { startsAt: '2027-03-09T09:00:00Z' }, { lat: 48.9 }])(
     'with %j is refused, and the first stands',
     async (change) => {
-      const body = app.newClass();
+      const body = app.newRequest();
       await author.post('/requests', body);
       expect(outcomeOf(await author.post('/requests', { ...body, ...change }))).toBe('422 id_in_use');
       expect(await openRequests()).toMatchObject([body]);
@@ -153,7 +153,7 @@ describe('a post sent again', () => {
   );
 
   it('by someone else is refused, also at the same moment', async () => {
-    const [stranger, body] = [await app.instructor(), app.newClass()];
+    const [stranger, body] = [await app.instructor(), app.newRequest()];
     const answers = await Promise.all([author, stranger].map((person) => person.post('/requests', body)));
     expect(answers.map(outcomeOf).sort()).toEqual(['201', '422 id_in_use']);
   });
@@ -166,14 +166,14 @@ describe.each([
   it(`posts ${limit} classes in 24 hours, however many are sent at once`, async () => {
     const person = await app.instructor({ verificationStatus });
     const earlier = { requesterId: person.profileId, status: 'cancelled', createdAt: new Date(START) };
-    await insertClasses(
-      app.database.queries,
-      Array.from({ length: limit - 1 }, () => classRow(app.newClass(), earlier)),
+    await insertRequests(
+      app.database.db,
+      Array.from({ length: limit - 1 }, () => requestRow(app.newRequest(), earlier)),
     );
     app.clock.advance(23 * HOUR_MS);
     await person.token();
 
-    const bodies = [app.newClass(), app.newClass(), app.newClass()];
+    const bodies = [app.newRequest(), app.newRequest(), app.newRequest()];
     const answers = await Promise.all(bodies.map((body) => person.post('/requests', body)));
     expect(answers.map(outcomeOf).sort()).toEqual(['201', '429 rate_limited', '429 rate_limited']);
     expect(answers.find(({ status }) => status === 429).headers.get('retry-after')).toBe('3600');

@@ -8,14 +8,14 @@ import {
   type NewRequest,
   type PostedRequest,
 } from '@releve/core';
-import type { Instructor } from '../accounts/viewer';
 import { alertNearby } from '../alerts/nearby';
 import { alertedProfiles } from '../alerts/nearbyRepository';
-import type { Queries } from '../database/database';
+import type { CallerProfile } from '../caller';
+import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
+import { publish, requestChanged } from '../events/events';
 import { timeZoneAt } from '../geo/timeZone';
 import { lockProfile } from '../profiles/repository';
-import { publish, requestChanged } from '../realtime/events';
 import { invalidField, Refusal } from '../refusal';
 import type { Services } from '../services';
 import { detailOf } from './detail';
@@ -43,7 +43,7 @@ function isSamePost(earlier: RequestRow, post: NewRequest): boolean {
   return Object.entries(sent).every(([field, value]) => stored[field] === value);
 }
 
-async function checkDailyLimit(tx: Queries, profileId: string, verified: boolean, now: Date) {
+async function checkDailyLimit(tx: DbClient, profileId: string, verified: boolean, now: Date) {
   const limit = LIMITS.postsPerDay[verified ? 'verified' : 'unverified'];
   const dayAgo = new Date(now.getTime() - DAY_MS);
   const oldestCounted = await nthLatestPostAt(tx, profileId, limit, dayAgo);
@@ -56,7 +56,7 @@ async function checkDailyLimit(tx: Queries, profileId: string, verified: boolean
 /** The same post sent again is answered, whatever the time rules and limits now say, and alerts nobody. */
 export async function postRequest(
   services: Services,
-  author: Instructor,
+  author: CallerProfile,
   post: NewRequest,
 ): Promise<{ created: boolean; request: PostedRequest }> {
   const timeZone = timeZoneAt(post);

@@ -1,19 +1,19 @@
 import { DAY_MS, HOUR_MS } from '@releve/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { useTestApp } from '../../test/app';
-import { idsOf, newsOf } from '../../test/classes';
 import { outcomeOf } from '../../test/client';
+import { idsOf, notificationKindsOf } from '../../test/requests';
 import { socketOf } from '../../test/socket';
 
 const app = useTestApp();
-let requester, substitute, other, lesson;
+let requester, substitute, other, request;
 
-const act = (person, action) => person.post(`/requests/${lesson.id}/${action}`);
-const seenBy = async (person) => (await person.get(`/requests/${lesson.id}`)).body;
+const act = (person, action) => person.post(`/requests/${request.id}/${action}`);
+const seenBy = async (person) => (await person.get(`/requests/${request.id}`)).body;
 
 beforeEach(async () => {
   [requester, substitute, other] = [await app.verified(), await app.verified(), await app.verified()];
-  lesson = await app.postClass(requester, { notes: 'The key is at the desk.' });
+  request = await app.postRequest(requester, { notes: 'The key is at the desk.' });
   await act(substitute, 'claim');
 });
 
@@ -28,10 +28,10 @@ describe('withdrawing', () => {
       coveredAt: null,
       contact: null,
     });
-    expect(idsOf((await other.get('/requests')).body.items)).toEqual([lesson.id]);
-    expect(await newsOf(requester, lesson.id)).toEqual(['covered', 'withdrawn']);
-    expect(await newsOf(other, lesson.id)).toEqual(['new_nearby', 'new_nearby']);
-    expect(await newsOf(substitute, lesson.id)).toEqual(['new_nearby']);
+    expect(idsOf((await other.get('/requests')).body.items)).toEqual([request.id]);
+    expect(await notificationKindsOf(requester, request.id)).toEqual(['covered', 'withdrawn']);
+    expect(await notificationKindsOf(other, request.id)).toEqual(['new_nearby', 'new_nearby']);
+    expect(await notificationKindsOf(substitute, request.id)).toEqual(['new_nearby']);
   });
 
   it('changes nothing when repeated, whatever has become of the class', async () => {
@@ -41,9 +41,9 @@ describe('withdrawing', () => {
     await act(other, 'claim');
     const unchanged = { status: 'covered', version: 4, myCover: false, substitute: null, contact: null };
     expect((await act(substitute, 'withdraw')).body).toMatchObject(unchanged);
-    app.clock.set(lesson.startsAt);
+    app.clock.set(request.startsAt);
     expect((await act(substitute, 'withdraw')).body).toMatchObject(unchanged);
-    expect(await newsOf(requester, lesson.id)).toEqual(['covered', 'withdrawn', 'covered']);
+    expect(await notificationKindsOf(requester, request.id)).toEqual(['covered', 'withdrawn', 'covered']);
   });
 
   it('is not undone by a late copy of the claim, though a new claim is taken', async () => {
@@ -73,7 +73,7 @@ describe('withdrawing', () => {
   });
 
   it('is refused after the start', async () => {
-    app.clock.set(lesson.startsAt);
+    app.clock.set(request.startsAt);
     expect(outcomeOf(await act(substitute, 'withdraw'))).toBe('410 request_closed');
   });
 
@@ -92,13 +92,13 @@ describe('cancelling', () => {
       version: 3,
       cancelledAt: app.clock.now().toISOString(),
     });
-    expect(outcomeOf(await substitute.post(`/requests/${(await app.postClass(other)).id}/claim`))).toBe(
+    expect(outcomeOf(await substitute.post(`/requests/${(await app.postRequest(other)).id}/claim`))).toBe(
       '200',
     );
 
     app.clock.advance(2 * DAY_MS);
     expect((await act(requester, 'cancel')).body).toEqual(first.body);
-    expect(await newsOf(substitute, lesson.id)).toEqual(['new_nearby', 'cancelled']);
+    expect(await notificationKindsOf(substitute, request.id)).toEqual(['new_nearby', 'cancelled']);
   });
 
   it('is for the requester alone', async () => {
@@ -111,7 +111,7 @@ describe('cancelling', () => {
     [-1, '200'],
     [0, '410 request_closed'],
   ])('%i ms from the start gets %s', async (offsetMs, outcome) => {
-    app.clock.set(new Date(Date.parse(lesson.startsAt) + offsetMs));
+    app.clock.set(new Date(Date.parse(request.startsAt) + offsetMs));
     expect(outcomeOf(await act(requester, 'cancel'))).toBe(outcome);
   });
 });
@@ -126,7 +126,7 @@ it('tells both parties of each change on their sockets, with a rising version', 
     await act(person, action);
     for (const live of sockets) {
       const event = await live.next(type);
-      expect(event.request ?? event).toMatchObject({ id: lesson.id, version });
+      expect(event.request ?? event).toMatchObject({ id: request.id, version });
       await live.next('me.changed');
     }
   }
@@ -134,7 +134,7 @@ it('tells both parties of each change on their sockets, with a rising version', 
 
 describe('deleting an account', () => {
   it('cancels its requests to come, and leaves the substitute no name, contact or notes', async () => {
-    const stillOpen = await app.postClass(requester);
+    const stillOpen = await app.postRequest(requester);
     expect((await requester.delete('/account')).status).toBe(204);
 
     expect(await seenBy(substitute)).toMatchObject({
@@ -144,16 +144,16 @@ describe('deleting an account', () => {
       contact: null,
       notes: null,
     });
-    expect(await newsOf(substitute, lesson.id)).toEqual(['new_nearby', 'cancelled']);
+    expect(await notificationKindsOf(substitute, request.id)).toEqual(['new_nearby', 'cancelled']);
     expect((await other.get(`/requests/${stillOpen.id}`)).body.status).toBe('cancelled');
   });
 
   it('hands back its covers to come, even an hour before the start', async () => {
-    app.clock.set(new Date(Date.parse(lesson.startsAt) - HOUR_MS));
+    app.clock.set(new Date(Date.parse(request.startsAt) - HOUR_MS));
     await substitute.delete('/account');
 
-    expect(await seenBy(requester)).toMatchObject({ status: 'open', substitute: null, notes: lesson.notes });
-    expect(await newsOf(requester, lesson.id)).toEqual(['covered', 'withdrawn']);
+    expect(await seenBy(requester)).toMatchObject({ status: 'open', substitute: null, notes: request.notes });
+    expect(await notificationKindsOf(requester, request.id)).toEqual(['covered', 'withdrawn']);
     expect(outcomeOf(await act(other, 'claim'))).toBe('200');
   });
 

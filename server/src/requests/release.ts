@@ -1,11 +1,11 @@
 import { canWithdraw, hasStarted, LIMITS } from '@releve/core';
-import type { Instructor } from '../accounts/viewer';
 import { alertNearby } from '../alerts/nearby';
-import { notify } from '../alerts/notify';
-import type { Queries } from '../database/database';
+import type { CallerProfile } from '../caller';
+import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
+import { publish, requestChanged } from '../events/events';
+import { notify } from '../notifications/notify';
 import { lockProfile } from '../profiles/repository';
-import { publish, requestChanged } from '../realtime/events';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { coverRefusal } from './coverBlock';
@@ -22,14 +22,14 @@ import {
 const isStillToCome = (request: RequestRow, now: Date) =>
   (request.status === 'open' || request.status === 'covered') && !hasStarted(request, now);
 
-async function cancel(tx: Queries, id: string, now: Date) {
+async function cancel(tx: DbClient, id: string, now: Date) {
   const request = await markCancelled(tx, id, now);
   await publish(tx, requestChanged(request));
   if (request.substituteId) await notify(tx, request.substituteId, { kind: 'cancelled', request }, now);
   return request;
 }
 
-async function reopen(tx: Queries, id: string, substituteId: string, now: Date) {
+async function reopen(tx: DbClient, id: string, substituteId: string, now: Date) {
   const request = await markWithdrawn(tx, id, substituteId);
   await publish(tx, requestChanged(request, substituteId));
   if (request.requesterId) await notify(tx, request.requesterId, { kind: 'withdrawn', request }, now);
@@ -37,7 +37,7 @@ async function reopen(tx: Queries, id: string, substituteId: string, now: Date) 
   return request;
 }
 
-export async function cancelRequest(services: Services, requester: Instructor, id: string) {
+export async function cancelRequest(services: Services, requester: CallerProfile, id: string) {
   const request = await services.database.transaction(async (tx) => {
     await lockProfile(tx, requester.id);
     const locked = await lockRequest(tx, id);
@@ -54,7 +54,7 @@ export async function cancelRequest(services: Services, requester: Instructor, i
 /** A withdrawal sent again changes nothing, even once someone else, or its sender, has claimed the class. */
 export async function withdrawFromRequest(
   services: Services,
-  substitute: Instructor,
+  substitute: CallerProfile,
   id: string,
   seenVersion = Infinity,
 ) {
@@ -77,7 +77,7 @@ export async function withdrawFromRequest(
 }
 
 /** Before an account is deleted: its classes to come are cancelled or handed back, however soon they start. */
-export async function releaseClassesOf(tx: Queries, profileId: string, now: Date) {
+export async function releaseRequestsOf(tx: DbClient, profileId: string, now: Date) {
   await lockProfile(tx, profileId);
   const involved = await lockRequestsInvolving(tx, profileId);
   await eraseNotesOf(tx, profileId);

@@ -1,5 +1,5 @@
 import { and, desc, eq, gt, inArray, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
-import type { Queries } from '../database/database';
+import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
 import { profiles } from '../database/tables/profiles';
 import { requests, withdrawals, type RequestRow } from '../database/tables/requests';
@@ -11,7 +11,7 @@ const nextVersion = sql`${requests.version} + 1`;
 
 const hasId = eq(requests.id, sql.placeholder('id'));
 
-const selectById = preparedQuery('request', (queries) => queries.select().from(requests).where(hasId));
+const selectById = preparedQuery('request', (db) => db.select().from(requests).where(hasId));
 
 const lockById = preparedQuery('lock_request', (tx) =>
   tx.select().from(requests).where(hasId).for('no key update'),
@@ -35,16 +35,14 @@ function found([request]: RequestRow[]): RequestRow {
   return request;
 }
 
-export const findRequest = async (queries: Queries, id: string) =>
-  (await selectById(queries).execute({ id })).at(0);
+export const findRequest = async (db: DbClient, id: string) => (await selectById(db).execute({ id })).at(0);
 
-export const readRequest = async (queries: Queries, id: string) =>
-  found(await selectById(queries).execute({ id }));
+export const readRequest = async (db: DbClient, id: string) => found(await selectById(db).execute({ id }));
 
 /** Taken after the caller's profile lock. Like that one, it lets notifications refer to the row meanwhile. */
-export const lockRequest = async (tx: Queries, id: string) => found(await lockById(tx).execute({ id }));
+export const lockRequest = async (tx: DbClient, id: string) => found(await lockById(tx).execute({ id }));
 
-export const lockRequestsInvolving = (tx: Queries, profileId: string) =>
+export const lockRequestsInvolving = (tx: DbClient, profileId: string) =>
   tx
     .select()
     .from(requests)
@@ -53,12 +51,12 @@ export const lockRequestsInvolving = (tx: Queries, profileId: string) =>
     .for('no key update');
 
 /** Undefined when the id is taken. */
-export const insertRequest = async (tx: Queries, values: RequestValues) =>
+export const insertRequest = async (tx: DbClient, values: RequestValues) =>
   (await tx.insert(requests).values(values).onConflictDoNothing().returning()).at(0);
 
 /** When this person made their `nth` latest post, if that was after `since`. */
-export async function nthLatestPostAt(queries: Queries, profileId: string, nth: number, since: Date) {
-  const [post] = await queries
+export async function nthLatestPostAt(db: DbClient, profileId: string, nth: number, since: Date) {
+  const [post] = await db
     .select({ createdAt: requests.createdAt })
     .from(requests)
     .where(and(eq(requests.requesterId, profileId), gt(requests.createdAt, since)))
@@ -69,10 +67,10 @@ export async function nthLatestPostAt(queries: Queries, profileId: string, nth: 
 }
 
 /** Undefined unless the class was still open. */
-export const markCovered = async (tx: Queries, id: string, substituteId: string, now: Date) =>
+export const markCovered = async (tx: DbClient, id: string, substituteId: string, now: Date) =>
   (await coverIfOpen(tx).execute({ id, substituteId, now })).at(0);
 
-const change = async (tx: Queries, id: string, values: Partial<RequestValues>) =>
+const change = async (tx: DbClient, id: string, values: Partial<RequestValues>) =>
   found(
     await tx
       .update(requests)
@@ -81,10 +79,10 @@ const change = async (tx: Queries, id: string, values: Partial<RequestValues>) =
       .returning(),
   );
 
-export const markCancelled = (tx: Queries, id: string, now: Date) =>
+export const markCancelled = (tx: DbClient, id: string, now: Date) =>
   change(tx, id, { status: 'cancelled', cancelledAt: now });
 
-export async function markWithdrawn(tx: Queries, id: string, profileId: string) {
+export async function markWithdrawn(tx: DbClient, id: string, profileId: string) {
   const reopened = await change(tx, id, { status: 'open', substituteId: null, coveredAt: null });
   const { version } = reopened;
   await tx
@@ -95,15 +93,15 @@ export async function markWithdrawn(tx: Queries, id: string, profileId: string) 
 }
 
 /** The version that this person's latest withdrawal from the class produced, if they ever withdrew. */
-export async function withdrawalVersion(queries: Queries, id: string, profileId: string) {
-  const [withdrawal] = await queries
+export async function withdrawalVersion(db: DbClient, id: string, profileId: string) {
+  const [withdrawal] = await db
     .select({ version: withdrawals.version })
     .from(withdrawals)
     .where(and(eq(withdrawals.profileId, profileId), eq(withdrawals.requestId, id)));
   return withdrawal?.version;
 }
 
-export async function eraseNotesOf(tx: Queries, profileId: string) {
+export async function eraseNotesOf(tx: DbClient, profileId: string) {
   await tx
     .update(requests)
     .set({ notes: null, version: nextVersion })
@@ -111,7 +109,7 @@ export async function eraseNotesOf(tx: Queries, profileId: string) {
 }
 
 /** Returns the requesters' accounts. It skips locked rows, so it waits for nobody and cannot deadlock. */
-export async function markExpired(tx: Queries, now: Date): Promise<string[]> {
+export async function markExpired(tx: DbClient, now: Date): Promise<string[]> {
   const started = tx
     .select({ id: requests.id })
     .from(requests)

@@ -10,12 +10,12 @@ import {
   requestDetailSchema,
   seenVersionSchema,
 } from '@releve/core';
-import { instructorOf } from '../accounts/viewer';
+import { requireProfile } from '../caller';
 import type { Routes } from '../http/routes';
 import { browseRequests } from './browse';
 import { claimRequest } from './claim';
 import { showRequest } from './detail';
-import { listMyClasses } from './myClasses';
+import { listMyRequests } from './myRequests';
 import { postRequest } from './post';
 import { cancelRequest, withdrawFromRequest } from './release';
 
@@ -33,7 +33,7 @@ export const requestRoutes: Routes = (app, { services }, done) => {
         response: { 200: pageSchema(cardSchema) },
       },
     },
-    ({ viewer, query }) => browseRequests(services, instructorOf(viewer), query),
+    ({ caller, query }) => browseRequests(services, requireProfile(caller), query),
   );
 
   app.post(
@@ -45,8 +45,8 @@ export const requestRoutes: Routes = (app, { services }, done) => {
         response: { 200: postedRequestSchema, 201: postedRequestSchema },
       },
     },
-    async ({ viewer, body }, reply) => {
-      const { created, request } = await postRequest(services, instructorOf(viewer), body);
+    async ({ caller, body }, reply) => {
+      const { created, request } = await postRequest(services, requireProfile(caller), body);
       return reply.code(created ? 201 : 200).send(request);
     },
   );
@@ -54,38 +54,39 @@ export const requestRoutes: Routes = (app, { services }, done) => {
   app.get(
     '/requests/:id',
     { schema: { summary: 'A class, in any status', ...oneRequest } },
-    ({ viewer, params }) => showRequest(services, instructorOf(viewer), params.id),
+    ({ caller, params }) => showRequest(services, requireProfile(caller), params.id),
   );
 
   app.post(
     '/requests/:id/claim',
     { schema: { summary: 'Cover a class', ...oneRequestAsSeen } },
-    ({ viewer, params, query }) => claimRequest(services, instructorOf(viewer), params.id, query.version),
+    ({ caller, params, query }) => claimRequest(services, requireProfile(caller), params.id, query.version),
   );
 
   app.post(
     '/requests/:id/withdraw',
     { schema: { summary: 'Withdraw from a class that I cover', ...oneRequestAsSeen } },
-    ({ viewer, params, query }) =>
-      withdrawFromRequest(services, instructorOf(viewer), params.id, query.version),
+    ({ caller, params, query }) =>
+      withdrawFromRequest(services, requireProfile(caller), params.id, query.version),
   );
 
   app.post(
     '/requests/:id/cancel',
     { schema: { summary: 'Cancel my request', ...oneRequest } },
-    ({ viewer, params }) => cancelRequest(services, instructorOf(viewer), params.id),
+    ({ caller, params }) => cancelRequest(services, requireProfile(caller), params.id),
   );
 
   app.get(
     '/me/requests',
     { schema: { summary: 'The classes that I posted', querystring: myRequestsQuerySchema, ...manyRequests } },
-    ({ viewer, query }) => listMyClasses(services, instructorOf(viewer), `${query.segment} requests`, query),
+    ({ caller, query }) =>
+      listMyRequests(services, requireProfile(caller), `${query.segment} requests`, query),
   );
 
   app.get(
     '/me/covers',
     { schema: { summary: 'The classes that I cover', querystring: myCoversQuerySchema, ...manyRequests } },
-    ({ viewer, query }) => listMyClasses(services, instructorOf(viewer), `${query.when} covers`, query),
+    ({ caller, query }) => listMyRequests(services, requireProfile(caller), `${query.when} covers`, query),
   );
 
   done();

@@ -2,7 +2,7 @@ import { DISCIPLINES, LOCALES, VERIFICATION_STATUSES } from '@releve/core';
 import { sql } from 'drizzle-orm';
 import { boolean, doublePrecision, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../columns';
-import { REACH } from '../reach';
+import { RADIUS_BOX } from '../radiusBox';
 import { users } from './accounts';
 import { files } from './files';
 
@@ -34,7 +34,7 @@ export const profiles = pgTable(
   (table) => [
     index('profiles_by_photo').on(table.photoId),
     index('profiles_to_alert')
-      .using('gist', REACH)
+      .using('gist', RADIUS_BOX)
       .where(sql`${table.available} and ${table.verificationStatus} = 'verified'`),
   ],
 );

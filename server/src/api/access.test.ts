@@ -1,0 +1,117 @@
+import { subscribe } from 'node:diagnostics_channel';
+import type { FastifyInstance } from 'fastify';
+import { expect, test } from 'vitest';
+import { useTestApp } from '../../test/app';
+import { callRoute, stageEveryRoute } from '../../test/everyRoute';
+
+const served = new Set<string>();
+subscribe('fastify.initialization', (message) => {
+  (message as { fastify: FastifyInstance }).fastify.addHook('onRoute', ({ method, url }) => {
+    for (const one of [method].flat()) if (one !== 'HEAD') served.add(`${one} ${url}`);
+  });
+});
+
+const app = useTestApp();
+
+/** The newcomer and the reviewer have no profile. The document and the notification are the requester's. */
+const CALLERS = ['nobody', 'newcomer', 'stranger', 'substitute', 'requester', 'reviewer'] as const;
+
+// prettier-ignore
+const STATUSES = {
+  'GET /health':                             [200, 200, 200, 200, 200, 200],
+  'GET /openapi.json':                       [200, 200, 200, 200, 200, 200],
+  'POST /auth/code/request':                 [202, 202, 202, 202, 202, 429],
+  'POST /auth/code/verify':                  [401, 401, 401, 401, 401, 401],
+  'POST /auth/signin':                       [401, 401, 401, 401, 401, 401],
+  'POST /auth/refresh':                      [401, 401, 401, 401, 401, 401],
+  'POST /auth/signout':                      [401, 204, 204, 204, 204, 204],
+  'PUT /account/password':                   [401, 204, 204, 204, 204, 204],
+  'DELETE /account':                         [401, 204, 204, 204, 204, 204],
+  'GET /me':                                 [401, 200, 200, 200, 200, 200],
+  'PUT /me/profile':                         [401, 200, 200, 200, 200, 200],
+  'PUT /me/availability':                    [401, 403, 200, 200, 200, 403],
+  'PUT /me/preferences':                     [401, 403, 200, 200, 200, 403],
+  'PUT /me/photo':                           [401, 403, 200, 200, 200, 403],
+  'POST /me/certifications':                 [401, 403, 201, 201, 201, 403],
+  'GET /me/requests':                        [401, 403, 200, 200, 200, 403],
+  'GET /me/covers':                          [401, 403, 200, 200, 200, 403],
+  'GET /me/notifications':                   [401, 403, 200, 200, 200, 403],
+  'POST /me/notifications/read':             [401, 403, 204, 204, 204, 403],
+  'GET /requests':                           [401, 403, 200, 200, 200, 403],
+  'POST /requests':                          [401, 403, 201, 422, 422, 403],
+  'GET /requests/:id':                       [401, 403, 200, 200, 200, 403],
+  'POST /requests/:id/claim':                [401, 403, 409, 200, 403, 403],
+  'POST /requests/:id/withdraw':             [401, 403, 403, 200, 403, 403],
+  'POST /requests/:id/cancel':               [401, 403, 403, 403, 200, 403],
+  'GET /review/certifications':              [401, 403, 403, 403, 403, 200],
+  'POST /review/certifications/:id/approve': [401, 403, 403, 403, 403, 200],
+  'POST /review/certifications/:id/reject':  [401, 403, 403, 403, 403, 200],
+  'GET /files/:id':                          [401, 403, 403, 403, 200, 200],
+  'GET /geo/suggest':                        [401, 200, 200, 200, 200, 200],
+  'GET /geo/resolve':                        [401, 200, 200, 200, 200, 200],
+};
+
+/** The web app's files are public, and the socket is guarded by its first message. */
+const OUTSIDE_THE_API = ['GET /', 'GET /*', 'GET /app', 'GET /app/*', 'GET /realtime'];
+
+/** All that a caller may learn of somebody else, of the facts below. */
+const MAY_LEARN: Record<string, string[]> = {
+  requester: ['substitute.email', 'substitute.phone', 'substitute.lastName'],
+  substitute: ['requester.email', 'requester.phone'],
+  reviewer: ['requester.lastName', 'requester.certification'],
+};
+
+function privateFacts({ requester, substitute, stranger, notificationId }) {
+  const facts = { 'requester.certification': 'Number of the requester', 'requester.notice': notificationId };
+  for (const [name, { email, profile }] of Object.entries({ requester, substitute, stranger })) {
+    const { phone, lastName, baseLabel, baseLat } = profile;
+    for (const [fact, value] of Object.entries({ email, phone, lastName, baseLabel, baseLat })) {
+      facts[`${name}.${fact}`] = String(value);
+    }
+  }
+  return facts;
+}
+
+async function stage() {
+  const scene = await stageEveryRoute(app);
+  const callers = { ...scene, nobody: app.nobody, newcomer: await app.account() };
+  const facts = Object.entries(privateFacts(scene));
+  return async (caller: (typeof CALLERS)[number], route: string) => {
+    const { status, body } = await callRoute(callers[caller], route, scene.calls[route]);
+    const shown = facts.filter(([, value]) => JSON.stringify(body).includes(value)).map(([fact]) => fact);
+    return { status, body, learnt: shown.filter((fact) => !fact.startsWith(caller)) };
+  };
+}
+
+test('the table lists every route', () => {
+  expect([...Object.keys(STATUSES), ...OUTSIDE_THE_API].sort()).toEqual([...served].sort());
+});
+
+test.each(Object.entries(STATUSES))('%s', async (route, expected) => {
+  const call = await stage();
+  const statuses = [];
+  for (const caller of CALLERS) {
+    const { status, learnt } = await call(caller, route);
+    statuses.push(status);
+    expect(learnt.filter((fact) => !MAY_LEARN[caller]?.includes(fact))).toEqual([]);
+  }
+  expect(statuses).toEqual(expected);
+});
+
+test("the parties see each other's contact while the class is covered, and no longer", async () => {
+  const call = await stage();
+  const learntBy = async (party) => (await call(party, 'GET /requests/:id')).learnt;
+  expect(await learntBy('requester')).toEqual(MAY_LEARN.requester);
+  expect(await learntBy('substitute')).toEqual(MAY_LEARN.substitute);
+
+  await call('requester', 'POST /requests/:id/cancel');
+  expect([...(await learntBy('requester')), ...(await learntBy('substitute'))].join()).not.toMatch(
+    /email|phone/,
+  );
+});
+
+test("nobody marks another's notification as read", async () => {
+  const call = await stage();
+  await call('stranger', 'POST /me/notifications/read');
+  expect((await call('requester', 'GET /me')).body.unreadCount).toBe(1);
+});

@@ -1,0 +1,23 @@
+import { accountRoutes, signInRoutes } from '../accounts/routes';
+import { certificationRoutes } from '../certifications/routes';
+import { fileRoutes } from '../files/routes';
+import { geoRoutes } from '../geo/routes';
+import type { Routes } from '../http/routes';
+import { erasureRoutes, meRoutes } from '../me/routes';
+import { notificationRoutes } from '../notifications/routes';
+import { requestRoutes } from '../requests/routes';
+import { healthRoutes } from './health';
+
+/** Every subject's routes. Each is a scope of its own, so what it registers reaches no other. */
+export const SUBJECTS: Routes[] = [
+  healthRoutes,
+  signInRoutes,
+  accountRoutes,
+  erasureRoutes,
+  meRoutes,
+  certificationRoutes,
+  fileRoutes,
+  geoRoutes,
+  requestRoutes,
+  notificationRoutes,
+];

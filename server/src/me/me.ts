@@ -1,0 +1,42 @@
+import type { Me, Profile, Role } from '@releve/core';
+import type { Caller } from '../caller';
+import { certificationsOf } from '../certifications/repository';
+import { certificationOf } from '../certifications/view';
+import type { ProfileRow } from '../database/tables/profiles';
+import { photoUrlOf } from '../files/fileUrl';
+import { timeZoneAt } from '../geo/timeZone';
+import { countUnread } from '../notifications/repository';
+import { accountWithProfile, slotsOf } from '../profiles/repository';
+import { commitmentsOf } from '../requests/listsRepository';
+import type { Services } from '../services';
+
+const profileOf = ({ photoId, ...row }: ProfileRow, role: Role): Profile => ({
+  ...row,
+  role,
+  photoUrl: photoUrlOf(photoId),
+  timeZone: timeZoneAt({ lat: row.baseLat, lng: row.baseLng }),
+  createdAt: row.createdAt.toISOString(),
+});
+
+export async function readMe({ database, now }: Services, { userId, email, role }: Caller): Promise<Me> {
+  const { db } = database;
+  const { hasPassword, profile } = await accountWithProfile(db, userId);
+  const account = { userId, email, role, hasPassword };
+  if (!profile) {
+    return { ...account, profile: null, certifications: [], slots: [], commitments: [], unreadCount: 0 };
+  }
+  const [certifications, slots, commitments, unreadCount] = await Promise.all([
+    certificationsOf(db, profile.id),
+    slotsOf(db, profile.id),
+    commitmentsOf(db, profile.id, now()),
+    countUnread(db, profile.id),
+  ]);
+  return {
+    ...account,
+    profile: profileOf(profile, role),
+    certifications: certifications.map(certificationOf),
+    slots,
+    commitments,
+    unreadCount,
+  };
+}

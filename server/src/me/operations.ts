@@ -1,0 +1,56 @@
+import { WHOLE_WEEK, type Availability, type Me, type Preferences, type ProfileEdit } from '@releve/core';
+import { requireProfile, type Caller } from '../caller';
+import type { DbClient } from '../database/database';
+import { publish } from '../events/events';
+import { preparePhoto } from '../files/content';
+import { deleteFile, insertFile } from '../files/repository';
+import { insertProfile, lockProfile, replaceSlots, updateProfile } from '../profiles/repository';
+import { mergeSlots } from '../profiles/slots';
+import type { Services } from '../services';
+import { readMe } from './me';
+
+/** Makes a change, tells the account's other devices, and answers with the account as it now is. */
+async function changeMe(
+  services: Services,
+  caller: Caller,
+  change: (tx: DbClient) => Promise<void>,
+): Promise<Me> {
+  await services.database.transaction(async (tx) => {
+    await change(tx);
+    await publish(tx, { type: 'account.changed', userId: caller.userId });
+  });
+  return readMe(services, caller);
+}
+
+export const saveProfile = (services: Services, caller: Caller, edit: ProfileEdit) =>
+  changeMe(services, caller, async (tx) => {
+    const newId = await insertProfile(tx, { ...edit, userId: caller.userId, createdAt: services.now() });
+    await (newId ? replaceSlots(tx, newId, WHOLE_WEEK) : updateProfile(tx, caller.userId, edit));
+  });
+
+export const saveAvailability = (services: Services, caller: Caller, { available, slots }: Availability) =>
+  changeMe(services, caller, async (tx) => {
+    const { id } = await lockProfile(tx, requireProfile(caller).id);
+    await updateProfile(tx, caller.userId, { available });
+    await replaceSlots(tx, id, mergeSlots(slots));
+  });
+
+export const savePreferences = (services: Services, caller: Caller, preferences: Preferences) =>
+  changeMe(services, caller, async (tx) => {
+    if (Object.keys(preferences).length > 0) await updateProfile(tx, caller.userId, preferences);
+  });
+
+export async function savePhoto(services: Services, caller: Caller, upload: Buffer): Promise<Me> {
+  const photo = await preparePhoto(upload);
+  return changeMe(services, caller, async (tx) => {
+    const { photoId: replacedId } = await lockProfile(tx, requireProfile(caller).id);
+    const photoId = await insertFile(tx, {
+      ...photo,
+      purpose: 'photo',
+      ownerId: caller.userId,
+      createdAt: services.now(),
+    });
+    await updateProfile(tx, caller.userId, { photoId });
+    if (replacedId) await deleteFile(tx, replacedId);
+  });
+}

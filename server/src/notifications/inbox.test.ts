@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@releve/core';
+import { expect, it } from 'vitest';
+import { START, useTestApp } from '../../test/app';
+import { outcomeOf } from '../../test/client';
+import { notificationsOf } from '../../test/notifications';
+import type { Person } from '../../test/people';
+
+const app = useTestApp();
+
+const unreadCountOf = async (person: Person) => (await person.get('/me')).body.unreadCount;
+
+it('pages newest first, without gap or repeat, while more arrive in the same millisecond', async () => {
+  const [author, reader] = [await app.verified(), await app.verified()];
+  const posted = [];
+  for (let count = 0; count < 6; count++) posted.unshift((await app.postRequest(author)).id);
+
+  const listed = [];
+  let query = '';
+  for (let page = 0; page < 3; page++) {
+    const { body } = await reader.get(`/me/notifications?limit=2${query}`);
+    listed.push(...body.items.map(({ requestId }: { requestId: string }) => requestId));
+    expect(body.nextCursor === null).toBe(page === 2);
+    query = `&cursor=${body.nextCursor}`;
+    await app.postRequest(author);
+  }
+
+  expect(listed).toEqual(posted);
+});
+
+it('marks as read one’s own alone, and keeps the first time of reading', async () => {
+  const [author, reader, other] = [await app.verified(), await app.verified(), await app.verified()];
+  await app.postRequest(author);
+  await app.postRequest(author);
+  const [[latest], [theirs]] = [
+    await notificationsOf(reader, 'new_nearby'),
+    await notificationsOf(other, 'new_nearby'),
+  ];
+  const ids = [latest.id, theirs.id, randomUUID()];
+
+  expect((await reader.post('/me/notifications/read', { ids })).status).toBe(204);
+  app.clock.advance(MINUTE_MS);
+  await reader.post('/me/notifications/read', { ids });
+
+  expect(await notificationsOf(reader, 'new_nearby')).toMatchObject([{ readAt: START }, { readAt: null }]);
+  expect([await unreadCountOf(reader), await unreadCountOf(other)]).toEqual([1, 2]);
+});
+
+it('takes an empty list, and refuses bad input and callers without a profile', async () => {
+  const reader = await app.instructor();
+  const answers = [
+    await reader.post('/me/notifications/read', { ids: [] }),
+    await reader.post('/me/notifications/read', { ids: ['nonsense'] }),
+    await reader.post('/me/notifications/read', {}),
+    await reader.get('/me/notifications?cursor=nonsense'),
+    await reader.get('/me/notifications?limit=101'),
+    await (await app.account()).get('/me/notifications'),
+  ];
+  expect(answers.map(outcomeOf)).toEqual(['204', ...Array(4).fill('400 invalid'), '403 profile_required']);
+});

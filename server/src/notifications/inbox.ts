@@ -1,0 +1,28 @@
+import type { Notification, Page, PageQuery } from '@releve/core';
+import { requireProfile, type Caller } from '../caller';
+import { pageOf, positionOf } from '../paging';
+import type { Services } from '../services';
+import { notificationsOf, recordRead } from './repository';
+import { notificationOf } from './view';
+
+export async function listNotifications(
+  { database }: Services,
+  caller: Caller,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Notification>> {
+  const rows = await notificationsOf(
+    database.db,
+    requireProfile(caller).id,
+    positionOf(cursor)?.id,
+    limit + 1,
+  );
+  const page = pageOf(rows, limit, ({ notification }) => ({
+    at: notification.createdAt,
+    id: notification.id,
+  }));
+  return { ...page, items: page.items.map(notificationOf) };
+}
+
+/** Ids that are unknown, someone else's or already read are passed over. */
+export const readNotifications = ({ database, now }: Services, caller: Caller, ids: string[]) =>
+  database.transaction((tx) => recordRead(tx, requireProfile(caller).id, ids, now()));

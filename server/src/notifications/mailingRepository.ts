@@ -1,0 +1,52 @@
+import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
+import type { DbClient } from '../database/database';
+import { users } from '../database/tables/accounts';
+import { certifications } from '../database/tables/certifications';
+import { notifications } from '../database/tables/notifications';
+import { profiles } from '../database/tables/profiles';
+import { requests } from '../database/tables/requests';
+
+/**
+ * Takes notifications that are due for mail, for this transaction alone. With each comes whatever else
+ * of its kind is waiting for the same person, so that a run of new classes makes one mail.
+ */
+export async function takeDueForMail(tx: DbClient, now: Date, count: number) {
+  const due = tx
+    .select({ profileId: notifications.profileId, kind: notifications.kind })
+    .from(notifications)
+    .where(lte(notifications.mailDueAt, now))
+    .orderBy(notifications.mailDueAt)
+    .limit(count);
+  const taken = await tx
+    .select({
+      notification: notifications,
+      request: requests,
+      certification: certifications,
+      reader: {
+        email: users.email,
+        locale: profiles.locale,
+        available: profiles.available,
+        alertEmails: profiles.alertEmails,
+      },
+    })
+    .from(notifications)
+    .innerJoin(profiles, eq(profiles.id, notifications.profileId))
+    .innerJoin(users, eq(users.id, profiles.userId))
+    .leftJoin(requests, eq(requests.id, notifications.requestId))
+    .leftJoin(certifications, eq(certifications.id, notifications.certificationId))
+    .where(
+      and(
+        isNotNull(notifications.mailDueAt),
+        sql`(${notifications.profileId}, ${notifications.kind}) in ${due}`,
+      ),
+    )
+    .orderBy(notifications.position)
+    .for('no key update', { of: notifications, skipLocked: true });
+
+  if (taken.length > 0) {
+    const ids = taken.map(({ notification }) => notification.id);
+    await tx.update(notifications).set({ mailDueAt: null }).where(inArray(notifications.id, ids));
+  }
+  return taken;
+}
+export type DueForMail = Awaited<ReturnType<typeof takeDueForMail>>[number];

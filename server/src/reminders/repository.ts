@@ -1,0 +1,67 @@
+import { dayIn, HOUR_MS, shiftDay, type NotificationKind } from '@releve/core';
+import { and, between, eq, gt, isNotNull, lte, notExists, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { DbClient } from '../database/database';
+import { certifications } from '../database/tables/certifications';
+import { notifications } from '../database/tables/notifications';
+import { requests } from '../database/tables/requests';
+
+const STILL_OPEN_LEAD_MS = 2 * HOUR_MS;
+const EXPIRY_LEAD_DAYS = 14;
+
+const notYetGiven = (tx: DbClient, kind: NotificationKind, subject: SQL) =>
+  notExists(
+    tx
+      .select({ id: notifications.id })
+      .from(notifications)
+      .where(and(subject, eq(notifications.kind, kind))),
+  );
+
+/** Due at the later of two hours before the start, and halfway from the post to the start. */
+export const lockRequestsStillOpen = (tx: DbClient, now: Date, count: number) =>
+  tx
+    .select()
+    .from(requests)
+    .where(
+      and(
+        eq(requests.status, 'open'),
+        isNotNull(requests.requesterId),
+        gt(requests.startsAt, now),
+        lte(requests.startsAt, new Date(now.getTime() + STILL_OPEN_LEAD_MS)),
+        sql`${requests.createdAt} + (${requests.startsAt} - ${requests.createdAt}) / 2 <= ${now.toISOString()}`,
+        notYetGiven(tx, 'still_open', eq(notifications.requestId, requests.id)),
+      ),
+    )
+    .limit(count)
+    .for('no key update', { skipLocked: true });
+
+/** Due from fourteen days before the last day until that day. An hour matters little here, so days are UTC's. */
+export function lockExpiringCertifications(tx: DbClient, now: Date, count: number) {
+  const today = dayIn(now, 'UTC');
+  const renewal = alias(certifications, 'renewal');
+  const renewals = tx
+    .select({ id: renewal.id })
+    .from(renewal)
+    .where(
+      and(
+        eq(renewal.profileId, certifications.profileId),
+        eq(renewal.discipline, certifications.discipline),
+        eq(renewal.status, 'approved'),
+        // Of two that end on the same day, one stands for both.
+        sql`(${renewal.expiresOn}, ${renewal.id}) > (${certifications.expiresOn}, ${certifications.id})`,
+      ),
+    );
+  return tx
+    .select()
+    .from(certifications)
+    .where(
+      and(
+        eq(certifications.status, 'approved'),
+        between(certifications.expiresOn, today, shiftDay(today, EXPIRY_LEAD_DAYS)),
+        notExists(renewals),
+        notYetGiven(tx, 'certification_expiring', eq(notifications.certificationId, certifications.id)),
+      ),
+    )
+    .limit(count)
+    .for('no key update', { skipLocked: true });
+}

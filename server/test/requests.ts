@@ -1,0 +1,28 @@
+import { newRequestSchema, type Notification, type Page } from '@releve/core';
+import type { DbClient } from '../src/database/database';
+import { requests } from '../src/database/tables/requests';
+import { storedFormOf } from '../src/requests/post';
+import type { RequestValues } from '../src/requests/repository';
+import type { Client } from './client';
+
+/** The row for a body from `newClass`, in any state and at any date: no rule or limit of posting applies. */
+export const requestRow = (body: unknown, values: Partial<RequestValues> = {}): RequestValues => ({
+  ...storedFormOf(newRequestSchema.parse(body), values.timeZone ?? 'Europe/Paris'),
+  createdAt: new Date(0),
+  ...values,
+});
+
+export async function insertRequests(db: DbClient, rows: RequestValues[]) {
+  if (rows.length > 0) await db.insert(requests).values(rows);
+}
+
+export const idsOf = (items: { id: string }[]) => items.map(({ id }) => id);
+
+/** The kinds of this person's notifications about one class, oldest first. */
+export async function notificationKindsOf(person: Pick<Client, 'get'>, requestId: string): Promise<string[]> {
+  const { items }: Page<Notification> = (await person.get('/me/notifications?limit=100')).body;
+  return items
+    .filter((notification) => notification.requestId === requestId)
+    .map(({ kind }) => kind)
+    .reverse();
+}
