@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
@@ -43,6 +44,36 @@ const SERVER_ORDER = [
   'cli.ts',
 ];
 
+const APP_ORDER = [
+  'theme',
+  'animations',
+  'utils',
+  'stores',
+  'i18n',
+  'api',
+  'components',
+  'uploads',
+  'account',
+  'certifications',
+  'browse',
+  'requests',
+  'notifications',
+  'live',
+  'screens',
+  'navigation',
+];
+
+const namesIn = (folder) =>
+  readdirSync(new URL(folder, import.meta.url)).filter((name) => !name.startsWith('.'));
+
+/** What two screen areas share belongs in a lower folder. */
+const SCREEN_ZONES = namesIn('app/src/screens').map((area) => ({
+  target: `./app/src/screens/${area}`,
+  from: './app/src/screens',
+  except: [`./${area}`],
+  message: 'A screen area may not import another.',
+}));
+
 const PACKAGE_ZONES = [
   { target: './core', from: ['./app', './server'] },
   { target: './app', from: './server' },
@@ -50,18 +81,25 @@ const PACKAGE_ZONES = [
   { target: ['./core', './app', './server'], from: ['./e2e', './bench'] },
 ];
 
-/** Rejects upward imports under `root`, tests aside. A rule's options replace earlier ones, hence PACKAGE_ZONES. */
-function importOrder(root, order) {
-  const paths = order.map((name) => `./${root}/${name}`);
-  const zones = paths.slice(0, -1).map((target, index) => ({
-    target,
-    from: paths.slice(index + 1),
-    message: `${order[index]} may import only what is listed before it in eslint.config.js.`,
-  }));
+/** Rejects upward imports under `root`. A rule's options replace earlier ones, hence PACKAGE_ZONES. */
+function importOrder(root, order, moreZones = []) {
+  const unlisted = namesIn(root).find((name) => !order.includes(name) && !/\.(test|d)\./.test(name));
+  if (unlisted) throw new Error(`Give ${root}/${unlisted} its place in eslint.config.js.`);
+  const zones = order.flatMap((lower, index) =>
+    order.slice(index + 1).map((higher) => ({
+      target: `./${root}/${lower}`,
+      from: `./${root}/${higher}`,
+      // Screens take their routes' types from there, as React Navigation has them do.
+      ...(higher === 'navigation' && { except: ['./routes.ts'] }),
+      message: `${lower} may import only what is listed before it in eslint.config.js.`,
+    })),
+  );
   return {
     files: [`${root}/**`],
     ignores: TESTS,
-    rules: { 'import-x/no-restricted-paths': ['error', { zones: [...PACKAGE_ZONES, ...zones] }] },
+    rules: {
+      'import-x/no-restricted-paths': ['error', { zones: [...PACKAGE_ZONES, ...zones, ...moreZones] }],
+    },
   };
 }
 
@@ -76,7 +114,7 @@ export default defineConfig(
     settings: {
       'import-x/extensions': ['.ts', '.tsx'],
       'import-x/ignore': ['node_modules'],
-      'import-x/resolver-next': [createTypeScriptImportResolver()],
+      'import-x/resolver-next': [createTypeScriptImportResolver({ project: 'app/tsconfig.json' })],
     },
     rules: {
       eqeqeq: ['error', 'smart'],
@@ -87,6 +125,7 @@ export default defineConfig(
     },
   },
   importOrder('server/src', SERVER_ORDER),
+  importOrder('app/src', APP_ORDER, SCREEN_ZONES),
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   {
     files: ['{core,server,app}/src/**/*.{ts,tsx}', 'app/*.{ts,tsx}'],
