@@ -1,9 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { savePreferences } from '@/api/profile';
 import { loadMe, signOut } from '@/api/session';
 import { Button } from '@/components/Button';
+import { EmptyView } from '@/components/EmptyView';
 import { Failure } from '@/components/Failure';
 import { Loading } from '@/components/Loading';
 import { Screen } from '@/components/Screen';
@@ -12,7 +14,6 @@ import { WelcomeScreen } from '@/screens/Welcome/WelcomeScreen';
 import { useOnline } from '@/stores/connection';
 import { useLocale } from '@/stores/language';
 import { useMe, useSession } from '@/stores/session';
-import { CrashGuard } from './CrashGuard';
 import { SignedIn } from './SignedIn';
 
 /**
@@ -22,7 +23,20 @@ import { SignedIn } from './SignedIn';
 export function SessionGate() {
   const isSignedIn = useSession(({ tokens }) => tokens !== null);
   const generation = useSession((session) => session.generation);
-  return <CrashGuard>{isSignedIn ? <Account key={generation} /> : <WelcomeScreen />}</CrashGuard>;
+  return (
+    <ErrorBoundary FallbackComponent={Crashed}>
+      {isSignedIn ? <Account key={generation} /> : <WelcomeScreen />}
+    </ErrorBoundary>
+  );
+}
+
+function Crashed({ resetErrorBoundary }: FallbackProps) {
+  const { t } = useTranslation();
+  return (
+    <EmptyView icon="warning" title={t('common.crashed')}>
+      <Button label={t('common.retry')} onPress={() => resetErrorBoundary()} />
+    </EmptyView>
+  );
 }
 
 function Account() {

@@ -1,6 +1,6 @@
 import type { Place } from '@releve/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 import { resolvePlace, suggestPlaces } from '@/api/places';
 import { addressFaultOf, searchTextSchema } from './typedAddress';
 
@@ -11,11 +11,7 @@ const SUGGESTIONS_SHOWN = 5;
 /** The text to search for, and the same once it has stopped changing. */
 function useSearch(text: string) {
   const typed = searchTextSchema.safeParse(text).data ?? '';
-  const [settled, setSettled] = useState('');
-  useEffect(() => {
-    const pause = setTimeout(() => setSettled(typed), PAUSE_MS);
-    return () => clearTimeout(pause);
-  }, [typed]);
+  const [settled] = useDebounce(typed, PAUSE_MS);
   return { typed, settled };
 }
 
