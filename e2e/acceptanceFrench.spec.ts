@@ -91,7 +91,7 @@ test('11. in French, every screen is in French', async ({ applicant, member, ope
     await expectFrench(b, fr.request.postedBy);
     await goBack(b);
     await openRow(b, fr.common.bell);
-    await expectFrench(b, fr.alerts.titles.new_nearby);
+    await expectFrench(b, fr.notificationText.titles.new_nearby);
     await goBack(b);
   });
 
@@ -102,8 +102,8 @@ test('11. in French, every screen is in French', async ({ applicant, member, ope
     await openTab(b, fr.tabs.MyRequests);
     await expectFrench(b, 'Salle Trois');
     for (const segment of ['covered', 'past', 'cancelled']) {
-      await choose(b, fr.myClasses.segments[segment]);
-      await expectFrench(b, fr.myClasses.noRequests[segment]);
+      await choose(b, fr.myRequests.segments[segment]);
+      await expectFrench(b, fr.myRequests.noRequests[segment]);
     }
     await openTab(b, fr.tabs.MyCovers);
     await expectFrench(b, fr.request.withdraw.action);
@@ -111,7 +111,7 @@ test('11. in French, every screen is in French', async ({ applicant, member, ope
     await expectFrench(b, fr.request.outcome.confirmed);
     await switchToFrench(a);
     await openTab(a, fr.tabs.MyRequests);
-    await choose(a, fr.myClasses.segments.covered);
+    await choose(a, fr.myRequests.segments.covered);
     await expectFrench(a, 'Sample B Tester');
   });
 

@@ -1,5 +1,4 @@
 import type { Locale } from '@releve/core';
-import * as alerts from './strings/alerts';
 import * as availability from './strings/availability';
 import * as browse from './strings/browse';
 import * as certifications from './strings/certifications';
@@ -7,9 +6,10 @@ import * as common from './strings/common';
 import * as errors from './strings/errors';
 import * as failures from './strings/failures';
 import * as fields from './strings/fields';
-import * as inbox from './strings/inbox';
 import * as inputs from './strings/inputs';
-import * as myClasses from './strings/myClasses';
+import * as myRequests from './strings/myRequests';
+import * as notifications from './strings/notifications';
+import * as notificationText from './strings/notificationText';
 import * as password from './strings/password';
 import * as post from './strings/post';
 import * as profile from './strings/profile';
@@ -21,7 +21,6 @@ import * as uploads from './strings/uploads';
 import * as welcome from './strings/welcome';
 
 export const stringsIn = (locale: Locale) => ({
-  alerts: alerts[locale],
   availability: availability[locale],
   browse: browse[locale],
   certifications: certifications[locale],
@@ -29,9 +28,10 @@ export const stringsIn = (locale: Locale) => ({
   errors: errors[locale],
   failures: failures[locale],
   fields: fields[locale],
-  inbox: inbox[locale],
   inputs: inputs[locale],
-  myClasses: myClasses[locale],
+  myRequests: myRequests[locale],
+  notifications: notifications[locale],
+  notificationText: notificationText[locale],
   password: password[locale],
   post: post[locale],
   profile: profile[locale],

@@ -8,8 +8,8 @@ export function BannersDeniedHint() {
     <Banner
       tone="warning"
       icon="bell"
-      message={t('inbox.denied')}
-      action={{ label: t('inbox.enable'), onPress: () => void enableBanners() }}
+      message={t('notifications.denied')}
+      action={{ label: t('notifications.enable'), onPress: () => void enableBanners() }}
     />
   ) : null;
 }

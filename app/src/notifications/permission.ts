@@ -15,7 +15,7 @@ async function ask() {
 
 /** Android answers `denied` before it has ever prompted, so only a note of our own tells a refusal. */
 export async function askForBannersOnce() {
-  await systemBanners.prepare(t('alerts.channel'));
+  await systemBanners.prepare(t('notificationText.channel'));
   const { status, canAskAgain } = await systemBanners.permission();
   if (status === 'granted' || !canAskAgain || (await readForAccount(ASKED, z.boolean()))) return;
   await ask();

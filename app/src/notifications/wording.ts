@@ -6,16 +6,22 @@ export function notificationWording({ kind, request, certification }: Notificati
   if (kind !== 'certification_reviewed' && kind !== 'certification_expiring') {
     const parts = request ? [requestLine(request, locale)] : [];
     if (request && kind === 'new_nearby') parts.push(payText(request.payCents, locale));
-    return { title: t(`alerts.titles.${kind}`), body: parts.join(' · ') };
+    return { title: t(`notificationText.titles.${kind}`), body: parts.join(' · ') };
   }
-  if (!certification) return { title: t(`alerts.titles.${kind}`), body: '' };
+  if (!certification) return { title: t(`notificationText.titles.${kind}`), body: '' };
 
   const discipline = DISCIPLINE_NAMES[locale][certification.discipline];
   if (kind === 'certification_expiring') {
     const day = dayText(certification.expiresOn, locale, 'withYear');
-    return { title: t(`alerts.titles.${kind}`), body: t('alerts.expiring', { discipline, day }) };
+    return {
+      title: t(`notificationText.titles.${kind}`),
+      body: t('notificationText.expiring', { discipline, day }),
+    };
   }
   return certification.status === 'approved'
-    ? { title: t('alerts.titles.approved'), body: t('alerts.approved', { discipline }) }
-    : { title: t('alerts.titles.rejected'), body: [discipline, certification.rejectReason].join(' · ') };
+    ? { title: t('notificationText.titles.approved'), body: t('notificationText.approved', { discipline }) }
+    : {
+        title: t('notificationText.titles.rejected'),
+        body: [discipline, certification.rejectReason].join(' · '),
+      };
 }

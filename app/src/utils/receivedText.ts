@@ -6,7 +6,7 @@ import { dateLabel } from './dateLabel';
 /** When something reached the reader. Unlike a class, it is told by the phone's own clock. */
 export function receivedText(instant: Instant, locale: Locale) {
   const { zoneName } = DateTime.local();
-  return t('inbox.received', {
+  return t('notifications.received', {
     day: dateLabel(instant, zoneName, locale, 'short'),
     time: clockText(instant, zoneName, locale),
   });

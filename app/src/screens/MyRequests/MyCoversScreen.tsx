@@ -26,14 +26,14 @@ export function MyCoversScreen({ navigation }: TabProps<'MyCovers'>) {
   const [period, setPeriod] = useState<CoverPeriod>('upcoming');
   const query = useOwnRequests(myCoversQuery(period));
   return (
-    <Screen title={t('myClasses.coversTitle')}>
+    <Screen title={t('myRequests.coversTitle')}>
       <PagedList
         query={query}
         Row={CoverRow}
         header={
           <Segments
-            label={t('myClasses.coversTitle')}
-            options={COVER_PERIODS.map((value) => ({ value, label: t(`myClasses.periods.${value}`) }))}
+            label={t('myRequests.coversTitle')}
+            options={COVER_PERIODS.map((value) => ({ value, label: t(`myRequests.periods.${value}`) }))}
             value={period}
             onChange={setPeriod}
           />
@@ -41,10 +41,10 @@ export function MyCoversScreen({ navigation }: TabProps<'MyCovers'>) {
         empty={
           <EmptyView
             icon="covers"
-            title={t(`myClasses.noCovers.${period}`)}
-            message={t('myClasses.noCoversHint')}
+            title={t(`myRequests.noCovers.${period}`)}
+            message={t('myRequests.noCoversHint')}
           >
-            <Button label={t('myClasses.browse')} onPress={() => navigation.navigate('Browse')} />
+            <Button label={t('myRequests.browse')} onPress={() => navigation.navigate('Browse')} />
           </EmptyView>
         }
       />

@@ -27,7 +27,7 @@ function RequestRow({ item: request }: { item: RequestDetail }) {
         <CancelAction request={request} />
         <Button
           kind="text"
-          label={t('myClasses.postAgain')}
+          label={t('myRequests.postAgain')}
           onPress={() => navigation.navigate('Post', { repeatId: request.id })}
         />
       </View>
@@ -42,15 +42,15 @@ export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) 
   const forgetPost = () => navigation.setParams({ postedId: undefined, alertedCount: undefined });
 
   return (
-    <Screen title={t('myClasses.requestsTitle')}>
+    <Screen title={t('myRequests.requestsTitle')}>
       <PagedList
         query={query}
         Row={RequestRow}
         header={
           <>
             <Segments
-              label={t('myClasses.requestsTitle')}
-              options={REQUEST_SEGMENTS.map((value) => ({ value, label: t(`myClasses.segments.${value}`) }))}
+              label={t('myRequests.requestsTitle')}
+              options={REQUEST_SEGMENTS.map((value) => ({ value, label: t(`myRequests.segments.${value}`) }))}
               value={segment}
               onChange={(chosen) => navigation.setParams({ segment: chosen })}
             />
@@ -62,10 +62,10 @@ export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) 
         empty={
           <EmptyView
             icon="requests"
-            title={t(`myClasses.noRequests.${segment}`)}
-            message={t('myClasses.noRequestsHint')}
+            title={t(`myRequests.noRequests.${segment}`)}
+            message={t('myRequests.noRequestsHint')}
           >
-            <Button label={t('myClasses.post')} onPress={() => navigation.navigate('Post')} />
+            <Button label={t('myRequests.post')} onPress={() => navigation.navigate('Post')} />
           </EmptyView>
         }
       />

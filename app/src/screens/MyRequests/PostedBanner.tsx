@@ -22,15 +22,15 @@ export function PostedBanner({ postedId, alertedCount, onDismiss }: Props) {
 
   const alertedText =
     alertedCount === undefined
-      ? t('myClasses.posted.listed')
+      ? t('myRequests.posted.listed')
       : alertedCount === 0
-        ? t('myClasses.posted.nobody')
-        : t('myClasses.posted.notified', { count: alertedCount });
+        ? t('myRequests.posted.nobody')
+        : t('myRequests.posted.notified', { count: alertedCount });
   return (
     <Banner
       tone="accent"
-      title={t('myClasses.posted.title')}
-      message={`${alertedText} ${t('myClasses.posted.notCovered')}`}
+      title={t('myRequests.posted.title')}
+      message={`${alertedText} ${t('myRequests.posted.notCovered')}`}
       onDismiss={onDismiss}
     />
   );

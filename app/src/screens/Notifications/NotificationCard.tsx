@@ -40,7 +40,7 @@ export function NotificationCard({ item: notification }: { item: Notification })
           <Text variant="small" ink="muted">
             {receivedText(notification.createdAt, locale)}
           </Text>
-          {notification.readAt === null && <Pill label={t('inbox.unread')} />}
+          {notification.readAt === null && <Pill label={t('notifications.unread')} />}
         </View>
       </View>
     </Card>

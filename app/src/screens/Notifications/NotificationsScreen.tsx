@@ -16,11 +16,13 @@ export function NotificationsScreen() {
   const { profile, unreadCount } = useMe();
   const query = useInfiniteQuery({ ...notificationsQuery, enabled: profile !== null });
   const reading = useMutation({ mutationFn: markEveryNotificationRead });
-  const empty = <EmptyView icon="bell" title={t('inbox.empty')} message={t('inbox.emptyHint')} />;
-  if (!profile) return <Screen title={t('inbox.title')}>{empty}</Screen>;
+  const empty = (
+    <EmptyView icon="bell" title={t('notifications.empty')} message={t('notifications.emptyHint')} />
+  );
+  if (!profile) return <Screen title={t('notifications.title')}>{empty}</Screen>;
 
   return (
-    <Screen title={t('inbox.title')}>
+    <Screen title={t('notifications.title')}>
       <PagedList
         query={query}
         Row={NotificationCard}
@@ -31,7 +33,7 @@ export function NotificationsScreen() {
             {unreadCount > 0 && (
               <Button
                 icon="check"
-                label={t('inbox.readAll')}
+                label={t('notifications.readAll')}
                 busy={reading.isPending}
                 onPress={() => reading.mutate(unreadCount)}
               />
