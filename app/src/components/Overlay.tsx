@@ -3,6 +3,7 @@ import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } fr
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PHONE_WIDTH, space, themedStyles } from '@/theme';
+import { DoubleTapShield, singleTap } from './DoubleTapShield';
 
 interface Props {
   visible: boolean;
@@ -31,11 +32,12 @@ export function Overlay({ visible, title, onDismiss, style, children }: Props) {
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={onDismiss}
+          onPress={singleTap(onDismiss)}
           style={StyleSheet.absoluteFill}
         />
         <View style={[styles.column, { marginTop: top + space.xl }, style]}>{children}</View>
       </KeyboardAvoidingView>
+      <DoubleTapShield />
     </Modal>
   );
 }

@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/api/queryClient';
 import { PHONE_WIDTH, themedStyles, usePalette } from '@/theme';
 import { paperThemeOf } from '@/theme/libraryThemes';
+import { DoubleTapShield } from './DoubleTapShield';
 
 /** What every screen expects around it, in a column of a phone's width. */
 export function Providers({ children }: { children: ReactNode }) {
@@ -25,6 +26,7 @@ export function Providers({ children }: { children: ReactNode }) {
               <View role="main" style={styles.column}>
                 {children}
               </View>
+              <DoubleTapShield />
             </ThemeProvider>
           </QueryClientProvider>
         </KeyboardProvider>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { singleTap } from './DoubleTapShield';
 
 interface Props extends Pick<
   PressableProps,
@@ -14,8 +15,15 @@ interface Props extends Pick<
 
 /** Anything that can be tapped: a button unless told otherwise, with the platform's pressed state. */
 export function Touchable({ role = 'button', onPress, children, ...props }: Props) {
+  // These stay where they are, and a second tap is how the first is undone.
+  const toggles = role === 'checkbox' || role === 'switch';
   return (
-    <TouchableRipple {...props} role={role} borderless onPress={() => onPress()}>
+    <TouchableRipple
+      {...props}
+      role={role}
+      borderless
+      onPress={toggles ? () => onPress() : singleTap(onPress)}
+    >
       <>{children}</>
     </TouchableRipple>
   );
