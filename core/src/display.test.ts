@@ -24,6 +24,17 @@ describe('display', () => {
     expect(hoursText(request, 'en')).toBe('00:30–01:15');
   });
 
+  it.each([
+    ['2027-06-01', 'fr', 'short', 'mar. 1er juin'],
+    ['2027-06-01', 'fr', 'long', 'mardi 1er juin'],
+    ['2031-06-01', 'fr', 'withYear', '1er juin 2031'],
+    ['2027-06-11', 'fr', 'long', 'vendredi 11 juin'],
+    ['2031-05-31', 'fr', 'withYear', '31 mai 2031'],
+    ['2027-06-01', 'en', 'withYear', '1 June 2027'],
+  ] as const)('writes %s in %s, %s, as "%s"', (day, locale, length, text) => {
+    expect(dayText(day, locale, length)).toBe(text);
+  });
+
   it('shows a calendar day unshifted', () => {
     expect(dayText('2027-06-30', 'en', 'withYear')).toBe('30 June 2027');
   });

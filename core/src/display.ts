@@ -48,8 +48,11 @@ export const clockText = (instant: Instant, timeZone: string, locale: Locale) =>
 export const hoursText = (span: TimeSpan & { timeZone: string }, locale: Locale) =>
   `${clockText(span.startsAt, span.timeZone, locale)}–${clockText(endOf(span), span.timeZone, locale)}`;
 
-export const dateText = (instant: Instant, timeZone: string, locale: Locale, length: DateLength) =>
-  DATE_STYLES[length](locale, timeZone).format(new Date(instant));
+export function dateText(instant: Instant, timeZone: string, locale: Locale, length: DateLength) {
+  const text = DATE_STYLES[length](locale, timeZone).format(new Date(instant));
+  // French writes the first of a month as an ordinal, which `Intl` does not.
+  return locale === 'fr' ? text.replace(/\b1(?=\s)/, '1er') : text;
+}
 
 /** A calendar day belongs to no zone, so it reads the same on every phone. */
 export const dayText = (day: string, locale: Locale, length: DateLength) =>
