@@ -1,7 +1,9 @@
+import { useRef } from 'react';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { space } from '@/theme';
 import { Screen, useBottomClearance, type ScreenProps } from './Screen';
+import { ScrollTargets } from './ScrollTargets';
 
 /** Kept between the caret and the keyboard: the pinned action, and an error or the first suggestions. */
 const ROOM_UNDER_CARET = 180;
@@ -12,16 +14,18 @@ export function ScrollScreen({
   ...frame
 }: ScreenProps & Pick<ScrollViewProps, 'refreshControl'>) {
   const clearance = useBottomClearance();
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   return (
     <Screen {...frame}>
       <KeyboardAwareScrollView
+        ref={scrollView}
         tabIndex={0}
         bottomOffset={ROOM_UNDER_CARET}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom: frame.footer ? space.lg : clearance }]}
       >
-        {children}
+        <ScrollTargets scrollView={scrollView}>{children}</ScrollTargets>
       </KeyboardAwareScrollView>
     </Screen>
   );

@@ -1,8 +1,8 @@
 import type { Place } from '@releve/core';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { space, TOUCH_TARGET } from '@/theme';
 import { Icon } from '../Icon';
 import { RowGroup } from '../Rows';
@@ -22,6 +22,7 @@ export function AddressField<Values extends FieldValues, Parsed>({
 }: FieldProps<Values, FieldPathByValue<Values, TypedAddress>, Parsed> & { label: string; hint?: string }) {
   const { t } = useTranslation();
   const { ref, value, onChange, onBlur, error: fieldError } = useField({ control, name });
+  const textInput = useRef<TextInput>(null);
   const { text, place }: TypedAddress = value;
   // An address that the form came with needs no looking up.
   const [hasTyped, setHasTyped] = useState(false);
@@ -57,9 +58,9 @@ export function AddressField<Values extends FieldValues, Parsed>({
 
   return (
     <>
-      <InputFrame label={label} hint={placement()} error={error}>
+      <InputFrame ref={ref} textInput={textInput} label={label} hint={placement()} error={error}>
         <TextBox
-          ref={ref}
+          ref={textInput}
           label={label}
           value={text}
           onChangeText={type}

@@ -3,9 +3,9 @@ import { InputFrame, type InputProps } from './InputFrame';
 import { PickerBox } from './PickerBox';
 
 /** A calendar day, or an empty text until one is chosen. */
-export function DayInput({ hint, error, ...box }: InputProps<Day> & { min?: Day; max?: Day }) {
+export function DayInput({ ref, hint, error, ...box }: InputProps<Day> & { min?: Day; max?: Day }) {
   return (
-    <InputFrame label={box.label} hint={hint} error={error}>
+    <InputFrame ref={ref} label={box.label} hint={hint} error={error}>
       <PickerBox {...box} mode="date" invalid={error !== undefined} />
     </InputFrame>
   );

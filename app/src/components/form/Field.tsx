@@ -8,6 +8,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { FieldRef } from './InputFrame';
 
 export interface FieldProps<Values extends FieldValues, Name extends FieldPath<Values>, Parsed> {
   control: Control<Values, unknown, Parsed>;
@@ -24,6 +25,7 @@ export function useField<Values extends FieldValues, Name extends FieldPath<Valu
 }
 
 interface Binding<Value> {
+  ref: FieldRef;
   value: Value;
   onChange: (value: Value) => void;
   error: string | undefined;
@@ -36,11 +38,11 @@ export function Field<Values extends FieldValues, Name extends FieldPath<Values>
 }: FieldProps<Values, Name, Parsed> & {
   children: (input: Binding<FieldPathValue<Values, Name>>) => ReactNode;
 }) {
-  const { value, onChange, onBlur, error } = useField(props);
+  const { ref, value, onChange, onBlur, error } = useField(props);
   // A choice is complete as soon as it is made, so it is checked at once, like a text that has been left.
   const choose = (chosen: FieldPathValue<Values, Name>) => {
     onChange(chosen);
     onBlur();
   };
-  return children({ value, onChange: choose, error });
+  return children({ ref, value, onChange: choose, error });
 }

@@ -1,11 +1,16 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useImperativeHandle, useRef, type ReactNode, type Ref, type RefObject } from 'react';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { space } from '@/theme';
+import { useScrollTo } from '../ScrollTargets';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
 
+/** A form calls `focus` on its first field at fault. */
+export type FieldRef = Ref<{ focus: () => void }>;
+
 /** What every controlled input takes. `error` is already in the reader's language. */
 export interface InputProps<Value, Chosen = Value> {
+  ref?: FieldRef;
   label: string;
   value: Value;
   onChange: (value: Chosen) => void;
@@ -14,6 +19,9 @@ export interface InputProps<Value, Chosen = Value> {
 }
 
 interface Props {
+  ref?: FieldRef;
+  /** The box that takes the caret, if the input is typed in. */
+  textInput?: RefObject<TextInput | null>;
   label: string;
   /** At the right of the label. */
   aside?: string;
@@ -23,10 +31,19 @@ interface Props {
 }
 
 /** The label above an input, and its error or hint below. */
-export function InputFrame({ label, aside, hint, error, children }: Props) {
+export function InputFrame({ ref, textInput, label, aside, hint, error, children }: Props) {
   useAnnouncement(error && `${label}. ${error}`);
+  const frame = useRef<View>(null);
+  const scrollTo = useScrollTo();
+  useImperativeHandle(ref, () => ({
+    focus() {
+      if (textInput) textInput.current?.focus();
+      else Keyboard.dismiss();
+      scrollTo(frame.current);
+    },
+  }));
   return (
-    <View style={styles.frame}>
+    <View ref={frame} collapsable={false} style={styles.frame}>
       <View style={styles.labels}>
         <Text variant="label" ink="neutral" style={styles.label}>
           {label}

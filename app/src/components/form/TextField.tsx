@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import type { FieldPathByValue, FieldValues } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { useField, type FieldProps } from './Field';
 import { InputFrame } from './InputFrame';
 import { TextBox, type TextBoxProps } from './TextBox';
@@ -11,11 +13,12 @@ export function TextField<Values extends FieldValues, Parsed>({
 }: FieldProps<Values, FieldPathByValue<Values, string | null | undefined>, Parsed> &
   TextBoxProps & { hint?: string }) {
   const { ref, value, onChange, onBlur, error } = useField({ control, name });
+  const textInput = useRef<TextInput>(null);
   return (
-    <InputFrame label={box.label} hint={hint} error={error}>
+    <InputFrame ref={ref} textInput={textInput} label={box.label} hint={hint} error={error}>
       <TextBox
         {...box}
-        ref={ref}
+        ref={textInput}
         value={value ?? ''}
         onChangeText={onChange}
         onBlur={onBlur}

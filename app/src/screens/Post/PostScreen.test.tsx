@@ -76,10 +76,10 @@ it('clears a fault of the start when the date is put right', async () => {
   await fillIn();
   await pickDay(post.day, shiftDay(DAY, -3));
   await press(post.submit);
-  await sees(/at least 30 minutes from now/);
+  await sees('This date has already passed');
 
   await pickDay(post.day, DAY);
-  await waitFor(() => expect(screen.queryByText(/at least 30 minutes from now/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText('This date has already passed')).toBeNull());
   expect(posts()).toEqual([]);
 });
 

@@ -55,6 +55,11 @@ it.each([
   [{ durationMin: '1,5' }, { durationMin: 'duration_out_of_range' }],
   [{ notes: 'x'.repeat(501) }, { notes: 'too_long' }],
   [{ day: '2027-03-28', minute: 150 }, { minute: 'time_does_not_exist' }],
+  [{ day: '2027-02-28' }, { day: 'already_expired' }],
+  [
+    { day: '2027-02-28', minute: null },
+    { day: 'already_expired', minute: 'required' },
+  ],
   [{ day: '2027-06-15' }, { day: 'starts_too_late' }],
   [
     { day: '2027-03-01', minute: 12 * 60 + 10, payCents: '' },

@@ -83,6 +83,13 @@ function startOf({ day, minute, address: { place } }: PostForm) {
   return instantOfWallTime(day, minute, place.timeZone);
 }
 
+/** Why the class is too near or too far. A day that has passed is wrong whatever the time. */
+function leadFaultOf({ day, address }: PostForm, start: Date | null | undefined): FieldCode | null {
+  const now = new Date();
+  if (day !== '' && day < dayIn(now, address.place?.timeZone ?? 'system')) return 'already_expired';
+  return start ? startFault(start, now) : null;
+}
+
 /**
  * Turns the form into a request. A post that may already have reached the server is spared
  * the rules on how soon it starts, since sending it again is the way to find out.
@@ -95,9 +102,9 @@ export const postFormSchema = ({ mayBePosted }: { mayBePosted: boolean }) =>
     for (const { path, message } of fields.error?.issues ?? []) refuse(path, message);
 
     const start = startOf(form);
-    const fault: FieldCode | null | undefined =
-      start === null ? 'time_does_not_exist' : start && !mayBePosted ? startFault(start, new Date()) : null;
-    if (fault) refuse([fault === 'starts_too_late' ? 'day' : 'minute'], fault);
+    if (start === null) refuse(['minute'], 'time_does_not_exist');
+    const fault = mayBePosted ? null : leadFaultOf(form, start);
+    if (fault) refuse([fault === 'starts_too_soon' ? 'minute' : 'day'], fault);
 
     const { text, place } = form.address;
     const [discipline] = form.disciplines;
