@@ -10,7 +10,8 @@ interface Props {
   visible: boolean;
   title: string;
   message?: string;
-  confirm: { label: string; onPress: () => void; tone?: 'accent' | 'danger'; busy?: boolean };
+  /** Left out when there is nothing to decide. */
+  confirm?: { label: string; onPress: () => void; tone?: 'accent' | 'danger'; busy?: boolean };
   cancelLabel?: string;
   onDismiss: () => void;
   children?: ReactNode;
@@ -32,7 +33,7 @@ export function Dialog({ visible, title, message, confirm, cancelLabel, onDismis
         {message !== undefined && <Text ink="neutral">{message}</Text>}
         {children}
         <View style={styles.actions}>
-          <Button {...confirm} />
+          {confirm && <Button {...confirm} />}
           <Button kind="text" label={cancelLabel ?? t('common.cancel')} onPress={onDismiss} />
         </View>
       </ScrollView>

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, space, themedStyles } from '@/theme';
 import { IconAction } from './IconAction';
 import { Overlay } from './Overlay';
+import { ScrollTargets } from './ScrollTargets';
 import { Text } from './Text';
 
 interface Props {
@@ -20,6 +21,7 @@ export function Sheet({ visible, title, onDismiss, footer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const scrollView = useRef<ScrollView>(null);
   return (
     <Overlay visible={visible} title={title} onDismiss={onDismiss} style={styles.lowered}>
       <View style={[styles.panel, { paddingBottom: bottom }]}>
@@ -29,8 +31,12 @@ export function Sheet({ visible, title, onDismiss, footer, children }: Props) {
           </Text>
           <IconAction icon="close" ink="muted" label={t('common.close')} onPress={onDismiss} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
+        <ScrollView
+          ref={scrollView}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <ScrollTargets scrollView={scrollView}>{children}</ScrollTargets>
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
