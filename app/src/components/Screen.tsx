@@ -5,10 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, themedStyles } from '@/theme';
+import { space, textStyles, themedStyles } from '@/theme';
 import { Bell } from './Bell';
 import { IconAction } from './IconAction';
 import { Text } from './Text';
+
+/** Of a header with a one-line title, below the status bar. */
+export const HEADER_HEIGHT = textStyles.heading.lineHeight + 2 * space.lg;
 
 export interface ScreenProps {
   title: string;

@@ -6,6 +6,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { IconAction } from '@/components/IconAction';
+import { HEADER_HEIGHT } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useAnnouncement } from '@/components/useAnnouncement';
@@ -22,7 +23,7 @@ export const BANNER_MS = 7 * SECOND_MS;
 
 onSignOut(() => void systemBanners.dismissAll());
 
-/** Listens for alerts, and shows the latest over the header when the phone's own banners cannot. */
+/** Listens for alerts, and shows the latest under the header when the phone's own banners cannot. */
 export function NotificationBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -51,7 +52,7 @@ export function NotificationBanner() {
       role="alert"
       testID="alert-banner"
       entering={FadeInUp}
-      style={[styles.banner, { top: top + space.xs }]}
+      style={[styles.banner, { top: top + HEADER_HEIGHT + space.sm }]}
     >
       <Touchable onPress={open} style={styles.target}>
         <Icon name="bell" size={24} ink="accent" weight="duotone" />
