@@ -91,6 +91,7 @@ export const sampleDetail = (overrides: Partial<RequestDetail> = {}): RequestDet
   requester: { firstName: 'Requester', photoUrl: null },
   coverBlock: null,
   myCover: false,
+  handedBack: false,
   substitute: null,
   contact: null,
   ...overrides,

@@ -69,6 +69,8 @@ export const requestDetailSchema = cardSchema.extend({
   coverBlock: z.enum(COVER_BLOCKS).nullable(),
   /** The caller is the substitute, or was when the class was cancelled. */
   myCover: z.boolean(),
+  /** The caller was the substitute, gave the class up, and has not claimed it again. */
+  handedBack: z.boolean(),
   substitute: z
     .object({
       firstName: z.string(),

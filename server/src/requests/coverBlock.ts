@@ -10,7 +10,8 @@ const EXPLANATIONS: Record<CoverBlock, string> = {
   already_covered: 'Someone else covers this class.',
   request_closed: 'This class is cancelled or has started.',
   not_verified: 'Your profile is not verified.',
-  not_certified: 'You hold no certification for this discipline on that day.',
+  not_certified:
+    'Your certification for this discipline is awaiting review, missing, or not valid on that day.',
   unavailable: 'You are marked as unavailable.',
   overlap: 'You have another class at that time.',
 };

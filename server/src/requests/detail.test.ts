@@ -58,6 +58,19 @@ it.each(['cancel', 'withdraw'])('takes the contacts back after "%s"', async (act
   expect([(await seenBy(requester)).contact, (await seenBy(substitute)).contact]).toEqual([null, null]);
 });
 
+it('remembers who handed a class back, until they claim it again', async () => {
+  const whoHandedBack = () =>
+    Promise.all([requester, substitute, stranger].map(async (person) => (await seenBy(person)).handedBack));
+  await act(substitute, 'claim');
+  await act(substitute, 'withdraw');
+  expect(await whoHandedBack()).toEqual([false, true, false]);
+  await act(stranger, 'claim');
+  expect(await whoHandedBack()).toEqual([false, true, false]);
+  await act(stranger, 'withdraw');
+  await act(substitute, 'claim');
+  expect(await whoHandedBack()).toEqual([false, false, true]);
+});
+
 it('calls an uncovered class expired from its start, before any sweep', async () => {
   app.clock.set(request.startsAt);
   expect(await seenBy(stranger)).toMatchObject({ status: 'expired', coverBlock: 'request_closed' });

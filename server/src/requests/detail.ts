@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import { commonCardOf } from '../views/requestSummary';
 import { readCoverBlock } from './coverBlock';
 import { partiesById, type Party } from './partiesRepository';
-import { readRequest } from './repository';
+import { readRequest, withdrawalVersion } from './repository';
 
 type Parties = ReadonlyMap<string | null, Party>;
 
@@ -49,9 +49,12 @@ async function describe(
   request: RequestRow,
   { caller, parties, now }: { caller: CallerProfile; parties: Parties; now: Date },
 ): Promise<RequestDetail> {
+  const people = peopleOf(request, caller, parties);
+  const isParty = people.mine || people.myCover;
   return {
     ...commonCardOf(request),
-    ...peopleOf(request, caller, parties),
+    ...people,
+    handedBack: !isParty && (await withdrawalVersion(db, request.id, caller.id)) !== undefined,
     distanceM: metresBetween(caller.base, request),
     status: request.status === 'open' && hasStarted(request, now) ? 'expired' : request.status,
     venueAddress: request.venueAddress,

@@ -1,4 +1,4 @@
-import { LIMITS, type Commitment, type CoverPeriod, type RequestSegment } from '@releve/core';
+import { LIMITS, MINUTE_MS, type Commitment, type CoverPeriod, type RequestSegment } from '@releve/core';
 import { and, asc, desc, eq, gt, lt, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { DbClient } from '../database/database';
@@ -26,6 +26,10 @@ const isOpen = eq(requests.status, 'open');
 const isCovered = eq(requests.status, 'covered');
 const isAhead = (now: Date) => gt(requests.startsAt, now);
 const isBehind = (now: Date) => lte(requests.startsAt, now);
+// In these two, the condition on the start only bounds the index scan.
+const isOver = (now: Date) => and(lte(requests.endsAt, now), isBehind(now));
+const isNotOver = (now: Date) =>
+  and(gt(requests.endsAt, now), isAhead(new Date(now.getTime() - LIMITS.durationMin.max * MINUTE_MS)));
 
 const { requesterId, substituteId } = requests;
 
@@ -42,9 +46,9 @@ const LISTS: Record<ListName, List> = {
     holds: () => eq(requests.status, 'cancelled'),
     first: 'latest',
   },
-  // A cancelled cover stays until its start, so that nobody turns up for it.
-  'upcoming covers': { owner: substituteId, holds: isAhead, first: 'soonest' },
-  'past covers': { owner: substituteId, holds: (now) => and(isCovered, isBehind(now)), first: 'latest' },
+  // A cancelled cover stays too, so that nobody turns up for it.
+  'upcoming covers': { owner: substituteId, holds: isNotOver, first: 'soonest' },
+  'past covers': { owner: substituteId, holds: (now) => and(isCovered, isOver(now)), first: 'latest' },
 };
 
 export function sliceOfList(db: DbClient, name: ListName, { profileId, now, after, count }: Slice) {

@@ -50,11 +50,20 @@ describe('with a class in every state', () => {
   });
 
   it.each([
-    ['upcoming', ['covered', 'called off']],
-    ['past', ['under way', 'taught']],
+    ['upcoming', ['under way', 'covered', 'called off']],
+    ['past', ['taught']],
   ])('lists my %s covers, and only mine', async (when, names) => {
     expect(await namesIn(substitute, `/me/covers?when=${when}`)).toEqual(names);
     expect(await namesIn(requester, `/me/covers?when=${when}`)).toEqual([]);
+  });
+
+  it('moves a cover to the past at the minute it ends', async () => {
+    const other = await app.verified();
+    await insertRequests(app.database.db, [
+      { ...row('ending', -1, 'covered'), substituteId: other.profileId },
+    ]);
+    expect(await namesIn(other, '/me/covers?when=upcoming')).toEqual([]);
+    expect(await namesIn(other, '/me/covers?when=past')).toEqual(['ending']);
   });
 
   it('gives as commitments what is neither over, cancelled nor expired', async () => {
