@@ -2,6 +2,9 @@ import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { DbClient } from './database';
 
+// `db._.session` is internal to Drizzle, whose version is therefore pinned. Its public API cannot prepare
+// hand-written SQL or reuse a query across transactions, which halves Browse's speed and takes a third off claims'.
+
 const dialect = new PgDialect({ casing: 'snake_case' });
 
 /**
