@@ -1,13 +1,17 @@
 import { once } from 'node:events';
 import { readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { Socket } from 'node:net';
 import { join } from 'node:path';
 import { text as readText } from 'node:stream/consumers';
+import { setTimeout as pause } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@releve/core';
+import { gt } from 'drizzle-orm';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { useTestApp } from '../../test/app';
 import { freePort } from '../../test/cluster';
 import { scratchFolder } from '../../test/processes';
+import { queuedMails } from '../database/tables/mail';
 import { outboxMailer } from '../mailers/outbox';
 import { smtpMailer } from '../mailers/smtpMailer';
 import { sendNextMail, startMailDelivery } from './delivery';
@@ -25,6 +29,11 @@ const mail = (subject: string, values: Partial<OutgoingMail> = {}): OutgoingMail
 const queue = (...mails: OutgoingMail[]) =>
   app.database.transaction((tx) => queueMail(tx, mails, app.clock.now()));
 const subjectsSent = async () => (await app.takeMails()).map(({ subject }) => subject);
+
+function stopIntervals() {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+}
 
 describe('the queue', () => {
   test('sends codes first and alerts last, each once', async () => {
@@ -45,6 +54,7 @@ describe('the queue', () => {
   });
 
   test('takes over a mail whose sender never came back', async () => {
+    stopIntervals();
     await queue(mail('stuck'));
     await new Promise<void>((resolve) => {
       void sendNextMail({ ...app.services, mailer: { send: () => new Promise(() => resolve()) } });
@@ -55,8 +65,7 @@ describe('the queue', () => {
   });
 
   test('is emptied on commit, without waiting for a timer, and two deliverers never send the same mail', async () => {
-    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
-    onTestFinished(() => void vi.useRealTimers());
+    stopIntervals();
     const subjects = Array.from({ length: 60 }, (_, index) => `Mail ${index}`);
     const sent: string[] = [];
     const services = { ...app.services, mailer: { send: async ({ subject }) => void sent.push(subject) } };
@@ -70,7 +79,7 @@ describe('the queue', () => {
 });
 
 describe('through an SMTP server', () => {
-  async function smtpServer(port: number, refusal?: string) {
+  async function smtpServer(port: number, refusal?: string, accept = async () => {}) {
     const received: { to: string[]; message: string }[] = [];
     const server = new SMTPServer({
       disabledCommands: ['STARTTLS'],
@@ -88,7 +97,7 @@ describe('through an SMTP server', () => {
         ),
       async onData(stream, { envelope }, done) {
         received.push({ to: envelope.rcptTo.map(({ address }) => address), message: await readText(stream) });
-        done();
+        accept().then(() => done(), done);
       },
     });
     await once(server.listen(port, '127.0.0.1'), 'listening');
@@ -124,6 +133,47 @@ describe('through an SMTP server', () => {
     const received = await smtpServer(port);
     await sendThrough(port);
     expect(received).toHaveLength(1);
+  });
+
+  test('waits ten minutes for a message to be accepted, and no other sender takes it meanwhile', async () => {
+    stopIntervals();
+    const setTimeout = vi.spyOn(Socket.prototype, 'setTimeout');
+    onTestFinished(() => setTimeout.mockRestore());
+    const port = await freePort();
+    let accept = () => {};
+    const received = await smtpServer(port, undefined, () => new Promise((resolve) => (accept = resolve)));
+    await queue(mail('slow'));
+    const sending = sendThrough(port);
+    await vi.waitUntil(() => received.length > 0, 30 * SECOND_MS);
+    const sockets = setTimeout.mock.contexts as Socket[];
+    expect(sockets.find(({ remotePort }) => remotePort === port)?.timeout).toBe(10 * MINUTE_MS);
+
+    for (let minute = 0; minute < 10; minute++) {
+      app.clock.advance(MINUTE_MS);
+      vi.advanceTimersToNextTimer();
+      const renewed = gt(queuedMails.dueAt, new Date(app.clock.now().getTime() + MINUTE_MS));
+      while ((await app.database.db.$count(queuedMails, renewed)) === 0) await pause(5);
+      expect(await subjectsSent()).toEqual([]);
+    }
+    accept();
+    await sending;
+    expect([received.length, await app.database.db.$count(queuedMails)]).toEqual([1, 0]);
+  });
+
+  const refuseMessage = () => Promise.reject(Object.assign(new Error('Rejected'), { responseCode: 554 }));
+
+  test.each([
+    ['gives up on a recipient refused with a bare 550', '550 No', undefined, 5],
+    ['gives up on a message refused with a bare 554', undefined, refuseMessage, 5],
+    ['keeps mail while the server refuses to relay', '550 Relay not permitted', undefined, 7],
+    ['keeps mail while the server refuses the sender', '553 5.7.1 Not yours', undefined, 7],
+  ])('%s', async (_, refusal, accept, expectedTries) => {
+    const port = await freePort();
+    await smtpServer(port, refusal, accept);
+    await queue(mail('refused'));
+    let tries = 0;
+    for (; tries < 7 && (await sendThrough(port)); tries++) app.clock.advance(10 * MINUTE_MS);
+    expect(tries).toBe(expectedTries);
   });
 
   test.each([

@@ -8,5 +8,13 @@ export interface Mailer {
   send: (mail: Mail) => Promise<void>;
 }
 
-/** The mail server will never take this mail, so trying again is useless. */
-export class Undeliverable extends Error {}
+/** The mail server refuses this mail in particular, as opposed to being down or refusing all of ours. */
+export class MailRefused extends Error {
+  /** How many tries the mail is worth in all. */
+  readonly maxAttempts: number;
+
+  constructor(maxAttempts: number, options: ErrorOptions) {
+    super('The mail was refused.', options);
+    this.maxAttempts = maxAttempts;
+  }
+}

@@ -11,7 +11,7 @@ const outboxIn = (dataDir: string) => join(dataDir, 'outbox');
 /** Names the recipient in the file's name, so that erasing their mail reads no file. */
 const endingFor = (address: string) => `-${digestOf(address)}.json`;
 
-/** In one go, so that a mail taken from the queue is there before its reader's account can be deleted. */
+/** Synchronous, so that deleting the recipient's account cannot run in between and miss the file. */
 function fileMail(dataDir: string, mail: Mail) {
   const name = `${new Date().toISOString().replaceAll(':', '-')}-${randomUUID()}${endingFor(mail.to)}`;
   // Written elsewhere first, so that whoever watches the outbox never reads half a file.

@@ -1,29 +1,43 @@
-import { SECOND_MS } from '@releve/core';
+import { MINUTE_MS, SECOND_MS } from '@releve/core';
 import { createTransport } from 'nodemailer';
 import { z } from 'zod';
-import { Undeliverable, type Mailer } from './mailer';
+import { MailRefused, type Mailer } from './mailer';
 
-// Only a bad destination (5.1.1 to 5.1.3, 5.1.10) is final. Servers also answer 550 here to a sender or a relay that
-// they refuse, which is the operator's to fix while the mail waits.
-const unknownRecipientSchema = z.object({
-  command: z.literal('RCPT TO'),
-  response: z.string().regex(/^5\d\d[ -]5\.1\.(?:[1-3]|10)\b/),
+const permanentRefusalSchema = z.object({
+  command: z.enum(['RCPT TO', 'DATA']),
+  response: z.string().startsWith('5'),
 });
+const UNKNOWN_RECIPIENT = /^5\d\d[ -]5\.1\.(?:[1-3]|10)\b/;
+/** Servers often wait for the recipient before they refuse the sender, or refuse to relay. */
+const SENDER_NOT_ALLOWED = /^530|^5\d\d[ -]5\.(?:7\.\d+|1\.[78])\b|\srelay(?:ing)?(?:\s|$)/i;
+/** A refusal with no clear reason may come from a passing fault of the server. */
+const UNEXPLAINED_ATTEMPTS = 5;
+
+/** Null for an outage or a wrong setting, which the operator can fix while the mail waits. */
+function refusalIn(cause: unknown) {
+  const { data } = permanentRefusalSchema.safeParse(cause);
+  if (!data) return null;
+  if (data.command === 'RCPT TO') {
+    if (UNKNOWN_RECIPIENT.test(data.response)) return new MailRefused(1, { cause });
+    if (SENDER_NOT_ALLOWED.test(data.response)) return null;
+  }
+  return new MailRefused(UNEXPLAINED_ATTEMPTS, { cause });
+}
 
 export function smtpMailer({ url, from }: { url: string; from: string }): Mailer {
   const transport = createTransport({
     url,
     connectionTimeout: 10 * SECOND_MS,
     greetingTimeout: 10 * SECOND_MS,
-    socketTimeout: 20 * SECOND_MS,
+    // RFC 5321 gives a server this long to accept a message. Hanging up sooner would send it twice.
+    socketTimeout: 10 * MINUTE_MS,
   });
   return {
     async send(mail) {
       try {
         await transport.sendMail({ ...mail, from, headers: { 'Auto-Submitted': 'auto-generated' } });
       } catch (cause) {
-        if (!unknownRecipientSchema.safeParse(cause).success) throw cause;
-        throw new Undeliverable('The recipient was refused.', { cause });
+        throw refusalIn(cause) ?? cause;
       }
     },
   };
