@@ -15,7 +15,7 @@ interface Job {
 
 /** Every process runs every job, so each must claim its rows in the statement that selects them. */
 export const JOBS: Job[] = [
-  { name: 'still-open notices', everyMs: MINUTE_MS / 2, run: remindOfOpenRequests },
+  { name: 'still-open reminders', everyMs: MINUTE_MS / 2, run: remindOfOpenRequests },
   { name: 'expired requests', everyMs: MINUTE_MS, run: expireStartedRequests },
   { name: 'certification reminders', everyMs: HOUR_MS, run: remindOfExpiries },
   { name: 'old alert counts', everyMs: HOUR_MS, run: forgetOldCounts },

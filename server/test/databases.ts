@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { sql } from 'drizzle-orm';
 import { inject } from 'vitest';
 import { rowsOf, type Database } from '../src/database/database';
-import { databaseOn, startPglite } from '../src/database/embedded';
+import { databaseOn } from '../src/database/embedded';
+import { startPglite } from '../src/database/pglite';
 import { openPostgres } from '../src/database/postgres';
 import { createDatabase } from './cluster';
 
@@ -13,6 +14,12 @@ declare module 'vitest' {
 }
 
 export const engine = inject('engine');
+
+/** The URL of a new database with no tables, for the tests that run on PostgreSQL only. */
+export function emptyPostgres() {
+  if (engine.name !== 'postgres') throw new Error('This test needs PostgreSQL.');
+  return createDatabase(engine.url);
+}
 
 /** A migrated, empty database on the engine under test. On PostgreSQL, `databaseUrl` leads to it. */
 export async function freshDatabase(): Promise<{ database: Database; databaseUrl: string }> {

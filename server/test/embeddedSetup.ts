@@ -1,7 +1,8 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { TestProject } from 'vitest/node';
-import { databaseOn, startPglite } from '../src/database/embedded';
+import { databaseOn } from '../src/database/embedded';
+import { startPglite } from '../src/database/pglite';
 import { scratchFolder } from './processes';
 
 /** Migrates one PGlite and saves its files, which load much faster than a new one is made. */

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import type { Routes } from '../http/routes';
-import { pingDatabase } from './healthRepository';
 
 export const healthRoutes: Routes = (api, { services }, done) => {
   api.get(
@@ -8,12 +7,12 @@ export const healthRoutes: Routes = (api, { services }, done) => {
     {
       config: { access: 'anyone' },
       schema: {
-        summary: 'Check that the database answers',
+        summary: 'Check that the database answers and has room',
         response: { 200: z.object({ ok: z.boolean() }) },
       },
     },
     async () => {
-      await pingDatabase(services.database.db);
+      await services.database.check();
       return { ok: true };
     },
   );

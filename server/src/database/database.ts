@@ -8,7 +8,7 @@ export interface ChannelListener {
   onMessage: (payload: string) => void;
   /** Listening has begun or resumed: every later commit will be heard. */
   onListening: () => void;
-  /** The connection is lost, and messages with it until `onListening`. */
+  /** The connection is lost. Messages are missed until the next `onListening`. */
   onLost: () => void;
 }
 
@@ -19,6 +19,8 @@ export interface Database {
   transaction: <Result>(work: (tx: DbClient) => Promise<Result>) => Promise<Result>;
   /** Listens, and reconnects unaided, until the database is closed. */
   listen: (channel: string, listener: ChannelListener) => Promise<void>;
+  /** Rejects while the database does not answer, or has no room for writes. */
+  check: () => Promise<void>;
   /** The upkeep that the engine does not do by itself. */
   maintain: () => Promise<void>;
   close: () => Promise<void>;

@@ -3,10 +3,13 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { startTestApp } from '../../test/app';
 import { signUpAndPost } from '../../test/firstUser';
+import { sampleRequest } from '../../test/people';
 import { scratchFolder, spawnCommand, spawnServer } from '../../test/processes';
 import { rowsOf } from './database';
 import { openEmbedded } from './embedded';
+import { ensureDatabase } from './embeddedFolder';
 
 const DATA_DIR = scratchFolder();
 afterAll(() => fs.rmSync(DATA_DIR, { recursive: true }));
@@ -23,13 +26,69 @@ async function served() {
   return server;
 }
 
-test('a first start that was cut short is begun again, in a folder closed to others', async () => {
+test('a first start killed on an empty volume is begun again, in a folder closed to others', async () => {
+  const volume = join(DATA_DIR, 'database');
+  fs.mkdirSync(join(volume, 'lost+found'), { recursive: true });
+  const { ino } = fs.statSync(volume);
+  const killed = spawnCommand(['serve'], { DATA_DIR });
+  onTestFinished(async () => void (await killed.stop('SIGKILL')));
+  const hasBegun = () => ['draft/base', 'base'].some((path) => fs.existsSync(join(volume, path)));
+  await vi.waitUntil(hasBegun, { timeout: 90_000, interval: 2 });
+  await killed.stop('SIGKILL');
+
   fs.chmodSync(DATA_DIR, 0o755);
-  fs.mkdirSync(join(DATA_DIR, 'database.new'));
-  fs.writeFileSync(join(DATA_DIR, 'database.new', 'PG_VERSION'), '');
   await opened();
-  expect(fs.readdirSync(DATA_DIR).sort()).toEqual(['database', 'lock']);
-  expect(fs.statSync(DATA_DIR).mode & 0o777).toBe(0o700);
+  expect(fs.readdirSync(volume).filter((name) => /draft|lost/.test(name))).toEqual(['lost+found']);
+  expect([fs.statSync(volume).ino, fs.statSync(DATA_DIR).mode & 0o777]).toEqual([ino, 0o700]);
+}, 180_000);
+
+test.each([
+  ['files half moved out of a draft are replaced', ['base', 'draft/PG_VERSION'], 'new'],
+  ['a backup restored beside a draft is kept', ['base', 'PG_VERSION', 'draft/base'], 'old'],
+])('%s', async (_, present, content) => {
+  const folder = scratchFolder();
+  onTestFinished(() => fs.rmSync(folder, { recursive: true }));
+  fs.mkdirSync(join(folder, 'draft'));
+  for (const path of present) fs.writeFileSync(join(folder, path), 'old');
+  await ensureDatabase(folder, async (draft) => {
+    fs.mkdirSync(draft);
+    for (const name of ['PG_VERSION', 'base']) fs.writeFileSync(join(draft, name), 'new');
+  });
+  expect(fs.readdirSync(folder).map((name) => fs.readFileSync(join(folder, name), 'utf8'))).toEqual([
+    content,
+    content,
+  ]);
+});
+
+test('on a full disk, writes and /health get 503 and reads go on, until space is freed', async () => {
+  const app = await startTestApp({ database: await openEmbedded(DATA_DIR), databaseUrl: '' });
+  onTestFinished(async () => {
+    await app.reset();
+    await app.close();
+  });
+  const person = await app.verified();
+  const outcomes = async () =>
+    [
+      await person.post('/requests', sampleRequest(app.clock.now())),
+      await app.nobody.get('/health'),
+      await person.get('/requests'),
+      await person.get('/me'),
+    ].map(({ status }) => status);
+
+  const full = { ...fs.statfsSync(DATA_DIR), bavail: 0 };
+  const statfs = vi.spyOn(fs, 'statfsSync').mockReturnValue(full);
+  onTestFinished(() => statfs.mockRestore());
+  expect(await outcomes()).toEqual([503, 503, 200, 200]);
+  statfs.mockRestore();
+  expect(await outcomes()).toEqual([201, 200, 200, 200]);
+});
+
+test('a start on a full disk says so, and does not advise a restore', async () => {
+  const entry = fileURLToPath(new URL('../../test/fullDisk.ts', import.meta.url));
+  const command = spawnCommand(['serve'], { DATA_DIR }, entry);
+  onTestFinished(async () => void (await command.stop('SIGKILL')));
+  expect([await command.exited, command.output()]).toEqual([1, expect.stringContaining('disk full')]);
+  expect(command.output()).not.toContain('backup');
 });
 
 test('each commit is flushed to the disk, and a read is not', async () => {

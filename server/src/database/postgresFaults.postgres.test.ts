@@ -6,7 +6,8 @@ import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { startTestApp } from '../../test/app';
 import { clientOf, outcomeOf } from '../../test/client';
 import { freePort, queryOnce, startCluster, type Cluster } from '../../test/cluster';
-import { spawnServer } from '../../test/processes';
+import { sampleRequest } from '../../test/people';
+import { spawnCommand, spawnServer } from '../../test/processes';
 import { times } from '../../test/signIn';
 import { MIGRATIONS_FOLDER } from '../packaged';
 import { isOutage, rootCauseOf } from './failures';
@@ -126,6 +127,32 @@ test.each([
   );
   expect(outcomeOf(await app.nobody.get('/health'))).toBe('503 database_unavailable');
   expect(outcomeOf(await app.nobody.get('/health'))).toBe('503 database_unavailable');
+});
+
+test('on a full disk, writes and /health get 503 and a start says so, until space is freed', async () => {
+  const databaseUrl = await cluster.createDatabase();
+  const app = await startTestApp({ database: await openPostgres(databaseUrl), databaseUrl });
+  onTestFinished(app.close);
+  const person = await app.verified();
+  const post = async () => (await person.post('/requests', sampleRequest(app.clock.now()))).status;
+  const get = async (path: string) => (await person.get(path)).status;
+
+  // Filling a real disk takes privileges, so triggers raise the error that PostgreSQL would.
+  const raise = "language plpgsql as 'begin raise disk_full; end'";
+  await queryOnce(
+    databaseUrl,
+    `create function no_row() returns trigger ${raise};
+     create function no_table() returns event_trigger ${raise};
+     create trigger no_row before insert on requests execute function no_row();
+     create event trigger no_table on ddl_command_start when tag in ('CREATE TABLE AS') execute function no_table()`,
+  );
+  expect([await post(), await get('/me'), await get('/health')]).toEqual([503, 200, 503]);
+  const start = spawnCommand(['serve'], { DATABASE_URL: databaseUrl });
+  onTestFinished(async () => void (await start.stop('SIGKILL')));
+  expect([await start.exited, start.output()]).toEqual([1, expect.stringContaining('disk full')]);
+
+  await queryOnce(databaseUrl, 'drop function no_row, no_table cascade');
+  expect([await get('/health'), await post()]).toEqual([200, 201]);
 });
 
 test('a link that goes quiet is noticed: waiting queries fail, and listening resumes', async () => {

@@ -10,7 +10,8 @@ import { REVIEWER_EMAIL, SAMPLE_PDF } from '../../test/people';
 import { codesIn, visitorOf } from '../../test/signIn';
 import { MIGRATIONS_FOLDER } from '../packaged';
 import { rowsOf } from './database';
-import { databaseOn, startPglite } from './embedded';
+import { databaseOn } from './embedded';
+import { startPglite } from './pglite';
 import { openPostgres } from './postgres';
 
 const DUMP = readFileSync(new URL('../../test/releases/0.1.0.sql', import.meta.url), 'utf8');

@@ -1,6 +1,6 @@
 import { ERROR_STATUS, fieldCodeOf, type ErrorBody, type FieldCode } from '@releve/core';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify';
-import { isOutage, sqlStateOf } from '../database/failures';
+import { isOutage, isUnwritable, sqlStateOf } from '../database/failures';
 import { Refusal } from '../refusal';
 
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -25,6 +25,11 @@ function refusalFor(error: FastifyError): Refusal {
   if (isOutage(error)) {
     return new Refusal('database_unavailable', 'The database is not answering.', { retryAfterSeconds: 1 });
   }
+  if (isUnwritable(error)) {
+    return new Refusal('database_unavailable', 'The database takes no writes: disk full, or read-only.', {
+      retryAfterSeconds: 30,
+    });
+  }
   if (sqlStateOf(error) === FOREIGN_KEY_VIOLATION) {
     return new Refusal('not_found', 'What this refers to has just been deleted.');
   }
@@ -34,7 +39,7 @@ function refusalFor(error: FastifyError): Refusal {
 /** Answers any failure in the API's error shape. */
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { code, message, details } = refusalFor(error);
-  if (code === 'internal')
+  if (code === 'internal' || isUnwritable(error))
     request.log.error({ err: error, route: request.routeOptions.url }, 'A call failed');
   if (code === 'unauthenticated') reply.header('www-authenticate', 'Bearer');
   if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
