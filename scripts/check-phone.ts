@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { cp, mkdtemp, readFile, rm, stat, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { APP_PATH } from '@releve/core';
 import { glob } from 'tinyglobby';
 import { EXPO_ENV, ROOT, run } from './programs';
 
@@ -10,11 +11,13 @@ const APP = join(ROOT, 'app');
 const SETTINGS = {
   SERVER_URL: 'https://releve.example.org',
   APP_ID: 'org.example.check',
+  APPLE_TEAM_ID: 'SAMPLE1234',
+  BUILD_NUMBER: '42',
   GOOGLE_MAPS_IOS_KEY: 'sample-ios-key',
   GOOGLE_MAPS_ANDROID_KEY: 'sample-android-key',
 };
 const ANDROID_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'INTERNET', 'POST_NOTIFICATIONS', 'VIBRATE'];
-const IOS_REASONS = ['NSPhotoLibraryUsageDescription'];
+const IOS_REASONS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
 
 const expo = (cwd: string, args: string[], settings = {}, stdio: 'inherit' | 'ignore' = 'inherit') =>
   run('npx', ['expo', ...args], { cwd, stdio, env: { ...EXPO_ENV, CI: '1', ...SETTINGS, ...settings } });
@@ -75,11 +78,19 @@ async function checkAndroid(folder: string) {
   assert.ok(manifest.includes(SETTINGS.GOOGLE_MAPS_ANDROID_KEY), 'The Android map key is missing');
   assert.match(manifest, /android:scheme="releve"/);
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
+  assert.match(await textOf(folder, 'android/app/build.gradle'), /versionCode 42\b/);
+
+  const verifiedLinks = /<intent-filter android:autoVerify="true".*?<\/intent-filter>/s.exec(manifest)?.[0];
+  const site = 'android:scheme="https" android:host="releve.example.org"';
+  assert.deepEqual(verifiedLinks?.match(/<data [^>]*>/g), [
+    `<data ${site} android:path="${APP_PATH}"/>`,
+    `<data ${site} android:pathPrefix="${APP_PATH}/"/>`,
+  ]);
 }
 
 async function checkIos(folder: string) {
   const info = await textOf(folder, 'ios/*/Info.plist');
-  const reasonsIn = (text: string) => text.match(/NS\w+UsageDescription/g);
+  const reasonsIn = (text: string) => text.match(/NS\w+UsageDescription/g)?.sort();
   assert.deepEqual(reasonsIn(info), IOS_REASONS);
   for (const language of ['en', 'fr']) {
     assert.deepEqual(
@@ -91,7 +102,13 @@ async function checkIos(folder: string) {
   assert.ok(info.includes(SETTINGS.GOOGLE_MAPS_IOS_KEY), 'The iOS map key is missing');
   assert.match(info, /<string>releve<\/string>/);
   assert.match(info, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
-  assert.doesNotMatch(await textOf(folder, 'ios/*/*.entitlements'), /aps-environment/);
+  assert.match(info, /CFBundleVersion<\/key>\s*<string>42</);
+  assert.match(info, /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
+  assert.doesNotMatch(await textOf(folder, 'ios/*/AppDelegate.swift'), /UIWindow\(frame:/);
+
+  const entitlements = await textOf(folder, 'ios/*/*.entitlements');
+  assert.match(entitlements, /<string>applinks:releve\.example\.org</);
+  assert.doesNotMatch(entitlements, /aps-environment/);
 }
 
 const scratch = await mkdtemp(join(tmpdir(), 'releve-phone-'));
@@ -100,8 +117,8 @@ try {
   await prebuild(project);
   await checkAndroid(project);
   await checkIos(project);
-  await checkBundles(join(scratch, 'bundles'));
-  console.log('Both native projects and both bundles were built, and ask only for the permissions in use.');
+  console.log('Both native projects were generated, and ask only for the permissions in use.');
+  if (!process.argv.includes('--no-bundles')) await checkBundles(join(scratch, 'bundles'));
 } finally {
   await rm(scratch, { recursive: true, force: true });
 }
