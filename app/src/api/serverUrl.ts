@@ -5,7 +5,5 @@ const { serverUrl: configured } = z
   .object({ serverUrl: z.string().optional() })
   .parse(Constants.expoConfig?.extra ?? {});
 
-// Only a development build may lack the setting. The server then runs beside Metro, on its default port.
-const [metroHost = 'localhost'] = Constants.expoConfig?.hostUri?.split(':') ?? [];
-
-export const serverUrl = configured ?? `http://${metroHost}:3000`;
+// Only a development build may lack the setting. Its server runs on the computer that served its code.
+export const serverUrl = configured ?? `http://${new URL(import.meta.url).hostname}:3000`;

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { createContext, use, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { PHONE_WIDTH, space, themedStyles } from '@/theme';
 import { DoubleTapShield, singleTap } from './DoubleTapShield';
 
@@ -13,13 +14,33 @@ interface Props {
   children: ReactNode;
 }
 
-/** What dialogs and sheets stand on. React Native's modal holds the focus inside it, which Paper's does not. */
+const ParentOverlayId = createContext<string | null>(null);
+const useQueue = create<{ overlays: { id: string; parentId: string | null }[] }>(() => ({ overlays: [] }));
+
+/**
+ * iOS presents one modal from the app, and one from inside each modal. A second one never appears, though it
+ * counts as open. An overlay therefore waits for those that were opened beside it to close.
+ */
+function useIsFirstInLine(id: string, visible: boolean) {
+  const parentId = use(ParentOverlayId);
+  useLayoutEffect(() => {
+    if (!visible) return;
+    useQueue.setState(({ overlays }) => ({ overlays: [...overlays, { id, parentId }] }));
+    return () =>
+      useQueue.setState(({ overlays }) => ({ overlays: overlays.filter((other) => other.id !== id) }));
+  }, [id, parentId, visible]);
+  return useQueue(({ overlays }) => overlays.find((other) => other.parentId === parentId)?.id === id);
+}
+
+/** The base of dialogs and sheets. React Native's modal holds the focus inside it, which Paper's does not. */
 export function Overlay({ visible, title, onDismiss, style, children }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const id = useId();
+  const isFirstInLine = useIsFirstInLine(id, visible);
   return (
     <Modal
-      visible={visible}
+      visible={visible && isFirstInLine}
       aria-label={title}
       onRequestClose={onDismiss}
       animationType="fade"
@@ -35,7 +56,9 @@ export function Overlay({ visible, title, onDismiss, style, children }: Props) {
           onPress={singleTap(onDismiss)}
           style={StyleSheet.absoluteFill}
         />
-        <View style={[styles.column, { marginTop: top + space.xl }, style]}>{children}</View>
+        <View style={[styles.column, { marginTop: top + space.xl }, style]}>
+          <ParentOverlayId value={id}>{children}</ParentOverlayId>
+        </View>
       </KeyboardAvoidingView>
       <DoubleTapShield />
     </Modal>

@@ -22,6 +22,9 @@ const TABS: { name: keyof TabRoutes; icon: IconName }[] = [
 // VoiceOver gives no meaning to the role "tab".
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
+// On Android, BlurView only tints, and the list's text would show sharply through the labels.
+const CAN_BLUR = Platform.OS !== 'android';
+
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -44,7 +47,9 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       {/* A list fades out behind the bar, rather than coming out again under it. */}
       <LinearGradient colors={[`${ground}00`, ground]} locations={[0, 0.5]} style={StyleSheet.absoluteFill} />
       <View style={styles.bar}>
-        <BlurView tint={isDark ? 'dark' : 'light'} intensity={60} style={StyleSheet.absoluteFill} />
+        {CAN_BLUR && (
+          <BlurView tint={isDark ? 'dark' : 'light'} intensity={60} style={StyleSheet.absoluteFill} />
+        )}
         <View role="tablist" style={styles.tabs}>
           {TABS.map(({ name, icon }) => {
             const isOpen = name === current?.name;
@@ -75,7 +80,11 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 const useStyles = themedStyles((palette) => ({
   dock: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: space.sm },
   bar: { borderRadius: corners.hero, borderWidth: 1, borderColor: palette.line, overflow: 'hidden' },
-  tabs: { flexDirection: 'row', paddingHorizontal: space.xs, backgroundColor: palette.glass },
+  tabs: {
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    backgroundColor: CAN_BLUR ? palette.glass : palette.surface,
+  },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

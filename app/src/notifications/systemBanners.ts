@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 const CHANNEL_ID = 'classes';
 
@@ -18,9 +19,18 @@ Notifications.setNotificationHandler({
     }),
 });
 
+/** Android still answers `granted` when the user has turned off the app's only channel. */
+async function unlessChannelIsOff(permission: BannerPermission): Promise<BannerPermission> {
+  if (Platform.OS !== 'android') return permission;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE
+    ? { status: 'denied', canAskAgain: false }
+    : permission;
+}
+
 /** The phone's own notifications. */
 export const systemBanners = {
-  permission: (): Promise<BannerPermission> => Notifications.getPermissionsAsync(),
+  permission: () => Notifications.getPermissionsAsync().then(unlessChannelIsOff),
 
   /** Android 13 shows no permission prompt until a channel exists. */
   async prepare(channelName: string) {
@@ -30,7 +40,7 @@ export const systemBanners = {
     });
   },
 
-  ask: (): Promise<BannerPermission> => Notifications.requestPermissionsAsync(),
+  ask: () => Notifications.requestPermissionsAsync().then(unlessChannelIsOff),
 
   async show(content: { title: string; body: string; data: Record<string, unknown> }) {
     await Notifications.scheduleNotificationAsync({ content, trigger: { channelId: CHANNEL_ID } });

@@ -2,12 +2,13 @@ import Slider from '@react-native-community/slider';
 import { LIMITS } from '@releve/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { TOUCH_TARGET, usePalette } from '@/theme';
 import { Chip, ChipRow } from '../Chip';
 import { InputFrame, type InputProps } from './InputFrame';
 
 export const PRESETS_KM = [5, 15, 30, 100];
+const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The figure follows the thumb, and `onChange` waits for its release. */
 export function RadiusSlider({ value, onChange, ...frame }: InputProps<number>) {
@@ -20,28 +21,40 @@ export function RadiusSlider({ value, onChange, ...frame }: InputProps<number>) 
     setDraggedKm(null);
     onChange(chosenKm);
   };
+  const adjust = ({ nativeEvent }: AccessibilityActionEvent) =>
+    settle(nativeEvent.actionName === 'increment' ? Math.min(km + 1, max) : Math.max(km - 1, min));
   return (
     <InputFrame {...frame} aside={t('inputs.kilometres', { km })}>
-      <Slider
+      {/* The native slider ignores `aria-` props and speaks a percentage, so screen readers get this view. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        accessibilityActions={ADJUSTMENTS}
+        onAccessibilityAction={adjust}
         aria-label={frame.label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={km}
         aria-valuetext={t('inputs.kilometres', { km })}
-        minimumValue={min}
-        maximumValue={max}
-        step={1}
-        value={value}
-        onSlidingStart={setDraggedKm}
-        // A screen reader moves the thumb without dragging it.
-        onValueChange={(movedKm) => (draggedKm === null ? onChange(movedKm) : setDraggedKm(movedKm))}
-        onSlidingComplete={settle}
-        minimumTrackTintColor={palette.accent}
-        maximumTrackTintColor={palette.outline}
-        thumbTintColor={palette.accent}
-        tapToSeek
-        style={styles.slider}
-      />
+      >
+        <Slider
+          aria-hidden
+          importantForAccessibility="no"
+          minimumValue={min}
+          maximumValue={max}
+          step={1}
+          value={value}
+          onSlidingStart={setDraggedKm}
+          // A keyboard moves the thumb without dragging it.
+          onValueChange={(movedKm) => (draggedKm === null ? onChange(movedKm) : setDraggedKm(movedKm))}
+          onSlidingComplete={settle}
+          minimumTrackTintColor={palette.accent}
+          maximumTrackTintColor={palette.outline}
+          thumbTintColor={palette.accent}
+          tapToSeek
+          style={styles.slider}
+        />
+      </View>
       <ChipRow>
         {PRESETS_KM.map((preset) => (
           <Chip
