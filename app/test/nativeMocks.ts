@@ -50,7 +50,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  getNotificationChannelAsync: jest.fn(async () => null),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
   getPermissionsAsync: jest.fn(async () => ({ status: 'granted', canAskAgain: true })),
@@ -78,6 +79,9 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
+
+// What Expo compiles `import.meta` to.
+globalThis.__ExpoImportMetaRegistry = { url: 'http://localhost:8081/index.bundle' };
 
 // Unlike Node's, React Native's form takes a file by its address.
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
