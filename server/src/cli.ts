@@ -16,6 +16,9 @@ Settings, as environment variables:
   DATABASE_URL               A PostgreSQL server to use instead
   SMTP_URL, MAIL_FROM        How to send mail; without them it is printed and kept in the outbox
   PUBLIC_URL                 Where links in mails lead
+  IOS_APP_ID                 The iOS app that opens those links, as TEAM.BUNDLE
+  ANDROID_APP_ID             The Android app that opens them
+  ANDROID_CERT_SHA256        Its signing certificates' fingerprints
   REVIEWER_EMAILS            Who reviews certifications, separated by commas
   TLS_CERT, TLS_KEY          PEM files, to serve HTTPS directly
   TRUST_PROXY                The addresses of the reverse proxy in front

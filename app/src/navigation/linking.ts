@@ -1,6 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { APP_PATH, REQUEST_SEGMENTS, requestPagePath } from '@releve/core';
 import { getLinkingURL } from 'expo-linking';
+import { Linking } from 'react-native';
+import { serverUrl } from '@/api/serverUrl';
 import { onSignOut } from '@/stores/session';
 import { navigationRef } from '@/utils/navigationRef';
 import { forgetLink } from './forgetLink';
@@ -8,11 +10,16 @@ import type { StackRoutes } from './routes';
 
 const segmentNamed = (name: string) => REQUEST_SEGMENTS.find((segment) => segment === name);
 
-/** The same paths serve the web app and, after `releve:/`, the phone app. */
+// A link may come while Welcome is showing. On iOS, expo-linking remembers only the first https link.
+let latestLink: string | null = null;
+Linking.addEventListener('url', ({ url }) => {
+  latestLink = url;
+});
+
+/** The same paths serve the web app and the phone app, which takes them after the server's address or `releve:/`. */
 export const linking: LinkingOptions<StackRoutes> = {
-  prefixes: ['releve://'],
-  // Unlike React Native's initial URL, this includes a link that came while Welcome was showing.
-  getInitialURL: getLinkingURL,
+  prefixes: ['releve://', new URL(serverUrl).origin],
+  getInitialURL: () => latestLink ?? getLinkingURL(),
   config: {
     path: APP_PATH,
     initialRouteName: 'Tabs',
@@ -43,5 +50,7 @@ export const linking: LinkingOptions<StackRoutes> = {
 // A mailed link to a class may meet a session that has ended, and must outlast the sign-in that follows.
 // Any other page was the previous account's.
 onSignOut(() => {
-  if (navigationRef.isReady() && navigationRef.getCurrentRoute()?.name !== 'Request') forgetLink();
+  if (!navigationRef.isReady() || navigationRef.getCurrentRoute()?.name === 'Request') return;
+  latestLink = null;
+  forgetLink();
 });

@@ -2,6 +2,7 @@ import { LIMITS, MINUTE_MS } from '@releve/core';
 import { fastify, LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Settings } from '../config/settings';
+import { serveAppLinks } from '../http/appLinks';
 import { parseBodies } from '../http/bodies';
 import { answerError } from '../http/errors';
 import { addCommonHooks } from '../http/hooks';
@@ -20,7 +21,7 @@ const UPLOAD_MS = 20 * MINUTE_MS;
 /** The whole HTTP server, not yet listening. */
 export async function buildServer(
   services: Services,
-  settings: Pick<Settings, 'tls' | 'trustedProxies'>,
+  settings: Pick<Settings, 'tls' | 'trustedProxies' | 'iosAppId' | 'androidApp'>,
   webFolder = WEB_FOLDER,
 ) {
   const server: FastifyInstance = fastify({
@@ -45,6 +46,7 @@ export async function buildServer(
   addCommonHooks(server);
 
   await serveRealtime(server, services);
+  serveAppLinks(server, settings);
   server.register(webApp, { folder: webFolder });
   server.register(async (api) => {
     guardRoutes(api, services);

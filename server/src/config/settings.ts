@@ -16,6 +16,8 @@ export interface Settings {
   databaseUrl?: string;
   smtp?: { url: string; from: string };
   publicUrl?: string;
+  iosAppId?: string;
+  androidApp?: { id: string; fingerprints: string[] };
   reviewerEmails: string[];
   tls?: { cert: Buffer; key: Buffer };
   trustedProxies?: string[];
@@ -44,6 +46,14 @@ const fileContent = z.string().transform((path, context) => {
   }
 });
 
+/** keytool prints a fingerprint in capitals with colons, as Android wants it; apksigner does neither. */
+const fingerprints = list
+  .transform((entries) => entries.map((entry) => entry.toUpperCase().replace(/\w\w(?=\w)/g, '$&:')))
+  .refine(
+    (entries) => entries.length > 0 && entries.every((entry) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(entry)),
+    'must be SHA-256 fingerprints separated by commas',
+  );
+
 const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z
@@ -70,6 +80,18 @@ const environmentSchema = z.object({
   PUBLIC_URL: urlWith(/^https?:\/\/[^/?#@]+\/?$/, 'https://releve.example.org, with no path')
     .transform((text) => new URL(text).origin)
     .optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z\d]{10}(\.[A-Za-z\d-]+)+$/,
+      'must be a team ID and a bundle identifier, like ABCDE12345.org.example.releve',
+    )
+    .optional(),
+  ANDROID_APP_ID: z
+    .string()
+    .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'must look like org.example.releve')
+    .optional(),
+  ANDROID_CERT_SHA256: fingerprints.optional(),
   REVIEWER_EMAILS: list
     .refine((emails) => emails.every(isEmail), 'must be e-mail addresses separated by commas')
     .default([]),
@@ -92,6 +114,8 @@ const COMPANIONS: [setting: keyof Environment, needs: keyof Environment, because
   ['SMTP_URL', 'MAIL_FROM', 'mail must have a sender'],
   ['MAIL_FROM', 'SMTP_URL', 'no mail would be sent'],
   ['PUBLIC_URL', 'SMTP_URL', 'nobody could receive a sign-in code'],
+  ['ANDROID_APP_ID', 'ANDROID_CERT_SHA256', 'Android checks both'],
+  ['ANDROID_CERT_SHA256', 'ANDROID_APP_ID', 'Android checks both'],
   ['TLS_CERT', 'TLS_KEY', 'HTTPS takes both'],
   ['TLS_KEY', 'TLS_CERT', 'HTTPS takes both'],
 ];
@@ -129,6 +153,11 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     databaseUrl: env.DATABASE_URL,
     smtp: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : undefined,
     publicUrl: env.PUBLIC_URL,
+    iosAppId: env.IOS_APP_ID,
+    androidApp:
+      env.ANDROID_APP_ID && env.ANDROID_CERT_SHA256
+        ? { id: env.ANDROID_APP_ID, fingerprints: env.ANDROID_CERT_SHA256 }
+        : undefined,
     reviewerEmails: env.REVIEWER_EMAILS.map((email) => emailSchema.parse(email)),
     tls: env.TLS_CERT && env.TLS_KEY && usableTls(env.TLS_CERT, env.TLS_KEY),
     trustedProxies: env.TRUST_PROXY,
