@@ -6,8 +6,9 @@ import { watchConnection } from '@/api/reachability';
 import { Providers } from '@/components/Providers';
 import { SessionGate } from '@/navigation/SessionGate';
 import { restoreLanguage } from '@/stores/language';
-import { restoreSession } from '@/stores/session';
+import { onSignOut, restoreSession } from '@/stores/session';
 import { FONT_FILES } from '@/theme';
+import { discardAllCopies } from '@/uploads/localCopy';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -15,6 +16,11 @@ export function App() {
   const [isReady, setReady] = useState(false);
 
   useEffect(() => watchConnection(), []);
+  useEffect(() => {
+    // The app may have been closed with a document chosen or on show.
+    discardAllCopies();
+    return onSignOut(discardAllCopies);
+  }, []);
   useEffect(() => {
     void Promise.allSettled([loadAsync(FONT_FILES), restoreLanguage(), restoreSession()]).then(() => {
       setReady(true);

@@ -12,7 +12,7 @@ import { usePicking } from './usePicking';
 
 export function DocumentInput({ value, onChange, error, ...frame }: InputProps<Upload | null, Upload>) {
   const { t } = useTranslation();
-  const { pick, isPicking, fault } = usePicking(onChange);
+  const { pick, isPicking, fault } = usePicking(value, onChange);
   return (
     <InputFrame {...frame} error={fault ?? error}>
       {isPicking && <Spinner />}

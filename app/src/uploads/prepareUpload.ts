@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { PickedAsset, Upload } from '@/api/upload';
+import { discardCopy } from './localCopy';
 
 /** Enough to read the small print of an A4 page. */
 const LONGEST_SIDE = 2400;
@@ -30,7 +31,7 @@ async function shrinkPicture({ uri, mimeType = '' }: PickedAsset) {
 export async function prepareUpload(asset: PickedAsset): Promise<Upload> {
   const { name, mimeType = 'application/octet-stream' } = asset;
   const { uri, type } = mimeType.startsWith('image/')
-    ? await shrinkPicture(asset)
+    ? await shrinkPicture(asset).finally(() => discardCopy(asset.uri))
     : { uri: asset.uri, type: mimeType };
   return { name, uri, size: new File(uri).size, part: { uri, name, type } };
 }

@@ -16,7 +16,7 @@ const SIZE = 64;
 export function PhotoInput({ value, onChange, error, ...frame }: InputProps<Upload | null>) {
   const { t } = useTranslation();
   const { profile, email } = useMe();
-  const { pick, isPicking, fault } = usePicking(onChange);
+  const { pick, isPicking, fault } = usePicking(value, onChange);
   return (
     <InputFrame {...frame} error={fault ?? error}>
       <View style={styles.row}>
