@@ -80,8 +80,5 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
-// What Expo compiles `import.meta` to.
-globalThis.__ExpoImportMetaRegistry = { url: 'http://localhost:8081/index.bundle' };
-
 // Unlike Node's, React Native's form takes a file by its address.
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;

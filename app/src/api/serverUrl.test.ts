@@ -1,16 +1,11 @@
 function serverUrlWith(extra) {
   jest.resetModules();
   jest.doMock('expo-constants', () => ({ expoConfig: { extra } }));
+  jest
+    .spyOn(jest.requireActual('react-native').NativeModules.SourceCode, 'getConstants')
+    .mockReturnValue({ scriptURL: 'http://laptop.test:8081/index.bundle?dev=true' });
   return jest.requireActual('./serverUrl').serverUrl;
 }
-
-beforeAll(() => {
-  jest.replaceProperty(
-    globalThis.__ExpoImportMetaRegistry,
-    'url',
-    'http://laptop.test:8081/index.bundle?dev=true',
-  );
-});
 
 it('is the computer that runs Metro, in a development build', () => {
   expect(serverUrlWith({})).toBe('http://laptop.test:3000');
