@@ -22,7 +22,7 @@ async function buildServer() {
   await rm(join(DIST, 'chunks'), { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
-    entryPoints: ['server/src/cli.ts'],
+    entryPoints: { cli: 'server/src/cli.ts', pdfReader: 'server/src/files/pdfReader.js' },
     outdir: DIST,
     chunkNames: 'chunks/[name]-[hash]',
     bundle: true,

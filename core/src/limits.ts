@@ -18,5 +18,7 @@ export const LIMITS = {
   socketMessageBytes: 4 * 1024,
   fileBytes: 15 * 1024 * 1024,
   filePixels: 100_000_000,
+  progressiveFilePixels: 50_000_000,
+  transfersAtOnce: 30,
   documentsPerAccount: 30,
 } as const;

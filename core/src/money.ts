@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { orRequired } from './api/fields';
+import { cleanText, orRequired } from './api/fields';
 import { LIMITS } from './limits';
 
 export const payCentsSchema = z
@@ -18,7 +18,7 @@ export const typedPaySchema = z
       context.addIssue({ code: 'custom', message });
       return z.NEVER;
     };
-    const text = typed.replace(/eur(os?)?/i, '€').trim();
+    const text = cleanText(typed).replace(/eur(os?)?/i, '€');
     if (text === '') return refuse('required');
     const { euros, decimals = '' } = TYPED_AMOUNT.exec(text)?.groups ?? {};
     if (euros === undefined) return refuse('pay_not_a_number');

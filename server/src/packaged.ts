@@ -6,4 +6,5 @@ const pathOf = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 export const MIGRATIONS_FOLDER = pathOf('../migrations');
 export const WEB_FOLDER = pathOf(isSource ? '../../dist/web' : '../web');
+export const PDF_READER = pathOf(isSource ? 'files/pdfReader.js' : '../pdfReader.js');
 export const TOWNS_FILE = pathOf(isSource ? '../../dist/towns.json' : '../towns.json');

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { characterCount, localeSchema, orRequired } from './fields';
+import { characterCount, cleanText, localeSchema, orRequired } from './fields';
 
 export const emailSchema = z
   .string(orRequired())
-  .trim()
+  .overwrite(cleanText)
   .toLowerCase()
   .min(1, 'required')
   .max(254, 'too_long')
@@ -12,7 +12,7 @@ export const emailSchema = z
 
 export const codeSchema = z
   .string(orRequired())
-  .overwrite((typed) => typed.replace(/[\s.-]/g, ''))
+  .overwrite((typed) => cleanText(typed).replace(/[\s.-]/g, ''))
   .min(1, 'required')
   .regex(/^\d{6}$/, 'invalid_code');
 

@@ -58,6 +58,7 @@ const FIELD_CODES = [
   'address_ambiguous',
   'file_empty',
   'file_heic',
+  'file_locked',
   'file_unreadable',
   'file_wrong_type',
   'file_too_many_pixels',

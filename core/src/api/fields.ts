@@ -4,23 +4,33 @@ import { LIMITS } from '../limits';
 import { LOCALES } from '../locales';
 import type { FieldCode } from './errors';
 
-/** Tells a missing value from a wrong one. */
+/** A schema's error option: `required` for a missing value, and `code` for a wrong one. */
 export const orRequired = (code: FieldCode = 'invalid') => ({
   error: ({ input }: { input?: unknown }) => (input == null || input === '' ? 'required' : code),
 });
 
-/** Counts as people do, so an emoji is one character. */
+/** Counts code points, where `length` would count a simple emoji as two. */
 export const characterCount = (text: string) => Array.from(text).length;
 
 // Control characters, halves of a surrogate pair and Unicode's own line breaks.
 const UNPRINTABLE = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]/u;
-const VISIBLE = /[^\s\p{Cf}]/u;
+const VISIBLE = /[^\s\p{Cf}\p{M}]/u;
+// The soft hyphen, zero-width spaces, and the marks that change the direction of writing.
+const INVISIBLE = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f\ufeff]/g;
+// Hangul's fillers and the empty Braille cell look like spaces, but Unicode does not class them so.
+const FALSE_SPACES = /[\u115f\u1160\u2800\u3164\uffa0]/g;
+// Joiners shape emoji and scripts such as Persian. After a space or a Latin character they join nothing.
+const STRAY_JOINERS = /(^|[\s!-\u024f])[\u200c\u200d]+/g;
+
+/** Trims a text, and drops the unseen characters that come along when it is pasted. */
+export const cleanText = (text: string) =>
+  text.replace(INVISIBLE, '').replace(FALSE_SPACES, ' ').replace(STRAY_JOINERS, '$1').trim();
 
 /** One line of text that is not blank. */
 export const lineSchema = (maxLength: number = LIMITS.nameLength) =>
   z
     .string(orRequired())
-    .trim()
+    .overwrite(cleanText)
     .refine((text) => VISIBLE.test(text), 'required')
     .refine((text) => !UNPRINTABLE.test(text), 'forbidden_character')
     .refine((text) => characterCount(text) <= maxLength, 'too_long');
@@ -28,7 +38,7 @@ export const lineSchema = (maxLength: number = LIMITS.nameLength) =>
 /** Free text of several lines, possibly empty. */
 export const paragraphSchema = z
   .string(orRequired())
-  .overwrite((text) => text.replace(/\r\n?|[\u2028\u2029]/g, '\n').trim())
+  .overwrite((text) => cleanText(text).replace(/\r\n?|[\u2028\u2029]/g, '\n'))
   .refine((text) => !UNPRINTABLE.test(text.replace(/[\n\t]/g, '')), 'forbidden_character')
   .refine((text) => characterCount(text) <= LIMITS.notesLength, 'too_long');
 

@@ -30,7 +30,9 @@ export const certificationRoutes: Routes = (app, { services }, done) => {
       },
     },
     async ({ caller, body }, reply) =>
-      reply.code(201).send({ items: await uploadCertification(services, caller, body, body.file) }),
+      reply
+        .code(201)
+        .send({ items: await body.file.inTurn((file) => uploadCertification(services, caller, body, file)) }),
   );
 
   app.get(

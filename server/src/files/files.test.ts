@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { useTestApp } from '../../test/app';
 import { bearer, outcomeOf } from '../../test/client';
+import { encryptedPdf } from '../../test/pdfs';
 import { SAMPLE_PDF } from '../../test/people';
 import { certificationForm, formWith, plainPicture } from '../../test/uploads';
 import { files } from '../database/tables/files';
@@ -111,6 +112,7 @@ describe('a document', () => {
       'a.png',
       'file_wrong_type',
     ],
+    ['a PDF that needs a password', () => encryptedPdf('secret'), 'scan.pdf', 'file_locked'],
     ['nothing', () => Buffer.alloc(0), 'scan.pdf', 'file_empty'],
     [
       'half a JPEG',

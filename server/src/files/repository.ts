@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { files } from '../database/tables/files';
 
-export type FileRow = typeof files.$inferSelect;
+type FileRow = typeof files.$inferSelect;
 
 /** Returns the new file's id. */
 export async function insertFile(tx: DbClient, file: Omit<FileRow, 'id'>): Promise<string> {
@@ -12,8 +12,18 @@ export async function insertFile(tx: DbClient, file: Omit<FileRow, 'id'>): Promi
   return id;
 }
 
-export async function findFile(db: DbClient, id: string): Promise<FileRow | undefined> {
-  const [file] = await db.select().from(files).where(eq(files.id, id));
+/** A file's description, with at most `length` bytes of its content from `offset`. */
+export async function findFileSlice(db: DbClient, id: string, offset: number, length: number) {
+  const [file] = await db
+    .select({
+      ownerId: files.ownerId,
+      purpose: files.purpose,
+      mediaType: files.mediaType,
+      size: sql<number>`octet_length(${files.content})`,
+      slice: sql<Buffer>`substr(${files.content}, ${offset + 1}, ${length})`,
+    })
+    .from(files)
+    .where(eq(files.id, id));
   return file;
 }
 

@@ -1,10 +1,14 @@
+import { Readable } from 'node:stream';
 import { idParamsSchema } from '@releve/core';
+import { z } from 'zod';
 import type { Routes } from '../http/routes';
 import { JPEG, PDF } from './content';
 import { openFile } from './operations';
-import { fileSchema } from './upload';
+import { admitTransfer } from './turns';
+import { BINARY } from './upload';
 
-const response = { 200: { content: { [JPEG]: { schema: fileSchema }, [PDF]: { schema: fileSchema } } } };
+const download = { schema: z.instanceof(Readable).meta(BINARY) };
+const response = { 200: { content: { [JPEG]: download, [PDF]: download } } };
 
 export const fileRoutes: Routes = (app, { services }, done) => {
   app.get(
@@ -14,17 +18,24 @@ export const fileRoutes: Routes = (app, { services }, done) => {
       schema: { summary: 'A photo or a document', params: idParamsSchema, response },
     },
     async (request, reply) => {
-      const { purpose, mediaType, content } = await openFile(services, request.caller, request.params.id);
+      const { purpose, mediaType, size, slices } = await openFile(
+        services,
+        request.caller,
+        request.params.id,
+      );
+      // Photos are small, and a list asks for many at once.
+      if (purpose === 'document') admitTransfer(reply);
       return reply
         .type(mediaType)
         .headers({
+          'content-length': size,
           // A PDF is kept as it came, so it must never run as a page of this origin.
           'content-disposition': `attachment; filename="${purpose}.${mediaType === PDF ? 'pdf' : 'jpg'}"`,
           'content-security-policy': "default-src 'none'; sandbox",
           // A new photo gets a new id.
           'cache-control': purpose === 'photo' ? 'private, max-age=86400' : 'no-store',
         })
-        .send(content);
+        .send(Readable.from(slices, { objectMode: false }));
     },
   );
   done();

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-/** Fit for data. The web app's pages replace them with Helmet's, which are too slow to build for each call. */
+/** For the API's answers. Only the web app's pages use Helmet, which is too slow to run on every call. */
 const SECURITY_HEADERS = {
   'cache-control': 'no-store',
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",

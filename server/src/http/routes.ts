@@ -2,7 +2,7 @@ import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import type { Caller } from '../caller';
 import type { Services } from '../services';
 
-/** Who may call a route. Without a word, only a signed-in account that has a profile. */
+/** Who may call a route. The default is `profile`: a signed-in account that has one. */
 type Access = 'anyone' | 'account' | 'profile' | 'reviewer';
 
 declare module 'fastify' {

@@ -48,7 +48,7 @@ export const meRoutes: Routes = (app, { services }, done) => {
         response,
       },
     },
-    ({ caller, body }) => savePhoto(services, caller, body.file),
+    ({ caller, body }) => body.file.inTurn((file) => savePhoto(services, caller, file)),
   );
 
   done();

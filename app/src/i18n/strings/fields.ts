@@ -1,7 +1,7 @@
 import { LIMITS, type FieldCode } from '@releve/core';
 import * as errors from './errors';
 
-const { durationMin, filePixels, maxLeadDays, maxPayCents, minLeadMinutes, passwordLength } = LIMITS;
+const { durationMin, maxLeadDays, maxPayCents, minLeadMinutes, passwordLength } = LIMITS;
 
 export const en: Record<FieldCode, string> = {
   required: 'This is required',
@@ -29,9 +29,10 @@ export const en: Record<FieldCode, string> = {
   address_ambiguous: errors.en.address_ambiguous,
   file_empty: 'This file is empty',
   file_heic: 'HEIC is not accepted: save this picture as JPEG',
+  file_locked: 'This PDF needs a password: send a copy without one, or a photo of the document',
   file_unreadable: 'This file is damaged and cannot be read',
   file_wrong_type: 'This kind of file is not accepted',
-  file_too_many_pixels: `This picture is over ${filePixels / 1e6} megapixels`,
+  file_too_many_pixels: 'This picture has too many pixels: send a smaller copy',
 };
 
 export const fr: typeof en = {
@@ -60,7 +61,9 @@ export const fr: typeof en = {
   address_ambiguous: errors.fr.address_ambiguous,
   file_empty: 'Ce fichier est vide',
   file_heic: 'Le format HEIC n’est pas accepté\u00a0: enregistrez cette photo en JPEG',
+  file_locked:
+    'Ce PDF est protégé par un mot de passe\u00a0: envoyez une copie non protégée, ou une photo du document',
   file_unreadable: 'Ce fichier est endommagé et illisible',
   file_wrong_type: 'Ce type de fichier n’est pas accepté',
-  file_too_many_pixels: `Cette image dépasse ${filePixels / 1e6} mégapixels`,
+  file_too_many_pixels: 'Cette image a trop de pixels\u00a0: envoyez-en une copie plus petite',
 };
