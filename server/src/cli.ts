@@ -9,6 +9,7 @@ Commands:
   serve                      Run the service
   demo                       Run it on a throw-away database with sample instructors and classes
   import-addresses FILE...   Load Base Adresse Nationale files (CSV, plain or gzipped)
+  move-to-postgres           Copy the embedded database of DATA_DIR into the empty one at DATABASE_URL
 
 Settings, as environment variables:
   HOST, PORT                 Where to listen (127.0.0.1, 3000)
@@ -29,12 +30,14 @@ const misuse = (problem: string) => new OperatorError(`${problem}\n\n${USAGE}`);
 
 const settings = async () => (await import('./config/settings')).readSettings(process.env);
 
+const printLine = (line: string) => process.stdout.write(`${line}\n`);
+
 async function importAddressFiles(paths: string[]) {
   const { openDatabase } = await import('./database/open');
   const { importAddresses } = await import('./geo/addressImport');
   const database = await openDatabase(await settings());
   try {
-    await importAddresses(database, paths, (line) => process.stdout.write(`${line}\n`));
+    await importAddresses(database, paths, printLine);
   } finally {
     await database.close();
   }
@@ -64,6 +67,9 @@ async function run(args: string[]) {
     case 'import-addresses':
       if (operands.length === 0) throw misuse('import-addresses needs at least one file.');
       return importAddressFiles(operands);
+    case 'move-to-postgres':
+      if (operands.length > 0) throw misuse('move-to-postgres takes no argument.');
+      return (await import('./database/moveToPostgres')).moveToPostgres(await settings(), printLine);
     default:
       throw misuse(command ? `There is no command "${command}".` : 'Name a command.');
   }

@@ -52,7 +52,10 @@ const remove = (path: string) => fs.rmSync(path, { recursive: true, force: true 
  */
 export async function ensureDatabase(folder: string, create: (draft: string) => Promise<void>) {
   const draft = join(folder, DRAFT);
-  if (holdsDatabase(folder)) return remove(draft);
+  if (holdsDatabase(folder)) {
+    remove(draft);
+    return;
+  }
 
   fs.mkdirSync(folder, { recursive: true });
   const leftovers = fs.readdirSync(folder).filter((name) => name !== DRAFT && name !== 'lost+found');

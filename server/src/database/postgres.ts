@@ -40,8 +40,12 @@ async function requireRoom(client: pg.Pool | pg.PoolClient) {
   }
 }
 
+interface Hooks {
+  beforeMigrating?: (db: DbClient) => Promise<void>;
+}
+
 /** Processes that start together take turns, and all but the first find nothing to do. */
-async function migrateInTurn(pool: pg.Pool) {
+async function migrateInTurn(pool: pg.Pool, { beforeMigrating }: Hooks) {
   const client = await pool.connect();
   try {
     await requireSupportedServer(client);
@@ -49,6 +53,7 @@ async function migrateInTurn(pool: pg.Pool) {
     await client.query("select pg_advisory_lock(hashtext('releve migrations'))");
     const db = dbClientOn(client);
     await refuseLaterRelease(db);
+    await beforeMigrating?.(db);
     await migrate(db, MIGRATIONS);
   } finally {
     // Closing the connection releases the lock.
@@ -56,7 +61,7 @@ async function migrateInTurn(pool: pg.Pool) {
   }
 }
 
-export async function openPostgres(url: string): Promise<Database> {
+export async function openPostgres(url: string, hooks: Hooks = {}): Promise<Database> {
   const connection: pg.ClientConfig = {
     connectionString: url,
     application_name: 'releve',
@@ -100,7 +105,7 @@ export async function openPostgres(url: string): Promise<Database> {
     for (const client of pooled.keys()) client.connection.stream.destroy();
   }
 
-  await migrateInTurn(pool).catch((cause: unknown) => {
+  await migrateInTurn(pool, hooks).catch((cause: unknown) => {
     if (cause instanceof OperatorError) throw cause;
     throw new OperatorError('The database at DATABASE_URL cannot be used.', { cause });
   });

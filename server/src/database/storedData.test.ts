@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -7,14 +7,15 @@ import { clientWith, type Client } from '../../test/client';
 import { createDatabase, queryOnce } from '../../test/cluster';
 import { engine } from '../../test/databases';
 import { REVIEWER_EMAIL, SAMPLE_PDF } from '../../test/people';
+import { releasedDataDir } from '../../test/releases/dataDir';
 import { codesIn, visitorOf } from '../../test/signIn';
 import { MIGRATIONS_FOLDER } from '../packaged';
 import { rowsOf } from './database';
-import { databaseOn } from './embedded';
-import { startPglite } from './pglite';
+import { openEmbedded } from './embedded';
 import { openPostgres } from './postgres';
 
 const DUMP = readFileSync(new URL('../../test/releases/0.1.0.sql', import.meta.url), 'utf8');
+const dataDir = releasedDataDir('0.1.0');
 
 async function restoreAndMigrate() {
   if (engine.name === 'postgres') {
@@ -22,9 +23,7 @@ async function restoreAndMigrate() {
     await queryOnce(databaseUrl, DUMP);
     return { database: await openPostgres(databaseUrl), databaseUrl };
   }
-  const pglite = await startPglite();
-  await pglite.exec(DUMP);
-  return { database: await databaseOn(pglite), databaseUrl: '' };
+  return { database: await openEmbedded(dataDir), databaseUrl: '' };
 }
 
 let app: TestApp;
@@ -38,7 +37,10 @@ beforeAll(async () => {
   requester = signedIn(await visitorOf(app).refresh('sample-refresh-token'));
   substitute = signedIn(await visitorOf(app).signIn('substitute@example.org'));
 });
-afterAll(() => app.close());
+afterAll(async () => {
+  await app.close();
+  rmSync(dataDir, { recursive: true });
+});
 
 test('no released migration has been edited', async () => {
   const applied = await rowsOf(
