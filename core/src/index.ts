@@ -20,5 +20,4 @@ export * from './rules/browseOrder';
 export * from './rules/cover';
 export * from './rules/posting';
 export * from './rules/slots';
-export * from './rules/verification';
 export * from './time';

@@ -1,3 +1,3 @@
-/** The path at which the app opens a request. Pages live under `/app`, clear of the API's routes. */
+/** The app's pages live under this path, so that none clashes with a route of the API. */
 export const APP_PATH = '/app';
 export const requestPagePath = (requestId: string) => `${APP_PATH}/class/${requestId}`;
