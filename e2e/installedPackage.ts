@@ -5,7 +5,9 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { ROOT, run } from '../scripts/programs';
 import { outcomeOf } from '../server/test/client';
+import { encryptedPdf } from '../server/test/pdfs';
 import { listeningUrl, scratchFolder, spawnCommand } from '../server/test/processes';
+import { certificationForm } from '../server/test/uploads';
 import { bodyOf, launchService } from './support/service';
 
 async function install(source: string, folder: string) {
@@ -36,6 +38,8 @@ async function checkServe(command: string) {
     assert.deepEqual(await listed(), [id]);
     assert.equal(outcomeOf(await substitute.post(`/requests/${id}/claim`)), '200');
     assert.deepEqual(await listed(), []);
+    const locked = await requester.post('/me/certifications', certificationForm({}, encryptedPdf('secret')));
+    assert.deepEqual(locked.body.error.fields, { file: 'file_locked' });
   } finally {
     await service.stop();
   }

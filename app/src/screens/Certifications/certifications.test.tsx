@@ -85,12 +85,15 @@ describe('the form', () => {
     expect(server.calls('POST /me/certifications')).toEqual([]);
   });
 
-  it('shows why the server refused a file, and keeps the rest', async () => {
-    server.on('POST /me/certifications', refusal('unsupported_file', { file: 'file_unreadable' }));
+  it.each([
+    ['file_unreadable', 'This file is damaged and cannot be read'],
+    ['file_locked', 'This PDF needs a password: send a copy without one, or a photo of the document'],
+  ] as const)('shows why the server refused a file (%s), and keeps the rest', async (file, reason) => {
+    server.on('POST /me/certifications', refusal('unsupported_file', { file }));
     await renew();
     await pickDay('Expiry date', '2029-06-30');
     await press('Submit for review');
-    await sees('This file is damaged and cannot be read');
+    await sees(reason);
     await sees('30 June 2029');
   });
 
