@@ -108,3 +108,15 @@ export const samplePlace = (overrides: Partial<Place> = {}): Place => ({
 });
 
 export const lastPage = (...items) => ({ items, nextCursor: null });
+
+export const sampleNotification = (overrides = {}, request = {}) => ({
+  id: 'notification-1',
+  profileId: 'profile-1',
+  kind: 'new_nearby',
+  requestId: 'request-1',
+  request: { ...sampleCard(request), status: 'open' },
+  certification: null,
+  readAt: null,
+  createdAt: '2027-01-05T12:00:00.000Z',
+  ...overrides,
+});

@@ -17,7 +17,7 @@ type Endings = Record<string, number>;
 
 const CROWD = 50;
 
-export const ONE_WINNER = `1 × 200, ${CROWD - 1} × 409 already_covered; the winner holds it; 1 notice`;
+export const ONE_WINNER = `1 × 200, ${CROWD - 1} × 409 already_covered; the winner holds it; 1 notification`;
 export const ONE_OF_TWO = '1 × 200, 1 × 403 overlap; 1 held';
 
 function tally(texts: string[]): Endings {
@@ -60,7 +60,7 @@ export async function raceForOneRequest(track: Track, races: number): Promise<En
     const [{ substituteId }] = await db.select().from(requests).where(eq(requests.id, id));
     const holder = substituteId === winner?.profileId ? 'the winner' : 'no winner';
     const notified = await db.$count(notifications, eq(notifications.requestId, id));
-    endings.push(`${summaryOf(answers)}; ${holder} holds it; ${notified} notice`);
+    endings.push(`${summaryOf(answers)}; ${holder} holds it; ${notified} notification`);
   }
   return tally(endings);
 }

@@ -58,11 +58,11 @@ export async function socketOf(
 /** Sends a notification with no subject to this profile's sockets. */
 export const sendMarker = (database: Database, profileId: string, id: string) =>
   publish(database.db, {
-    type: 'notice.sent',
-    notice: {
+    type: 'notification.sent',
+    notification: {
       id,
       profileId,
-      kind: 'covered',
+      kind: 'marker' as never,
       requestId: null,
       request: null,
       certification: null,

@@ -1,3 +1,4 @@
+import { serverMessageSchema } from '@releve/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
@@ -5,21 +6,15 @@ import { endSession } from '@/stores/session';
 import { server } from '../../test/fakeServer';
 import { pass, stageLiveTests, startLive } from '../../test/liveStage';
 import { renderScreen, signInAs } from '../../test/render';
-import { sampleCard, sampleCertification, sampleMe, sampleProfile } from '../../test/samples';
+import { sampleCertification, sampleMe, sampleNotification, sampleProfile } from '../../test/samples';
 import { localChannel } from './localChannel';
 import { NotificationBanner, BANNER_MS } from './NotificationBanner';
 import { enableBanners } from './permission';
-import { notificationWording } from './wording';
+import { presentationOf } from './presentation';
 
 const phone = jest.mocked(Notifications);
 
-const NOTIFICATION = {
-  id: 'notice-1',
-  kind: 'new_nearby',
-  requestId: 'request-1',
-  request: sampleCard({ startsAt: '2027-06-15T16:00:00Z' }),
-  certification: null,
-};
+const NOTIFICATION = sampleNotification({}, { startsAt: '2027-06-15T16:00:00Z' });
 const LINE = 'Yoga · Sample studio · Tue 15 Jun · 18:00–19:00';
 const OPENED = { name: 'Request', params: { id: 'request-1' } };
 const tapOn = (data) => ({ notification: { request: { content: { data } } } });
@@ -62,11 +57,11 @@ test("shows the phone's banner, whose tap opens the class and marks the alert re
   await act(async () => phone.addNotificationResponseReceivedListener.mock.lastCall[0](tapOn(content.data)));
   await pass();
   expect(currentRoute()).toMatchObject(OPENED);
-  expect(server.calls('POST /me/notifications/read')).toMatchObject([{ body: { ids: ['notice-1'] } }]);
+  expect(server.calls('POST /me/notifications/read')).toMatchObject([{ body: { ids: ['notification-1'] } }]);
 });
 
 test('opens the class whose banner started the app', async () => {
-  phone.getLastNotificationResponse.mockReturnValueOnce(tapOn({ id: 'notice-1', requestId: 'request-1' }));
+  phone.getLastNotificationResponse.mockReturnValueOnce(tapOn({ id: 'notification-1', link: OPENED }));
   const { currentRoute } = await listen('granted');
   expect(currentRoute()).toMatchObject(OPENED);
 });
@@ -78,7 +73,7 @@ test('when denied, shows a banner of its own for a while, and does not ask again
   await pass(BANNER_MS);
   expect(screen.queryByTestId('alert-banner')).toBeNull();
 
-  await notify({ id: 'notice-2' });
+  await notify({ id: 'notification-2' });
   fireEvent.press(screen.getByText('New class nearby'));
   await pass();
   expect(currentRoute()).toMatchObject(OPENED);
@@ -92,6 +87,15 @@ test("the switch silences new classes, never news of one's own", async () => {
   await notify({ kind: 'cancelled' });
   expect(phone.scheduleNotificationAsync.mock.calls).toMatchObject([
     [{ content: { title: 'Class cancelled', body: LINE } }],
+  ]);
+});
+
+test('a kind that only a newer server knows passes the socket, and gets a plain banner', async () => {
+  const { notify } = await listen('granted');
+  const message = { type: 'notification.new', notification: { ...NOTIFICATION, kind: 'future' } };
+  await notify(serverMessageSchema.parse(message).notification);
+  expect(phone.scheduleNotificationAsync.mock.calls).toMatchObject([
+    [{ content: { title: 'News from Relève', body: LINE } }],
   ]);
 });
 
@@ -129,6 +133,11 @@ test.each([
     'ends on 30 June 2027',
   ],
 ])('words %s with %j', (kind, fields, title, body) => {
-  const notification = { kind, request: null, certification: sampleCertification(fields) };
-  expect(notificationWording(notification, 'en')).toEqual({ title, body: expect.stringContaining(body) });
+  const notification = sampleNotification({
+    kind,
+    requestId: null,
+    request: null,
+    certification: sampleCertification(fields),
+  });
+  expect(presentationOf(notification, 'en')).toMatchObject({ title, body: expect.stringContaining(body) });
 });

@@ -1,4 +1,4 @@
-import { SECOND_MS, type Notification } from '@releve/core';
+import { SECOND_MS, type ReceivedNotification } from '@releve/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,22 +15,22 @@ import { onSignOut } from '@/stores/session';
 import { corners, space, themedStyles } from '@/theme';
 import { localChannel } from './localChannel';
 import { openNotification } from './openNotification';
+import { presentationOf } from './presentation';
 import { startBanners } from './startBanners';
 import { systemBanners } from './systemBanners';
-import { notificationWording } from './wording';
 
 export const BANNER_MS = 7 * SECOND_MS;
 
 onSignOut(() => void systemBanners.dismissAll());
 
-/** Listens for alerts, and shows the latest under the header when the phone's own banners cannot. */
+/** Listens for notifications, and shows the latest under the header when the phone's own banners cannot. */
 export function NotificationBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
   const locale = useLocale();
   const { top } = useSafeAreaInsets();
-  const [notification, setNotification] = useState<Notification | null>(null);
-  const wording = notification && notificationWording(notification, locale);
+  const [notification, setNotification] = useState<ReceivedNotification | null>(null);
+  const shown = notification && presentationOf(notification, locale);
 
   useEffect(() => startBanners(localChannel, setNotification), []);
   useEffect(() => {
@@ -38,13 +38,13 @@ export function NotificationBanner() {
     const timer = setTimeout(() => setNotification(null), BANNER_MS);
     return () => clearTimeout(timer);
   }, [notification]);
-  useAnnouncement(wording ? `${wording.title}. ${wording.body}` : undefined);
+  useAnnouncement(shown ? `${shown.title}. ${shown.body}` : undefined);
 
-  if (!notification || !wording) return null;
+  if (!notification || !shown) return null;
 
   const open = () => {
     setNotification(null);
-    openNotification(notification);
+    openNotification({ id: notification.id, link: shown.link });
   };
 
   return (
@@ -57,9 +57,9 @@ export function NotificationBanner() {
       <Touchable onPress={open} style={styles.target}>
         <Icon name="bell" size={24} ink="accent" weight="duotone" />
         <View style={styles.words}>
-          <Text variant="label">{wording.title}</Text>
+          <Text variant="label">{shown.title}</Text>
           <Text variant="caption" ink="neutral" numberOfLines={2}>
-            {wording.body}
+            {shown.body}
           </Text>
         </View>
       </Touchable>

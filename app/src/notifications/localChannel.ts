@@ -1,10 +1,10 @@
-import type { Notification } from '@releve/core';
+import type { ReceivedNotification } from '@releve/core';
 import { askForBannersOnce } from './permission';
 import type { PushChannel } from './pushChannel';
 
-const listeners = new Set<(notification: Notification) => void>();
+const listeners = new Set<(notification: ReceivedNotification) => void>();
 
-/** Its alerts come from the app's own socket, so it hears them only while the app runs. */
+/** Its notifications come from the app's own socket, so it hears them only while the app runs. */
 export const localChannel: PushChannel = {
   register: askForBannersOnce,
   onMessage(listener) {
@@ -13,6 +13,6 @@ export const localChannel: PushChannel = {
   },
 };
 
-export function deliverLocally(notification: Notification) {
+export function deliverLocally(notification: ReceivedNotification) {
   for (const listener of listeners) listener(notification);
 }

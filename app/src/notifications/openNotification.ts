@@ -1,12 +1,18 @@
-import type { Notification } from '@releve/core';
+import { CommonActions } from '@react-navigation/native';
+import { z } from 'zod';
 import { markNotificationsRead } from '@/api/notifications';
 import { navigationRef } from '@/utils/navigationRef';
 
-export function openNotification({ id, requestId }: Pick<Notification, 'id' | 'requestId'>) {
+/** What a tap needs of a notification. The phone's banner carries it, and hands it back untyped. */
+export const tapSchema = z.object({
+  id: z.string(),
+  link: z.object({ name: z.string(), params: z.custom<object>().optional() }),
+});
+
+export function openNotification({ id, link }: z.infer<typeof tapSchema>) {
   function go() {
     navigationRef.removeListener('ready', go);
-    if (requestId) navigationRef.navigate('Request', { id: requestId });
-    else navigationRef.navigate('Certifications');
+    navigationRef.dispatch(CommonActions.navigate(link.name, link.params));
   }
   // The tap that starts the app comes before its screens.
   if (navigationRef.isReady()) go();

@@ -1,9 +1,9 @@
-import type { Notification } from '@releve/core';
+import type { ReceivedNotification } from '@releve/core';
 
-/** How alerts reach this phone. A push vendor would be a second implementation. */
+/** How notifications reach this phone. */
 export interface PushChannel {
-  /** Asks for whatever the channel needs to show alerts. */
+  /** Asks for whatever the channel needs to show them. */
   register: () => Promise<void>;
-  /** Calls the listener for each alert, until the returned function is called. */
-  onMessage: (listener: (notification: Notification) => void) => () => void;
+  /** Calls the listener for each one, until the returned function is called. */
+  onMessage: (listener: (notification: ReceivedNotification) => void) => () => void;
 }

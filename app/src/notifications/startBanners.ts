@@ -1,31 +1,25 @@
-import type { Notification } from '@releve/core';
-import { z } from 'zod';
+import type { ReceivedNotification } from '@releve/core';
 import { currentLocale } from '@/stores/language';
 import { useSession } from '@/stores/session';
-import { openNotification } from './openNotification';
+import { openNotification, tapSchema } from './openNotification';
+import { presentationOf } from './presentation';
 import type { PushChannel } from './pushChannel';
 import { systemBanners } from './systemBanners';
-import { notificationWording } from './wording';
-
-const tappedSchema = z.object({ id: z.string(), requestId: z.string().nullable().catch(null) });
 
 /** The switch in Settings silences new classes only: news of one's own always gets through. */
-const isSilenced = ({ kind }: Notification) =>
+const isSilenced = ({ kind }: ReceivedNotification) =>
   kind === 'new_nearby' && useSession.getState().me?.profile?.alertBanners === false;
 
-async function showOnPhone(notification: Notification) {
+async function showOnPhone(notification: ReceivedNotification) {
   if ((await systemBanners.permission()).status !== 'granted') return false;
-  const { id, requestId } = notification;
-  await systemBanners.show({
-    ...notificationWording(notification, currentLocale()),
-    data: { id, requestId },
-  });
+  const { title, body, link } = presentationOf(notification, currentLocale());
+  await systemBanners.show({ title, body, data: { id: notification.id, link } });
   return true;
 }
 
-/** Shows each alert as the phone's banner, or else inside the app, until the returned function is called. */
-export function startBanners(channel: PushChannel, showInApp: (notification: Notification) => void) {
-  async function show(notification: Notification) {
+/** Shows each notification as the phone's banner, or else inside the app, until the returned function is called. */
+export function startBanners(channel: PushChannel, showInApp: (notification: ReceivedNotification) => void) {
+  async function show(notification: ReceivedNotification) {
     if (isSilenced(notification)) return;
     if (!(await showOnPhone(notification).catch(() => false))) showInApp(notification);
   }
@@ -34,7 +28,7 @@ export function startBanners(channel: PushChannel, showInApp: (notification: Not
   channel.register().catch(() => undefined);
   const stopMessages = channel.onMessage((notification) => void show(notification));
   const stopTaps = systemBanners.onTap((data) => {
-    const tapped = tappedSchema.safeParse(data).data;
+    const tapped = tapSchema.safeParse(data).data;
     if (tapped) openNotification(tapped);
   });
 

@@ -2,34 +2,71 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { certificationSchema } from './certifications';
 import { idSchema, orRequired } from './fields';
-import { requestSummarySchema } from './requests';
+import { requestDetailSchema, requestSummarySchema } from './requests';
 
-export const NOTIFICATION_KINDS = [
-  'new_nearby',
-  'covered',
-  'cancelled',
-  'withdrawn',
-  'still_open',
-  'certification_reviewed',
-  'certification_expiring',
-] as const;
-export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
-
-/** It carries its subject, a class or a certification, so that showing it needs no further call. */
-export const notificationSchema = z.object({
+const aboutAccount = z.object({
   id: z.string(),
   profileId: z.string(),
-  kind: z.enum(NOTIFICATION_KINDS),
-  requestId: z.string().nullable(),
-  request: requestSummarySchema.nullable(),
-  certification: certificationSchema
-    .pick({ id: true, discipline: true, status: true, expiresOn: true, rejectReason: true })
-    .nullable(),
+  requestId: z.null(),
+  request: z.null(),
+  certification: z.null(),
   readAt: z.string().nullable(),
   createdAt: z.string(),
 });
-/** A notification of the API; the name `Notification` is the browser's. */
+
+const aboutRequest = aboutAccount.extend({
+  requestId: z.string(),
+  /** The class as it was then, with its present status. */
+  request: requestSummarySchema.extend(requestDetailSchema.pick({ status: true, precision: true }).shape),
+});
+
+export const certificationSummarySchema = certificationSchema.pick({
+  id: true,
+  discipline: true,
+  status: true,
+  expiresOn: true,
+  rejectReason: true,
+});
+const aboutCertification = aboutAccount.extend({ certification: certificationSummarySchema });
+
+/** Each kind carries the facts of its moment, so that showing it needs no further call. */
+export const notificationSchema = z.discriminatedUnion('kind', [
+  aboutRequest.extend({ kind: z.literal('new_nearby') }),
+  aboutRequest.extend({ kind: z.literal('covered') }),
+  aboutRequest.extend({ kind: z.literal('cancelled') }),
+  aboutRequest.extend({ kind: z.literal('withdrawn') }),
+  aboutRequest.extend({ kind: z.literal('still_open') }),
+  aboutCertification.extend({ kind: z.literal('certification_reviewed') }),
+  aboutCertification.extend({ kind: z.literal('certification_expiring') }),
+]);
 export type Notification = z.infer<typeof notificationSchema>;
+export type NotificationKind = Notification['kind'];
+export type NotificationOf<Kind extends NotificationKind> = Extract<Notification, { kind: Kind }>;
+
+/** A function for each kind. A table of this type stops compiling when a kind is added. */
+export type ByKind<Context, Result> = {
+  [Kind in NotificationKind]: (notification: NotificationOf<Kind>, context: Context) => Result;
+};
+
+export const applyByKind = <Kind extends NotificationKind, Context, Result>(
+  table: ByKind<Context, Result>,
+  notification: NotificationOf<Kind> & { kind: Kind },
+  context: Context,
+): Result => {
+  const kind: Kind = notification.kind;
+  return table[kind](notification, context);
+};
+
+/** What an app may receive. Phones update later than servers, so it includes kinds not listed above. */
+export const receivedNotificationSchema = z.union([
+  notificationSchema,
+  aboutAccount.omit({ certification: true }).extend({
+    kind: z.string(),
+    requestId: z.string().nullable(),
+    request: requestSummarySchema.nullable(),
+  }),
+]);
+export type ReceivedNotification = z.infer<typeof receivedNotificationSchema>;
 
 export const readNotificationsSchema = z.object({
   ids: z.array(idSchema, orRequired()).max(10 * LIMITS.pageSize.max, 'too_long'),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SECOND_MS } from '../time';
 import { radiusKmSchema } from './fields';
-import { notificationSchema } from './notifications';
+import { receivedNotificationSchema } from './notifications';
 import { cardSchema } from './requests';
 
 export const SOCKET_PATH = '/realtime';
@@ -20,7 +20,7 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('request.new'), request: cardSchema }),
   z.object({ type: z.literal('request.covered'), id: z.string(), version: z.number() }),
   z.object({ type: z.literal('request.cancelled'), id: z.string(), version: z.number() }),
-  z.object({ type: z.literal('notification.new'), notification: notificationSchema }),
+  z.object({ type: z.literal('notification.new'), notification: receivedNotificationSchema }),
   z.object({ type: z.literal('me.changed') }),
   /** To reviewers: a certification joined or left the queue. */
   z.object({ type: z.literal('review.changed') }),

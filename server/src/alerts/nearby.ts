@@ -11,7 +11,7 @@ const URGENT_WITHIN_MS = 12 * HOUR_MS;
 const MAIL_DELAY_MS = 2 * MINUTE_MS;
 
 /** Alerts everyone who could cover a class just posted or reopened, and says how many they are. */
-export async function alertNearby(tx: DbClient, request: RequestRow, now: Date, withdrawnBy?: string) {
+export async function alertNearby(tx: DbClient, request: RequestRow, now: Date, withdrawnBy?: string | null) {
   const urgent = request.startsAt.getTime() - now.getTime() <= URGENT_WITHIN_MS;
   const alerted = await insertAlerts(tx, {
     request,
@@ -23,7 +23,7 @@ export async function alertNearby(tx: DbClient, request: RequestRow, now: Date, 
   if (alerted > 0) {
     await publish(tx, {
       type: 'alerts.sent',
-      request: requestSummaryOf(request),
+      request: { ...requestSummaryOf(request), status: request.status, precision: request.precision },
       requestVersion: request.version,
       createdAt: now.toISOString(),
     });

@@ -60,12 +60,18 @@ export async function insertAlerts(
   return written?.count ?? 0;
 }
 
-/** The notifications of one round of alerts: only these record a version. */
+/** The notifications of one round of alerts. */
 export const alertedProfiles = (db: DbClient, requestId: string, requestVersion: number) =>
   db
     .select({ id: notifications.id, profileId: notifications.profileId })
     .from(notifications)
-    .where(and(eq(notifications.requestId, requestId), eq(notifications.requestVersion, requestVersion)));
+    .where(
+      and(
+        eq(notifications.kind, 'new_nearby'),
+        eq(notifications.requestId, requestId),
+        eq(notifications.requestVersion, requestVersion),
+      ),
+    );
 
 export async function deleteCountsBefore(db: DbClient, day: Day) {
   await db.delete(alertCounts).where(lt(alertCounts.day, day));

@@ -1,6 +1,6 @@
-import type { Card, RequestSummary, Notification, Point, RequestStatus } from '@releve/core';
+import type { Notification, NotificationOf, Point, RequestStatus } from '@releve/core';
 import type { DbClient } from '../database/database';
-import type { RequestRow } from '../database/tables/requests';
+import type { CommonCard, RequestRow } from '../database/tables/requests';
 import { commonCardOf } from '../views/requestSummary';
 import { sendOnCommit } from './repository';
 
@@ -9,8 +9,7 @@ export const LIVE_CHANNEL = 'releve_live';
 export interface RequestChanged {
   type: 'request.changed';
   status: RequestStatus;
-  /** The part of the card that is the same for every caller. */
-  card: Omit<Card, 'distanceM' | 'mine'>;
+  card: CommonCard;
   venue: Point;
   requesterId: string | null;
   substituteId: string | null;
@@ -19,7 +18,7 @@ export interface RequestChanged {
 /** A round of `new_nearby` alerts. Its recipients would not fit in a payload. */
 export interface AlertsSent {
   type: 'alerts.sent';
-  request: RequestSummary;
+  request: NotificationOf<'new_nearby'>['request'];
   requestVersion: number;
   createdAt: string;
 }
@@ -28,7 +27,7 @@ export interface AlertsSent {
 export type LiveEvent =
   | RequestChanged
   | AlertsSent
-  | { type: 'notice.sent'; notice: Notification }
+  | { type: 'notification.sent'; notification: Notification }
   | { type: 'account.changed'; userId: string }
   | { type: 'sessions.ended'; userId: string }
   | { type: 'review.changed' };
@@ -38,12 +37,12 @@ export async function publish(tx: DbClient, event: LiveEvent) {
   await sendOnCommit(tx, { channel: LIVE_CHANNEL, payload: JSON.stringify(event) });
 }
 
-/** The event for a request as just written. After a withdrawal, `substituteId` is the one who withdrew. */
-export const requestChanged = (request: RequestRow, substituteId = request.substituteId): RequestChanged => ({
+/** The event for a request as just written. A substitute whom the move removed still hears of it. */
+export const requestChanged = (request: RequestRow, before = request): RequestChanged => ({
   type: 'request.changed',
   status: request.status,
   card: commonCardOf(request),
   venue: { lat: request.lat, lng: request.lng },
   requesterId: request.requesterId,
-  substituteId,
+  substituteId: request.substituteId ?? before.substituteId,
 });

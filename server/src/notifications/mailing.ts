@@ -5,6 +5,7 @@ import { queueMail, type OutgoingMail } from '../mail/queue';
 import type { Services } from '../services';
 import { takeDueForMail, type DueForMail } from './mailingRepository';
 import { alertsMail, notificationMail, type Addressee } from './mails';
+import { notificationOf } from './view';
 
 /** The class of an alert that is unread, still wanted and still true. */
 function requestWorthMailing({ notification, request, reader }: DueForMail, now: Date) {
@@ -20,7 +21,7 @@ function mailsFor(due: DueForMail[], publicUrl: string, now: Date): OutgoingMail
   for (const row of due) {
     const to = { ...row.reader, publicUrl };
     if (row.notification.kind !== 'new_nearby') {
-      news.push({ ...notificationMail(row, to), priority: 'news' });
+      news.push({ ...notificationMail(notificationOf(row), to), priority: 'news' });
       continue;
     }
     const request = requestWorthMailing(row, now);

@@ -1,10 +1,10 @@
 import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { users } from '../database/tables/accounts';
-import { certifications } from '../database/tables/certifications';
 import { notifications } from '../database/tables/notifications';
 import { profiles } from '../database/tables/profiles';
 import { requests } from '../database/tables/requests';
+import { NOTIFICATION_ROWS } from './repository';
 
 /**
  * Takes notifications that are due for mail, for this transaction alone. With each comes whatever else
@@ -19,9 +19,7 @@ export async function takeDueForMail(tx: DbClient, now: Date, count: number) {
     .limit(count);
   const taken = await tx
     .select({
-      notification: notifications,
-      request: requests,
-      certification: certifications,
+      ...NOTIFICATION_ROWS,
       reader: {
         email: users.email,
         locale: profiles.locale,
@@ -33,7 +31,6 @@ export async function takeDueForMail(tx: DbClient, now: Date, count: number) {
     .innerJoin(profiles, eq(profiles.id, notifications.profileId))
     .innerJoin(users, eq(users.id, profiles.userId))
     .leftJoin(requests, eq(requests.id, notifications.requestId))
-    .leftJoin(certifications, eq(certifications.id, notifications.certificationId))
     .where(
       and(
         isNotNull(notifications.mailDueAt),

@@ -1,16 +1,25 @@
 import { and, desc, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
-import { certifications } from '../database/tables/certifications';
 import { notifications, type NotificationRow } from '../database/tables/notifications';
-import { requests } from '../database/tables/requests';
+import { requests, type CommonCard } from '../database/tables/requests';
+
+/** What `notificationOf` needs, from notifications left-joined to their requests. */
+export const NOTIFICATION_ROWS = {
+  notification: notifications,
+  request: requests,
+  formerCard: sql<CommonCard | null>`(
+    select card from request_revisions
+    where request_id = notifications.request_id and last_version >= notifications.request_version
+    order by last_version limit 1)`,
+};
 
 const unreadOf = (profileId: string) =>
   and(eq(notifications.profileId, profileId), isNull(notifications.readAt));
 
 type NewNotification = Pick<
   NotificationRow,
-  'profileId' | 'kind' | 'requestId' | 'certificationId' | 'createdAt'
+  'profileId' | 'kind' | 'requestId' | 'requestVersion' | 'certificationId' | 'facts' | 'createdAt'
 >;
 
 const insertRow = preparedQuery('insert_notification', (tx) =>
@@ -20,7 +29,9 @@ const insertRow = preparedQuery('insert_notification', (tx) =>
       profileId: sql.placeholder('profileId'),
       kind: sql.placeholder('kind'),
       requestId: sql.placeholder('requestId'),
+      requestVersion: sql.placeholder('requestVersion'),
       certificationId: sql.placeholder('certificationId'),
+      facts: sql.placeholder('facts'),
       mailDueAt: sql.placeholder('createdAt'),
       createdAt: sql.placeholder('createdAt'),
     })
@@ -43,10 +54,9 @@ export function notificationsOf(db: DbClient, profileId: string, afterId: string
       .from(notifications)
       .where(and(isOwn, eq(notifications.id, id)));
   return db
-    .select({ notification: notifications, request: requests, certification: certifications })
+    .select(NOTIFICATION_ROWS)
     .from(notifications)
     .leftJoin(requests, eq(requests.id, notifications.requestId))
-    .leftJoin(certifications, eq(certifications.id, notifications.certificationId))
     .where(and(isOwn, afterId ? lt(notifications.position, positionOf(afterId)) : undefined))
     .orderBy(desc(notifications.position))
     .limit(count);

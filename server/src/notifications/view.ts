@@ -1,31 +1,22 @@
-import type { Notification } from '@releve/core';
-import type { CertificationRow } from '../database/tables/certifications';
+import { notificationSchema, type Notification } from '@releve/core';
 import type { NotificationRow } from '../database/tables/notifications';
-import type { RequestRow } from '../database/tables/requests';
-import { requestSummaryOf } from '../views/requestSummary';
+import type { CommonCard, RequestRow } from '../database/tables/requests';
+import { commonCardOf } from '../views/requestSummary';
 
-/** A notification with the class or the certification that it is about. */
-export interface NotificationRows {
+interface NotificationRows {
   notification: NotificationRow;
-  request?: RequestRow | null;
-  certification?: CertificationRow | null;
+  request: RequestRow | null;
+  /** Set if the class has been edited since. */
+  formerCard: CommonCard | null;
 }
 
-const certificationSummaryOf = ({ id, discipline, status, expiresOn, rejectReason }: CertificationRow) => ({
-  id,
-  discipline,
-  status,
-  expiresOn,
-  rejectReason,
-});
-
-export const notificationOf = ({ notification, request, certification }: NotificationRows): Notification => ({
-  id: notification.id,
-  profileId: notification.profileId,
-  kind: notification.kind,
-  requestId: notification.requestId,
-  request: request ? requestSummaryOf(request) : null,
-  certification: certification ? certificationSummaryOf(certification) : null,
-  readAt: notification.readAt?.toISOString() ?? null,
-  createdAt: notification.createdAt.toISOString(),
-});
+/** The schema keeps the fields that belong to the row's kind. */
+export const notificationOf = ({ notification, request, formerCard }: NotificationRows): Notification =>
+  notificationSchema.parse({
+    ...notification,
+    request: request && { ...commonCardOf(request), ...formerCard, status: request.status },
+    certification: null,
+    ...notification.facts,
+    readAt: notification.readAt?.toISOString() ?? null,
+    createdAt: notification.createdAt.toISOString(),
+  });

@@ -43,7 +43,7 @@ function requestDelivery(event: RequestChanged): Delivery {
   };
 }
 
-/** `noticeIds` maps each recipient's profile to their own notification. */
+/** `notificationIds` maps each recipient's profile to their own notification. */
 export function alertsDelivery(
   { request, createdAt }: AlertsSent,
   notificationIds: Map<string, string>,
@@ -67,10 +67,10 @@ export function deliveryOf(event: Exclude<LiveEvent, AlertsSent>): Delivery {
   switch (event.type) {
     case 'request.changed':
       return requestDelivery(event);
-    case 'notice.sent':
+    case 'notification.sent':
       return (subscriber, { profile }) => {
-        if (profile?.id !== event.notice.profileId) return;
-        subscriber.send(frameOf({ type: 'notification.new', notification: event.notice }));
+        if (profile?.id !== event.notification.profileId) return;
+        subscriber.send(frameOf({ type: 'notification.new', notification: event.notification }));
       };
     case 'account.changed':
       return (subscriber, { userId }) =>

@@ -10,7 +10,8 @@ import { sqlStateOf } from '../database/failures';
 import { profiles } from '../database/tables/profiles';
 import { lockProfile } from '../profiles/repository';
 import { expireStartedRequests } from './expiry';
-import { lockRequest, markCovered } from './repository';
+import { covering, moveRequest } from './move';
+import { lockRequest } from './repository';
 
 const app = useTestApp();
 
@@ -18,6 +19,10 @@ const act = async (person, action, { id }) => outcomeOf(await person.post(`/requ
 const hoursAhead = (hours) => ({
   startsAt: new Date(app.clock.now().getTime() + hours * HOUR_MS).toISOString(),
 });
+
+/** Confirms a substitute, whatever the rules say. */
+const cover = async (tx, { id }, { profileId }) =>
+  moveRequest(tx, await lockRequest(tx, id), covering(profileId, app.clock.now()), app.clock.now());
 
 /** Sends `call` while `hold` has its locks, and commits once the call is waiting for one of them. */
 async function behind(hold, call, meanwhile = () => {}) {
@@ -40,7 +45,7 @@ it('sees an overlapping cover that was committed while the claim waited', async 
   const outcome = await behind(
     async (tx) => {
       await lockProfile(tx, claimant.profileId);
-      await markCovered(tx, first.id, claimant.profileId, app.clock.now());
+      await cover(tx, first, claimant);
     },
     () => act(claimant, 'claim', second),
   );
@@ -71,7 +76,7 @@ it('tells a substitute who was confirmed while the cancellation waited', async (
   const [requester, claimant] = [await app.instructor(), await app.verified({ slots: [] })];
   const request = await app.postRequest(requester);
   await behind(
-    (tx) => markCovered(tx, request.id, claimant.profileId, app.clock.now()),
+    (tx) => cover(tx, request, claimant),
     () => act(requester, 'cancel', request),
   );
   expect(await notificationKindsOf(claimant, request.id)).toEqual(['cancelled']);
@@ -80,9 +85,8 @@ it('tells a substitute who was confirmed while the cancellation waited', async (
 it('refuses overlapping covers in the database itself', async () => {
   const [requester, claimant] = [await app.instructor(), await app.verified()];
   const [first, second] = await several(2, () => app.postRequest(requester));
-  const cover = ({ id }) => markCovered(app.database.db, id, claimant.profileId, app.clock.now());
-  await cover(first);
-  expect(await cover(second).catch(sqlStateOf)).toBe('23P01');
+  await cover(app.database.db, first, claimant);
+  expect(await cover(app.database.db, second, claimant).catch(sqlStateOf)).toBe('23P01');
 });
 
 it('sweeps past a locked class rather than wait for it', async () => {

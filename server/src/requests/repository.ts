@@ -1,8 +1,14 @@
-import { and, desc, eq, gt, inArray, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, inArray, isNotNull, lte, or, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
 import { profiles } from '../database/tables/profiles';
-import { requests, withdrawals, type RequestRow } from '../database/tables/requests';
+import {
+  requestRevisions,
+  requests,
+  withdrawals,
+  type CommonCard,
+  type RequestRow,
+} from '../database/tables/requests';
 import { Refusal } from '../refusal';
 
 export type RequestValues = typeof requests.$inferInsert;
@@ -17,17 +23,16 @@ const lockById = preparedQuery('lock_request', (tx) =>
   tx.select().from(requests).where(hasId).for('no key update'),
 );
 
-const coverIfOpen = preparedQuery('cover_request', (tx) =>
+const EVERY_COLUMN = Object.fromEntries(
+  Object.keys(getTableColumns(requests)).map((name) => [name, sql`${sql.placeholder(name)}`]),
+);
+
+const replaceRow = preparedQuery('replace_request', (tx) =>
   tx
     .update(requests)
-    .set({
-      status: 'covered',
-      substituteId: sql`${sql.placeholder('substituteId')}`,
-      coveredAt: sql`${sql.placeholder('now')}`,
-      version: nextVersion,
-    })
-    .where(and(hasId, eq(requests.status, 'open'), isNull(requests.substituteId)))
-    .returning(),
+    .set(EVERY_COLUMN)
+    .where(and(hasId, eq(nextVersion, sql.placeholder('version'))))
+    .returning({ id: requests.id }),
 );
 
 function found([request]: RequestRow[]): RequestRow {
@@ -66,30 +71,25 @@ export async function nthLatestPostAt(db: DbClient, profileId: string, nth: numb
   return post?.createdAt;
 }
 
-/** Undefined unless the class was still open. */
-export const markCovered = async (tx: DbClient, id: string, substituteId: string, now: Date) =>
-  (await coverIfOpen(tx).execute({ id, substituteId, now })).at(0);
+/** Writes `request` over the version before it, and over no other. */
+export async function saveNextVersion(tx: DbClient, request: RequestRow) {
+  const saved = await replaceRow(tx).execute(request);
+  if (saved.length === 0) throw new Error('A request was moved without its lock.');
+}
 
-const change = async (tx: DbClient, id: string, values: Partial<RequestValues>) =>
-  found(
-    await tx
-      .update(requests)
-      .set({ ...values, version: nextVersion })
-      .where(eq(requests.id, id))
-      .returning(),
-  );
+export async function insertRevision(tx: DbClient, card: CommonCard) {
+  await tx.insert(requestRevisions).values({ requestId: card.id, lastVersion: card.version, card });
+}
 
-export const markCancelled = (tx: DbClient, id: string, now: Date) =>
-  change(tx, id, { status: 'cancelled', cancelledAt: now });
+export async function deleteRevisions(tx: DbClient, id: string) {
+  await tx.delete(requestRevisions).where(eq(requestRevisions.requestId, id));
+}
 
-export async function markWithdrawn(tx: DbClient, id: string, profileId: string) {
-  const reopened = await change(tx, id, { status: 'open', substituteId: null, coveredAt: null });
-  const { version } = reopened;
+export async function recordWithdrawal(tx: DbClient, { id, version }: RequestRow, profileId: string) {
   await tx
     .insert(withdrawals)
     .values({ profileId, requestId: id, version })
     .onConflictDoUpdate({ target: [withdrawals.profileId, withdrawals.requestId], set: { version } });
-  return reopened;
 }
 
 /** The version that this person's latest withdrawal from the class produced, if they ever withdrew. */

@@ -1,5 +1,5 @@
-import type { Card, RequestSummary } from '@releve/core';
-import type { RequestRow } from '../database/tables/requests';
+import type { RequestSummary } from '@releve/core';
+import type { CommonCard, RequestRow } from '../database/tables/requests';
 
 export const requestSummaryOf = (request: Pick<RequestRow, keyof RequestSummary>): RequestSummary => ({
   id: request.id,
@@ -12,8 +12,7 @@ export const requestSummaryOf = (request: Pick<RequestRow, keyof RequestSummary>
   payCents: request.payCents,
 });
 
-/** The part of a card that is the same for every caller. */
-export const commonCardOf = (request: RequestRow): Omit<Card, 'distanceM' | 'mine'> => ({
+export const commonCardOf = (request: RequestRow): CommonCard => ({
   ...requestSummaryOf(request),
   version: request.version,
   precision: request.precision,

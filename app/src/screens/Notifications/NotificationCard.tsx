@@ -1,35 +1,23 @@
-import type { Notification, NotificationKind } from '@releve/core';
+import type { ReceivedNotification } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import type { IconName } from '@/components/icons';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { openNotification } from '@/notifications/openNotification';
-import { notificationWording } from '@/notifications/wording';
+import { presentationOf } from '@/notifications/presentation';
 import { useLocale } from '@/stores/language';
-import { corners, space, usePalette, type Tone } from '@/theme';
+import { corners, space, usePalette } from '@/theme';
 import { receivedText } from '@/utils/receivedText';
 
-const EMBLEMS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
-  new_nearby: { icon: 'address', tone: 'accent' },
-  covered: { icon: 'confirmed', tone: 'success' },
-  cancelled: { icon: 'cancelled', tone: 'danger' },
-  withdrawn: { icon: 'warning', tone: 'warning' },
-  still_open: { icon: 'clock', tone: 'warning' },
-  certification_reviewed: { icon: 'certificate', tone: 'accent' },
-  certification_expiring: { icon: 'certificate', tone: 'warning' },
-};
-
-export function NotificationCard({ item: notification }: { item: Notification }) {
+export function NotificationCard({ item: notification }: { item: ReceivedNotification }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const { tints } = usePalette();
-  const { icon, tone } = EMBLEMS[notification.kind];
-  const { title, body } = notificationWording(notification, locale);
+  const { icon, tone, title, body, link } = presentationOf(notification, locale);
   return (
-    <Card testID="notice" onPress={() => openNotification(notification)} style={styles.card}>
+    <Card testID="notice" onPress={() => openNotification({ id: notification.id, link })} style={styles.card}>
       <View style={[styles.emblem, { backgroundColor: tints[tone] }]}>
         <Icon name={icon} ink={tone} weight="duotone" />
       </View>

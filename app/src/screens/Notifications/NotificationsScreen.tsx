@@ -10,7 +10,7 @@ import { BannersDeniedHint } from '@/notifications/BannersDeniedHint';
 import { useMe } from '@/stores/session';
 import { NotificationCard } from './NotificationCard';
 
-/** Being on show does not make a notice read: an unread alert is what gets mailed to someone who is away. */
+/** Only a tap marks a notification as read, so an alert that nobody looked at is still mailed. */
 export function NotificationsScreen() {
   const { t } = useTranslation();
   const { profile, unreadCount } = useMe();

@@ -1,28 +1,20 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { getPermissionsAsync } from 'expo-notifications';
 import { server } from '../../../test/fakeServer';
 import { AWKWARD_TEXT, press, sees } from '../../../test/gestures';
 import { renderScreen } from '../../../test/render';
-import { lastPage, sampleCard, sampleCertification, sampleMe } from '../../../test/samples';
+import { lastPage, sampleCertification, sampleMe, sampleNotification } from '../../../test/samples';
 import { NotificationsScreen } from './NotificationsScreen';
 
 const SENT_AT = '2027-01-05T12:00:00.000Z';
-const notification = (id, overrides = {}) => ({
-  id,
-  kind: 'new_nearby',
-  requestId: 'request-1',
-  request: sampleCard({ venueName: AWKWARD_TEXT }),
-  certification: null,
-  readAt: null,
-  createdAt: SENT_AT,
-  ...overrides,
-});
+const notification = (id, overrides = {}) =>
+  sampleNotification({ id, ...overrides }, { venueName: AWKWARD_TEXT });
 const idsMarked = () => server.calls('POST /me/notifications/read').flatMap(({ body }) => body.ids);
 
 beforeEach(() => server.on('POST /me/notifications/read', undefined));
 
-it('opens the class of a tapped notice and marks only that one as read', async () => {
+it('opens the class of a tapped notification and marks only that one as read', async () => {
   server.on('GET /me/notifications', lastPage(notification('n2', { kind: 'cancelled' }), notification('n1')));
   const { currentRoute } = await renderScreen(NotificationsScreen, { me: sampleMe({ unreadCount: 2 }) });
   expect(await screen.findAllByText(AWKWARD_TEXT, { exact: false })).toHaveLength(2);
@@ -44,6 +36,18 @@ it('opens the certifications from news of one', async () => {
   const { currentRoute } = await renderScreen(NotificationsScreen);
   await press('Certification approved');
   expect(currentRoute().name).toBe('Certifications');
+});
+
+it('shows a kind that only a newer server knows as a plain line, which opens its class if it has one', async () => {
+  const aboutAccount = notification('n2', { kind: 'future', requestId: null, request: null });
+  server.on('GET /me/notifications', lastPage(aboutAccount, notification('n1', { kind: 'future' })));
+  const { currentRoute } = await renderScreen(NotificationsScreen);
+  expect(await screen.findAllByText('News from Relève')).toHaveLength(2);
+  await sees('Update the app to read it.');
+
+  fireEvent.press(screen.getByText(AWKWARD_TEXT, { exact: false }));
+  expect(currentRoute()).toMatchObject({ name: 'Request', params: { id: 'request-1' } });
+  await waitFor(() => expect(idsMarked()).toEqual(['n1']));
 });
 
 it('marks all as read, beyond the page on show and no further than needed', async () => {

@@ -1,10 +1,11 @@
-import { NOTIFICATION_KINDS } from '@releve/core';
+import type { NotificationKind } from '@releve/core';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   smallint,
@@ -29,11 +30,13 @@ export const notifications = pgTable(
     /** The order of writing, which also separates notifications of the same millisecond. */
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     profileId: owner(),
-    kind: text({ enum: NOTIFICATION_KINDS }).notNull(),
+    kind: text().$type<NotificationKind>().notNull(),
     requestId: uuid().references(() => requests.id, { onDelete: 'cascade' }),
-    /** Tells a reopened class's round of alerts from the earlier ones. */
+    /** Finds the class as it was then: see `requestRevisions`. */
     requestVersion: integer(),
     certificationId: uuid().references(() => certifications.id, { onDelete: 'cascade' }),
+    /** Whatever else its kind records, as the API gives it. */
+    facts: jsonb().$type<object>(),
     /** Null once the mail is queued, or when there is to be none. */
     mailDueAt: instant(),
     readAt: instant(),

@@ -1,4 +1,4 @@
-import { DISCIPLINES, PRECISIONS, REQUEST_STATUSES } from '@releve/core';
+import { DISCIPLINES, PRECISIONS, REQUEST_STATUSES, type Card } from '@releve/core';
 import { sql } from 'drizzle-orm';
 import {
   check,
@@ -6,6 +6,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   smallint,
@@ -67,6 +68,28 @@ export const requests = pgTable(
 );
 export type RequestRow = typeof requests.$inferSelect;
 
+export const ofRequest = () =>
+  uuid()
+    .notNull()
+    .references(() => requests.id, { onDelete: 'cascade' });
+
+/** The part of a card that is the same for every caller. */
+export type CommonCard = Omit<Card, 'distanceM' | 'mine'>;
+
+/**
+ * A card that a move replaced. Notifications name a version and hold no copy, so thousands of alerts share
+ * one row, and there is one place to erase a class's old text.
+ */
+export const requestRevisions = pgTable(
+  'request_revisions',
+  {
+    requestId: ofRequest(),
+    lastVersion: integer().notNull(),
+    card: jsonb().$type<CommonCard>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.requestId, table.lastVersion] })],
+);
+
 /** Each person's latest withdrawal from a class, by which a late copy of an earlier call is recognised. */
 export const withdrawals = pgTable(
   'withdrawals',
@@ -74,9 +97,7 @@ export const withdrawals = pgTable(
     profileId: uuid()
       .notNull()
       .references(() => profiles.id, { onDelete: 'cascade' }),
-    requestId: uuid()
-      .notNull()
-      .references(() => requests.id, { onDelete: 'cascade' }),
+    requestId: ofRequest(),
     /** The request's version as the withdrawal left it. */
     version: integer().notNull(),
   },

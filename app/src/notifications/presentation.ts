@@ -1,0 +1,102 @@
+import {
+  applyByKind,
+  dayText,
+  DISCIPLINE_NAMES,
+  notificationSchema,
+  payText,
+  type ByKind,
+  type Locale,
+  type ReceivedNotification,
+  type RequestSummary,
+} from '@releve/core';
+import { t } from 'i18next';
+import type { IconName } from '@/components/icons';
+import type { Tone } from '@/theme';
+import { requestLine } from '@/utils/requestText';
+
+type Routes = ReactNavigation.RootParamList;
+type Link = { [Name in keyof Routes]: { name: Name; params?: Routes[Name] } }[keyof Routes];
+
+interface Presentation {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  body: string;
+  link: Link;
+}
+
+const naming = (request: RequestSummary, locale: Locale): Pick<Presentation, 'body' | 'link'> => ({
+  body: requestLine(request, locale),
+  link: { name: 'Request', params: { id: request.id } },
+});
+
+const PRESENTATIONS: ByKind<Locale, Presentation> = {
+  new_nearby: ({ request }, locale) => ({
+    ...naming(request, locale),
+    icon: 'address',
+    tone: 'accent',
+    title: t('notificationText.titles.new_nearby'),
+    body: `${requestLine(request, locale)} · ${payText(request.payCents, locale)}`,
+  }),
+  covered: ({ request }, locale) => ({
+    ...naming(request, locale),
+    icon: 'confirmed',
+    tone: 'success',
+    title: t('notificationText.titles.covered'),
+  }),
+  cancelled: ({ request }, locale) => ({
+    ...naming(request, locale),
+    icon: 'cancelled',
+    tone: 'danger',
+    title: t('notificationText.titles.cancelled'),
+  }),
+  withdrawn: ({ request }, locale) => ({
+    ...naming(request, locale),
+    icon: 'warning',
+    tone: 'warning',
+    title: t('notificationText.titles.withdrawn'),
+  }),
+  still_open: ({ request }, locale) => ({
+    ...naming(request, locale),
+    icon: 'clock',
+    tone: 'warning',
+    title: t('notificationText.titles.still_open'),
+  }),
+  certification_reviewed({ certification }, locale) {
+    const discipline = DISCIPLINE_NAMES[locale][certification.discipline];
+    const approved = certification.status === 'approved';
+    return {
+      icon: 'certificate',
+      tone: 'accent',
+      title: t(approved ? 'notificationText.titles.approved' : 'notificationText.titles.rejected'),
+      body: approved
+        ? t('notificationText.approved', { discipline })
+        : [discipline, certification.rejectReason].join(' · '),
+      link: { name: 'Certifications' },
+    };
+  },
+  certification_expiring: ({ certification }, locale) => ({
+    icon: 'certificate',
+    tone: 'warning',
+    title: t('notificationText.titles.certification_expiring'),
+    body: t('notificationText.expiring', {
+      discipline: DISCIPLINE_NAMES[locale][certification.discipline],
+      day: dayText(certification.expiresOn, locale, 'withYear'),
+    }),
+    link: { name: 'Certifications' },
+  }),
+};
+
+/** How a notification looks, reads and opens. One that only a newer server knows is a plain line. */
+export function presentationOf(notification: ReceivedNotification, locale: Locale): Presentation {
+  const known = notificationSchema.safeParse(notification).data;
+  if (known) return applyByKind(PRESENTATIONS, known, locale);
+  return {
+    icon: 'bell',
+    tone: 'neutral',
+    title: t('notificationText.titles.unknown'),
+    body: t('notificationText.unknown'),
+    link: { name: 'Notifications' },
+    ...(notification.request && naming(notification.request, locale)),
+  };
+}

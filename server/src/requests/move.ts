@@ -1,0 +1,86 @@
+import { isDeepStrictEqual } from 'node:util';
+import { alertNearby } from '../alerts/nearby';
+import type { CallerProfile } from '../caller';
+import type { DbClient } from '../database/database';
+import type { RequestRow } from '../database/tables/requests';
+import { publish, requestChanged } from '../events/events';
+import { notify, type RequestFacts } from '../notifications/notify';
+import { lockProfile } from '../profiles/repository';
+import type { Services } from '../services';
+import { commonCardOf } from '../views/requestSummary';
+import { detailOf } from './detail';
+import {
+  deleteRevisions,
+  insertRevision,
+  lockRequest,
+  recordWithdrawal,
+  saveNextVersion,
+} from './repository';
+
+export interface Move {
+  change: Partial<Omit<RequestRow, 'id' | 'version'>>;
+  toRequester?: RequestFacts;
+  /** For the substitute whom the move confirms, keeps or removes. */
+  toSubstitute?: RequestFacts;
+  /** The substitute chose to give the class up. */
+  handedBack?: boolean;
+  /** Earlier notifications show the class as this move leaves it, so that text it removes is kept nowhere. */
+  erasesHistory?: boolean;
+}
+
+export const covering = (substituteId: string, now: Date): Move => ({
+  change: { status: 'covered', substituteId, coveredAt: now },
+  toRequester: { kind: 'covered' },
+});
+
+export const cancellation = (now: Date): Move => ({
+  change: { status: 'cancelled', cancelledAt: now },
+  toSubstitute: { kind: 'cancelled' },
+});
+
+export const REOPENED: Move['change'] = { status: 'open', substituteId: null, coveredAt: null };
+
+export const WITHDRAWAL: Move = { change: REOPENED, toRequester: { kind: 'withdrawn' }, handedBack: true };
+
+/** Writes a move of a locked request, publishes it and records what must follow. The caller has allowed it. */
+export async function moveRequest(tx: DbClient, before: RequestRow, move: Move, now: Date) {
+  const request: RequestRow = { ...before, ...move.change, version: before.version + 1 };
+  const { requesterId } = request;
+  const substituteId = request.substituteId ?? before.substituteId;
+
+  await saveNextVersion(tx, request);
+  if (move.erasesHistory) await deleteRevisions(tx, request.id);
+  else if (cardsDiffer(before, request)) await insertRevision(tx, commonCardOf(before));
+  if (move.handedBack && substituteId) await recordWithdrawal(tx, request, substituteId);
+
+  await publish(tx, requestChanged(request, before));
+  if (move.toRequester && requesterId) await notify(tx, requesterId, { ...move.toRequester, request }, now);
+  if (move.toSubstitute && substituteId)
+    await notify(tx, substituteId, { ...move.toSubstitute, request }, now);
+  if (request.status === 'open' && before.status !== 'open')
+    await alertNearby(tx, request, now, substituteId);
+  return request;
+}
+
+const cardsDiffer = (before: RequestRow, after: RequestRow) =>
+  !isDeepStrictEqual(commonCardOf(before), commonCardOf({ ...after, version: before.version }));
+
+/**
+ * One person's action on one request. `decide` throws a refusal, or returns the move: null for a repeated call.
+ * It runs after both locks, since a statement that waited for a lock still sees the state from before the wait.
+ */
+export async function actOnRequest(
+  services: Services,
+  caller: CallerProfile,
+  id: string,
+  decide: (request: RequestRow, now: Date, tx: DbClient) => Move | null | Promise<Move | null>,
+) {
+  const request = await services.database.transaction(async (tx) => {
+    await lockProfile(tx, caller.id);
+    const locked = await lockRequest(tx, id);
+    const now = services.now();
+    const move = await decide(locked, now, tx);
+    return move ? moveRequest(tx, locked, move, now) : locked;
+  });
+  return detailOf(services, caller, request);
+}
