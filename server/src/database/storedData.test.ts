@@ -84,6 +84,12 @@ test('classes and notifications are kept, and an open class can still be found a
   const notifications = await itemsOf(requester, '/me/notifications');
   expect(notifications.map(({ kind }) => kind)).toEqual(['withdrawn', 'covered', 'covered']);
 
+  expect(notifications[0].request).toMatchObject({ venueName: 'Reopened studio', status: 'open' });
+  expect((await itemsOf(substitute, '/me/notifications')).slice(-2)).toMatchObject([
+    { certification: { status: 'rejected', rejectReason: 'Not on the document' } },
+    { certification: { discipline: 'yoga', status: 'approved', expiresOn: '2028-06-30' } },
+  ]);
+
   for (const radiusKm of [5, 100]) {
     const cards = await itemsOf(substitute, `/requests?radiusKm=${radiusKm}&from=2027-03-02&to=2027-03-02`);
     expect(cards).toMatchObject([{ venueName: 'Reopened studio', distanceM: 1490, version: 3 }]);

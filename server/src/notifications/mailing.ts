@@ -3,6 +3,7 @@ import { inBatches } from '../database/batches';
 import type { RequestRow } from '../database/tables/requests';
 import { queueMail, type OutgoingMail } from '../mail/queue';
 import type { Services } from '../services';
+import { requestSummaryOf } from '../views/requestSummary';
 import { takeDueForMail, type DueForMail } from './mailingRepository';
 import { alertsMail, notificationMail, type Addressee } from './mails';
 import { notificationOf } from './view';
@@ -29,7 +30,11 @@ function mailsFor(due: DueForMail[], publicUrl: string, now: Date): OutgoingMail
   }
   const digests = [...alerts.values()].map(({ to, requests }): OutgoingMail => {
     const lastStart = Math.max(...requests.map(({ startsAt }) => startsAt.getTime()));
-    return { ...alertsMail(requests, to), priority: 'alert', expiresAt: new Date(lastStart) };
+    return {
+      ...alertsMail(requests.map(requestSummaryOf), to),
+      priority: 'alert',
+      expiresAt: new Date(lastStart),
+    };
   });
   return [...news, ...digests];
 }
