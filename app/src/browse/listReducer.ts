@@ -29,7 +29,7 @@ export interface BrowseList {
   /** Every class believed open, in order, whether or not the query and the pages reach it. */
   known: readonly ListedCard[];
   /** The last card of the last page; null when the pages reach the end. */
-  frontier: BrowsePosition | null;
+  lastLoaded: BrowsePosition | null;
   nextCursor: string | null;
   /** The version at which each class closed, so that a late page or event cannot bring it back. */
   closed: ReadonlyMap<string, number>;
@@ -48,7 +48,7 @@ export type ListChange =
 export const EMPTY_LIST: BrowseList = {
   query: null,
   known: [],
-  frontier: null,
+  lastLoaded: null,
   nextCursor: null,
   closed: new Map(),
   openedMeanwhile: new Set(),
@@ -87,8 +87,8 @@ function withPage(
   kept: readonly ListedCard[],
   { items, nextCursor }: Page<Card>,
 ): BrowseList {
-  const frontier = nextCursor === null ? null : (items.at(-1) ?? list.frontier);
-  return { ...list, known: merge(list, kept, items, false), frontier, nextCursor };
+  const lastLoaded = nextCursor === null ? null : (items.at(-1) ?? list.lastLoaded);
+  return { ...list, known: merge(list, kept, items, false), lastLoaded, nextCursor };
 }
 
 export function reduceList(list: BrowseList, change: ListChange): BrowseList {
@@ -128,10 +128,10 @@ const matches = (card: ListedCard, { radiusKm, disciplines, from, to }: ListQuer
   (to === undefined || card.day <= to);
 
 /** What Browse lists. A card beyond the last page waits for paging to reach it, or it would hide a gap. */
-export function listedCards({ query, known, frontier }: BrowseList, now: Date): ListedCard[] {
+export function listedCards({ query, known, lastLoaded }: BrowseList, now: Date): ListedCard[] {
   if (!query) return [];
   return known.filter(
     (card) =>
-      matches(card, query) && !hasStarted(card, now) && (!frontier || compareCards(card, frontier) <= 0),
+      matches(card, query) && !hasStarted(card, now) && (!lastLoaded || compareCards(card, lastLoaded) <= 0),
   );
 }

@@ -23,19 +23,19 @@ export const INITIAL_LIST_STATE: ListState = { list: EMPTY_LIST, answered: false
 
 export type FetchPage = (query: ListQuery, cursor: string | null, signal: AbortSignal) => Promise<Page<Card>>;
 
-export const SOCKET_PATIENCE_MS = 1.5 * SECOND_MS;
+export const SOCKET_WAIT_MS = 1.5 * SECOND_MS;
 export const RETRY_MS = 5 * SECOND_MS;
 export const POLL_MS = 30 * SECOND_MS;
 
 /**
  * Decides when the list is fetched. A fetch that starts after the socket's `ready` for the same radius
- * misses nothing, since every later change arrives as an event. Any other fetch is a stopgap.
+ * misses nothing, since every later change arrives as an event. Without a socket, it polls.
  */
 export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage) {
   let readyRadiusKm: number | null = null;
   let fetching = new AbortController();
   let lastFetch = Promise.resolve();
-  /** The reader asked for what follows this card, and will not ask again if that fetch is lost. */
+  /** Where a next page was asked for. The list asks only once, so a resync must make up for a lost fetch. */
   let wantedAfter: BrowsePosition | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -96,19 +96,19 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
 
   function resyncOnceReady() {
     if (isSocketReady() || !store.getState().live) void resync();
-    else resyncIn(SOCKET_PATIENCE_MS);
+    else resyncIn(SOCKET_WAIT_MS);
   }
 
   /** Waits its turn behind the fetch under way, and gives up if that one brought the page already. */
   function loadMore(): Promise<void> {
     const { signal } = fetching;
     const { list, answered } = store.getState();
-    const wanted = list.frontier;
+    const wanted = list.lastLoaded;
     if (answered) wantedAfter = wanted;
     lastFetch = lastFetch.then(() => {
-      const { query, nextCursor, frontier } = store.getState().list;
-      if (signal.aborted || !query || nextCursor === null || !wanted || !frontier) return;
-      if (store.getState().failure || compareCards(frontier, wanted) > 0) return;
+      const { query, nextCursor, lastLoaded } = store.getState().list;
+      if (signal.aborted || !query || nextCursor === null || !wanted || !lastLoaded) return;
+      if (store.getState().failure || compareCards(lastLoaded, wanted) > 0) return;
       const fetched = fetchPage(query, nextCursor, signal).then(
         (page) => ({ type: 'extended', page }) as const,
       );

@@ -1,11 +1,22 @@
 import { compareCards, DAY_MS, HOUR_MS, type Card, type Page, type ServerMessage } from '@releve/core';
 import fc from 'fast-check';
-import { createStore } from 'zustand';
 import { listedCards, type ListQuery } from '@/browse/listReducer';
-import { createListSync, INITIAL_LIST_STATE, RETRY_MS } from '@/browse/listSync';
+import { listSync, useBrowseList } from '@/browse/listStore';
+import { RETRY_MS } from '@/browse/listSync';
 import { createReplayer } from '../../test/replayer';
 import { sampleCard } from '../../test/samples';
+import { routeMessage } from './routeMessage';
 import { openServerLink, SILENCE_LIMIT_MS } from './serverLink';
+
+// The app's own list, fetching its pages from the test's world.
+let mockFetchPage;
+jest.mock('@/browse/listSync', () => {
+  const actual = jest.requireActual('@/browse/listSync');
+  return {
+    ...actual,
+    createListSync: (store) => actual.createListSync(store, (...call) => mockFetchPage(...call)),
+  };
+});
 
 const NOW = Date.parse('2027-06-14T06:00:00Z');
 const PAGE_SIZE = 2;
@@ -17,7 +28,6 @@ const pick = <Item>(items: Item[], choice: number) => items[choice % items.lengt
 function createWorld(requests: Card[], openAtFirst: boolean[]) {
   const rows = requests.map((card, index) => ({ card, open: openAtFirst[index] }));
   const replayer = createReplayer();
-  const store = createStore(() => INITIAL_LIST_STATE);
   let calls: { read: () => Page<Card>; page?: Page<Card>; resolve; reject }[] = [];
   let inFlight: ServerMessage[] = [];
   let watchedKm = 0;
@@ -38,22 +48,15 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
     return { items, nextCursor: rest.length > PAGE_SIZE ? JSON.stringify(items.at(-1)) : null };
   }
 
-  const sync = createListSync(
-    store,
-    (query, cursor) =>
-      new Promise((resolve, reject) => calls.push({ read: () => readPage(query, cursor), resolve, reject })),
-  );
+  mockFetchPage = (query, cursor) =>
+    new Promise((resolve, reject) => calls.push({ read: () => readPage(query, cursor), resolve, reject }));
   const link = openServerLink({
     openSocket: replayer.openSocket,
     accessToken: () => 'token',
     renewToken: async () => {},
     onConnected: () => {},
-    onLost: sync.socketLost,
-    onMessage(message) {
-      if (message.type === 'ready') sync.socketReady(message.radiusKm);
-      if (message.type === 'request.new') sync.apply({ type: 'opened', card: message.request });
-      if (message.type === 'request.covered') sync.apply({ ...message, type: 'closed' });
-    },
+    onLost: listSync.socketLost,
+    onMessage: routeMessage,
   });
 
   const takeCall = (choice: number) => {
@@ -80,7 +83,9 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
       const { id, version, distanceM } = row.card;
       if (distanceM > watchedKm * 1000) return;
       inFlight.push(
-        row.open ? { type: 'request.new', request: row.card } : { type: 'request.covered', id, version },
+        row.open
+          ? { type: 'request.new', request: row.card }
+          : { type: pick(['request.covered', 'request.cancelled'], choice), id, version },
       );
     },
     serverHears() {
@@ -108,8 +113,8 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
     drop: () => replayer.drop(),
     dieSilently: () => void (silentlyDead = true),
     renewToken: () => link.authenticate(),
-    loadMore: () => void sync.loadMore(),
-    pullToRefresh: () => void sync.resync(),
+    loadMore: () => void listSync.loadMore(),
+    pullToRefresh: () => void listSync.resync(),
     wait: (choice: number) => jest.advanceTimersByTime(choice * 100),
     filter(choice: number) {
       const query: ListQuery = {
@@ -118,7 +123,7 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
         ...pick([{}, {}, {}, { from: '2027-06-15' }, { to: '2027-06-15' }], choice),
       };
       link.watch(query.radiusKm);
-      sync.setQuery(query);
+      listSync.setQuery(query);
     },
   };
 
@@ -127,24 +132,25 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
     if (silentlyDead) jest.advanceTimersByTime(SILENCE_LIMIT_MS);
     do {
       replayer.replay({ type: 'heartbeat', now: '' });
-      if (store.getState().failure && calls.length === 0) jest.advanceTimersByTime(RETRY_MS);
+      if (useBrowseList.getState().failure && calls.length === 0) jest.advanceTimersByTime(RETRY_MS);
       steps.connect();
       steps.serverHears();
       steps.eventArrives(0);
       steps.answerArrives(0);
       await flush();
-    } while (calls.length + inFlight.length + replayer.sent.length > 0 || store.getState().failure);
+    } while (calls.length + inFlight.length + replayer.sent.length > 0 || useBrowseList.getState().failure);
   }
 
   return {
     steps,
     settle,
-    list: () => store.getState().list,
-    listed: () => listedCards(store.getState().list, new Date()).map(({ day, arrivedLive, ...card }) => card),
-    expected: () => freshFetch(store.getState().list.query),
+    list: () => useBrowseList.getState().list,
+    listed: () =>
+      listedCards(useBrowseList.getState().list, new Date()).map(({ day, arrivedLive, ...card }) => card),
+    expected: () => freshFetch(useBrowseList.getState().list.query),
     stop() {
       link.close();
-      sync.reset();
+      listSync.reset();
     },
   };
 }
@@ -204,13 +210,13 @@ test('whatever the interleaving, the settled list equals a fresh fetch', async (
             await flush();
           }
           await world.settle();
-          const { frontier } = world.list();
+          const { lastLoaded } = world.list();
           const loadedRange = world
             .expected()
-            .filter((card) => !frontier || compareCards(card, frontier) <= 0);
+            .filter((card) => !lastLoaded || compareCards(card, lastLoaded) <= 0);
           expect(world.listed()).toEqual(loadedRange);
 
-          for (let page = 0; page < REQUESTS && world.list().frontier; page++) {
+          for (let page = 0; page < REQUESTS && world.list().lastLoaded; page++) {
             world.steps.loadMore();
             await flush();
             await world.settle();

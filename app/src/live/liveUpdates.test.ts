@@ -5,7 +5,7 @@ import { queryClient } from '@/api/queryClient';
 import { changeFilters, useFilters } from '@/browse/filtersStore';
 import { listedCards } from '@/browse/listReducer';
 import { listSync, useBrowseList } from '@/browse/listStore';
-import { POLL_MS, RETRY_MS, SOCKET_PATIENCE_MS } from '@/browse/listSync';
+import { POLL_MS, RETRY_MS, SOCKET_WAIT_MS } from '@/browse/listSync';
 import { endSession, setMe } from '@/stores/session';
 import { heldAnswer, server, unreachable } from '../../test/fakeServer';
 import { covered, pageOf, pass, posted, stageLiveTests, startLive } from '../../test/liveStage';
@@ -40,7 +40,7 @@ describe('the list', () => {
     expect(fetches()).toHaveLength(0);
 
     await ready();
-    await pass(SOCKET_PATIENCE_MS);
+    await pass(SOCKET_WAIT_MS);
     expect(socket.sent).toEqual([{ type: 'auth', token: 'access-1', radiusKm: 15 }]);
     expect(fetches()).toHaveLength(1);
     expect(listed()).toEqual(['R1']);
@@ -163,7 +163,7 @@ describe('the list', () => {
   test('loads and polls where sockets are blocked, until one gets through', async () => {
     serve(pageOf([R1]));
     const { connect } = await startLive();
-    await pass(SOCKET_PATIENCE_MS);
+    await pass(SOCKET_WAIT_MS);
     expect([listed(), useBrowseList.getState().live]).toEqual([['R1'], false]);
 
     serve(pageOf([R2]));

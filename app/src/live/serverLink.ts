@@ -28,7 +28,7 @@ export function openServerLink({
   let renewing = false;
   let watchdog: ReturnType<typeof setTimeout> | undefined;
 
-  function expectNews() {
+  function restartWatchdog() {
     clearTimeout(watchdog);
     watchdog = setTimeout(reconnect, SILENCE_LIMIT_MS);
   }
@@ -55,11 +55,11 @@ export function openServerLink({
     socket = openSocket({
       onOpen() {
         phase = 'open';
-        expectNews();
+        restartWatchdog();
         authenticate();
       },
       onMessage(message) {
-        expectNews();
+        restartWatchdog();
         onMessage(message);
         if (message.type !== 'ready' || phase === 'ready') return;
         phase = 'ready';

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@releve/core';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { RETRY_MS, SOCKET_PATIENCE_MS } from '@/browse/listSync';
+import { RETRY_MS, SOCKET_WAIT_MS } from '@/browse/listSync';
 import { heldAnswer, server, timedOut, unreachable } from '../../../test/fakeServer';
 import { covered, pageOf, pass, posted, stageLiveTests, startLive } from '../../../test/liveStage';
 import { renderScreen } from '../../../test/render';
@@ -166,7 +166,7 @@ test('offline, shows the stored list with a warning, and recovers unaided', asyn
   await pass(SECOND_MS);
   serve(unreachable());
   await startLive();
-  await pass(SOCKET_PATIENCE_MS);
+  await pass(SOCKET_WAIT_MS);
   expect(screen.getByText(OFFLINE)).toBeTruthy();
   expect(card('Studio One')).toBeTruthy();
 
@@ -198,7 +198,7 @@ test('says so when it is not live', async () => {
   serve(pageOf([TONIGHT]));
   await renderScreen(BrowseScreen);
   await startLive();
-  await pass(SOCKET_PATIENCE_MS);
+  await pass(SOCKET_WAIT_MS);
   expect(screen.getByText('Not live')).toBeTruthy();
   expect(card('Studio One')).toBeTruthy();
 });

@@ -5,7 +5,7 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { useToday } from '@/stores/clock';
 import { useLocale } from '@/stores/language';
 import { capitalised } from '@/utils/requestText';
-import { figureText, type DayRow } from './rows';
+import { countText, type DayRow } from './rows';
 
 export const DayTitle = memo(function DayTitle({ day, count, isPartial }: Omit<DayRow, 'type' | 'key'>) {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export const DayTitle = memo(function DayTitle({ day, count, isPartial }: Omit<D
   return (
     <SectionTitle
       title={named[day] ?? capitalised(dayText(day, locale, 'long'))}
-      aside={t('browse.classes', { count, figure: figureText(count, isPartial) })}
+      aside={t('browse.classes', { count, figure: countText(count, isPartial) })}
     />
   );
 });

@@ -11,7 +11,7 @@ import { useNow } from '@/stores/clock';
 import { useOnline } from '@/stores/connection';
 import { useMe } from '@/stores/session';
 import { corners, DARK, space, usePalette } from '@/theme';
-import { figureText } from './rows';
+import { countText } from './rows';
 import { useProfile } from './useProfile';
 
 const EVENING_HOUR = 18;
@@ -61,7 +61,7 @@ export function GreetingCard({ view }: { view: ReadingView }) {
     (held) => held.kind === 'cover' && !hasStarted(held, now),
   ).length;
   const nearby = useStore(view.store, ({ shown, waiting }) => shown.length + waiting.length);
-  const hasMore = useBrowseList(({ list }) => list.frontier !== null);
+  const hasMore = useBrowseList(({ list }) => list.lastLoaded !== null);
   const isKnown = useBrowseList(({ answered }) => answered) || nearby > 0;
 
   return (
@@ -76,7 +76,7 @@ export function GreetingCard({ view }: { view: ReadingView }) {
       </View>
       <View style={styles.figures}>
         <Figure
-          value={isKnown ? figureText(nearby, hasMore) : '–'}
+          value={isKnown ? countText(nearby, hasMore) : '–'}
           label={t('browse.nearby', { count: nearby })}
         />
         <View style={styles.rule} />

@@ -56,7 +56,7 @@ interface Props {
 /** What follows the last card, or stands in for the cards when there are none. */
 export function ListEnd({ isEmpty, isRefreshing, onRetry }: Props) {
   const failure = useBrowseList((state) => (isRefreshing ? null : state.failure));
-  const isComplete = useBrowseList(({ answered, list }) => answered && list.frontier === null);
+  const isComplete = useBrowseList(({ answered, list }) => answered && list.lastLoaded === null);
   if (!isEmpty) return isComplete || failure ? null : <Loading />;
   if (failure) return <Failure error={failure} onRetry={onRetry} />;
   return isComplete ? <NothingNearby /> : <Placeholders />;

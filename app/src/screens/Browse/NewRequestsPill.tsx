@@ -9,7 +9,7 @@ export function NewRequestsPill({ count, onPress }: { count: number; onPress: ()
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.perch}>
+    <View style={styles.floating}>
       <Touchable onPress={onPress} style={styles.pill}>
         <Icon name="up" size={16} ink="onFill" weight="bold" />
         <Text variant="label" ink="onFill">
@@ -21,7 +21,7 @@ export function NewRequestsPill({ count, onPress }: { count: number; onPress: ()
 }
 
 const useStyles = themedStyles((palette) => ({
-  perch: { position: 'absolute', top: space.md, alignSelf: 'center' },
+  floating: { position: 'absolute', top: space.md, alignSelf: 'center' },
   pill: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

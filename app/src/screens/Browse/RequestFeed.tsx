@@ -1,7 +1,19 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import {
+  FlashList,
+  useFlashListContext,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ViewProps,
+} from 'react-native';
 import { useStore } from 'zustand';
 import { listSync, useBrowseList } from '@/browse/listStore';
 import type { ReadingView } from '@/browse/readingView';
@@ -9,7 +21,6 @@ import { useBottomClearance } from '@/components/Screen';
 import { space } from '@/theme';
 import { BrowseCard } from './BrowseCard';
 import { DayTitle } from './DayTitle';
-import { FeedCell } from './FeedCell';
 import { ListEnd } from './ListEnd';
 import { NewRequestsPill } from './NewRequestsPill';
 import { orderCells, ROW_ID_PREFIX } from './orderCells';
@@ -28,27 +39,36 @@ interface Props {
 const keyOf = ({ key }: Row) => key;
 const typeOf = ({ type }: Row) => type;
 
+/**
+ * A cell reports its size some time after it is drawn. If a class has left the list meanwhile, its row may be
+ * gone, and FlashList then throws outside any error boundary, which closes the app (Shopify/flash-list#2291).
+ */
+function FeedCell({ index, onLayout, ...view }: ViewProps & { index: number }) {
+  const list = useFlashListContext();
+  return <View {...view} onLayout={(event) => list?.getRef()?.getLayout(index) && onLayout?.(event)} />;
+}
+
 export function RequestFeed({ view, head, isRefreshing, onRefresh }: Props) {
   const list = useRef<FlashListRef<Row>>(null);
-  const soughtId = useRef<string>(undefined);
+  const scrollTargetId = useRef<string>(undefined);
   const clearance = useBottomClearance();
   const shown = useStore(view.store, (state) => state.shown);
   const waiting = useStore(view.store, (state) => state.waiting);
   const query = useBrowseList((state) => state.list.query);
-  const hasMore = useBrowseList((state) => state.list.frontier !== null);
+  const hasMore = useBrowseList((state) => state.list.lastLoaded !== null);
   const rows = useMemo(() => rowsOf(shown, hasMore), [shown, hasMore]);
 
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [query]);
   useEffect(() => {
-    const index = rows.findIndex(({ key }) => key === soughtId.current);
+    const index = rows.findIndex(({ key }) => key === scrollTargetId.current);
     if (index < 0) return;
-    soughtId.current = undefined;
+    scrollTargetId.current = undefined;
     void list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
   }, [rows]);
 
   function showWaiting() {
-    soughtId.current = waiting[0]?.id;
+    scrollTargetId.current = waiting[0]?.id;
     view.readDownTo(null);
   }
 

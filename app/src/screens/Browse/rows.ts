@@ -34,4 +34,4 @@ export function rowsOf(cards: readonly ListedCard[], hasMore: boolean): Row[] {
 export const cardAt = (rows: readonly Row[], index: number) =>
   rows.slice(index, index + 2).find((row) => row.type === 'card')?.card ?? null;
 
-export const figureText = (count: number, isPartial: boolean) => `${count}${isPartial ? '+' : ''}`;
+export const countText = (count: number, isPartial: boolean) => `${count}${isPartial ? '+' : ''}`;
