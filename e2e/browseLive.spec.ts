@@ -34,6 +34,57 @@ test('a silently dead socket is replaced, and the list catches up with no gestur
   await expect(requestCard(page, 'First gym')).toBeHidden();
 });
 
+test('in a tunnel, where nothing is refused or answered, the list says that it is offline', async ({
+  service,
+  openAs,
+}) => {
+  await service.postRequest(await service.instructor());
+  let inTunnel = false;
+  const page = await openAs(await service.instructor(), {
+    async prepare(phone) {
+      await phone.clock.install();
+      await phone.route('**', (route) => (inTunnel ? undefined : route.continue()));
+      await phone.routeWebSocket(/realtime/, (socket) =>
+        socket.connectToServer().onMessage((message) => inTunnel || socket.send(message)),
+      );
+    },
+  });
+  await expect(shown(page, /^Live$/)).toBeVisible();
+
+  inTunnel = true;
+  await page.clock.fastForward(2 * HEARTBEAT_MS);
+  await expect(shown(page, OFFLINE)).toBeVisible();
+  await expect(requestCard(page, 'Sample studio')).toBeVisible();
+
+  inTunnel = false;
+  await expect(shown(page, /^Live$/)).toBeVisible();
+  await expect(shown(page, OFFLINE)).toBeHidden();
+});
+
+test('on a small phone, the filters stay in view and a double tap removes one', async ({
+  service,
+  openAs,
+}) => {
+  const person = await service.verified({ locale: 'fr' });
+  const page = await openAs(person, { locale: 'fr', viewport: { width: 320, height: 568 } });
+  const removable = page.getByRole('button', { name: /^Retirer/ });
+  await button(page, 'Filtres').click();
+  await page.getByRole('radio', { name: '100 km' }).click();
+  await button(page, 'Voir les cours').click();
+  const { y } = await removable.boundingBox();
+  for (const name of ['Plus', 'Effacer']) expect((await button(page, name).boundingBox()).y).toBe(y);
+
+  await button(page, 'Plus').click();
+  for (const name of ['Yoga', 'Zumba', 'Pilates']) await page.getByRole('checkbox', { name }).click();
+  await page.getByRole('radio', { name: 'Choisir les dates' }).click();
+  for (const label of ['Du', 'Au']) await expect(field(page, label)).toBeInViewport({ ratio: 1 });
+  await button(page, 'Voir les cours').click();
+
+  await expect(removable).toHaveCount(5);
+  await removable.nth(1).dblclick({ delay: 50 });
+  await expect(removable).toHaveCount(4);
+});
+
 test('where sockets are blocked, the list loads and says that it is not live', async ({
   service,
   openAs,

@@ -1,22 +1,23 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { button, requestCard, shown } from './support/journeys';
-import { bodyOf, parisTime, type Service } from './support/service';
+import { bodyOf, PARIS, parisTime, type Service } from './support/service';
 
 const figure = (page: Page, text: string) =>
   expect(shown(page, /^class(es)? nearby$/).locator('..')).toHaveText(text);
 const topOf = async (page: Page, venue: string) => (await requestCard(page, venue).boundingBox()).y;
 
 /** "Gym 000" and on, five minutes apart from 08:00 in two days. */
-async function postMany(service: Service, count: number) {
+async function postMany(service: Service, count: number, valuesOf = (_index: number) => ({})) {
   const author = await service.verified();
   const requests = [];
   for (let index = 0; index < count; index++) {
     const startsAt = new Date(Date.parse(parisTime(2, '08:00')) + index * 300_000).toISOString();
-    requests.push(await service.postRequest(author, { venueName: gym(index), startsAt }));
+    requests.push(await service.postRequest(author, { venueName: gym(index), startsAt, ...valuesOf(index) }));
   }
   return { author, requests };
 }
+const OFFLINE = 'Offline – may be outdated';
 const gym = (index: number) => `Gym ${String(index).padStart(3, '0')}`;
 
 const scrollTo = (page: Page, top: number) =>
@@ -111,4 +112,62 @@ test('paging reaches every class once, despite a failed page and a class posted 
   expect(await page.getByTestId('class-card').count()).toBeLessThan(40);
   await page.getByRole('tab', { name: 'Browse' }).click();
   await figure(page, '121classes nearby');
+});
+
+test('a change of filter shows the new list whole, from its top', async ({ service, openAs }) => {
+  await postMany(service, 60, (index) => ({
+    lat: PARIS.lat + (index % 3 === 1 ? 0.2 : 0),
+    discipline: index % 6 === 2 ? 'aqua' : 'yoga',
+  }));
+  const page = await openAs(await service.instructor());
+  await figure(page, '40classes nearby');
+
+  for (const [role, name, count] of [
+    ['radio', '30 km', 60],
+    ['checkbox', 'Yoga', 50],
+    ['radio', '15 km', 30],
+    ['checkbox', 'Yoga', 40],
+  ] as const) {
+    await scrollTo(page, 2000);
+    await button(page, 'Filters').click();
+    await page.getByRole(role, { name }).click();
+    await button(page, 'Show classes').click();
+
+    await figure(page, `${count}classes nearby`);
+    await expect(shown(page, new RegExp(`^${count} classes$`))).toBeInViewport();
+    await expect(page.getByTestId('class-list')).toHaveJSProperty('scrollTop', 0);
+    await expect(page.getByRole('button', { name: /new class/ })).toBeHidden();
+  }
+});
+
+test('the cards stay put through a cut, and all that was loaded outlasts a restart', async ({
+  service,
+  openAs,
+}) => {
+  await postMany(service, 120);
+  const page = await openAs(await service.instructor());
+  await figure(page, '100+classes nearby');
+  await scrollTo(page, 2000);
+  await expect(requestCard(page, gym(16))).toBeInViewport();
+  const places = await requestCard(page, gym(16)).evaluateHandle((card) => {
+    const tops = new Set();
+    setInterval(() => tops.add(Math.round(card.getBoundingClientRect().top)), 10);
+    return tops;
+  });
+
+  await page.context().setOffline(true);
+  await expect(shown(page, OFFLINE)).toBeInViewport();
+  await expect(shown(page, 'Only part of the list was loaded.')).toBeInViewport();
+  const caughtUp = page.waitForResponse(/\/requests\?/);
+  await page.context().setOffline(false);
+  await caughtUp;
+  await expect(shown(page, OFFLINE)).toBeHidden();
+  expect(await places.evaluate((tops) => [...tops])).toHaveLength(1);
+
+  await scrollTo(page, 100_000);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Gym 119'));
+  await page.route(/\/requests\?/, (route) => route.abort());
+  await page.reload();
+  await expect(shown(page, OFFLINE)).toBeVisible();
+  await figure(page, '120classes nearby');
 });

@@ -52,6 +52,7 @@ export async function startLive() {
       socket.accept();
       await ready();
     },
+    leaveForeground: () => act(async () => onAppState('background')),
     returnToForeground: () => act(async () => onAppState('active')),
   };
 }

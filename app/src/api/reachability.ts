@@ -8,11 +8,11 @@ const FIRST_PAUSE_MS = SECOND_MS;
 const LONGEST_PAUSE_MS = 10 * SECOND_MS;
 
 /** Asks the server for a sign of life. As with any call, the outcome lands in the connection store. */
-async function checkConnection() {
-  await send({ url: '/health' }).catch(() => undefined);
+export async function checkConnection(timeout?: number) {
+  await send({ url: '/health', timeout }).catch(() => undefined);
 }
 
-/** Keeps the connection store true without a gesture. Returns the function that stops watching. */
+/** Notices by itself when the server can be reached again. Returns the function that stops watching. */
 export function watchConnection() {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const keepChecking = (pauseMs: number) => {
@@ -26,7 +26,9 @@ export function watchConnection() {
     if (!online) keepChecking(FIRST_PAUSE_MS);
   };
   follow(useConnection.getState());
-  const stopFollowing = useConnection.subscribe(follow);
+  const stopFollowing = useConnection.subscribe((connection, before) => {
+    if (connection.online !== before.online) follow(connection);
+  });
 
   // Left to itself, NetInfo polls a Google address. The radio is only a hint to ask our own server.
   NetInfo.configure({ reachabilityShouldRun: () => false });

@@ -1,6 +1,12 @@
 import { errorBodySchema, SECOND_MS } from '@releve/core';
-import axios, { AxiosError, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
-import { setOnline } from '@/stores/connection';
+import axios, {
+  AxiosError,
+  isAxiosError,
+  isCancel,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
+import { setCallUnanswered, setOnline, useConnection } from '@/stores/connection';
 import { ApiError, type ApiFailure } from './failure';
 import { serverUrl } from './serverUrl';
 
@@ -22,24 +28,42 @@ const FAILURE_OF_STATUS: Partial<Record<number, ApiFailure>> = {
   504: { kind: 'timeout' },
 };
 
-function classify({ code, response }: AxiosError): ApiFailure {
-  if (!response) return { kind: code === AxiosError.ETIMEDOUT ? 'timeout' : 'offline' };
+function failureOfAnswer(response: AxiosResponse): ApiFailure {
   const refusal = errorBodySchema.safeParse(response.data).data?.error;
   if (refusal) return { kind: 'refused', code: refusal.code, fields: refusal.fields };
   return FAILURE_OF_STATUS[response.status] ?? { kind: 'refused', code: 'internal' };
 }
 
+/** Android reports a timeout as a network error, so only the time spent tells them apart. */
+const hasTimedOut = ({ code, config }: AxiosError, spentMs: number) =>
+  code === AxiosError.ETIMEDOUT || spentMs >= (config?.timeout ?? Infinity);
+
+let answerCount = 0;
+
+function noteAnswer() {
+  answerCount += 1;
+  setOnline(true);
+}
+
 /** One exchange with the server, which also tells whether it can be reached. Throws `ApiError`. */
 export async function send<Answer>(config: AxiosRequestConfig): Promise<Answer> {
+  const sentAt = Date.now();
+  const answersBefore = answerCount;
   try {
     const { data } = await http.request<Answer>(config);
-    setOnline(true);
+    noteAnswer();
     return data;
   } catch (error) {
     if (isCancel(error)) throw new ApiError({ kind: 'abandoned' });
     if (!isAxiosError(error)) throw error;
-    const failure = classify(error);
-    if (failure.kind !== 'timeout') setOnline(failure.kind === 'refused');
+    if (!error.response && hasTimedOut(error, Date.now() - sentAt)) {
+      // A call sent in a tunnel says nothing of the network once a later one has been answered.
+      if (answerCount === answersBefore) setCallUnanswered();
+      throw new ApiError({ kind: useConnection.getState().online ? 'timeout' : 'offline' });
+    }
+    const failure: ApiFailure = error.response ? failureOfAnswer(error.response) : { kind: 'offline' };
+    if (failure.kind === 'refused') noteAnswer();
+    if (failure.kind === 'offline') setOnline(false);
     throw new ApiError(failure);
   }
 }

@@ -7,15 +7,17 @@ import {
   type Day,
 } from '@releve/core';
 import { z } from 'zod';
-import type { ListQuery } from './listReducer';
+import type { ListQuery } from './listQuery';
 
 export const NAMED_PERIODS = ['any', 'today', 'tomorrow', 'week'] as const;
 
 export const filtersSchema = z.object({
   /** Null follows the profile's radius. */
   radiusKm: radiusKmSchema.nullable(),
+  /** The profile's radius when last seen, to notice a change made while the app was closed. */
+  profileRadiusKm: radiusKmSchema.optional(),
   disciplines: z.array(disciplineSchema),
-  /** A named period moves with the calendar; chosen days stay. */
+  /** A named period moves with the calendar; chosen days stay until they are past. */
   period: z.union([z.enum(NAMED_PERIODS), z.object({ from: daySchema, to: daySchema })]),
 });
 export type Filters = z.infer<typeof filtersSchema>;
@@ -24,6 +26,20 @@ export const NO_FILTERS: Filters = { radiusKm: null, disciplines: [], period: 'a
 
 export const hasFilters = ({ radiusKm, disciplines, period }: Filters) =>
   radiusKm !== null || disciplines.length > 0 || period !== 'any';
+
+/** What must change in filters that the calendar or the profile has overtaken; null when nothing must. */
+export function overdueChange(filters: Filters, profileRadiusKm: number, today: Day) {
+  const { period } = filters;
+  const change: Partial<Filters> = {};
+  if (typeof period !== 'string' && period.from < today) {
+    change.period = period.to < today ? 'any' : { from: today, to: period.to };
+  }
+  if (filters.profileRadiusKm !== profileRadiusKm) {
+    change.profileRadiusKm = profileRadiusKm;
+    if (filters.profileRadiusKm !== undefined) change.radiusKm = null;
+  }
+  return Object.keys(change).length > 0 ? change : null;
+}
 
 function daysOf(period: Filters['period'], today: Day): Pick<ListQuery, 'from' | 'to'> {
   switch (period) {

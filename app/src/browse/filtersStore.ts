@@ -7,7 +7,7 @@ const STORED_AS = 'filters';
 
 export const useFilters = create(() => NO_FILTERS);
 
-onSignOut(() => useFilters.setState(NO_FILTERS));
+onSignOut(() => useFilters.setState(NO_FILTERS, true));
 
 export const readStoredFilters = () => readForAccount(STORED_AS, filtersSchema);
 

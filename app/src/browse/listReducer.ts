@@ -1,22 +1,14 @@
 import {
   compareCards,
+  DAY_MS,
   dayIn,
   hasStarted,
-  isWithinRadius,
   type BrowsePosition,
   type Card,
   type Day,
-  type Discipline,
   type Page,
 } from '@releve/core';
-
-/** What the list asks the server for. No discipline means all of them. */
-export interface ListQuery {
-  radiusKm: number;
-  disciplines: readonly Discipline[];
-  from?: Day;
-  to?: Day;
-}
+import { includes, matches, type ListQuery } from './listQuery';
 
 export interface ListedCard extends Card {
   /** The venue's day, worked out once because zone arithmetic is slow. */
@@ -24,10 +16,19 @@ export interface ListedCard extends Card {
   arrivedLive: boolean;
 }
 
+/** A query whose pages were loaded to the end, so that `known` holds all of its cards. */
+interface CompleteLoad {
+  query: ListQuery;
+  atMs: number;
+}
+
 export interface BrowseList {
   query: ListQuery | null;
-  /** Every class believed open, in order, whether or not the query and the pages reach it. */
+  /** The server has answered this query. Until then, the list is made of what earlier ones loaded. */
+  answered: boolean;
+  /** Every card believed open, in order, whichever query or event brought it. */
   known: readonly ListedCard[];
+  completeLoads: readonly CompleteLoad[];
   /** The last card of the last page; null when the pages reach the end. */
   lastLoaded: BrowsePosition | null;
   nextCursor: string | null;
@@ -38,16 +39,20 @@ export interface BrowseList {
 }
 
 export type ListChange =
+  | { type: 'restored'; known: ListedCard[]; completeLoads: CompleteLoad[] }
+  | { type: 'baseMoved' }
   | { type: 'filtered'; query: ListQuery }
   | { type: 'resyncBegan' }
-  | { type: 'resynced'; page: Page<Card> }
-  | { type: 'extended'; page: Page<Card> }
+  | { type: 'resynced'; page: Page<Card>; now: Date }
+  | { type: 'extended'; page: Page<Card>; now: Date }
   | { type: 'opened'; card: Card }
   | { type: 'closed'; id: string; version: number };
 
 export const EMPTY_LIST: BrowseList = {
   query: null,
+  answered: false,
   known: [],
+  completeLoads: [],
   lastLoaded: null,
   nextCursor: null,
   closed: new Map(),
@@ -56,6 +61,11 @@ export const EMPTY_LIST: BrowseList = {
 
 /** Far more than can close while one answer is on its way. */
 const REMEMBERED_CLOSINGS = 2000;
+/** After a day spent on other queries, too many classes are missing to call an old load complete. */
+const COMPLETE_FOR_MS = DAY_MS;
+
+const isBetween = (card: Card, after: BrowsePosition | null, through: BrowsePosition | null) =>
+  (!after || compareCards(card, after) > 0) && (!through || compareCards(card, through) <= 0);
 
 const byId = (cards: readonly ListedCard[]) => new Map(cards.map((card) => [card.id, card]));
 
@@ -82,27 +92,55 @@ function merge(
   return [...merged.values()].sort(compareCards);
 }
 
+/** A page replaces the query's cards between `after` and its own end. The others are kept for use offline. */
 function withPage(
   list: BrowseList,
-  kept: readonly ListedCard[],
+  after: BrowsePosition | null,
   { items, nextCursor }: Page<Card>,
+  now: Date,
 ): BrowseList {
-  const lastLoaded = nextCursor === null ? null : (items.at(-1) ?? list.lastLoaded);
-  return { ...list, known: merge(list, kept, items, false), lastLoaded, nextCursor };
+  const { query } = list;
+  if (!query) return list;
+  const lastLoaded = nextCursor === null ? null : (items.at(-1) ?? after);
+
+  const isReplaced = (card: ListedCard) =>
+    matches(card, query) && isBetween(card, after, lastLoaded) && !list.openedMeanwhile.has(card.id);
+  const kept = list.known.filter((card) => !isReplaced(card) && !hasStarted(card, now));
+
+  // A card that a complete load should have held shows that it has gaps by now.
+  const known = byId(list.known);
+  const hasGaps = (load: CompleteLoad) =>
+    includes(load.query, query) && items.some(({ id }) => !known.has(id));
+  const isSuperseded = (load: CompleteLoad) => !lastLoaded && includes(query, load.query);
+  const completeLoads = list.completeLoads
+    .filter(({ atMs }) => now.getTime() - atMs < COMPLETE_FOR_MS)
+    .filter((load) => !hasGaps(load) && !isSuperseded(load));
+  if (!lastLoaded) completeLoads.push({ query, atMs: now.getTime() });
+
+  return {
+    ...list,
+    answered: true,
+    known: merge(list, kept, items, false),
+    completeLoads,
+    lastLoaded,
+    nextCursor,
+  };
 }
 
 export function reduceList(list: BrowseList, change: ListChange): BrowseList {
   switch (change.type) {
+    case 'restored':
+      return { ...list, known: change.known, completeLoads: change.completeLoads };
+    case 'baseMoved':
+      return { ...EMPTY_LIST, closed: list.closed };
     case 'filtered':
-      return { ...list, query: change.query, nextCursor: null };
+      return { ...list, query: change.query, answered: false, lastLoaded: null, nextCursor: null };
     case 'resyncBegan':
       return { ...list, openedMeanwhile: new Set() };
-    case 'resynced': {
-      const newerThanPages = list.known.filter(({ id }) => list.openedMeanwhile.has(id));
-      return withPage(list, newerThanPages, change.page);
-    }
+    case 'resynced':
+      return withPage(list, null, change.page, change.now);
     case 'extended':
-      return withPage(list, list.known, change.page);
+      return withPage(list, list.lastLoaded, change.page, change.now);
     case 'opened':
       return {
         ...list,
@@ -121,17 +159,16 @@ export function reduceList(list: BrowseList, change: ListChange): BrowseList {
   }
 }
 
-const matches = (card: ListedCard, { radiusKm, disciplines, from, to }: ListQuery) =>
-  isWithinRadius(card.distanceM, radiusKm) &&
-  (disciplines.length === 0 || disciplines.includes(card.discipline)) &&
-  (from === undefined || card.day >= from) &&
-  (to === undefined || card.day <= to);
-
 /** What Browse lists. A card beyond the last page waits for paging to reach it, or it would hide a gap. */
 export function listedCards({ query, known, lastLoaded }: BrowseList, now: Date): ListedCard[] {
   if (!query) return [];
   return known.filter(
-    (card) =>
-      matches(card, query) && !hasStarted(card, now) && (!lastLoaded || compareCards(card, lastLoaded) <= 0),
+    (card) => matches(card, query) && !hasStarted(card, now) && isBetween(card, null, lastLoaded),
   );
+}
+
+/** Whether the query may have cards that are not listed. */
+export function isPartial({ query, answered, lastLoaded, completeLoads }: BrowseList) {
+  if (answered) return lastLoaded !== null;
+  return !query || !completeLoads.some((load) => includes(load.query, query));
 }

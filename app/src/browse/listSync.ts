@@ -1,25 +1,17 @@
 import { compareCards, SECOND_MS, type BrowsePosition, type Card, type Page } from '@releve/core';
 import type { StoreApi } from 'zustand';
-import {
-  EMPTY_LIST,
-  listedCards,
-  reduceList,
-  type BrowseList,
-  type ListChange,
-  type ListQuery,
-} from './listReducer';
+import type { ListQuery } from './listQuery';
+import { EMPTY_LIST, listedCards, reduceList, type BrowseList, type ListChange } from './listReducer';
 
 export interface ListState {
   list: BrowseList;
-  /** The server has answered the current query at least once. */
-  answered: boolean;
   /** Why the last fetch failed, until one succeeds. */
   failure: Error | null;
   /** False while changes reach the list only by polling. */
   live: boolean;
 }
 
-export const INITIAL_LIST_STATE: ListState = { list: EMPTY_LIST, answered: false, failure: null, live: true };
+export const INITIAL_LIST_STATE: ListState = { list: EMPTY_LIST, failure: null, live: true };
 
 export type FetchPage = (query: ListQuery, cursor: string | null, signal: AbortSignal) => Promise<Page<Card>>;
 
@@ -37,6 +29,7 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
   let lastFetch = Promise.resolve();
   /** Where a next page was asked for. The list asks only once, so a resync must make up for a lost fetch. */
   let wantedAfter: BrowsePosition | null = null;
+  let lastInView: BrowsePosition | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const apply = (change: ListChange, rest?: Partial<ListState>) =>
@@ -60,7 +53,7 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
     try {
       const change = await fetched;
       if (signal.aborted) return;
-      apply(change, { answered: true, failure: null });
+      apply(change, { failure: null });
       if (!isSocketReady()) resyncIn(POLL_MS);
     } catch (error) {
       if (signal.aborted) return;
@@ -69,28 +62,35 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
     }
   }
 
-  async function fetchThrough(query: ListQuery, last: BrowsePosition | undefined, signal: AbortSignal) {
+  /** Whether a resync that has brought these cards needs another page to replace the list as it was. */
+  function needsMore(before: BrowseList, items: Card[]) {
+    const reached = items.at(-1);
+    if (!reached) return false;
+    const listed = listedCards(before, new Date());
+    const hasPassed = (place: BrowsePosition | null) => !place || compareCards(reached, place) > 0;
+    // A first answer must reach a reader who scrolled offline. The count bounds it where few cards were known.
+    if (!before.answered) return !hasPassed(lastInView) && items.length <= listed.length;
+    return compareCards(reached, listed.at(-1) ?? reached) < 0 || !hasPassed(wantedAfter);
+  }
+
+  async function fetchAgain(query: ListQuery, before: BrowseList, signal: AbortSignal): Promise<ListChange> {
     let page = await fetchPage(query, null, signal);
     const items = [...page.items];
-    const fallsShort = (reached = items.at(-1)) =>
-      reached &&
-      ((last && compareCards(reached, last) < 0) || (wantedAfter && compareCards(reached, wantedAfter) <= 0));
-    while (page.nextCursor !== null && fallsShort()) {
+    while (page.nextCursor !== null && needsMore(before, items)) {
       page = await fetchPage(query, page.nextCursor, signal);
       items.push(...page.items);
     }
-    return { type: 'resynced', page: { items, nextCursor: page.nextCursor } } as const;
+    return { type: 'resynced', page: { items, nextCursor: page.nextCursor }, now: new Date() };
   }
 
   /** Fetches the loaded range again and replaces it. */
   function resync(): Promise<void> {
-    const { list, answered } = store.getState();
+    const { list } = store.getState();
     if (!list.query) return Promise.resolve();
     abandonFetches();
     apply({ type: 'resyncBegan' }, { live: isSocketReady() });
-    const last = answered ? listedCards(list, new Date()).at(-1) : undefined;
     const { signal } = fetching;
-    lastFetch = settle(fetchThrough(list.query, last, signal), signal);
+    lastFetch = settle(fetchAgain(list.query, list, signal), signal);
     return lastFetch;
   }
 
@@ -102,15 +102,15 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
   /** Waits its turn behind the fetch under way, and gives up if that one brought the page already. */
   function loadMore(): Promise<void> {
     const { signal } = fetching;
-    const { list, answered } = store.getState();
+    const { list } = store.getState();
     const wanted = list.lastLoaded;
-    if (answered) wantedAfter = wanted;
+    if (list.answered) wantedAfter = wanted;
     lastFetch = lastFetch.then(() => {
       const { query, nextCursor, lastLoaded } = store.getState().list;
       if (signal.aborted || !query || nextCursor === null || !wanted || !lastLoaded) return;
       if (store.getState().failure || compareCards(lastLoaded, wanted) > 0) return;
       const fetched = fetchPage(query, nextCursor, signal).then(
-        (page) => ({ type: 'extended', page }) as const,
+        (page) => ({ type: 'extended', page, now: new Date() }) as const,
       );
       return settle(fetched, signal);
     });
@@ -123,17 +123,28 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
     loadMore,
     apply,
 
+    /** The lowest card on the screen of a reader who has scrolled; null at the top. */
+    readDownTo(card: BrowsePosition | null) {
+      lastInView = card;
+    },
+
     reset() {
       abandonFetches();
       readyRadiusKm = null;
-      wantedAfter = null;
+      wantedAfter = lastInView = null;
       store.setState(INITIAL_LIST_STATE);
+    },
+
+    /** For a new base, from which every distance differs. The list then waits for `setQuery`. */
+    forgetCards() {
+      abandonFetches();
+      apply({ type: 'baseMoved' });
     },
 
     setQuery(query: ListQuery) {
       abandonFetches();
-      wantedAfter = null;
-      apply({ type: 'filtered', query }, { answered: false, failure: null });
+      wantedAfter = lastInView = null;
+      apply({ type: 'filtered', query }, { failure: null });
       resyncOnceReady();
     },
 

@@ -6,6 +6,11 @@ import { INITIAL_LIST_STATE } from './listSync';
 import { createReadingView, LONGEST_TOUCH_MS, MARK_MS, TOUCH_GRACE_MS } from './readingView';
 
 const at = (hour: number) => sampleCard({ id: `${hour}h`, startsAt: `2027-06-15T${hour}:00:00.000Z` });
+const answer = (...hours: number[]): ListChange => ({
+  type: 'resynced',
+  page: { items: hours.map(at), nextCursor: null },
+  now: new Date(),
+});
 const idsOf = (cards) => cards.map(({ id }) => id);
 
 function read(...hours: number[]) {
@@ -17,10 +22,7 @@ function read(...hours: number[]) {
     for (const change of changes) source.setState(({ list }) => ({ list: reduceList(list, change) }));
     jest.advanceTimersByTime(100);
   }
-  apply(
-    { type: 'filtered', query: { radiusKm: 15, disciplines: [] } },
-    { type: 'resynced', page: { items: hours.map(at), nextCursor: null } },
-  );
+  apply({ type: 'filtered', query: { radiusKm: 15, disciplines: [] } }, answer(...hours));
   function seen() {
     const { shown, waiting, marked } = view.store.getState();
     return { shown: idsOf(shown), waiting: idsOf(waiting), marked: [...marked] };
@@ -77,6 +79,48 @@ test('for a scrolled reader, cards below come in and cards above wait, unless th
 test('a resync that changes nothing redraws nothing', () => {
   const { view, apply } = read(10, 14);
   const before = view.store.getState();
-  apply({ type: 'resyncBegan' }, { type: 'resynced', page: { items: [at(10), at(14)], nextCursor: null } });
+  apply({ type: 'resyncBegan' }, answer(10, 14));
   expect(view.store.getState()).toBe(before);
+});
+
+describe("a new query's answer", () => {
+  const WIDER: ListChange = { type: 'filtered', query: { radiusKm: 30, disciplines: [] } };
+
+  test.each(['before', 'after'])(
+    'shows whole, with no arrival, to a reader who scrolled %s asking',
+    (when) => {
+      const { view, apply, seen, onArrival } = read(10, 14, 18);
+      const scroll = () => view.readDownTo(view.store.getState().shown[2]);
+      if (when === 'before') scroll();
+      apply(WIDER);
+      if (when === 'after') scroll();
+      apply(answer(10, 11, 12, 14, 18));
+
+      expect(seen()).toEqual({ shown: ['10h', '11h', '12h', '14h', '18h'], waiting: [], marked: [] });
+      expect(onArrival).not.toHaveBeenCalled();
+    },
+  );
+
+  test('waits for the finger to lift, and is still no arrival', () => {
+    const { view, apply, seen } = read(10, 14);
+    apply(WIDER);
+    view.hold();
+    view.readDownTo(view.store.getState().shown[1]);
+    apply(answer(10, 12, 14));
+    expect(seen().shown).toEqual(['10h', '14h']);
+
+    view.release();
+    jest.advanceTimersByTime(TOUCH_GRACE_MS);
+    expect(seen()).toEqual({ shown: ['10h', '12h', '14h'], waiting: [], marked: [] });
+  });
+});
+
+test('an edit of a waiting card is not a second arrival', () => {
+  const { view, apply, post, seen, onArrival } = read(10, 14);
+  view.readDownTo(view.store.getState().shown[1]);
+  post(12);
+  apply({ type: 'opened', card: { ...at(12), version: 2, payCents: 5000 } });
+
+  expect(seen().waiting).toEqual(['12h']);
+  expect(onArrival).toHaveBeenCalledTimes(1);
 });

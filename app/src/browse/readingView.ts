@@ -1,10 +1,15 @@
 import { compareCards, SECOND_MS } from '@releve/core';
 import throttle from 'lodash.throttle';
 import { createStore, type StoreApi } from 'zustand';
-import { listedCards, type ListedCard, type ListQuery } from './listReducer';
+import type { ListQuery } from './listQuery';
+import { isPartial, listedCards, type BrowseList, type ListedCard } from './listReducer';
 import type { ListState } from './listSync';
 
 interface ReadingState {
+  query: ListQuery | null;
+  /** Whether `shown` comes from the server's answer to the query. */
+  answered: boolean;
+  isPartial: boolean;
   shown: readonly ListedCard[];
   /** New cards held back because they would push down what the reader is looking at. */
   waiting: readonly ListedCard[];
@@ -22,14 +27,20 @@ export const MARK_MS = 8 * SECOND_MS;
 const sameCards = (a: readonly ListedCard[], b: readonly ListedCard[]) =>
   a.length === b.length && a.every((card, index) => card === b[index]);
 
-/** The list as one reader sees it: true, but never moving under a finger or a scrolled reader. */
+/** The list on screen. It delays changes that would move cards under a finger or a scrolled reader. */
 export function createReadingView(source: StoreApi<ListState>, onArrival: (cards: ListedCard[]) => void) {
-  const store = createStore<ReadingState>(() => ({ shown: [], waiting: [], marked: new Set() }));
+  const store = createStore<ReadingState>(() => ({
+    query: null,
+    answered: false,
+    isPartial: true,
+    shown: [],
+    waiting: [],
+    marked: new Set(),
+  }));
   const markTimers = new Set<ReturnType<typeof setTimeout>>();
   let holdTimer: ReturnType<typeof setTimeout> | undefined;
   let touching = false;
   let lastInView: ListedCard | null = null;
-  let shownQuery: ListQuery | null = null;
 
   function unmarkLater(ids: ReadonlySet<string>) {
     const timer = setTimeout(() => {
@@ -41,35 +52,51 @@ export function createReadingView(source: StoreApi<ListState>, onArrival: (cards
 
   function redraw() {
     const { list } = source.getState();
-    const cards = listedCards(list, new Date());
-    if (list.query !== shownQuery) {
-      shownQuery = list.query;
+    const { query, answered, shown } = store.getState();
+    if (list.query !== query) {
       lastInView = null;
-      store.setState({ shown: cards, waiting: [] });
-    } else if (!touching) {
-      admit(cards);
+      showWhole(list);
+    } else if (!touching || shown.length === 0) {
+      if (list.answered && !answered) showWhole(list);
+      else showChanges(list);
     }
   }
 
-  function admit(cards: ListedCard[]) {
+  /** A new query, and its first answer, are another list: none of their cards is an arrival. */
+  function showWhole(list: BrowseList) {
+    const { query, answered } = list;
+    store.setState({
+      query,
+      answered,
+      isPartial: isPartial(list),
+      shown: listedCards(list, new Date()),
+      waiting: [],
+      marked: new Set(),
+    });
+  }
+
+  function showChanges(list: BrowseList) {
+    const cards = listedCards(list, new Date());
     const before = store.getState();
     const shownIds = new Set(before.shown.map(({ id }) => id));
     const mustWait = (card: ListedCard) =>
       lastInView !== null && !shownIds.has(card.id) && compareCards(card, lastInView) < 0;
     const waiting = cards.filter(mustWait);
     const shown = cards.filter((card) => !mustWait(card));
-    if (sameCards(shown, before.shown) && sameCards(waiting, before.waiting)) return;
+    const isSame = sameCards(shown, before.shown) && sameCards(waiting, before.waiting);
+    if (isSame && isPartial(list) === before.isPartial) return;
 
-    const wasWaiting = new Set(before.waiting);
+    const wasWaiting = new Set(before.waiting.map(({ id }) => id));
     const arrived = cards.filter(
-      (card) => card.arrivedLive && !shownIds.has(card.id) && !wasWaiting.has(card),
+      (card) => card.arrivedLive && !shownIds.has(card.id) && !wasWaiting.has(card.id),
     );
     const entering = new Set(
       shown
-        .filter((card) => !shownIds.has(card.id) && (card.arrivedLive || wasWaiting.has(card)))
+        .filter((card) => !shownIds.has(card.id) && (card.arrivedLive || wasWaiting.has(card.id)))
         .map(({ id }) => id),
     );
     store.setState({
+      isPartial: isPartial(list),
       shown: sameCards(shown, before.shown) ? before.shown : shown,
       waiting,
       marked: entering.size > 0 ? new Set([...before.marked, ...entering]) : before.marked,
@@ -96,9 +123,8 @@ export function createReadingView(source: StoreApi<ListState>, onArrival: (cards
     /** Follows the list until the returned function is called. */
     follow() {
       redraw();
-      const unsubscribe = source.subscribe((state, before) => {
-        // An answer is drawn at once, or the screen would call the list empty for a moment.
-        if (state.answered !== before.answered || state.list.query !== shownQuery) redraw();
+      const unsubscribe = source.subscribe(({ list }, before) => {
+        if (list.query !== before.list.query || list.answered !== before.list.answered) redraw();
         else redrawSoon();
       });
       return () => {

@@ -1,6 +1,7 @@
 import { compareCards, DAY_MS, HOUR_MS, type Card, type Page, type ServerMessage } from '@releve/core';
 import fc from 'fast-check';
-import { listedCards, type ListQuery } from '@/browse/listReducer';
+import type { ListQuery } from '@/browse/listQuery';
+import { listedCards } from '@/browse/listReducer';
 import { listSync, useBrowseList } from '@/browse/listStore';
 import { RETRY_MS } from '@/browse/listSync';
 import { createReplayer } from '../../test/replayer';
@@ -55,6 +56,7 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
     accessToken: () => 'token',
     renewToken: async () => {},
     onConnected: () => {},
+    onHeard: () => {},
     onLost: listSync.socketLost,
     onMessage: routeMessage,
   });
@@ -87,6 +89,13 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
           ? { type: 'request.new', request: row.card }
           : { type: pick(['request.covered', 'request.cancelled'], choice), id, version },
       );
+    },
+    editRequest(choice: number) {
+      const row = pick(rows, choice);
+      const { startsAt, discipline } = pick(requests, Math.floor(choice / REQUESTS));
+      if (!row.open) return;
+      row.card = { ...row.card, startsAt, discipline, version: row.card.version + 1 };
+      if (row.card.distanceM <= watchedKm * 1000) inFlight.push({ type: 'request.new', request: row.card });
     },
     serverHears() {
       const message = replayer.sent.shift();
@@ -161,6 +170,7 @@ type StepName = keyof ReturnType<typeof createWorld>['steps'];
 
 const STEP_WEIGHTS: Record<StepName, number> = {
   toggleRequest: 10,
+  editRequest: 4,
   serverHears: 6,
   serverReads: 6,
   answerArrives: 5,

@@ -1,17 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { CLOSE_UNAUTHENTICATED, HEARTBEAT_MS, SECOND_MS } from '@releve/core';
+import { CLOSE_UNAUTHENTICATED, DAY_MS, HEARTBEAT_MS, SECOND_MS } from '@releve/core';
 import { QueryObserver } from '@tanstack/react-query';
 import { queryClient } from '@/api/queryClient';
 import { changeFilters, useFilters } from '@/browse/filtersStore';
-import { listedCards } from '@/browse/listReducer';
+import { isPartial, listedCards } from '@/browse/listReducer';
 import { listSync, useBrowseList } from '@/browse/listStore';
 import { POLL_MS, RETRY_MS, SOCKET_WAIT_MS } from '@/browse/listSync';
+import { createReadingView } from '@/browse/readingView';
+import { STORED_CARDS } from '@/browse/storedList';
+import { useConnection } from '@/stores/connection';
 import { endSession, setMe } from '@/stores/session';
-import { heldAnswer, server, unreachable } from '../../test/fakeServer';
+import { heldAnswer, server, timedOut, unreachable } from '../../test/fakeServer';
 import { covered, pageOf, pass, posted, stageLiveTests, startLive } from '../../test/liveStage';
 import { signInAs } from '../../test/render';
 import { sampleCard, sampleMe, sampleProfile } from '../../test/samples';
-import { SILENCE_LIMIT_MS } from './serverLink';
+import { REPLY_LIMIT_MS, SILENCE_LIMIT_MS } from './serverLink';
 
 const requestNumber = (number: number, overrides = {}) =>
   sampleCard({ id: `R${number}`, startsAt: `2027-06-15T1${number}:00:00.000Z`, ...overrides });
@@ -228,7 +231,230 @@ describe('the socket', () => {
   });
 });
 
+describe('a network that dies silently', () => {
+  const isOnline = () => useConnection.getState().online;
+  const silence = ({ config }) => new Promise((resolve) => setTimeout(resolve, config.timeout, timedOut()));
+  const enterTunnel = () =>
+    ['GET /requests', 'GET /me', 'GET /health'].forEach((route) => server.on(route, silence));
+
+  test('is offline once the heartbeat and a quick call have both gone unanswered', async () => {
+    await liveWith(R1);
+    enterTunnel();
+    await pass(SILENCE_LIMIT_MS);
+    expect(isOnline()).toBe(true);
+    await pass(REPLY_LIMIT_MS);
+    expect([isOnline(), listed()]).toEqual([false, ['R1']]);
+
+    await pass(POLL_MS);
+    expect([isOnline(), useBrowseList.getState().failure.message]).toEqual([false, 'offline']);
+  });
+
+  test.each([
+    ['answers', true],
+    ['does not', false],
+  ])('is told from a slow server by asking the socket, which %s', async (_, answers) => {
+    const { socket, ready } = await liveWith(R1);
+    enterTunnel();
+    void listSync.resync();
+    await pass(15 * SECOND_MS);
+    expect(socket.sent.at(-1)).toEqual({ type: 'watch', radiusKm: 15 });
+    if (answers) await ready();
+    await pass(REPLY_LIMIT_MS);
+
+    expect(isOnline()).toBe(answers);
+  });
+
+  test('is offline when the app starts in it', async () => {
+    enterTunnel();
+    await startLive();
+    await pass(SOCKET_WAIT_MS + 15 * SECOND_MS);
+    expect(isOnline()).toBe(false);
+  });
+
+  test('is not assumed of a socket that dies alone', async () => {
+    await liveWith(R1);
+    await pass(2 * SILENCE_LIMIT_MS);
+    expect([isOnline(), useBrowseList.getState().live]).toEqual([true, false]);
+  });
+});
+
+describe('on return from the background, where no timer ran', () => {
+  async function comeBackAfter(live, awayMs: number) {
+    await live.leaveForeground();
+    jest.setSystemTime(Date.now() + awayMs);
+    await live.returnToForeground();
+    await live.connect();
+  }
+
+  test.each([
+    ['2027-06-14', 'any'],
+    ['2027-06-16', { from: '2027-06-15', to: '2027-06-16' }],
+  ])('chosen days up to %s lose those that are past', async (to, period) => {
+    const live = await liveWith();
+    changeFilters({ period: { from: '2027-06-14', to } });
+    await comeBackAfter(live, DAY_MS);
+
+    expect(useFilters.getState().period).toEqual(period);
+    expect(fetches().at(-1).params.from).toBe(period.from);
+  });
+
+  test('a scrolled reader keeps their cards, and what came meanwhile waits', async () => {
+    const live = await liveWith(R2, R3);
+    const view = createReadingView(useBrowseList, () => {});
+    const stopFollowing = view.follow();
+    const { query, shown } = view.store.getState();
+    view.readDownTo(shown[1]);
+    serve(pageOf([R1, R2, R3]));
+    await comeBackAfter(live, POLL_MS);
+    await pass(SECOND_MS);
+    stopFollowing();
+
+    expect(view.store.getState()).toMatchObject({ query, shown, waiting: [{ id: 'R1' }] });
+  });
+});
+
+describe('a radius chosen in Browse', () => {
+  const radiusKm = () => useBrowseList.getState().list.query.radiusKm;
+  const saveProfile = (fields) => setMe(sampleMe({ profile: sampleProfile(fields) }));
+
+  test("lasts until the profile's radius changes", async () => {
+    await liveWith();
+    changeFilters({ radiusKm: 30 });
+    saveProfile({ firstName: 'Renamed' });
+    await startLive();
+    expect(radiusKm()).toBe(30);
+
+    saveProfile({ radiusKm: 8 });
+    expect(radiusKm()).toBe(8);
+    await startLive();
+    expect(radiusKm()).toBe(8);
+  });
+
+  test.each([
+    ['gives way to a change made while the app was closed', 20, 15],
+    ['is kept from release 0.1', undefined, 30],
+  ])('%s', async (_, profileRadiusKm, expected) => {
+    const filters = { radiusKm: 30, profileRadiusKm, disciplines: [], period: 'any' };
+    await AsyncStorage.setItem('account:user-a:filters', JSON.stringify(filters));
+    await liveWith();
+    expect(radiusKm()).toBe(expected);
+  });
+});
+
+describe('offline', () => {
+  const seen = () => [listed().length, isPartial(useBrowseList.getState().list) ? 'part' : 'whole'];
+
+  /** The first class is aqua, and the others yoga. */
+  async function loadPages(count: number, pages = Math.ceil(count / 100)) {
+    const cards = Array.from({ length: count }, (_, index) =>
+      sampleCard({
+        id: `R${index}`,
+        startsAt: R1.startsAt,
+        distanceM: index,
+        discipline: index ? 'yoga' : 'aqua',
+      }),
+    );
+    const serveCards = () =>
+      serve(({ params }) => {
+        const matching = cards.filter(({ discipline }) => params.discipline?.includes(discipline) ?? true);
+        const end = Number(params.cursor ?? 0) + 100;
+        return pageOf(matching.slice(end - 100, end), end < matching.length ? String(end) : null);
+      });
+    serveCards();
+    const live = await startLive();
+    await live.connect();
+    for (let page = 1; page < pages; page++) await listSync.loadMore();
+    return { ...live, cards, serveCards };
+  }
+
+  async function restartOffline() {
+    await pass(SECOND_MS);
+    serve(unreachable());
+    const live = await startLive();
+    await pass(SOCKET_WAIT_MS);
+    return live;
+  }
+
+  async function filter(change) {
+    changeFilters(change);
+    await pass(SOCKET_WAIT_MS);
+    return seen();
+  }
+
+  test.each([
+    [270, 3, [270, 'whole']],
+    [270, 2, [200, 'part']],
+    [STORED_CARDS + 1, undefined, [STORED_CARDS, 'part']],
+  ])('a restart with %d classes and %s pages loaded lists %j', async (count, pages, expected) => {
+    await loadPages(count, pages);
+    await restartOffline();
+    expect(seen()).toEqual(expected);
+  });
+
+  test.each(['aqua', 'yoga'])(
+    'every filter works on what was loaded before choosing %s',
+    async (discipline) => {
+      await loadPages(270);
+      await filter({ disciplines: [discipline] });
+      await restartOffline();
+
+      expect(await filter({ disciplines: [] })).toEqual([270, 'whole']);
+      expect(await filter({ disciplines: ['hiit'] })).toEqual([0, 'whole']);
+      expect(await filter({ disciplines: ['yoga'], radiusKm: 5 })).toEqual([269, 'whole']);
+      expect(await filter({ radiusKm: 30 })).toEqual([269, 'part']);
+    },
+  );
+
+  test.each([
+    ['is a day old', () => jest.setSystemTime(Date.now() + DAY_MS)],
+    ['turns out to have missed a class', (cards) => (cards[0] = { ...cards[0], id: 'missed' })],
+  ])('a load that %s is only part', async (_, outdate) => {
+    outdate((await loadPages(3)).cards);
+    await filter({ disciplines: ['aqua'] });
+    await restartOffline();
+    expect(await filter({ disciplines: [] })).toEqual([3, 'part']);
+  });
+
+  test('the first answer reaches a reader who scrolled far down the stored list', async () => {
+    const { cards, serveCards } = await loadPages(370);
+    const { connect } = await restartOffline();
+    listSync.readDownTo(cards[250]);
+    serveCards();
+    await connect();
+    await pass(SOCKET_WAIT_MS);
+    expect(seen()).toEqual([300, 'part']);
+  });
+
+  test('a change of base leaves no card at its old distance', async () => {
+    await loadPages(3);
+    serve(unreachable());
+    setMe(sampleMe({ profile: sampleProfile({ baseLat: 45 }) }));
+    await restartOffline();
+    expect(seen()).toEqual([0, 'part']);
+  });
+});
+
 describe('what is stored', () => {
+  test('needs no timer on leaving the foreground, nor after', async () => {
+    const { socket, leaveForeground } = await liveWith(R1);
+    const stored = () => AsyncStorage.getItem('account:user-a:classes');
+    socket.replay(posted(R2));
+    await leaveForeground();
+    expect(await stored()).toContain('R2');
+
+    socket.replay(posted(R3));
+    expect(await stored()).toContain('R3');
+  });
+
+  test('by release 0.1 is listed as part of the list', async () => {
+    await AsyncStorage.setItem(
+      'account:user-a:classes',
+      JSON.stringify([{ ...R1, day: '2027-06-15', arrivedLive: true }]),
+    );
+    await startLive();
+    expect([listed(), isPartial(useBrowseList.getState().list)]).toEqual([['R1'], true]);
+  });
+
   test('brings back the list and the filters before any answer', async () => {
     changeFilters({ disciplines: ['yoga'] });
     await liveWith(R1, R2);
@@ -264,15 +490,15 @@ describe('what is stored', () => {
     ['corrupt', '[{"id":"R1","vers'],
     ['of another version', JSON.stringify([{ id: 'R1', venue: 'Sample studio' }])],
     ['not a list', 'null'],
-    ['in an unknown zone', JSON.stringify([{ ...R1, timeZone: 'Nowhere/Else' }])],
-    ['without a readable start', JSON.stringify([{ ...R1, startsAt: 'soon' }])],
+    ['in an unknown zone', JSON.stringify([{ ...R1, day: '2027-06-15', timeZone: 'Nowhere/Else' }])],
+    ['without a readable start', JSON.stringify([{ ...R1, day: '2027-06-15', startsAt: 'soon' }])],
   ])('is dropped when it is %s', async (_, text) => {
     const keys = ['account:user-a:classes', 'account:user-a:filters'];
     await AsyncStorage.multiSet(keys.map((key) => [key, text]));
     serve(pageOf([R2]));
     const { connect } = await startLive();
     expect(listed()).toEqual([]);
-    expect(await AsyncStorage.getAllKeys()).toEqual(['account:me']);
+    expect((await AsyncStorage.multiGet(keys)).flat()).not.toContain(text);
 
     await connect();
     expect(listed()).toEqual(['R2']);

@@ -2,24 +2,35 @@ import { dayIn, SECOND_MS, type Profile } from '@releve/core';
 import throttle from 'lodash.throttle';
 import { AppState } from 'react-native';
 import { renewTokens } from '@/api/client';
-import { queryFor } from '@/browse/filters';
-import { readStoredFilters, useFilters } from '@/browse/filtersStore';
-import { listSync, readStoredCards, storeCards, useBrowseList } from '@/browse/listStore';
+import { checkConnection } from '@/api/reachability';
+import { overdueChange, queryFor } from '@/browse/filters';
+import { changeFilters, readStoredFilters, useFilters } from '@/browse/filtersStore';
+import { queryKeyOf } from '@/browse/listQuery';
+import { listSync, useBrowseList } from '@/browse/listStore';
 import { POLL_MS } from '@/browse/listSync';
+import { readStoredList, storeList } from '@/browse/storedList';
 import { refetchEverything } from '@/requests/queries';
 import { runClock, useClock } from '@/stores/clock';
-import { useConnection } from '@/stores/connection';
+import { setSocketUnanswered, useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { routeMessage } from './routeMessage';
-import { openServerLink } from './serverLink';
+import { openServerLink, REPLY_LIMIT_MS } from './serverLink';
 import type { OpenSocket } from './socket';
 
 const baseOf = (profile: Profile | null | undefined) => [profile?.baseLat, profile?.baseLng].join();
 
+/** When the socket stops answering, a quick call tells a dead network from a dead socket. */
+function noteSocketHeard(isHeard: boolean) {
+  if (!isHeard && !useConnection.getState().socketUnanswered) void checkConnection(REPLY_LIMIT_MS);
+  setSocketUnanswered(!isHeard);
+}
+
 /** Keeps every screen of the signed-in account current, until the returned function is called. */
 export function startLiveUpdates(openSocket: OpenSocket) {
   let phase: 'restoring' | 'running' | 'stopped' = 'restoring';
+  let inBackground = false;
 
+  setSocketUnanswered(true);
   const link = openServerLink({
     openSocket,
     accessToken: () => useSession.getState().tokens?.accessToken,
@@ -27,22 +38,26 @@ export function startLiveUpdates(openSocket: OpenSocket) {
     onMessage: routeMessage,
     onConnected: refetchEverything,
     onLost: listSync.socketLost,
+    onHeard: noteSocketHeard,
   });
 
   function followFilters() {
     const profile = useSession.getState().me?.profile;
     if (phase !== 'running' || !profile) return;
-    const query = queryFor(useFilters.getState(), profile.radiusKm, dayIn(new Date(), profile.timeZone));
-    if (JSON.stringify(query) === JSON.stringify(useBrowseList.getState().list.query)) return;
+    const today = dayIn(new Date(), profile.timeZone);
+    const overdue = overdueChange(useFilters.getState(), profile.radiusKm, today);
+    if (overdue) changeFilters(overdue);
+    const query = queryFor(useFilters.getState(), profile.radiusKm, today);
+    if (queryKeyOf(query) === queryKeyOf(useBrowseList.getState().list.query)) return;
     link.watch(query.radiusKm);
     listSync.setQuery(query);
   }
 
   async function restore() {
-    const [filters, items] = await Promise.all([readStoredFilters(), readStoredCards()]);
+    const [filters, list] = await Promise.all([readStoredFilters(), readStoredList()]);
     if (phase === 'stopped') return;
     if (filters) useFilters.setState(filters);
-    if (items) listSync.apply({ type: 'resynced', page: { items, nextCursor: null } });
+    if (list) listSync.apply({ type: 'restored', ...list });
     phase = 'running';
     followFilters();
   }
@@ -52,12 +67,23 @@ export function startLiveUpdates(openSocket: OpenSocket) {
     listSync.resyncOnceReady();
   }
 
-  const storeCardsSoon = throttle(storeCards, SECOND_MS);
+  const storeListSoon = throttle(() => storeList(useBrowseList.getState().list), SECOND_MS);
+
+  /** In the background Android runs no timer, and the app may be ended without warning. */
+  function keepList() {
+    storeListSoon();
+    if (inBackground) storeListSoon.flush();
+  }
+
   const polling = setInterval(() => {
     if (!useBrowseList.getState().live) refetchEverything();
   }, POLL_MS);
   const foreground = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return;
+    inBackground = state !== 'active';
+    if (inBackground) {
+      storeListSoon.flush();
+      return;
+    }
     useClock.setState({ now: new Date() });
     catchUp();
   });
@@ -65,9 +91,12 @@ export function startLiveUpdates(openSocket: OpenSocket) {
     runClock(),
     useClock.subscribe(followFilters),
     useFilters.subscribe(followFilters),
-    useBrowseList.subscribe(({ answered }) => answered && storeCardsSoon()),
-    useConnection.subscribe(({ online }, before) => {
+    useBrowseList.subscribe(({ list }, before) => {
+      if (list.known !== before.list.known || list.query !== before.list.query) keepList();
+    }),
+    useConnection.subscribe(({ online, callUnanswered }, before) => {
       if (online && !before.online) catchUp();
+      if (callUnanswered && !before.callUnanswered) link.probe();
     }),
     useSession.subscribe(({ tokens, me }, before) => {
       if (!tokens) {
@@ -75,7 +104,10 @@ export function startLiveUpdates(openSocket: OpenSocket) {
         return;
       }
       if (tokens.accessToken !== before.tokens?.accessToken) link.authenticate();
-      if (baseOf(me?.profile) !== baseOf(before.me?.profile)) catchUp();
+      if (baseOf(me?.profile) !== baseOf(before.me?.profile)) {
+        listSync.forgetCards();
+        link.reconnect();
+      }
       followFilters();
     }),
   ];
@@ -86,8 +118,9 @@ export function startLiveUpdates(openSocket: OpenSocket) {
     for (const unsubscribe of stops) unsubscribe();
     foreground.remove();
     clearInterval(polling);
-    storeCardsSoon.cancel();
+    storeListSoon.cancel();
     link.close();
+    setSocketUnanswered(false);
     listSync.reset();
   }
 

@@ -1,7 +1,9 @@
 import { CLOSE_UNAUTHENTICATED, HEARTBEAT_MS, SECOND_MS, type ServerMessage } from '@releve/core';
 import type { OpenSocket, Socket } from './socket';
 
-export const SILENCE_LIMIT_MS = HEARTBEAT_MS + 10 * SECOND_MS;
+/** How long a sign of life may take to arrive. */
+export const REPLY_LIMIT_MS = 5 * SECOND_MS;
+export const SILENCE_LIMIT_MS = HEARTBEAT_MS + REPLY_LIMIT_MS;
 
 interface LinkOptions {
   openSocket: OpenSocket;
@@ -11,6 +13,8 @@ interface LinkOptions {
   /** The first `ready` of a connection: whatever happened before it was missed. */
   onConnected: () => void;
   onLost: () => void;
+  /** Whether the server is heard: true at each message, false when the socket closes or goes silent. */
+  onHeard: (isHeard: boolean) => void;
 }
 
 /** Keeps one signed-in socket alive, following the radius last asked for. */
@@ -21,6 +25,7 @@ export function openServerLink({
   onMessage,
   onConnected,
   onLost,
+  onHeard,
 }: LinkOptions) {
   let socket: Socket;
   let phase: 'down' | 'open' | 'ready' = 'down';
@@ -28,9 +33,12 @@ export function openServerLink({
   let renewing = false;
   let watchdog: ReturnType<typeof setTimeout> | undefined;
 
-  function restartWatchdog() {
+  function restartWatchdog(limitMs = SILENCE_LIMIT_MS) {
     clearTimeout(watchdog);
-    watchdog = setTimeout(reconnect, SILENCE_LIMIT_MS);
+    watchdog = setTimeout(() => {
+      onHeard(false);
+      reconnect();
+    }, limitMs);
   }
 
   function authenticate() {
@@ -60,6 +68,7 @@ export function openServerLink({
       },
       onMessage(message) {
         restartWatchdog();
+        onHeard(true);
         onMessage(message);
         if (message.type !== 'ready' || phase === 'ready') return;
         phase = 'ready';
@@ -69,6 +78,7 @@ export function openServerLink({
         goDown();
         onLost();
         if (code === CLOSE_UNAUTHENTICATED) void renew();
+        else onHeard(false);
       },
     });
   }
@@ -91,6 +101,12 @@ export function openServerLink({
     authenticate,
     reconnect,
     close,
+    /** Finds out now, not at the next heartbeat, whether the socket is alive: a `watch` gets a `ready`. */
+    probe() {
+      if (phase !== 'ready' || radiusKm === undefined) return;
+      socket.send({ type: 'watch', radiusKm });
+      restartWatchdog(REPLY_LIMIT_MS);
+    },
     watch(wantedKm: number) {
       if (wantedKm === radiusKm) return;
       radiusKm = wantedKm;

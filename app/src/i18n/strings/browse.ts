@@ -17,6 +17,9 @@ export const en = {
   new: 'New',
   empty: 'No classes to cover nearby right now',
   emptyHint: 'New classes appear here the moment they are posted.',
+  partial: 'Only part of the list was loaded.',
+  notLoaded: 'These classes have not been loaded yet',
+  notLoadedHint: 'The list will load as soon as you are back online.',
   widen: 'Widen to {{km}}\u00a0km',
   filters: {
     title: 'Filters',
@@ -28,6 +31,10 @@ export const en = {
     chosenDays: 'Choose days',
     from: 'From',
     to: 'To',
+    more: 'More',
+    alertsHint:
+      'Filters change only this list. Alerts follow your profile: your disciplines, within {{km}}\u00a0km.',
+    editProfile: 'Edit my profile',
     reset: 'Reset',
     clear: 'Clear filters',
     show: 'Show classes',
@@ -53,6 +60,9 @@ export const fr: typeof en = {
   new: 'Nouveau',
   empty: 'Aucun remplacement près de chez vous pour le moment',
   emptyHint: 'Les nouveaux cours s’affichent ici dès leur publication.',
+  partial: 'Seule une partie de la liste a été chargée.',
+  notLoaded: 'Ces cours n’ont pas encore été chargés',
+  notLoadedHint: 'La liste se chargera dès le retour de la connexion.',
   widen: 'Élargir à {{km}}\u00a0km',
   filters: {
     title: 'Filtres',
@@ -64,6 +74,10 @@ export const fr: typeof en = {
     chosenDays: 'Choisir les dates',
     from: 'Du',
     to: 'Au',
+    more: 'Plus',
+    alertsHint:
+      'Les filtres ne changent que cette liste. Les alertes suivent votre profil\u00a0: vos disciplines, dans un rayon de {{km}}\u00a0km.',
+    editProfile: 'Modifier mon profil',
     reset: 'Effacer',
     clear: 'Effacer les filtres',
     show: 'Voir les cours',

@@ -176,6 +176,42 @@ test('offline, shows the stored list with a warning, and recovers unaided', asyn
   expect(screen.getAllByTestId('class-card')).toEqual([card('Studio Two')]);
 });
 
+test('offline, filters what was loaded, and says when that is only part', async () => {
+  const PARTIAL = 'Only part of the list was loaded.';
+  await browse(pageOf([TONIGHT]));
+  serve(unreachable());
+  async function filterBy(role, name) {
+    await tap('button', 'Filters');
+    await tap(role, name);
+    await tap('button', 'Show classes');
+    await pass(SOCKET_WAIT_MS);
+  }
+
+  await filterBy('checkbox', 'Aqua');
+  expect(screen.getByText(OFFLINE)).toBeTruthy();
+  expect(screen.getByText(EMPTY)).toBeTruthy();
+
+  await filterBy('radio', '30 km');
+  expect(screen.getByText('These classes have not been loaded yet')).toBeTruthy();
+
+  await tap('button', 'Remove Aqua');
+  expect(screen.getByText('1+')).toBeTruthy();
+  expect(screen.getByText(PARTIAL)).toBeTruthy();
+
+  await tap('button', 'Reset');
+  expect(card('Studio One')).toBeTruthy();
+  expect(screen.queryByText(PARTIAL)).toBeNull();
+});
+
+test('the filters say that alerts follow the profile, and lead there', async () => {
+  const { currentRoute } = await browse(pageOf([]));
+  await tap('button', 'Filters');
+  await tap('radio', '30 km');
+  expect(screen.getByText(/Alerts follow your profile: your disciplines, within 15 km/)).toBeTruthy();
+  await tap('button', 'Edit my profile');
+  expect(currentRoute().name).toBe('ProfileEdit');
+});
+
 test('a server that takes too long gets a retry, not an empty list', async () => {
   await browse(timedOut());
   expect(screen.getByText(/taking too long/)).toBeTruthy();

@@ -1,14 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { NAMED_PERIODS } from '@/browse/filters';
 import { changeFilters, useFilters } from '@/browse/filtersStore';
+import { Banner } from '@/components/Banner';
 import { Chip, ChipRow } from '@/components/Chip';
 import { DayInput } from '@/components/form/DayInput';
 import { DisciplinePicker } from '@/components/form/DisciplinePicker';
 import { InputFrame } from '@/components/form/InputFrame';
 import { RadiusSlider } from '@/components/form/RadiusSlider';
 import { MainButton } from '@/components/MainButton';
+import { useScrollTo } from '@/components/ScrollTargets';
 import { Sheet } from '@/components/Sheet';
 import { useToday } from '@/stores/clock';
+import { space } from '@/theme';
 import { useProfile } from './useProfile';
 
 function PeriodPicker() {
@@ -18,6 +24,19 @@ function PeriodPicker() {
   const days = typeof period === 'string' ? null : period;
   // Moving one end past the other takes the other along.
   const choose = (from: string, to: string) => from && to && changeFilters({ period: { from, to } });
+  const scrollTo = useScrollTo();
+  const daysView = useRef<View>(null);
+  const justOpened = useRef(false);
+
+  function openDays() {
+    justOpened.current = true;
+    choose(today, today);
+  }
+
+  function revealDays() {
+    if (justOpened.current) scrollTo(daysView.current);
+    justOpened.current = false;
+  }
 
   return (
     <>
@@ -37,12 +56,12 @@ function PeriodPicker() {
             icon="calendar"
             label={t('browse.filters.chosenDays')}
             selected={days !== null}
-            onPress={() => days ?? choose(today, today)}
+            onPress={() => days ?? openDays()}
           />
         </ChipRow>
       </InputFrame>
       {days && (
-        <>
+        <View ref={daysView} style={styles.days} onLayout={revealDays}>
           <DayInput
             label={t('browse.filters.from')}
             value={days.from}
@@ -55,7 +74,7 @@ function PeriodPicker() {
             min={today}
             onChange={(to) => choose(to < days.from ? to : days.from, to)}
           />
-        </>
+        </View>
       )}
     </>
   );
@@ -66,6 +85,12 @@ export function FilterSheet({ visible, onDismiss }: { visible: boolean; onDismis
   const { t } = useTranslation();
   const profile = useProfile();
   const filters = useFilters();
+  const navigation = useNavigation();
+
+  function editProfile() {
+    onDismiss();
+    navigation.navigate('ProfileEdit');
+  }
 
   return (
     <Sheet
@@ -85,6 +110,13 @@ export function FilterSheet({ visible, onDismiss }: { visible: boolean; onDismis
         onChange={(disciplines) => changeFilters({ disciplines })}
       />
       <PeriodPicker />
+      <Banner
+        tone="neutral"
+        message={t('browse.filters.alertsHint', { km: profile.radiusKm })}
+        action={{ label: t('browse.filters.editProfile'), onPress: editProfile }}
+      />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ days: { gap: space.lg } });

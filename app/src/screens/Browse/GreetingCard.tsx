@@ -1,4 +1,4 @@
-import { hasStarted } from '@releve/core';
+import { endOf } from '@releve/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -32,9 +32,10 @@ function Figure({ value, label }: { value: string; label: string }) {
 function Freshness() {
   const { t } = useTranslation();
   const online = useOnline();
-  const freshness = useBrowseList(({ answered, failure, live }) => {
-    if (!answered && !failure) return 'updating';
-    return live && !failure && online ? 'live' : 'notLive';
+  const freshness = useBrowseList(({ list, failure, live }) => {
+    if (failure || !online) return 'notLive';
+    if (!list.answered) return 'updating';
+    return live ? 'live' : 'notLive';
   });
   // The card is dark in both themes.
   const backgroundColor = freshness === 'live' ? DARK.success : DARK.warning;
@@ -57,12 +58,10 @@ export function GreetingCard({ view }: { view: ReadingView }) {
   const { heroGradient } = usePalette();
   const now = useNow();
   const { firstName } = useProfile();
-  const upcoming = useMe().commitments.filter(
-    (held) => held.kind === 'cover' && !hasStarted(held, now),
-  ).length;
+  const upcoming = useMe().commitments.filter((held) => held.kind === 'cover' && endOf(held) > now).length;
   const nearby = useStore(view.store, ({ shown, waiting }) => shown.length + waiting.length);
-  const hasMore = useBrowseList(({ list }) => list.lastLoaded !== null);
-  const isKnown = useBrowseList(({ answered }) => answered) || nearby > 0;
+  const isPartial = useStore(view.store, (state) => state.isPartial);
+  const isKnown = nearby > 0 || !isPartial;
 
   return (
     <LinearGradient colors={heroGradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
@@ -76,7 +75,7 @@ export function GreetingCard({ view }: { view: ReadingView }) {
       </View>
       <View style={styles.figures}>
         <Figure
-          value={isKnown ? countText(nearby, hasMore) : '–'}
+          value={isKnown ? countText(nearby, isPartial) : '–'}
           label={t('browse.nearby', { count: nearby })}
         />
         <View style={styles.rule} />

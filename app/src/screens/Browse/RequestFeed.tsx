@@ -5,7 +5,7 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -15,13 +15,15 @@ import {
   type ViewProps,
 } from 'react-native';
 import { useStore } from 'zustand';
-import { listSync, useBrowseList } from '@/browse/listStore';
+import { queryKeyOf } from '@/browse/listQuery';
+import { listSync } from '@/browse/listStore';
 import type { ReadingView } from '@/browse/readingView';
 import { useBottomClearance } from '@/components/Screen';
-import { space } from '@/theme';
+import { corners, space } from '@/theme';
 import { BrowseCard } from './BrowseCard';
 import { DayTitle } from './DayTitle';
 import { ListEnd } from './ListEnd';
+import { ListWarning } from './ListWarning';
 import { NewRequestsPill } from './NewRequestsPill';
 import { orderCells, ROW_ID_PREFIX } from './orderCells';
 import { cardAt, rowsOf, type Row } from './rows';
@@ -54,12 +56,14 @@ export function RequestFeed({ view, head, isRefreshing, onRefresh }: Props) {
   const clearance = useBottomClearance();
   const shown = useStore(view.store, (state) => state.shown);
   const waiting = useStore(view.store, (state) => state.waiting);
-  const query = useBrowseList((state) => state.list.query);
-  const hasMore = useBrowseList((state) => state.list.lastLoaded !== null);
-  const rows = useMemo(() => rowsOf(shown, hasMore), [shown, hasMore]);
+  const query = useStore(view.store, (state) => state.query);
+  const isPartial = useStore(view.store, (state) => state.isPartial);
+  const rows = useMemo(() => rowsOf(shown, isPartial), [shown, isPartial]);
+  const status = { isEmpty: shown.length === 0, isPartial, isRefreshing, onRetry: onRefresh };
+  // Never given back, or the cards would move under a reader at the end of the list.
+  const [roomForWarning, setRoomForWarning] = useState(0);
 
   useScrollToTop(list);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [query]);
   useEffect(() => {
     const index = rows.findIndex(({ key }) => key === scrollTargetId.current);
     if (index < 0) return;
@@ -74,7 +78,9 @@ export function RequestFeed({ view, head, isRefreshing, onRefresh }: Props) {
 
   function noteReadingPlace({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const inView = nativeEvent.contentOffset.y > TOP_POINTS && list.current?.computeVisibleIndices();
-    view.readDownTo(inView ? cardAt(rows, inView.endIndex) : null);
+    const lastInView = inView ? cardAt(rows, inView.endIndex) : null;
+    view.readDownTo(lastInView);
+    listSync.readDownTo(lastInView);
   }
 
   function keepReadingOrder() {
@@ -103,6 +109,8 @@ export function RequestFeed({ view, head, isRefreshing, onRefresh }: Props) {
         onPointerUp={view.release}
       >
         <FlashList
+          // A new list starts at its top. Scrolling the old one there races with FlashList's position keeping.
+          key={queryKeyOf(query)}
           ref={list}
           testID="class-list"
           data={rows}
@@ -110,10 +118,8 @@ export function RequestFeed({ view, head, isRefreshing, onRefresh }: Props) {
           keyExtractor={keyOf}
           getItemType={typeOf}
           CellRendererComponent={FeedCell}
-          ListFooterComponent={
-            <ListEnd isEmpty={shown.length === 0} isRefreshing={isRefreshing} onRetry={onRefresh} />
-          }
-          contentContainerStyle={{ paddingBottom: clearance }}
+          ListFooterComponent={<ListEnd {...status} />}
+          contentContainerStyle={{ paddingBottom: clearance + roomForWarning }}
           refreshing={isRefreshing}
           onRefresh={onRefresh}
           onEndReached={() => void listSync.loadMore()}
@@ -124,6 +130,12 @@ export function RequestFeed({ view, head, isRefreshing, onRefresh }: Props) {
           onScrollEndDrag={view.release}
         />
       </View>
+      <View
+        style={[styles.warning, { bottom: clearance - space.sm }]}
+        onLayout={({ nativeEvent: { layout } }) => setRoomForWarning((room) => Math.max(room, layout.height))}
+      >
+        <ListWarning {...status} />
+      </View>
       {waiting.length > 0 && <NewRequestsPill count={waiting.length} onPress={showWaiting} />}
     </View>
   );
@@ -131,5 +143,13 @@ export function RequestFeed({ view, head, isRefreshing, onRefresh }: Props) {
 
 const styles = StyleSheet.create({
   feed: { flex: 1 },
+  // It floats, so that no card moves when it comes and goes.
+  warning: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    borderRadius: corners.control,
+    boxShadow: '0 2px 12px rgba(0, 0, 0, 0.3)',
+  },
   row: { paddingHorizontal: space.lg, paddingTop: space.sm },
 });
