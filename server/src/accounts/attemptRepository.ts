@@ -1,6 +1,7 @@
-import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lte, or, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { signInAttempts } from '../database/tables/accounts';
+import { mailboxOf } from './mailbox';
 
 type AttemptRow = typeof signInAttempts.$inferSelect;
 export type AttemptKind = AttemptRow['kind'];
@@ -43,7 +44,8 @@ export async function deleteAttempt(db: DbClient, id: string) {
 }
 
 export async function deleteAttemptsOn(tx: DbClient, email: string) {
-  await tx.delete(signInAttempts).where(eq(signInAttempts.email, email));
+  const onMailbox = and(eq(signInAttempts.kind, 'mailbox'), eq(signInAttempts.email, mailboxOf(email)));
+  await tx.delete(signInAttempts).where(or(eq(signInAttempts.email, email), onMailbox));
 }
 
 export async function deleteAttemptsUntil(db: DbClient, kind: AttemptKind, until: Date) {

@@ -3,6 +3,7 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from '@releve/core';
 import ipaddr from 'ipaddr.js';
 import type { DbClient } from '../database/database';
 import { Refusal } from '../refusal';
+import type { Services } from '../services';
 import {
   deleteAttemptsUntil,
   insertAttempt,
@@ -13,12 +14,14 @@ import {
 
 const QUARTER_MS = 15 * MINUTE_MS;
 
-/** An address's limit over all networks is three times one network's, so one stranger cannot use it up. */
+/** The limit over all networks is three times one network's, so one stranger cannot use it up. */
 const LIMITS_BY_KIND: Record<AttemptKind, { max: number; withinMs: number; anyNetwork?: true }[]> = {
   call: [{ max: 300, withinMs: QUARTER_MS }],
   code: [
     { max: 5, withinMs: QUARTER_MS },
     { max: 10, withinMs: DAY_MS },
+  ],
+  mailbox: [
     { max: 15, withinMs: QUARTER_MS, anyNetwork: true },
     { max: 30, withinMs: DAY_MS, anyNetwork: true },
   ],
@@ -36,6 +39,11 @@ export function networkOf(ip: string) {
   return ipaddr.IPv6.networkAddressFromCIDR(`${address.toString()}/64`).toString();
 }
 
+export const tooManyAttempts = (waitMs: number) =>
+  new Refusal('rate_limited', 'Too many attempts. Try again later.', {
+    retryAfterSeconds: Math.ceil(waitMs / SECOND_MS),
+  });
+
 /** Records an attempt and returns its id, or refuses it if a limit is reached. */
 export async function countAttempt(
   tx: DbClient,
@@ -50,15 +58,15 @@ export async function countAttempt(
     const oldestCounted = await nthLatestAttempt(tx, like, max, since);
     if (oldestCounted) waitMs = Math.max(waitMs, oldestCounted.getTime() - since.getTime());
   }
-  if (waitMs > 0) {
-    throw new Refusal('rate_limited', 'Too many attempts. Try again later.', {
-      retryAfterSeconds: Math.ceil(waitMs / SECOND_MS),
-    });
-  }
+  if (waitMs > 0) throw tooManyAttempts(waitMs);
   const id = randomUUID();
   await insertAttempt(tx, { ...attempt, id, madeAt: now });
   return id;
 }
+
+/** Counts a call from someone who has not proved who they are. */
+export const countCall = ({ database, now }: Services, network: string) =>
+  database.transaction((tx) => countAttempt(tx, { kind: 'call', network }, now()));
 
 /** Attempts hold IP addresses, so they are kept no longer than a limit looks back. */
 export async function forgetOldAttempts(db: DbClient, now: Date) {

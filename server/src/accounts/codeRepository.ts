@@ -2,15 +2,11 @@ import { and, eq, gt, lt, lte, or, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { signInCodes } from '../database/tables/accounts';
 
-export async function saveCode(
+export async function insertCode(
   tx: DbClient,
   code: { email: string; network: string; codeHash: string; expiresAt: Date },
 ) {
-  const row = { ...code, tries: 0, triesFromElsewhere: 0 };
-  await tx
-    .insert(signInCodes)
-    .values(row)
-    .onConflictDoUpdate({ target: [signInCodes.email, signInCodes.network], set: row });
+  await tx.insert(signInCodes).values({ ...code, tries: 0, triesFromElsewhere: 0 });
 }
 
 /** Spends a try on each of the address's codes that still allows one from `network`, and returns their hashes. */

@@ -56,6 +56,19 @@ describe('a one-time code', () => {
     expect((await from().verify(EMAIL, code)).status).toBe(status);
   });
 
+  test.each([0, 1])('asked for twice, accepts code %i and then neither', async (index) => {
+    const codes = [await from().receiveCode(EMAIL), await from().receiveCode(EMAIL)];
+    expect((await from().verify(EMAIL, codes[index])).status).toBe(200);
+    expect(await statusesOf(2, (other) => from().verify(EMAIL, codes[other]))).toEqual([401, 401]);
+  });
+
+  test('asked for twice, counts a wrong try against both', async () => {
+    const codes = [await from().receiveCode(EMAIL), await from().receiveCode(EMAIL)];
+    const wrong = ['000000', '000001', '000002'].find((code) => !codes.includes(code));
+    await statusesOf(5, () => from().verify(EMAIL, wrong));
+    expect(await statusesOf(2, (index) => from().verify(EMAIL, codes[index]))).toEqual([401, 401]);
+  });
+
   test('opens no other address', async () => {
     expect((await from().verify('other@example.org', await from().receiveCode(EMAIL))).status).toBe(401);
   });
@@ -106,6 +119,20 @@ describe('limits', () => {
     expect((await from().requestCode('other@example.org')).status).toBe(202);
   });
 
+  test.each([
+    ['plus-addresses', (index: number) => `lea+${index}@example.fr`],
+    [
+      'dotted Gmail addresses',
+      (index: number) => `${'a'.repeat(index + 1)}.${'a'.repeat(20 - index)}@gmail.com`,
+    ],
+  ])('hold for a mailbox across %s', async (_, addressOf) => {
+    const answers = await Promise.all(
+      times(20, null).map((_, index) => from().requestCode(addressOf(index))),
+    );
+    expect(answers.map(({ status }) => status).sort()).toEqual([...times(15, 202), ...times(5, 429)]);
+    expect(await app.takeMails()).toHaveLength(15);
+  });
+
   test('hold under simultaneous requests, and a refusal sends no mail', async () => {
     const answers = await Promise.all(times(12, EMAIL).map(from().requestCode));
     expect(answers.filter(({ status }) => status === 202)).toHaveLength(5);
@@ -122,11 +149,14 @@ describe('limits', () => {
     ]);
   });
 
-  test('one IP gets 300 sign-in calls in 15 minutes', async () => {
+  test('one IP gets 300 sign-in calls in 15 minutes, and valid refreshes beyond them', async () => {
+    const { tokens } = await app.account();
     expect(await statusesOf(300, () => from().refresh('unknown'))).toEqual(times(300, 401));
-    for (const path of ['/auth/code/request', '/auth/code/verify', '/auth/signin', '/auth/refresh']) {
+    for (const path of ['/auth/code/request', '/auth/code/verify', '/auth/signin']) {
       expect(outcomeOf(await from().post(path, {}))).toBe('429 rate_limited');
     }
+    expect(outcomeOf(await from().refresh('unknown'))).toBe('429 rate_limited');
+    expect(outcomeOf(await from().refresh(tokens.refreshToken))).toBe('200');
     expect((await from('192.0.2.2').requestCode(EMAIL)).status).toBe(202);
     app.clock.advance(15 * MINUTE_MS);
     expect((await from().requestCode(EMAIL)).status).toBe(202);

@@ -5,7 +5,8 @@ import { digestOf, newCode } from '../secrets';
 import type { Services } from '../services';
 import { countAttempt } from './attempts';
 import { CODE_MAILS } from './codeMail';
-import { deleteCodesOf, saveCode, spendTry } from './codeRepository';
+import { deleteCodesOf, insertCode, spendTry } from './codeRepository';
+import { mailboxOf } from './mailbox';
 import { openSession } from './sessions';
 import { ensureUser, findAccount } from './userRepository';
 
@@ -21,14 +22,15 @@ export function requestCode(services: Services, { email, locale }: CodeRequest, 
   const expiresAt = new Date(now.getTime() + CODE_MINUTES * MINUTE_MS);
   return services.database.transaction(async (tx) => {
     await countAttempt(tx, { kind: 'code', email, network }, now);
-    await saveCode(tx, { email, network, codeHash: digestOf(code), expiresAt });
+    await countAttempt(tx, { kind: 'mailbox', email: mailboxOf(email), network }, now);
+    await insertCode(tx, { email, network, codeHash: digestOf(code), expiresAt });
     const language = locale ?? (await findAccount(tx, email))?.locale ?? 'fr';
     const wording = CODE_MAILS[language](code, CODE_MINUTES);
     await queueMail(tx, [{ ...wording, to: email, priority: 'code', expiresAt }], now);
   });
 }
 
-/** The first code that an address verifies creates its account. */
+/** Any unexpired code signs in, and voids the others. The first sign-in creates the account. */
 export async function verifyCode(
   services: Services,
   { email, code }: CodeVerification,

@@ -8,7 +8,7 @@ import {
 } from '@releve/core';
 import { z } from 'zod';
 import type { Routes } from '../http/routes';
-import { countAttempt, networkOf } from './attempts';
+import { countCall, networkOf } from './attempts';
 import { requestCode, verifyCode } from './codes';
 import { changePassword, signIn } from './passwords';
 import { refreshSession, signOut } from './sessions';
@@ -17,9 +17,9 @@ export const signInRoutes: Routes = (app, { services }, done) => {
   const config = { access: 'anyone' } as const;
   const response = { 200: tokensSchema };
 
-  app.addHook('onRequest', async ({ ip }) => {
-    const call = { kind: 'call', network: networkOf(ip) } as const;
-    await services.database.transaction((tx) => countAttempt(tx, call, services.now()));
+  // A refresh is counted later, once its token has proved wrong.
+  app.addHook('onRequest', async ({ ip, routeOptions }) => {
+    if (routeOptions.url !== '/auth/refresh') await countCall(services, networkOf(ip));
   });
 
   app.post(
@@ -49,7 +49,7 @@ export const signInRoutes: Routes = (app, { services }, done) => {
   app.post(
     '/auth/refresh',
     { config, schema: { summary: 'Get a new access token', body: refreshSchema, response } },
-    ({ body }) => refreshSession(services, body.refreshToken),
+    ({ body, ip }) => refreshSession(services, body.refreshToken, networkOf(ip)),
   );
   done();
 };

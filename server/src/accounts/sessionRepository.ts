@@ -34,6 +34,9 @@ export async function insertAccessToken(tx: DbClient, token: typeof accessTokens
   await tx.insert(accessTokens).values(token);
 }
 
+export const countAccessTokens = (tx: DbClient, sessionId: string, validAt: Date) =>
+  tx.$count(accessTokens, and(eq(accessTokens.sessionId, sessionId), gt(accessTokens.expiresAt, validAt)));
+
 export async function findSession(db: DbClient, id: string) {
   const [session] = await db.select().from(sessions).where(eq(sessions.id, id));
   return session;

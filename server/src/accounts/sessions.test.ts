@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { useTestApp } from '../../test/app';
 import { clientWith, outcomeOf } from '../../test/client';
 import { everyRow } from '../../test/databases';
-import { visitorOf } from '../../test/signIn';
+import { statusesOf, times, visitorOf } from '../../test/signIn';
 import { socketOf } from '../../test/socket';
 
 const app = useTestApp();
@@ -24,6 +24,14 @@ test('a refresh revokes nothing, so a lost or late answer signs nobody out', asy
   for (const { accessToken, refreshToken } of [tokens, ...answers.map(({ body }) => body)]) {
     expect([await meWith(accessToken), refreshToken]).toEqual(['200', tokens.refreshToken]);
   }
+});
+
+test('a session gets 300 access tokens in 15 minutes, at no cost to others on its network', async () => {
+  const [greedy, neighbour] = [(await app.account()).tokens, (await app.account()).tokens];
+  expect(await statusesOf(300, () => refresh(greedy.refreshToken))).toEqual([...times(299, 200), 429]);
+  expect((await refresh(neighbour.refreshToken)).status).toBe(200);
+  app.clock.advance(15 * MINUTE_MS);
+  expect((await refresh(greedy.refreshToken)).status).toBe(200);
 });
 
 test('a session lasts 60 days from its last refresh', async () => {

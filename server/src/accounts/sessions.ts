@@ -6,9 +6,17 @@ import { publish } from '../events/events';
 import { Refusal } from '../refusal';
 import { digestOf, newToken } from '../secrets';
 import type { Services } from '../services';
-import { deleteSession, extendSession, insertAccessToken, insertSession } from './sessionRepository';
+import { countCall, tooManyAttempts } from './attempts';
+import {
+  countAccessTokens,
+  deleteSession,
+  extendSession,
+  insertAccessToken,
+  insertSession,
+} from './sessionRepository';
 
 const ACCESS_MS = 15 * MINUTE_MS;
+const ACCESS_TOKENS_PER_SESSION = 300;
 const IDLE_SESSION_MS = 60 * DAY_MS;
 
 const after = (now: Date, ms: number) => new Date(now.getTime() + ms);
@@ -38,14 +46,26 @@ export async function openSession(
   return { accessToken: await issueAccessToken(tx, id, now), refreshToken };
 }
 
-/** The refresh token stays the same, so an answer that never arrives signs nobody out. */
-export function refreshSession(services: Services, refreshToken: string) {
+/**
+ * The refresh token stays the same, so an answer that never arrives signs nobody out. Only a wrong token
+ * counts against the network's limit: junk from a gym's shared address must not lock its members out.
+ */
+export async function refreshSession(
+  services: Services,
+  refreshToken: string,
+  network: string,
+): Promise<Tokens> {
   const now = services.now();
-  return services.database.transaction(async (tx): Promise<Tokens> => {
+  const accessToken = await services.database.transaction(async (tx) => {
     const sessionId = await extendSession(tx, digestOf(refreshToken), now, after(now, IDLE_SESSION_MS));
-    if (!sessionId) throw new Refusal('invalid_credentials', 'This session has ended. Sign in again.');
-    return { accessToken: await issueAccessToken(tx, sessionId, now), refreshToken };
+    if (!sessionId) return null;
+    if ((await countAccessTokens(tx, sessionId, now)) >= ACCESS_TOKENS_PER_SESSION)
+      throw tooManyAttempts(ACCESS_MS);
+    return issueAccessToken(tx, sessionId, now);
   });
+  if (accessToken) return { accessToken, refreshToken };
+  await countCall(services, network);
+  throw new Refusal('invalid_credentials', 'This session has ended. Sign in again.');
 }
 
 export const signOut = ({ database }: Services, { sessionId, userId }: Caller) =>

@@ -58,7 +58,11 @@ export async function statusesOf(db: DbClient, profileId: string): Promise<Certi
 /** Takes the profile's lock, as `lockProfile` does, for the owner of a certification. */
 export async function lockApplicant(tx: DbClient, certificationId: string) {
   const [applicant] = await tx
-    .select({ id: profiles.id, userId: profiles.userId })
+    .select({
+      id: profiles.id,
+      userId: profiles.userId,
+      base: { lat: profiles.baseLat, lng: profiles.baseLng },
+    })
     .from(profiles)
     .innerJoin(certifications, eq(certifications.profileId, profiles.id))
     .where(eq(certifications.id, certificationId))

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS } from '@releve/core';
+import { HOUR_MS, MINUTE_MS } from '@releve/core';
 import { describe, expect, it } from 'vitest';
 import { START, useTestApp } from '../../test/app';
 import { outcomeOf } from '../../test/client';
@@ -67,6 +67,18 @@ describe('a verdict', () => {
     });
     const { id } = await app.postRequest(await app.instructor());
     expect(outcomeOf(await applicant.post(`/requests/${id}/claim`))).toBe('200');
+  });
+
+  it('of approval is refused once the last day has ended at the applicant’s base', async () => {
+    const { applicant, items } = await pendingReview({ disciplines: 'yoga,hiit', expiresOn: '2027-03-01' });
+    app.clock.advance(14 * HOUR_MS - 1);
+    const reviewer = await app.reviewer();
+    expect(outcomeOf(await approve(reviewer, items[0]))).toBe('200');
+    app.clock.advance(1);
+    expect(outcomeOf(await approve(reviewer, items[0]))).toBe('200');
+    expect(outcomeOf(await approve(reviewer, items[1]))).toBe('403 certification_expired');
+    expect(await notificationsOf(await app.account(applicant.email))).toHaveLength(1);
+    expect(outcomeOf(await reject(reviewer, items[1]))).toBe('200');
   });
 
   it('of rejection needs a reason, shows it, and allows the same upload again', async () => {

@@ -1,5 +1,12 @@
-import type { Certification, Page, PageQuery, PendingCertification } from '@releve/core';
+import {
+  dayIn,
+  type Certification,
+  type Page,
+  type PageQuery,
+  type PendingCertification,
+} from '@releve/core';
 import type { Caller } from '../caller';
+import { timeZoneAt } from '../geo/timeZone';
 import { notify } from '../notifications/notify';
 import { pageOf, positionOf } from '../paging';
 import { Refusal } from '../refusal';
@@ -39,6 +46,9 @@ const decide = ({ database, now }: Services, reviewer: Caller, id: string, verdi
     }
     if (current.status !== 'pending') {
       throw new Refusal('already_reviewed', `This certification has already been ${current.status}.`);
+    }
+    if (verdict.status === 'approved' && current.expiresOn < dayIn(now(), timeZoneAt(applicant.base))) {
+      throw new Refusal('certification_expired', `This certification expired on ${current.expiresOn}.`);
     }
 
     const review = { ...verdict, reviewedBy: reviewer.userId, reviewedAt: now() };

@@ -10,6 +10,8 @@ export const en: Record<ErrorCode, string> = {
   profile_required: 'Create your profile first.',
   fresh_code_required: 'Enter your current password, or sign in again with a code.',
   too_many_documents: `Your account has reached its limit of ${LIMITS.documentsPerAccount} documents, and they cannot be removed to make room. Your approved certifications remain valid until they expire.`,
+  certification_expired:
+    'This certification expired while it was waiting. Reject it so that its holder can send a valid one.',
   own_request: 'This is your own request.',
   not_verified: 'Your profile must be verified before you can cover a class.',
   not_certified:
@@ -40,6 +42,8 @@ export const fr: typeof en = {
   profile_required: 'Créez d’abord votre profil.',
   fresh_code_required: 'Saisissez votre mot de passe actuel, ou reconnectez-vous avec un code.',
   too_many_documents: `Votre compte a atteint sa limite de ${LIMITS.documentsPerAccount} justificatifs, et il n’est pas possible d’en retirer. Vos certifications validées restent valables jusqu’à leur expiration.`,
+  certification_expired:
+    'Cette certification a expiré pendant l’attente. Refusez-la pour que le coach en envoie une valide.',
   own_request: 'C’est votre propre demande.',
   not_verified: 'Votre profil doit être vérifié pour faire un remplacement.',
   not_certified:

@@ -1,4 +1,4 @@
-import { index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../columns';
 
 export const users = pgTable('users', {
@@ -36,10 +36,11 @@ export const accessTokens = pgTable(
   (table) => [index('access_tokens_by_session').on(table.sessionId)],
 );
 
-/** One code per address and network, so that a stranger's request does not replace the owner's code. */
+/** An address may have several: mails arrive late, and a stranger's request must not void the owner's code. */
 export const signInCodes = pgTable(
   'sign_in_codes',
   {
+    id: randomId(),
     email: text().notNull(),
     network: text().notNull(),
     codeHash: text().notNull(),
@@ -47,15 +48,15 @@ export const signInCodes = pgTable(
     triesFromElsewhere: smallint().notNull(),
     expiresAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.email, table.network] })],
+  (table) => [index('sign_in_codes_by_email').on(table.email)],
 );
 
-/** What the sign-in limits count. A `call` is any sign-in call, and has no address. */
+/** What the sign-in limits count. A `call` has no address; each `code` also counts against its `mailbox`. */
 export const signInAttempts = pgTable(
   'sign_in_attempts',
   {
     id: randomId(),
-    kind: text({ enum: ['call', 'code', 'password'] }).notNull(),
+    kind: text({ enum: ['call', 'code', 'mailbox', 'password'] }).notNull(),
     email: text(),
     network: text().notNull(),
     madeAt: instant().notNull(),

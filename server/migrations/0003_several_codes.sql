@@ -1,0 +1,3 @@
+ALTER TABLE "sign_in_codes" DROP CONSTRAINT "sign_in_codes_email_network_pk";--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD COLUMN "id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
+CREATE INDEX "sign_in_codes_by_email" ON "sign_in_codes" USING btree ("email");

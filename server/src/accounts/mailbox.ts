@@ -1,0 +1,7 @@
+const GMAIL_DOMAINS = ['gmail.com', 'googlemail.com'];
+
+/** Where mail to this lower-case address arrives: a `+tag` changes nothing, nor do dots at Gmail. */
+export function mailboxOf(email: string) {
+  const [name = '', domain = ''] = email.replace(/\+[^@]*/, '').split('@');
+  return GMAIL_DOMAINS.includes(domain) ? `${name.replaceAll('.', '')}@gmail.com` : `${name}@${domain}`;
+}
