@@ -1,4 +1,6 @@
+import { cpSync, rmSync } from 'node:fs';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { scratchFolder, spawnServer } from '../../server/test/processes';
 import { launchService, type Service } from './service';
 import { stringsIn } from './strings';
 
@@ -30,12 +32,26 @@ export async function signIn(page: Page, service: Pick<Service, 'codeAfter'>, em
   await codeField.waitFor({ state: 'detached' });
 }
 
-export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-  service: async ({}, use) => {
-    const service = await launchService();
+export const test = base.extend<Fixtures, { emptyDataDir: string }>({
+  // Creating a database takes longer than most tests, so each worker creates one and its tests copy it.
+  emptyDataDir: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, use) => {
+      const folder = scratchFolder();
+      await (await spawnServer({ DATA_DIR: folder })).stop();
+      await use(folder);
+      rmSync(folder, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+
+  service: async ({ emptyDataDir }, use) => {
+    const folder = scratchFolder();
+    cpSync(emptyDataDir, folder, { recursive: true });
+    const service = await launchService({ DATA_DIR: folder });
     await use(service);
     await service.stop('SIGKILL');
+    rmSync(folder, { recursive: true });
   },
 
   openAs: async ({ browser, service }, use) => {
