@@ -1,7 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { setOnline, useConnection } from '@/stores/connection';
 import { server, unreachable } from '../../test/fakeServer';
+import { signInAs } from '../../test/render';
 import { watchConnection } from './reachability';
+import { signOut } from './session';
 
 const isOnline = () => useConnection.getState().online;
 let stopWatching;
@@ -38,4 +41,21 @@ it.each([
 
   expect(server.calls('GET /health')).toHaveLength(1);
   expect(isOnline()).toBe(online);
+});
+
+it.each([
+  ['the radio comes back', () => NetInfo.addEventListener.mock.lastCall[0]({ isConnected: true })],
+  ['the app is opened again', () => AppState.addEventListener.mock.lastCall[1]('active')],
+])('finishes a sign-out with no timer when %s', async (_, happen) => {
+  signInAs();
+  server.on('POST /auth/signout', unreachable());
+  signOut();
+  await jest.advanceTimersByTimeAsync(0);
+  server.on('POST /auth/signout', '');
+  happen();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(server.calls('POST /auth/signout')).toHaveLength(2);
+
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(server.calls('POST /auth/signout')).toHaveLength(2);
 });

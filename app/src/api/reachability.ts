@@ -12,6 +12,24 @@ export async function checkConnection(timeout?: number) {
   await send({ url: '/health', timeout }).catch(() => undefined);
 }
 
+/**
+ * Calls back once: when the server is back, the app enters or leaves the foreground, or the delay is over.
+ * The delay alone would not do, since Android runs no timer in the background.
+ */
+export function atNextChance(retry: () => void, delayMs: number) {
+  const timer = setTimeout(fire, delayMs);
+  const appState = AppState.addEventListener('change', fire);
+  const unsubscribe = useConnection.subscribe(({ online }, before) => {
+    if (online && !before.online) fire();
+  });
+  function fire() {
+    clearTimeout(timer);
+    appState.remove();
+    unsubscribe();
+    retry();
+  }
+}
+
 /** Notices by itself when the server can be reached again. Returns the function that stops watching. */
 export function watchConnection() {
   let timer: ReturnType<typeof setTimeout> | undefined;

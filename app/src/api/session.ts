@@ -9,6 +9,7 @@ import {
 import { endSession, setMe, setTokens, useSession } from '@/stores/session';
 import { bearer, callApi, exchangeRefreshToken, isUnauthenticated } from './client';
 import { isOutage } from './failure';
+import { atNextChance } from './reachability';
 import { send } from './transport';
 
 export const requestCode = (data: CodeRequest) => send({ method: 'POST', url: '/auth/code/request', data });
@@ -67,7 +68,7 @@ async function revoke(tokens: Tokens) {
 /** The tokens wait in memory only, since nothing of the account may stay stored. */
 function revokeOnceReachable(tokens: Tokens) {
   revoke(tokens).catch((error: unknown) => {
-    if (isOutage(error)) setTimeout(() => revokeOnceReachable(tokens), REVOKE_RETRY_MS);
+    if (isOutage(error)) atNextChance(() => revokeOnceReachable(tokens), REVOKE_RETRY_MS);
   });
 }
 
