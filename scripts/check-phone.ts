@@ -1,10 +1,11 @@
 // Builds all that can be built of the phone app without Apple's or Google's SDK, and checks what it asks for.
 import assert from 'node:assert/strict';
-import { cp, mkdtemp, readFile, rm, stat, symlink } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { APP_PATH } from '@releve/core';
 import { glob } from 'tinyglobby';
+import { en, nl } from 'zod/v4/locales';
 import { EXPO_ENV, ROOT, run } from './programs';
 
 const APP = join(ROOT, 'app');
@@ -28,6 +29,9 @@ async function textOf(folder: string, pattern: string) {
   return readFile(file, 'utf8');
 }
 
+const hasZodLocale = (code: Buffer, locale: typeof en) =>
+  code.includes(locale().localeError({ code: 'custom', input: null }) as string);
+
 async function checkBundles(folder: string) {
   const exportArguments = ['export', '--platform', 'ios', '--platform', 'android', '--output-dir', folder];
   // Hermes's compiler also refuses syntax that phones cannot run, but has no build for Linux on Arm.
@@ -37,7 +41,9 @@ async function checkBundles(folder: string) {
   for (const platform of ['ios', 'android']) {
     const [bundle] = await glob(`_expo/static/js/${platform}/*`, { cwd: folder, absolute: true });
     assert.ok(bundle, `No bundle was exported for ${platform}`);
-    console.log(`${platform}: ${((await stat(bundle)).size / 1e6).toFixed(1)} MB`);
+    const code = await readFile(bundle);
+    assert.ok(hasZodLocale(code, en) && !hasZodLocale(code, nl), "Only Zod's English belongs in the bundle");
+    console.log(`${platform}: ${(code.length / 1e6).toFixed(1)} MB`);
   }
   await assert.rejects(
     expo(APP, exportArguments, { SERVER_URL: 'http://releve.example.org' }, 'ignore'),
