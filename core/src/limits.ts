@@ -16,6 +16,8 @@ export const LIMITS = {
   postsPerDay: { verified: 200, unverified: 10 },
   jsonBytes: 64 * 1024,
   socketMessageBytes: 4 * 1024,
+  socketMessagesPerMinute: 100,
+  socketsPerAccount: 20,
   fileBytes: 15 * 1024 * 1024,
   filePixels: 100_000_000,
   progressiveFilePixels: 50_000_000,

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { HEARTBEAT_MS, MINUTE_MS } from '@releve/core';
+import { HEARTBEAT_MS, LIMITS, MINUTE_MS } from '@releve/core';
 import { describe, expect, it, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { startTestApp, useTestApp } from '../../test/app';
@@ -111,6 +111,44 @@ describe('bad messages', () => {
   it('refuses to upgrade another route', async () => {
     const [error] = await once(new WebSocket(`${app.url.replace('http', 'ws')}/me`), 'error');
     expect(error.message).toContain('401');
+  });
+});
+
+describe('one account', () => {
+  it.each(['watch', 'auth'])(
+    'is cut off for the minute when it floods `%s`, and nobody else is',
+    async (type) => {
+      const person = await app.instructor();
+      const token = await person.token();
+      const live = await socketOf(app.url, person);
+      for (let sent = 0; sent < 300; sent++) live.send({ type, token, radiusKm: 5 });
+
+      expect(await live.closed).toBe(1008);
+      expect(live.unread).toHaveLength(LIMITS.socketMessagesPerMinute - 1);
+      await expect(socketOf(app.url, person)).rejects.toThrow('1008');
+      expect((await socketOf(app.url, await app.instructor())).ready.radiusKm).toBe(15);
+      app.clock.advance(MINUTE_MS);
+      expect((await socketOf(app.url, person)).ready.radiusKm).toBe(15);
+    },
+  );
+
+  it('loses its oldest socket when it opens one too many, closed ones aside', async () => {
+    const person = await app.instructor();
+    const sockets = [];
+    while (sockets.length < LIMITS.socketsPerAccount - 1) sockets.push(await socketOf(app.url, person));
+    const accepted = once(app.server.websocketServer, 'connection');
+    const brief = await socketOf(app.url, person);
+    const [serverSide] = await accepted;
+    brief.socket.close();
+    await once(serverSide, 'close');
+    await socketOf(app.url, person);
+    expect(await heardSoFar(app, sockets[0], person)).toEqual([]);
+
+    await socketOf(app.url, person);
+
+    expect(await sockets[0].closed).toBe(1008);
+    sockets[1].send({ type: 'watch', radiusKm: 1 });
+    expect(await sockets[1].next('ready')).toMatchObject({ radiusKm: 1 });
   });
 });
 

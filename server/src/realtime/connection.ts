@@ -1,4 +1,5 @@
 import type { Writable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import {
   clientMessageSchema,
   CLOSE_UNAUTHENTICATED,
@@ -11,12 +12,13 @@ import { authenticate } from '../accounts/authenticate';
 import type { Caller } from '../caller';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
+import type { AccountLimits } from './accountLimits';
 import type { Delivery, Subscriber } from './deliveries';
 import { frameOf } from './frames';
 
 export const CLOSE_GOING_AWAY = 1001;
 export const CLOSE_TRY_AGAIN = 1013;
-const CLOSE_BAD_MESSAGE = 1008;
+const CLOSE_POLICY_VIOLATION = 1008;
 
 const AUTH_WITHIN_MS = 5 * SECOND_MS;
 /** On top of what the kernel holds for a reader, which is far more. */
@@ -41,6 +43,7 @@ export class Connection implements Subscriber {
   watchedKm: number | null = null;
   private token = '';
   private caller: Caller | null = null;
+  private countedUserId: string | null = null;
   /** Null unless a step is in progress. */
   private waiting: Step[] | null = null;
   private readonly openedAt: number;
@@ -51,9 +54,11 @@ export class Connection implements Subscriber {
     /** The stream under `socket`. With compression off, `ws` queues nothing, so frames cannot interleave. */
     private readonly stream: Writable,
     private readonly services: Services,
+    private readonly limits: AccountLimits<Connection>,
   ) {
     this.openedAt = this.lastHeartbeatAt = services.now().getTime();
     socket.on('message', (data: Buffer) => this.inTurn(() => this.answer(parseMessage(data.toString()))));
+    socket.on('close', () => this.countAs(null));
   }
 
   hear(delivery: Delivery) {
@@ -94,15 +99,32 @@ export class Connection implements Subscriber {
       return;
     }
     if (!message) {
-      this.close(CLOSE_BAD_MESSAGE, 'Send "auth" or "watch", with a radius of 1 to 100.');
+      this.close(CLOSE_POLICY_VIOLATION, 'Send "auth" or "watch", with a radius of 1 to 100.');
       return;
     }
 
     if (message.type === 'auth') this.token = message.token;
     this.watchedKm = message.radiusKm ?? this.watchedKm;
+    // The embedded engine answers without yielding, so a run of messages would keep everyone else waiting.
+    await setImmediate();
     // Also for `watch`, which may overtake the event of the change of base that prompted it.
-    const { profile } = await this.reload();
+    const { userId, profile } = await this.reload();
+    if (!this.limits.allowsMessage(userId, this.services.now())) {
+      this.close(CLOSE_POLICY_VIOLATION, 'This account has sent too many messages this minute.');
+    }
+    if (this.socket.readyState !== this.socket.OPEN) return;
+    this.countAs(userId);
     this.send(frameOf({ type: 'ready', radiusKm: profile && (this.watchedKm ?? profile.radiusKm) }));
+  }
+
+  /** A later `auth` may bring another account's token. */
+  private countAs(userId: string | null) {
+    if (userId === this.countedUserId) return;
+    if (this.countedUserId) this.limits.remove(this.countedUserId, this);
+    this.countedUserId = userId;
+    for (const oldest of userId ? this.limits.add(userId, this) : []) {
+      oldest.close(CLOSE_POLICY_VIOLATION, 'This account has too many sockets.');
+    }
   }
 
   private inTurn(step: Step) {

@@ -4,6 +4,7 @@ import { alertedProfiles } from '../alerts/nearbyRepository';
 import type { ChannelListener } from '../database/database';
 import type { AlertsSent, LiveEvent } from '../events/events';
 import type { Services } from '../services';
+import { AccountLimits } from './accountLimits';
 import { CLOSE_GOING_AWAY, CLOSE_TRY_AGAIN, Connection } from './connection';
 import { alertsDelivery, deliveryOf, type Delivery } from './deliveries';
 
@@ -14,6 +15,7 @@ const NOT_LISTENING = 'Live updates are interrupted.';
 /** The sockets of one process. It keeps none while it could miss an event, so their apps know to resync. */
 export class Hub implements ChannelListener {
   private readonly connections = new Set<Connection>();
+  private readonly limits = new AccountLimits<Connection>();
   private readonly timer = setInterval(() => this.tick(), TICK_MS).unref();
   private listening = false;
 
@@ -24,7 +26,7 @@ export class Hub implements ChannelListener {
       socket.close(CLOSE_TRY_AGAIN, NOT_LISTENING);
       return;
     }
-    const connection = new Connection(socket, stream, this.services);
+    const connection = new Connection(socket, stream, this.services, this.limits);
     this.connections.add(connection);
     socket.on('close', () => this.connections.delete(connection));
   }
