@@ -1,13 +1,12 @@
-import { isWithinRadius, metresBetween, type Notification } from '@releve/core';
+import { isWithinRadius, metresBetween, type Notification, type ServerMessage } from '@releve/core';
 import type { Caller } from '../caller';
 import type { AlertsSent, LiveEvent, RequestChanged } from '../events/events';
-import { frameOf, framesSharing } from './frames';
 
 /** A signed-in socket, as an event sees it. */
 export interface Subscriber {
   /** Null while it follows the profile's radius. */
   readonly watchedKm: number | null;
-  send: (frame: Buffer) => void;
+  send: (message: Buffer) => void;
   /** Reads the token's account again, and closes the socket if the token no longer holds. */
   reload: () => Promise<unknown>;
 }
@@ -15,17 +14,25 @@ export interface Subscriber {
 /** What one event does to one socket. It is prepared once, then run for every socket of the process. */
 export type Delivery = (subscriber: Subscriber, caller: Caller) => Promise<unknown> | undefined;
 
-const ME_CHANGED = frameOf({ type: 'me.changed' });
-const REVIEW_CHANGED = frameOf({ type: 'review.changed' });
+export const encode = (message: ServerMessage) => Buffer.from(JSON.stringify(message));
+
+/** Encodes once the part of a message that all share. The function returned adds one caller's fields. */
+function encodeShared(type: ServerMessage['type'], key: string, shared: object) {
+  const start = Buffer.from(JSON.stringify({ type, [key]: shared }).slice(0, -'}}'.length));
+  return (ownFields: string) => Buffer.concat([start, Buffer.from(`,${ownFields}}}`)]);
+}
+
+const ME_CHANGED = encode({ type: 'me.changed' });
+const REVIEW_CHANGED = encode({ type: 'review.changed' });
 
 function requestMessage({ status, card }: RequestChanged): (distanceM: number, mine: boolean) => Buffer {
   if (status === 'open') {
-    const complete = framesSharing('request.new', 'request', card);
+    const complete = encodeShared('request.new', 'request', card);
     return (distanceM, mine) => complete(`"distanceM":${distanceM},"mine":${String(mine)}`);
   }
   const type = status === 'covered' ? 'request.covered' : 'request.cancelled';
-  const frame = frameOf({ type, id: card.id, version: card.version });
-  return () => frame;
+  const message = encode({ type, id: card.id, version: card.version });
+  return () => message;
 }
 
 function requestDelivery(event: RequestChanged): Delivery {
@@ -56,7 +63,7 @@ export function alertsDelivery(
     readAt: null,
     createdAt,
   };
-  const complete = framesSharing('notification.new', 'notification', shared);
+  const complete = encodeShared('notification.new', 'notification', shared);
   return (subscriber, { profile }) => {
     const id = profile && notificationIds.get(profile.id);
     if (id) subscriber.send(complete(`"id":"${id}","profileId":"${profile.id}"`));
@@ -70,7 +77,7 @@ export function deliveryOf(event: Exclude<LiveEvent, AlertsSent>): Delivery {
     case 'notification.sent':
       return (subscriber, { profile }) => {
         if (profile?.id !== event.notification.profileId) return;
-        subscriber.send(frameOf({ type: 'notification.new', notification: event.notification }));
+        subscriber.send(encode({ type: 'notification.new', notification: event.notification }));
       };
     case 'account.changed':
       return (subscriber, { userId }) =>
