@@ -3,6 +3,7 @@ import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { watchConnection } from '@/api/reachability';
+import { restoreQueries, storeQueries } from '@/api/storedQueries';
 import { Providers } from '@/components/Providers';
 import { SessionGate } from '@/navigation/SessionGate';
 import { restoreLanguage } from '@/stores/language';
@@ -16,13 +17,15 @@ export function App() {
   const [isReady, setReady] = useState(false);
 
   useEffect(() => watchConnection(), []);
+  useEffect(() => storeQueries(), []);
   useEffect(() => {
     // The app may have been closed with a document chosen or on show.
     discardAllCopies();
     return onSignOut(discardAllCopies);
   }, []);
   useEffect(() => {
-    void Promise.allSettled([loadAsync(FONT_FILES), restoreLanguage(), restoreSession()]).then(() => {
+    const restoringAccount = restoreSession().then(restoreQueries);
+    void Promise.allSettled([loadAsync(FONT_FILES), restoreLanguage(), restoringAccount]).then(() => {
       setReady(true);
       SplashScreen.hide();
     });

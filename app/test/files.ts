@@ -37,10 +37,4 @@ export function offerPhoto({
   return context;
 }
 
-/** The parts of a multipart call, by name. */
-export const partsOf = ({ body }) =>
-  Object.fromEntries(
-    body
-      .getParts()
-      .map(({ fieldName, string, uri, name, type }) => [fieldName, string ?? { uri, name, type }]),
-  );
+export { partsOf } from './routeCheck';

@@ -26,3 +26,5 @@ beforeEach(async () => {
   server.reset();
   await AsyncStorage.clear();
 });
+
+afterEach(() => expect(server.takeFaults()).toEqual([]));

@@ -4,12 +4,15 @@ import {
   StackRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
+import { QueryObserver } from '@tanstack/react-query';
 import { renderAsync } from '@testing-library/react-native';
 import { View } from 'react-native';
+import { currentMe, meQuery, setMe } from '@/api/me';
+import { queryClient } from '@/api/queryClient';
 import { Providers } from '@/components/Providers';
 import { linking } from '@/navigation/linking';
 import { useLanguage } from '@/stores/language';
-import { setMe, setTokens, useSession } from '@/stores/session';
+import { setTokens, useSession } from '@/stores/session';
 import { navigationRef } from '@/utils/navigationRef';
 import { server } from './fakeServer';
 import { sampleMe, sampleTokens } from './samples';
@@ -37,12 +40,14 @@ const Elsewhere = () => null;
 export function signInAs(me = sampleMe()) {
   setTokens(sampleTokens);
   setMe(me);
-  server.on('GET /me', () => useSession.getState().me);
+  // In the app, SessionGate keeps this query active.
+  new QueryObserver(queryClient, { ...meQuery, staleTime: Infinity }).subscribe(() => {});
+  server.on('GET /me', () => currentMe());
 }
 
 function Stage({ component, params }) {
   // As in the app, an account's screens go when it signs out.
-  if (!useSession(({ me }) => me !== null)) return null;
+  if (!useSession(({ tokens }) => tokens !== null)) return null;
   return (
     <NavigationContainer
       ref={navigationRef}

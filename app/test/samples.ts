@@ -1,4 +1,4 @@
-import { DAY_MS, WHOLE_WEEK } from '@releve/core';
+import { DAY_MS, requestSummarySchema, WHOLE_WEEK } from '@releve/core';
 import type { Card, Certification, Me, Place, Profile, RequestDetail, Tokens } from '@releve/core';
 
 const CREATED_AT = '2027-01-01T09:00:00.000Z';
@@ -114,7 +114,7 @@ export const sampleNotification = (overrides = {}, request = {}) => ({
   profileId: 'profile-1',
   kind: 'new_nearby',
   requestId: 'request-1',
-  request: { ...sampleCard(request), status: 'open' },
+  request: { ...requestSummarySchema.parse(sampleCard(request)), precision: 'number', status: 'open' },
   certification: null,
   readAt: null,
   createdAt: '2027-01-05T12:00:00.000Z',

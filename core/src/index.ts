@@ -16,6 +16,8 @@ export * from './limits';
 export * from './links';
 export * from './locales';
 export * from './money';
+export * from './routes/route';
+export * from './routes/table';
 export * from './rules/browseOrder';
 export * from './rules/cover';
 export * from './rules/posting';

@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteAccount } from '@/api/account';
+import { useMe } from '@/api/me';
 import { Dialog } from '@/components/Dialog';
 import { FailureBanner } from '@/components/FailureBanner';
 import { LinkRow } from '@/components/Rows';
-import { useMe } from '@/stores/session';
 
 export function DeleteAccountRow() {
   const { t } = useTranslation();

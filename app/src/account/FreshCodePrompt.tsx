@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { refusalCodeOf } from '@/api/failure';
+import { useMe } from '@/api/me';
 import { requestCode, signInWithCode } from '@/api/session';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -13,7 +14,6 @@ import { FailureBanner } from '@/components/FailureBanner';
 import { TextField } from '@/components/form/TextField';
 import { useSubmission, type Submission } from '@/components/form/useSubmission';
 import { currentLocale } from '@/stores/language';
-import { useMe } from '@/stores/session';
 
 function CodeDialog({ onConfirmed, onDismiss }: { onConfirmed: () => void; onDismiss: () => void }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import type { PasswordChange } from '@releve/core';
+import { API, type PasswordChange } from '@releve/core';
 import { endSession } from '@/stores/session';
 import { callApi } from './client';
 import { ApiError, failureOf } from './failure';
-import { refreshMe } from './session';
+import { refreshMe } from './me';
 
 /** A recent code stands in for the current password, so it is what someone who gave none is asked for. */
 function preferFreshCode(error: unknown): never {
@@ -11,7 +11,7 @@ function preferFreshCode(error: unknown): never {
   throw lacksProof ? new ApiError({ kind: 'refused', code: 'fresh_code_required' }) : error;
 }
 
-export const changePassword = (data: PasswordChange) =>
-  callApi({ method: 'PUT', url: '/account/password', data }).then(refreshMe, preferFreshCode);
+export const changePassword = (body: PasswordChange) =>
+  callApi(API.changePassword, { body }).then(refreshMe, preferFreshCode);
 
-export const deleteAccount = () => callApi({ method: 'DELETE', url: '/account' }).then(endSession);
+export const deleteAccount = () => callApi(API.deleteAccount, {}).then(endSession);

@@ -1,35 +1,38 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { API } from '@releve/core';
 import { waitFor } from '@testing-library/react-native';
 import { getItemAsync } from 'expo-secure-store';
 import { readForAccount, writeForAccount } from '@/stores/accountStorage';
 import { useConnection } from '@/stores/connection';
-import { setMe, setTokens, useSession } from '@/stores/session';
+import { setTokens, useSession } from '@/stores/session';
 import { heldAnswer, httpError, refusal, server, timedOut, unreachable } from '../../test/fakeServer';
 import { signInAs } from '../../test/render';
-import { sampleMe, sampleTokens } from '../../test/samples';
+import { lastPage, sampleMe, sampleTokens } from '../../test/samples';
 import { callApi } from './client';
 import { failureOf } from './failure';
+import { currentMe, refreshMe, setMe } from './me';
 import { queryClient } from './queryClient';
-import { refreshMe, signOut } from './session';
+import { signOut } from './session';
 import { http } from './transport';
 
 const RENEWED = { ...sampleTokens, accessToken: 'access-2' };
 const unlessExpired = (answer) => (call) =>
   call.token === RENEWED.accessToken ? answer : refusal('unauthenticated');
 
-const fetchList = () => callApi({ url: '/requests' });
+const LIST = lastPage();
+const fetchList = () => callApi(API.browseRequests, { query: {} });
 const fiveTogether = () => Promise.all(Array.from({ length: 5 }, () => fetchList().catch(failureOf)));
 const tokens = () => useSession.getState().tokens;
 
 beforeEach(() => signInAs());
 
 describe('an expired access token', () => {
-  beforeEach(() => server.on('GET /requests', unlessExpired('list')));
+  beforeEach(() => server.on('GET /requests', unlessExpired(LIST)));
 
   it('costs five calls one refresh and five retries', async () => {
     server.on('POST /auth/refresh', RENEWED);
 
-    expect(await fiveTogether()).toEqual(Array(5).fill('list'));
+    expect(await fiveTogether()).toEqual(Array(5).fill(LIST));
     expect(server.calls('POST /auth/refresh')).toMatchObject([{ body: { refreshToken: 'refresh-1' } }]);
     expect(server.calls('GET /requests')).toHaveLength(10);
     expect(JSON.parse(await getItemAsync('tokens'))).toEqual(RENEWED);
@@ -38,12 +41,12 @@ describe('an expired access token', () => {
   it('is not refreshed again for a refusal that arrives after the refresh', async () => {
     const late = heldAnswer();
     server.on('POST /auth/refresh', RENEWED);
-    server.on('GET /slow', ({ token }) => (token === RENEWED.accessToken ? 'slow' : late.answer));
-    const slow = callApi({ url: '/slow' });
+    server.on('GET /me', ({ token }) => (token === RENEWED.accessToken ? sampleMe() : late.answer));
+    const slow = callApi(API.readMe, {});
     await fetchList();
     late.give(refusal('unauthenticated'));
 
-    expect(await slow).toBe('slow');
+    expect(await slow).toEqual(sampleMe());
     expect(server.calls('POST /auth/refresh')).toHaveLength(1);
   });
 
@@ -58,7 +61,7 @@ describe('an expired access token', () => {
     expect(tokens()).toEqual(sampleTokens);
 
     server.on('POST /auth/refresh', RENEWED);
-    expect(await fetchList()).toBe('list');
+    expect(await fetchList()).toBe(LIST);
   });
 
   it('ends the session when the refresh is refused', async () => {
@@ -122,7 +125,7 @@ describe('signing out', () => {
     late.give(sampleMe());
     await inFlight;
 
-    expect(useSession.getState().me).toBeNull();
+    expect(currentMe()).toBeUndefined();
     expect(queryClient.getQueryData(['requests'])).toBeUndefined();
     await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
   });
@@ -141,7 +144,7 @@ describe('signing out', () => {
     ['is refused', refusal('invalid_credentials')],
   ])('spares the next account a refresh that %s late', async (_, outcome) => {
     const late = heldAnswer();
-    server.on('GET /requests', unlessExpired('list'));
+    server.on('GET /requests', unlessExpired(LIST));
     server.on('POST /auth/refresh', late.answer);
     const inFlight = fetchList().catch(failureOf);
     await waitFor(() => expect(server.calls('POST /auth/refresh')).toHaveLength(1));

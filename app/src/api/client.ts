@@ -1,13 +1,19 @@
-import type { Tokens } from '@releve/core';
-import type { AxiosRequestConfig } from 'axios';
+import { API, type Parsed, type Route, type Tokens } from '@releve/core';
 import { endSession, onSignOut, setTokens, useSession } from '@/stores/session';
 import { ApiError, refusalCodeOf } from './failure';
+import { axiosConfigOf, type CallOptions, type RouteInput } from './routeCall';
 import { send } from './transport';
+
+type Call<R extends Route> = RouteInput<R> & CallOptions;
+
+/** Calls a route without the session's token. Answers are not parsed: a newer server may have added to them. */
+export const callWithoutSession = <R extends Route>(route: R, call: Call<R>) =>
+  send<Parsed<R, 'response'>>(axiosConfigOf(route, call));
 
 export const bearer = (accessToken: string) => ({ Authorization: `Bearer ${accessToken}` });
 
 export const exchangeRefreshToken = ({ refreshToken }: Tokens) =>
-  send<Tokens>({ method: 'POST', url: '/auth/refresh', data: { refreshToken } });
+  callWithoutSession(API.refreshSession, { body: { refreshToken } });
 
 export const isUnauthenticated = (error: unknown) =>
   refusalCodeOf(error) === 'unauthenticated' || refusalCodeOf(error) === 'invalid_credentials';
@@ -54,8 +60,21 @@ async function withAccessToken<Answer>(call: (token: string) => Promise<Answer>)
   });
 }
 
-/** Calls the API as the signed-in account. Throws `ApiError`. */
-export const callApi = <Answer>(
-  config: Omit<AxiosRequestConfig, 'headers'> & { headers?: Record<string, string> },
-) =>
-  withAccessToken((token) => send<Answer>({ ...config, headers: { ...config.headers, ...bearer(token) } }));
+/** Calls a route, as the signed-in account unless it is open to anyone. Throws `ApiError`. */
+export function callApi<R extends Route>(route: R, call: NoInfer<Call<R>>) {
+  if (route.access === 'anyone') return callWithoutSession(route, call);
+  return withAccessToken((token) => callWithoutSession(route, { ...call, headers: bearer(token) }));
+}
+
+interface Downloaded {
+  arraybuffer: ArrayBuffer;
+  blob: Blob;
+  text: string;
+}
+
+/** `callApi` for an answer that is wanted as a file. */
+export const download = <R extends Route, As extends keyof Downloaded>(
+  route: R,
+  responseType: As,
+  call: NoInfer<Call<R>>,
+) => callApi<Route>(route, { ...call, responseType }) as Promise<unknown> as Promise<Downloaded[As]>;

@@ -1,8 +1,13 @@
-import { callApi } from './client';
+import { API, LIMITS } from '@releve/core';
+import { queryOptions, skipToken } from '@tanstack/react-query';
+import { download } from './client';
+import { transferTimeout } from './upload';
 
-/** Files need the bearer header, which an image or a frame cannot send on the web. */
-export async function readFileAsDataUrl(path: string): Promise<string> {
-  const file = await callApi<Blob>({ url: path, responseType: 'blob' });
+const paramsOf = (fileUrl: string) => ({ id: fileUrl.slice(fileUrl.lastIndexOf('/') + 1) });
+
+/** Files need the bearer header, which an image cannot send on the web. */
+async function readAsDataUrl(fileUrl: string): Promise<string> {
+  const file = await download(API.readFile, 'blob', { params: paramsOf(fileUrl) });
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result as string);
@@ -10,3 +15,18 @@ export async function readFileAsDataUrl(path: string): Promise<string> {
     reader.readAsDataURL(file);
   });
 }
+
+/** A new photo gets a new path, so one that has loaded never goes stale. */
+export const photoQuery = (photoUrl: string | null) =>
+  queryOptions({
+    queryKey: ['photo', photoUrl],
+    queryFn: photoUrl === null ? skipToken : () => readAsDataUrl(photoUrl),
+    staleTime: Infinity,
+  });
+
+export const downloadDocument = (fileUrl: string, signal: AbortSignal) =>
+  download(API.readFile, 'arraybuffer', {
+    params: paramsOf(fileUrl),
+    timeout: transferTimeout(LIMITS.fileBytes),
+    signal,
+  });

@@ -2,12 +2,12 @@ import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { heldAnswer, server } from '../../test/fakeServer';
 import { pass } from '../../test/liveStage';
 import { signInAs } from '../../test/render';
-import { lastPage } from '../../test/samples';
+import { lastPage, sampleNotification } from '../../test/samples';
 import { markNotificationsRead, notificationsQuery } from './notifications';
 import { queryClient } from './queryClient';
 
-it('shows a notice as read when it was marked while the list was first loading', async () => {
-  const read = { id: 'notice-1', readAt: new Date().toISOString() };
+it('shows a notification as read when it was marked while the list was first loading', async () => {
+  const read = sampleNotification({ readAt: new Date().toISOString() });
   const first = heldAnswer();
   signInAs();
   server.on('GET /me/notifications', first.answer);
@@ -15,7 +15,7 @@ it('shows a notice as read when it was marked while the list was first loading',
   const unsubscribe = list.subscribe(() => {});
   await pass();
 
-  server.on('POST /me/notifications/read', '');
+  server.on('POST /me/notifications/read', undefined);
   server.on('GET /me/notifications', lastPage(read));
   void markNotificationsRead([read.id]);
   await pass();

@@ -1,27 +1,23 @@
-import { LIMITS, type Notification, type Page } from '@releve/core';
+import { API, LIMITS } from '@releve/core';
 import { callApi } from './client';
-import { pagedQuery } from './pages';
-import { fetchAnew } from './queryClient';
-import { refreshMe } from './session';
+import { refreshMe } from './me';
+import { defineSubject } from './subject';
 
-const NOTIFICATIONS_PATH = '/me/notifications';
+const notifications = defineSubject('notifications');
 
-export const notificationsQuery = pagedQuery<Notification>(['notifications'], NOTIFICATIONS_PATH);
-
-const sendRead = (ids: string[]) =>
-  callApi({ method: 'POST', url: `${NOTIFICATIONS_PATH}/read`, data: { ids } });
+export const notificationsQuery = notifications.pages(API.listNotifications, { query: {} });
 
 /** The bell's count comes with the account. */
-export const refreshNotifications = () => Promise.all([refreshMe(), fetchAnew(notificationsQuery.queryKey)]);
+export const refreshNotifications = () => Promise.all([refreshMe(), notifications.refresh()]);
+
+const sendRead = (ids: string[]) => callApi(API.markNotificationsRead, { body: { ids } });
 
 export const markNotificationsRead = (ids: string[]) => sendRead(ids).then(refreshNotifications);
 
 /** Goes back in time until that many unread ones are found, since they may lie beyond the pages on show. */
-async function sendAllRead(unreadCount: number, cursor: string | null) {
-  const { items, nextCursor } = await callApi<Page<Notification>>({
-    url: NOTIFICATIONS_PATH,
-    params: { cursor, limit: LIMITS.pageSize.max },
-  });
+async function sendAllRead(unreadCount: number, cursor?: string) {
+  const query = { cursor, limit: LIMITS.pageSize.max };
+  const { items, nextCursor } = await callApi(API.listNotifications, { query });
   const ids = items.filter(({ readAt }) => readAt === null).map(({ id }) => id);
   if (ids.length > 0) await sendRead(ids);
   if (nextCursor !== null && ids.length < unreadCount)
@@ -29,4 +25,4 @@ async function sendAllRead(unreadCount: number, cursor: string | null) {
 }
 
 export const markEveryNotificationRead = (unreadCount: number) =>
-  sendAllRead(unreadCount, null).finally(refreshNotifications);
+  sendAllRead(unreadCount).finally(refreshNotifications);

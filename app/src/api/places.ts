@@ -1,7 +1,15 @@
-import type { Place } from '@releve/core';
+// Not a subject: what someone searches for is neither stored nor refreshed.
+import { API } from '@releve/core';
+import { queryOptions } from '@tanstack/react-query';
 import { callApi } from './client';
 
-export const suggestPlaces = (q: string, signal: AbortSignal) =>
-  callApi<{ items: Place[] }>({ url: '/geo/suggest', params: { q }, signal }).then(({ items }) => items);
+export const suggestedPlacesQuery = (q: string) =>
+  queryOptions({
+    queryKey: ['places', 'suggested', q],
+    queryFn: async ({ signal }) => (await callApi(API.suggestPlaces, { query: { q }, signal })).items,
+  });
 
-export const resolvePlace = (address: string) => callApi<Place>({ url: '/geo/resolve', params: { address } });
+export const resolvePlace = (address: string) => callApi(API.resolvePlace, { query: { address } });
+
+export const resolvedPlaceQuery = (address: string) =>
+  queryOptions({ queryKey: ['places', 'resolved', address], queryFn: () => resolvePlace(address) });

@@ -1,4 +1,4 @@
-import { focusManager, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { useConnection } from '@/stores/connection';
 import { onSignOut } from '@/stores/session';
@@ -19,9 +19,3 @@ focusManager.setEventListener((setFocused) => {
 });
 
 onSignOut(() => queryClient.clear());
-
-/** A first fetch under way may predate the change, and invalidating alone would leave it running. */
-export async function fetchAnew(queryKey: QueryKey) {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}

@@ -23,7 +23,7 @@ it('finds the server again without a gesture, then stops asking', async () => {
   // After 1, 3, 7 and 15 seconds, then every 10.
   expect(server.calls('GET /health')).toHaveLength(8);
 
-  server.on('GET /health', {});
+  server.on('GET /health', { ok: true });
   await jest.advanceTimersByTimeAsync(10_000);
   expect(isOnline()).toBe(true);
 
@@ -32,7 +32,7 @@ it('finds the server again without a gesture, then stops asking', async () => {
 });
 
 it.each([
-  ['answers', {}, true],
+  ['answers', { ok: true }, true],
   ['does not', unreachable(), false],
 ])('asks the server when the radio goes off, and believes it when it %s', async (_, answer, online) => {
   server.on('GET /health', answer);

@@ -1,13 +1,80 @@
-import type { Card, RequestDetail } from '@releve/core';
+import {
+  API,
+  type Card,
+  type CoverPeriod,
+  type NewRequest,
+  type RequestDetail,
+  type RequestSegment,
+} from '@releve/core';
+import { queryOptions, useMutation } from '@tanstack/react-query';
 import { callApi } from './client';
+import { refreshMe } from './me';
+import { queryClient } from './queryClient';
+import { defineSubject, refreshQueries } from './subject';
 
-const pathOf = (id: string) => `/requests/${encodeURIComponent(id)}`;
+const requests = defineSubject('requests');
 
-export const fetchRequest = (id: string, signal: AbortSignal) =>
-  callApi<RequestDetail>({ url: pathOf(id), signal });
+export const myRequestsQuery = (segment: RequestSegment) =>
+  requests.pages(API.listMyRequests, { query: { segment } });
 
-export type RequestAction = 'claim' | 'withdraw' | 'cancel';
+export const myCoversQuery = (when: CoverPeriod) => requests.pages(API.listMyCovers, { query: { when } });
 
-/** The version lets the server refuse a copy that was held up on the network until after a later change. */
-export const actOnRequest = ({ id, version }: Card, action: RequestAction) =>
-  callApi<RequestDetail>({ method: 'POST', url: `${pathOf(id)}/${action}`, params: { version } });
+const detailKey = (id: string) => requests.query(API.readRequest, { params: { id } }).queryKey;
+
+const detailListeners = new Set<(request: RequestDetail) => void>();
+
+/** Hears every detail that the server answers with. */
+export const onRequestDetail = (listener: (request: RequestDetail) => void) =>
+  void detailListeners.add(listener);
+
+/** Announces a detail and returns it, or the one already held if that is later: answers can cross. */
+function receiveDetail(request: RequestDetail) {
+  for (const listener of detailListeners) listener(request);
+  const held = queryClient.getQueryState(detailKey(request.id));
+  // One that was restored from the device has had no update, and gives way to any answer.
+  return held?.data && held.dataUpdateCount > 0 && held.data.version > request.version ? held.data : request;
+}
+
+export const detailQuery = (id: string) =>
+  queryOptions({
+    queryKey: detailKey(id),
+    queryFn: ({ signal }) => callApi(API.readRequest, { params: { id }, signal }).then(receiveDetail),
+  });
+
+export function rememberDetail(request: RequestDetail) {
+  queryClient.setQueryData(detailKey(request.id), receiveDetail(request));
+}
+
+export const detailReadAt = (id: string) => queryClient.getQueryState(detailKey(id))?.dataUpdatedAt ?? 0;
+
+export const refreshDetail = (id: string) => void refreshQueries({ queryKey: detailKey(id) });
+
+/** The account lists one's commitments, so it changes with one's requests. */
+export function refreshMeAndRequests() {
+  void refreshMe();
+  void requests.refresh();
+}
+
+/** Safe to repeat: the server knows a post by the id that the app gave it. */
+export async function postRequest(body: NewRequest) {
+  const posted = await callApi(API.postRequest, { body });
+  refreshMeAndRequests();
+  return posted;
+}
+
+// The version lets the server refuse a copy that was held up on the network until after a later change.
+const ACTIONS = {
+  claim: ({ id, version }: Card) => callApi(API.claimRequest, { params: { id }, query: { version } }),
+  withdraw: ({ id, version }: Card) =>
+    callApi(API.withdrawFromRequest, { params: { id }, query: { version } }),
+  cancel: ({ id }: Card) => callApi(API.cancelRequest, { params: { id } }),
+};
+export type RequestAction = keyof typeof ACTIONS;
+
+/** Whatever the answer, or the lack of one, the request and the account are then read again. */
+export const useRequestAction = (request: Card, action: RequestAction) =>
+  useMutation({
+    mutationFn: () => ACTIONS[action](request),
+    onSuccess: rememberDetail,
+    onSettled: refreshMeAndRequests,
+  });

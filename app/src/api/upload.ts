@@ -1,3 +1,6 @@
+import { SECOND_MS } from '@releve/core';
+import type { CallOptions } from './routeCall';
+
 /** What a system picker hands over. Only browsers give a `file`. */
 export interface PickedAsset {
   uri: string;
@@ -15,3 +18,20 @@ export interface Upload {
   /** The multipart value: phones stream a file from its address, browsers take a blob. */
   part: Blob | { uri: string; name: string; type: string };
 }
+
+const SLOWEST_BYTES_PER_SECOND = 20_000;
+const PROCESSING_SECONDS = 30;
+
+/** How long a file of this size may take on a weak mobile network. */
+export const transferTimeout = (bytes: number) =>
+  Math.ceil(PROCESSING_SECONDS + bytes / SLOWEST_BYTES_PER_SECOND) * SECOND_MS;
+
+/** Hears the share of the file that has been sent, from 0 to 1. */
+export type ProgressListener = (share: number) => void;
+
+/** The options that make a call carry this file. */
+export const attach = (upload: Upload, onProgress: ProgressListener): CallOptions => ({
+  file: upload.part,
+  timeout: transferTimeout(upload.size),
+  onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+});

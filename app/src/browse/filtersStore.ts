@@ -1,6 +1,7 @@
 import { create } from 'zustand';
+import { currentMe } from '@/api/me';
 import { readForAccount, writeForAccount } from '@/stores/accountStorage';
-import { onSignOut, useSession } from '@/stores/session';
+import { onSignOut } from '@/stores/session';
 import { filtersSchema, NO_FILTERS, type Filters } from './filters';
 
 const STORED_AS = 'filters';
@@ -12,7 +13,7 @@ onSignOut(() => useFilters.setState(NO_FILTERS, true));
 export const readStoredFilters = () => readForAccount(STORED_AS, filtersSchema);
 
 export function changeFilters(change: Partial<Filters>) {
-  const isProfileRadius = change.radiusKm === useSession.getState().me?.profile?.radiusKm;
+  const isProfileRadius = change.radiusKm === currentMe()?.profile?.radiusKm;
   useFilters.setState(isProfileRadius ? { ...change, radiusKm: null } : change);
   writeForAccount(STORED_AS, useFilters.getState());
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { useToday } from '@/api/me';
 import { DayInput } from '@/components/form/DayInput';
 import { DisciplinePicker } from '@/components/form/DisciplinePicker';
 import { Field } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
 import { Text } from '@/components/Text';
-import { useToday } from '@/stores/clock';
 import { DocumentInput } from '@/uploads/DocumentInput';
 import type { useCertificationForm } from './useCertificationForm';
 

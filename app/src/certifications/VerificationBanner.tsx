@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '@/api/me';
 import { Banner } from '@/components/Banner';
-import { useMe } from '@/stores/session';
 import { newestFirst } from './newestFirst';
 
 /** What keeps an instructor from being verified, and the way on from there. */

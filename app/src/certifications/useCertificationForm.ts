@@ -8,9 +8,9 @@ import {
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { submitCertification } from '@/api/certifications';
+import { useToday } from '@/api/me';
 import type { Upload } from '@/api/upload';
 import { useSubmission } from '@/components/form/useSubmission';
-import { useToday } from '@/stores/clock';
 
 const certificationFormSchema = (today: Day) =>
   certificationUploadSchema.extend({

@@ -1,7 +1,7 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { Image, View } from 'react-native';
 import { Avatar as PaperAvatar } from 'react-native-paper';
-import { readFileAsDataUrl } from '@/api/files';
+import { photoQuery } from '@/api/files';
 import { corners, textStyles, usePalette } from '@/theme';
 
 interface Props {
@@ -13,12 +13,7 @@ interface Props {
 /** A photo, or the name's first letter until it has loaded. It always stands beside the name in words. */
 export function Avatar({ name, photoUrl, size = 44 }: Props) {
   const palette = usePalette();
-  // A new photo gets a new path, so one that has loaded never goes stale.
-  const { data: uri } = useQuery({
-    queryKey: ['photo', photoUrl],
-    queryFn: photoUrl === null ? skipToken : () => readFileAsDataUrl(photoUrl),
-    staleTime: Infinity,
-  });
+  const { data: uri } = useQuery(photoQuery(photoUrl));
   const [initial = ''] = name.trim();
   return (
     <View aria-hidden>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from 'react-native-paper';
-import { useMe } from '@/stores/session';
+import { useMe } from '@/api/me';
 import { themedStyles } from '@/theme';
 import { IconAction } from './IconAction';
 

@@ -3,7 +3,7 @@ import { useMemo, useState, type ComponentType, type ReactElement, type ReactNod
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { failureText } from '@/api/failure';
-import { useMorePages } from '@/api/pages';
+import { useMorePages } from '@/api/useMorePages';
 import { useOnline } from '@/stores/connection';
 import { space } from '@/theme';
 import { Banner } from './Banner';

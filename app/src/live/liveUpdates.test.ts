@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CLOSE_UNAUTHENTICATED, DAY_MS, HEARTBEAT_MS, SECOND_MS } from '@releve/core';
 import { QueryObserver } from '@tanstack/react-query';
+import { setMe } from '@/api/me';
 import { queryClient } from '@/api/queryClient';
+import { myRequestsQuery } from '@/api/requests';
 import { changeFilters, useFilters } from '@/browse/filtersStore';
 import { isPartial, listedCards } from '@/browse/listReducer';
 import { listSync, useBrowseList } from '@/browse/listStore';
@@ -9,7 +11,7 @@ import { POLL_MS, RETRY_MS, SOCKET_WAIT_MS } from '@/browse/listSync';
 import { createReadingView } from '@/browse/readingView';
 import { STORED_CARDS } from '@/browse/storedList';
 import { useConnection } from '@/stores/connection';
-import { endSession, setMe } from '@/stores/session';
+import { endSession } from '@/stores/session';
 import { heldAnswer, server, timedOut, unreachable } from '../../test/fakeServer';
 import { covered, pageOf, pass, posted, stageLiveTests, startLive } from '../../test/liveStage';
 import { signInAs } from '../../test/render';
@@ -140,7 +142,7 @@ describe('the list', () => {
     await listSync.resync();
 
     expect(listed()).toEqual(['R1', 'R2']);
-    expect(fetches().map(({ params }) => params.cursor)).toEqual([null, 'second', null, 'second']);
+    expect(fetches().map(({ params }) => params.cursor)).toEqual([undefined, 'second', undefined, 'second']);
   });
 
   const [covered2, reopened3, covered4] = [covered('R1', 2), posted({ ...R1, version: 3 }), covered('R1', 4)];
@@ -215,9 +217,10 @@ describe('the socket', () => {
   test("refetches one's own lists for one's own news, and never for strangers' classes", async () => {
     const { say } = await liveWith(R1);
     const queryFn = jest.fn(async () => []);
-    const unsubscribe = new QueryObserver(queryClient, { queryKey: ['requests', 'mine'], queryFn }).subscribe(
-      () => {},
-    );
+    const unsubscribe = new QueryObserver(queryClient, {
+      queryKey: myRequestsQuery('open').queryKey,
+      queryFn,
+    }).subscribe(() => {});
     const callCounts = () => [queryFn.mock.calls.length, server.calls('GET /me').length, fetches().length];
     await pass();
     expect(callCounts()).toEqual([1, 1, 1]);

@@ -2,14 +2,15 @@ import { dayIn, SECOND_MS, type Profile } from '@releve/core';
 import throttle from 'lodash.throttle';
 import { AppState } from 'react-native';
 import { renewTokens } from '@/api/client';
+import { currentMe, onMeChange } from '@/api/me';
 import { checkConnection } from '@/api/reachability';
+import { refreshEverySubject } from '@/api/subject';
 import { overdueChange, queryFor } from '@/browse/filters';
 import { changeFilters, readStoredFilters, useFilters } from '@/browse/filtersStore';
 import { queryKeyOf } from '@/browse/listQuery';
 import { listSync, useBrowseList } from '@/browse/listStore';
 import { POLL_MS } from '@/browse/listSync';
 import { readStoredList, storeList } from '@/browse/storedList';
-import { refetchEverything } from '@/requests/queries';
 import { runClock, useClock } from '@/stores/clock';
 import { setSocketUnanswered, useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
@@ -36,13 +37,13 @@ export function startLiveUpdates(openSocket: OpenSocket) {
     accessToken: () => useSession.getState().tokens?.accessToken,
     renewToken: renewTokens,
     onMessage: routeMessage,
-    onConnected: refetchEverything,
+    onConnected: refreshEverySubject,
     onLost: listSync.socketLost,
     onHeard: noteSocketHeard,
   });
 
   function followFilters() {
-    const profile = useSession.getState().me?.profile;
+    const profile = currentMe()?.profile;
     if (phase !== 'running' || !profile) return;
     const today = dayIn(new Date(), profile.timeZone);
     const overdue = overdueChange(useFilters.getState(), profile.radiusKm, today);
@@ -76,7 +77,7 @@ export function startLiveUpdates(openSocket: OpenSocket) {
   }
 
   const polling = setInterval(() => {
-    if (!useBrowseList.getState().live) refetchEverything();
+    if (!useBrowseList.getState().live) refreshEverySubject();
   }, POLL_MS);
   const foreground = AppState.addEventListener('change', (state) => {
     inBackground = state !== 'active';
@@ -98,13 +99,12 @@ export function startLiveUpdates(openSocket: OpenSocket) {
       if (online && !before.online) catchUp();
       if (callUnanswered && !before.callUnanswered) link.probe();
     }),
-    useSession.subscribe(({ tokens, me }, before) => {
-      if (!tokens) {
-        stop();
-        return;
-      }
-      if (tokens.accessToken !== before.tokens?.accessToken) link.authenticate();
-      if (baseOf(me?.profile) !== baseOf(before.me?.profile)) {
+    useSession.subscribe(({ tokens }, before) => {
+      if (!tokens) stop();
+      else if (tokens.accessToken !== before.tokens?.accessToken) link.authenticate();
+    }),
+    onMeChange((me, before) => {
+      if (me && baseOf(me.profile) !== baseOf(before?.profile)) {
         listSync.forgetCards();
         link.reconnect();
       }

@@ -1,9 +1,9 @@
 import type { ServerMessage } from '@releve/core';
+import { refreshReviewQueue } from '@/api/certifications';
 import { refreshNotifications } from '@/api/notifications';
-import { fetchAnew } from '@/api/queryClient';
+import { refreshDetail, refreshMeAndRequests } from '@/api/requests';
 import { listSync } from '@/browse/listStore';
 import { deliverLocally } from '@/notifications/localChannel';
-import { detailKey, refetchMeAndRequests } from '@/requests/queries';
 
 /**
  * A request event costs a call only when that class's detail is open. One's own classes are refetched on
@@ -16,22 +16,22 @@ export function routeMessage(message: ServerMessage) {
       break;
     case 'request.new':
       listSync.apply({ type: 'opened', card: message.request });
-      void fetchAnew(detailKey(message.request.id));
+      refreshDetail(message.request.id);
       break;
     case 'request.covered':
     case 'request.cancelled':
       listSync.apply({ type: 'closed', id: message.id, version: message.version });
-      void fetchAnew(detailKey(message.id));
+      refreshDetail(message.id);
       break;
     case 'notification.new':
       deliverLocally(message.notification);
       void refreshNotifications();
       break;
     case 'me.changed':
-      refetchMeAndRequests();
+      refreshMeAndRequests();
       break;
     case 'review.changed':
-      void fetchAnew(['review']);
+      refreshReviewQueue();
       break;
     case 'heartbeat':
       break;

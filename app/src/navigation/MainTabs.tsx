@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useMe } from '@/api/me';
 import { BrowseScreen } from '@/screens/Browse/BrowseScreen';
 import { MyCoversScreen } from '@/screens/MyRequests/MyCoversScreen';
 import { MyRequestsScreen } from '@/screens/MyRequests/MyRequestsScreen';
 import { PostScreen } from '@/screens/Post/PostScreen';
 import { SettingsTab } from '@/screens/Settings/SettingsTab';
-import { useSession } from '@/stores/session';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabRoutes } from './routes';
 import { TabScene } from './TabScene';
@@ -12,7 +12,7 @@ import { TabScene } from './TabScene';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs() {
-  const hasProfile = useSession(({ me }) => Boolean(me?.profile));
+  const hasProfile = useMe().profile !== null;
   return (
     <Tab.Navigator
       initialRouteName={hasProfile ? undefined : 'Settings'}

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { savePreferences } from '@/api/profile';
-import { loadMe, signOut } from '@/api/session';
+import { currentMe, meQuery, savePreferences, useMe } from '@/api/me';
+import { signOut } from '@/api/session';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
 import { Failure } from '@/components/Failure';
@@ -13,7 +13,7 @@ import { ProfileSetupScreen } from '@/screens/Profile/ProfileSetupScreen';
 import { WelcomeScreen } from '@/screens/Welcome/WelcomeScreen';
 import { useOnline } from '@/stores/connection';
 import { useLocale } from '@/stores/language';
-import { useMe, useSession } from '@/stores/session';
+import { useSession } from '@/stores/session';
 import { SignedIn } from './SignedIn';
 
 /**
@@ -41,10 +41,10 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
 
 function Account() {
   const { t } = useTranslation();
-  const isKnown = useSession(({ me }) => me !== null);
-  // As a query, the account is fetched again on each return to the foreground or to the network.
-  const { error, isFetching, refetch } = useQuery({ queryKey: ['account'], queryFn: loadMe });
-  if (isKnown) return <KnownAccount />;
+  // The one reader that fetches: at the start, and on each return to the foreground or to the network.
+  const query = useQuery(meQuery);
+  if (query.data) return <KnownAccount />;
+  const { error, isFetching, refetch } = query;
   if (!error || isFetching) return <Loading />;
   return (
     <Screen title="Relève" footer={<Button kind="text" label={t('common.signOut')} onPress={signOut} />}>
@@ -67,7 +67,7 @@ function useMailLanguage() {
   const isOnline = useOnline();
   useEffect(() => {
     // Not a dependency: two devices in different languages would keep correcting each other.
-    const saved = useSession.getState().me?.profile?.locale;
+    const saved = currentMe()?.profile?.locale;
     if (isOnline && saved && saved !== locale) savePreferences({ locale }).catch(() => undefined);
   }, [locale, isOnline]);
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMe } from '@/stores/session';
+import { useMe } from '@/api/me';
 import { HIDDEN_SCREEN_STYLE } from './hiddenScreenStyle';
 import { ProfileNeeded } from './ProfileNeeded';
 import type { TabRoutes } from './routes';

@@ -1,6 +1,6 @@
 import type { ReceivedNotification } from '@releve/core';
+import { currentMe } from '@/api/me';
 import { currentLocale } from '@/stores/language';
-import { useSession } from '@/stores/session';
 import { openNotification, tapSchema } from './openNotification';
 import { presentationOf } from './presentation';
 import type { PushChannel } from './pushChannel';
@@ -8,7 +8,7 @@ import { systemBanners } from './systemBanners';
 
 /** The switch in Settings silences new classes only: news of one's own always gets through. */
 const isSilenced = ({ kind }: ReceivedNotification) =>
-  kind === 'new_nearby' && useSession.getState().me?.profile?.alertBanners === false;
+  kind === 'new_nearby' && currentMe()?.profile?.alertBanners === false;
 
 async function showOnPhone(notification: ReceivedNotification) {
   if ((await systemBanners.permission()).status !== 'granted') return false;

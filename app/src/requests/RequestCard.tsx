@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { payText } from '@releve/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { rememberDetail } from '@/api/requests';
 import { Card } from '@/components/Card';
 import { DisciplinePill } from '@/components/DisciplinePill';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/stores/language';
 import { space, usePalette } from '@/theme';
 import { awayText, whenText } from '@/utils/requestText';
-import { rememberDetail } from './queries';
 import { isDetailed, type KnownRequest } from './shownStatus';
 
 interface Props {

@@ -1,10 +1,10 @@
 import type { RequestDetail } from '@releve/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRequestAction } from '@/api/requests';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { FailureBanner } from '@/components/FailureBanner';
-import { useRequestAction } from './useRequestAction';
 
 interface Props {
   request: RequestDetail;

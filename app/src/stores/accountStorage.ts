@@ -4,21 +4,34 @@ import { ACCOUNT_KEY_PREFIX, useSession } from './session';
 import { bestEffort, parseStored } from './stored';
 
 function keyOf(name: string) {
-  const { me } = useSession.getState();
-  return me && `${ACCOUNT_KEY_PREFIX}${me.userId}:${name}`;
+  const { userId } = useSession.getState();
+  return userId && `${ACCOUNT_KEY_PREFIX}${userId}:${name}`;
 }
+
+/** The signed-in account's part of the storage, which is erased when it signs out. */
+export const accountStorage = {
+  async getItem(name: string) {
+    const key = keyOf(name);
+    const text = key && (await AsyncStorage.getItem(key));
+    return key === keyOf(name) ? text : null;
+  },
+  async setItem(name: string, text: string) {
+    const key = keyOf(name);
+    if (key) await bestEffort(AsyncStorage.setItem(key, text));
+  },
+  async removeItem(name: string) {
+    const key = keyOf(name);
+    if (key) await bestEffort(AsyncStorage.removeItem(key));
+  },
+};
 
 /** What the signed-in account stored under this name. A value that the schema refuses is dropped. */
 export async function readForAccount<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null> {
   const key = keyOf(name);
-  if (!key) return null;
-  const value = await parseStored(AsyncStorage.getItem(key), schema);
-  if (value === null) await bestEffort(AsyncStorage.removeItem(key));
-  return key === keyOf(name) ? value : null;
+  const value = await parseStored(accountStorage.getItem(name), schema);
+  if (key && value === null) await bestEffort(AsyncStorage.removeItem(key));
+  return value;
 }
 
-/** Keeps a value until the account signs out. */
-export function writeForAccount(name: string, value: unknown) {
-  const key = keyOf(name);
-  if (key) void bestEffort(AsyncStorage.setItem(key, JSON.stringify(value)));
-}
+export const writeForAccount = (name: string, value: unknown) =>
+  void accountStorage.setItem(name, JSON.stringify(value));

@@ -1,14 +1,10 @@
-import { dayIn, MINUTE_MS } from '@releve/core';
+import { MINUTE_MS } from '@releve/core';
 import { create } from 'zustand';
-import { useMe } from './session';
 
 /** The time to the minute, for what changes by itself: "today", deadlines, classes that start. */
 export const useClock = create(() => ({ now: new Date() }));
 
 export const useNow = () => useClock((clock) => clock.now);
-
-/** The day at the instructor's base, whatever zone the phone is in. */
-export const useToday = () => dayIn(useNow(), useMe().profile?.timeZone ?? 'UTC');
 
 /** Ticks now and at the top of every minute, until the returned function is called. */
 export function runClock() {

@@ -1,38 +1,34 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { meSchema, tokensSchema, type Me, type Tokens } from '@releve/core';
+import { tokensSchema, type Tokens } from '@releve/core';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { getSecret, removeSecret, setSecret } from './secureStorage';
 import { bestEffort, parseStored } from './stored';
 
 export const ACCOUNT_KEY_PREFIX = 'account:';
-const ME_KEY = `${ACCOUNT_KEY_PREFIX}me`;
+const USER_ID_KEY = `${ACCOUNT_KEY_PREFIX}id`;
 const TOKENS_KEY = 'tokens';
 const INSTALLED_KEY = 'installed';
 
 interface Session {
   tokens: Tokens | null;
   /** Null while signed out, and between a first sign-in and the server's description of the account. */
-  me: Me | null;
+  userId: string | null;
   /** Rises at each sign-out, which tells an answer meant for the previous account. */
   generation: number;
 }
 
-export const useSession = create<Session>(() => ({ tokens: null, me: null, generation: 0 }));
-
-export function useMe(): Me {
-  const me = useSession((session) => session.me);
-  if (!me) throw new Error('useMe is for screens that are shown once signed in.');
-  return me;
-}
+export const useSession = create<Session>(() => ({ tokens: null, userId: null, generation: 0 }));
 
 export function setTokens(tokens: Tokens) {
   useSession.setState({ tokens });
   void bestEffort(setSecret(TOKENS_KEY, JSON.stringify(tokens)));
 }
 
-export function setMe(me: Me) {
-  useSession.setState({ me });
-  void bestEffort(AsyncStorage.setItem(ME_KEY, JSON.stringify(me)));
+export function setUserId(userId: string) {
+  if (userId === useSession.getState().userId) return;
+  useSession.setState({ userId });
+  void bestEffort(AsyncStorage.setItem(USER_ID_KEY, JSON.stringify(userId)));
 }
 
 /** Lets a store that holds an account's data empty itself when that account leaves. */
@@ -49,7 +45,7 @@ async function eraseStoredAccount() {
 
 /** Forgets the account on this device. */
 export function endSession() {
-  useSession.setState(({ generation }) => ({ tokens: null, me: null, generation: generation + 1 }));
+  useSession.setState(({ generation }) => ({ tokens: null, userId: null, generation: generation + 1 }));
   void bestEffort(removeSecret(TOKENS_KEY));
   void bestEffort(eraseStoredAccount());
 }
@@ -62,11 +58,11 @@ async function dropTokensOfEarlierInstall() {
 
 export async function restoreSession() {
   await bestEffort(dropTokensOfEarlierInstall());
-  const [tokens, me] = await Promise.all([
+  const [tokens, userId] = await Promise.all([
     parseStored(getSecret(TOKENS_KEY), tokensSchema),
-    parseStored(AsyncStorage.getItem(ME_KEY), meSchema),
+    parseStored(AsyncStorage.getItem(USER_ID_KEY), z.string()),
   ]);
-  if (tokens) useSession.setState({ tokens, me });
+  if (tokens) useSession.setState({ tokens, userId });
   // The app may have been closed halfway through a sign-out.
   else await bestEffort(eraseStoredAccount());
 }

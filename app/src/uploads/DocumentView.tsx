@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { downloadDocument } from '@/api/certifications';
+import { downloadDocument } from '@/api/files';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';

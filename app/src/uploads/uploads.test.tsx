@@ -74,7 +74,7 @@ describe('choosing a file', () => {
 
 it('sends the file last, by its address, with the time that its size needs on a slow uplink', async () => {
   signInAs();
-  server.on('POST /me/certifications', {});
+  server.on('POST /me/certifications', { items: [] });
   const { uri } = offerDocument({ size: LIMITS.fileBytes });
   const destination = { method: 'POST', url: '/me/certifications', fields: { number: '12' } };
   await sendUpload(destination, await prepareUpload(await pickDocument()), jest.fn());

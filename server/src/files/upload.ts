@@ -4,9 +4,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { finished } from 'node:stream';
 import multipart from '@fastify/multipart';
-import { LIMITS } from '@releve/core';
+import { LIMITS, type Route } from '@releve/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { BINARY } from '../http/routes';
 import { Refusal } from '../refusal';
 import { admitTransfer, fairQueue } from './turns';
 
@@ -35,10 +36,7 @@ export class ReceivedFile {
   }
 }
 
-/** How OpenAPI describes a file. */
-export const BINARY = { type: 'string', format: 'binary' };
-
-export const fileSchema = z.instanceof(ReceivedFile, { error: 'required' }).meta(BINARY);
+const fileSchema = z.instanceof(ReceivedFile, { error: 'required' }).meta(BINARY);
 
 /** Lasts as long as the call. It is unlinked at once, so not even a crash leaves a document behind. */
 async function openScratchFile(reply: FastifyReply): Promise<FileHandle> {
@@ -69,7 +67,7 @@ async function formOf(request: FastifyRequest, reply: FastifyReply): Promise<Rec
   return Object.fromEntries(entries);
 }
 
-/** Lets the plugin's routes take a form: those that declare `consumes` find its parts in the body. */
+/** Lets the plugin's routes take a form: those that declare `upload` find its parts in the body. */
 export function acceptUploads(app: FastifyInstance): void {
   void app.register(multipart, {
     limits: { files: 1, fileSize: LIMITS.fileBytes, fields: 20, fieldSize: LIMITS.jsonBytes },
@@ -79,4 +77,11 @@ export function acceptUploads(app: FastifyInstance): void {
   });
 }
 
-export const MULTIPART = ['multipart/form-data'];
+/** An upload's route, with the received `file` in its body. */
+export function withFile<R extends Route & { upload: true; body: z.ZodObject }>({ body, ...route }: R) {
+  const withPart = body.extend({ file: fileSchema }) as z.ZodType;
+  return {
+    ...route,
+    body: withPart as z.ZodType<z.output<R['body']> & { file: z.output<typeof fileSchema> }>,
+  };
+}

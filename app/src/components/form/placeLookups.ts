@@ -1,7 +1,7 @@
 import type { Place } from '@releve/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
-import { resolvePlace, suggestPlaces } from '@/api/places';
+import { resolvedPlaceQuery, suggestedPlacesQuery } from '@/api/places';
 import { addressFaultOf, searchTextSchema } from './typedAddress';
 
 const PAUSE_MS = 250;
@@ -20,8 +20,7 @@ export function usePlaceSuggestions(text: string): Place[] {
   const { typed, settled } = useSearch(text);
   const enabled = Math.min(typed.length, settled.length) >= SHORTEST_SEARCH;
   const { data = [] } = useQuery({
-    queryKey: ['places', 'suggested', settled],
-    queryFn: ({ signal }) => suggestPlaces(settled, signal),
+    ...suggestedPlacesQuery(settled),
     placeholderData: keepPreviousData,
     enabled,
   });
@@ -32,11 +31,7 @@ export function usePlaceSuggestions(text: string): Place[] {
 export function useResolvedPlace(text: string) {
   const { typed, settled } = useSearch(text);
   const enabled = typed !== '' && typed === settled;
-  const { data, error } = useQuery({
-    queryKey: ['places', 'resolved', settled],
-    queryFn: () => resolvePlace(settled),
-    enabled,
-  });
+  const { data, error } = useQuery({ ...resolvedPlaceQuery(settled), enabled });
   return {
     found: enabled ? data : undefined,
     fault: enabled ? addressFaultOf(error) : undefined,

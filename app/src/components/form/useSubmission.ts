@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import type { ProgressListener } from '@/api/sendUpload';
+import type { ProgressListener } from '@/api/upload';
 import { showRefusedFields } from './refusedFields';
 
 /** Checks a form and saves it. Whatever fails, its values stay as they were typed. */

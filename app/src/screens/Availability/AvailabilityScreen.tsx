@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { saveAvailability } from '@/api/profile';
+import { saveAvailability, useMe } from '@/api/me';
 import { Banner } from '@/components/Banner';
 import { FailureBanner } from '@/components/FailureBanner';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -8,7 +8,6 @@ import { RowGroup, SwitchRow } from '@/components/Rows';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
-import { useMe } from '@/stores/session';
 import { DayRow } from './DayRow';
 import { WEEK } from './week';
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { MINUTES_PER_DAY, slotSchema, type Availability } from '@releve/core';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { saveAvailability } from '@/api/profile';
+import { saveAvailability } from '@/api/me';
 import { useSubmission } from '@/components/form/useSubmission';
 import { hoursOn, withHoursOn, type Weekday } from './week';
 

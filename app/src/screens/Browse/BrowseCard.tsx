@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { useFromMe } from '@/api/me';
 import type { ListedCard } from '@/browse/listReducer';
 import type { ReadingView } from '@/browse/readingView';
 import { IconNote } from '@/components/IconNote';
@@ -10,7 +11,6 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { claimBlockerFor } from '@/requests/claimBlocker';
 import { RequestCard } from '@/requests/RequestCard';
-import { useSession } from '@/stores/session';
 import { corners, space, themedStyles } from '@/theme';
 
 const SLIDE = { points: 48, ms: 320 };
@@ -33,7 +33,7 @@ export const BrowseCard = memo(function BrowseCard({ card, view }: { card: Liste
   const { t } = useTranslation();
   const styles = useStyles();
   const isNew = useStore(view.store, ({ marked }) => marked.has(card.id));
-  const blocker = useSession(({ me }) => me && claimBlockerFor(card, me, new Date())?.kind);
+  const blocker = useFromMe((me) => me && claimBlockerFor(card, me, new Date())?.kind);
   const slide = useSlideIn(card.id, isNew);
 
   return (

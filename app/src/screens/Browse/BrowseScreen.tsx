@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { refreshMe } from '@/api/session';
+import { refreshMe } from '@/api/me';
 import { listSync, useBrowseList } from '@/browse/listStore';
 import type { ReadingView } from '@/browse/readingView';
 import { VerificationBanner } from '@/certifications/VerificationBanner';

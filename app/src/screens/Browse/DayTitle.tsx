@@ -1,8 +1,8 @@
 import { dayText, shiftDay } from '@releve/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '@/api/me';
 import { SectionTitle } from '@/components/SectionTitle';
-import { useToday } from '@/stores/clock';
 import { useLocale } from '@/stores/language';
 import { capitalised } from '@/utils/requestText';
 import { countText, type DayRow } from './rows';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useToday } from '@/api/me';
 import { NAMED_PERIODS } from '@/browse/filters';
 import { changeFilters, useFilters } from '@/browse/filtersStore';
 import { Banner } from '@/components/Banner';
@@ -13,7 +14,6 @@ import { RadiusSlider } from '@/components/form/RadiusSlider';
 import { MainButton } from '@/components/MainButton';
 import { useScrollTo } from '@/components/ScrollTargets';
 import { Sheet } from '@/components/Sheet';
-import { useToday } from '@/stores/clock';
 import { space } from '@/theme';
 import { useProfile } from './useProfile';
 

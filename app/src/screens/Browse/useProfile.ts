@@ -1,4 +1,4 @@
-import { useMe } from '@/stores/session';
+import { useMe } from '@/api/me';
 
 export function useProfile() {
   const { profile } = useMe();

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { dayText, DISCIPLINE_NAMES, type Certification } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useToday } from '@/api/me';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { useToday } from '@/stores/clock';
 import { useLocale } from '@/stores/language';
 import { space, usePalette } from '@/theme';
 

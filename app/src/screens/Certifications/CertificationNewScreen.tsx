@@ -1,12 +1,12 @@
 import type { Certification } from '@releve/core';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '@/api/me';
 import { CertificationFields } from '@/certifications/CertificationFields';
 import { useCertificationForm } from '@/certifications/useCertificationForm';
 import { FormExit } from '@/components/form/FormExit';
 import { SubmitBar } from '@/components/form/SubmitBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackProps } from '@/navigation/routes';
-import { useMe } from '@/stores/session';
 
 /** A renewal has a new expiry date, whereas a rejected certification usually needs only a better document. */
 const carriedOver = ({ discipline, number, issuer, expiresOn, status }: Certification) => ({

@@ -1,12 +1,12 @@
 import type { Certification } from '@releve/core';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '@/api/me';
 import { newestFirst } from '@/certifications/newestFirst';
 import { EmptyView } from '@/components/EmptyView';
 import { MainButton } from '@/components/MainButton';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackProps } from '@/navigation/routes';
-import { useMe } from '@/stores/session';
 import { CertificationCard } from './CertificationCard';
 
 const replaces = (later: Certification, earlier: Certification) =>

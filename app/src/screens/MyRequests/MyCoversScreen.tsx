@@ -1,7 +1,7 @@
 import { COVER_PERIODS, type CoverPeriod, type RequestDetail } from '@releve/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { myCoversQuery } from '@/api/myRequests';
+import { myCoversQuery } from '@/api/requests';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
 import { PagedList } from '@/components/PagedList';

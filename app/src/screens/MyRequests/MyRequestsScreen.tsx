@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { REQUEST_SEGMENTS, type RequestDetail } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { myRequestsQuery } from '@/api/myRequests';
+import { myRequestsQuery } from '@/api/requests';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
 import { PagedList } from '@/components/PagedList';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { detailQuery } from '@/api/requests';
 import { Banner } from '@/components/Banner';
-import { detailQuery } from '@/requests/queries';
 import { shownStatusOf } from '@/requests/shownStatus';
 import { useNow } from '@/stores/clock';
 

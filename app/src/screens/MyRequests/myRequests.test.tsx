@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@releve/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { refetchMeAndRequests } from '@/requests/queries';
+import { refreshMeAndRequests } from '@/api/requests';
 import { useClock } from '@/stores/clock';
 import { server } from '../../../test/fakeServer';
 import { AWKWARD_TEXT, press, sees } from '../../../test/gestures';
@@ -73,7 +73,7 @@ describe('My requests', () => {
 
     serve({ covered: [covered] });
     server.on(`GET /requests/${open.id}`, covered);
-    await act(async () => refetchMeAndRequests());
+    await act(async () => refreshMeAndRequests());
     await sees('No open requests');
     await waitFor(() => expect(screen.queryByText(/not covered yet/)).toBeNull());
   });

@@ -1,9 +1,9 @@
 import { epochMs, hasStarted, MINUTE_MS, type TimeSpan } from '@releve/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import type { myRequestsQuery } from '@/api/myRequests';
+import { useMe } from '@/api/me';
+import type { myRequestsQuery } from '@/api/requests';
 import { useClock } from '@/stores/clock';
-import { useMe } from '@/stores/session';
 
 /** A phone's clock may run ahead of the server's, which would then still list the class as upcoming. */
 const CLOCK_LEAD_MS = MINUTE_MS;

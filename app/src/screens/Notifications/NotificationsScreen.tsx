@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '@/api/me';
 import { markEveryNotificationRead, notificationsQuery } from '@/api/notifications';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
@@ -7,7 +8,6 @@ import { FailureBanner } from '@/components/FailureBanner';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { BannersDeniedHint } from '@/notifications/BannersDeniedHint';
-import { useMe } from '@/stores/session';
 import { NotificationCard } from './NotificationCard';
 
 /** Only a tap marks a notification as read, so an alert that nobody looked at is still mailed. */

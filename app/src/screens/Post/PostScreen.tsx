@@ -8,7 +8,6 @@ import { MainButton } from '@/components/MainButton';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { TabProps } from '@/navigation/routes';
-import { refetchMeAndRequests } from '@/requests/queries';
 import { useOnline } from '@/stores/connection';
 import { PostFields } from './PostFields';
 import { RepeatOffer } from './RepeatOffer';
@@ -19,7 +18,6 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
   const isOnline = useOnline();
   const repeatId = route.params?.repeatId;
   const posting = usePosting(({ id, alertedCount }) => {
-    refetchMeAndRequests();
     navigation.navigate('MyRequests', {
       segment: 'open',
       postedId: id,

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { detailQuery } from '@/api/requests';
 import { Dialog } from '@/components/Dialog';
 import { Failure } from '@/components/Failure';
 import { Spinner } from '@/components/Spinner';
-import { detailQuery } from '@/requests/queries';
 import { currentLocale } from '@/stores/language';
 import { formRepeating, type PostForm } from './postForm';
 

@@ -5,7 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { refusalCodeOf } from '@/api/failure';
-import { postRequest } from '@/api/posting';
+import { postRequest } from '@/api/requests';
 import { showRefusedFields } from '@/components/form/refusedFields';
 import { addressFaultOf, placeOf, searchTextSchema } from '@/components/form/typedAddress';
 import { BLANK_FORM, FIELD_OF, postFormSchema, type CheckedPost, type PostForm } from './postForm';

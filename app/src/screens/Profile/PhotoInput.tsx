@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useMe } from '@/api/me';
 import type { Upload } from '@/api/upload';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { InputFrame, type InputProps } from '@/components/form/InputFrame';
-import { useMe } from '@/stores/session';
 import { corners, space } from '@/theme';
 import { pickPhoto } from '@/uploads/pickers';
 import { usePicking } from '@/uploads/usePicking';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useMe } from '@/api/me';
 import { FormExit } from '@/components/form/FormExit';
 import { ScrollScreen } from '@/components/ScrollScreen';
-import { useMe } from '@/stores/session';
 import { ProfileFields } from './ProfileFields';
 import { ProfileFooter } from './ProfileFooter';
 import { useProfileForm } from './useProfileForm';

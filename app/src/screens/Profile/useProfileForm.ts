@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { changePassword } from '@/api/account';
 import { ApiError } from '@/api/failure';
-import { savePhoto, saveProfile } from '@/api/profile';
+import { savePhoto, saveProfile, useMe } from '@/api/me';
 import type { Upload } from '@/api/upload';
 import {
   addressFaultOf,
@@ -15,7 +15,6 @@ import {
 } from '@/components/form/typedAddress';
 import { useSubmission } from '@/components/form/useSubmission';
 import { currentLocale } from '@/stores/language';
-import { useMe } from '@/stores/session';
 import { unlessBlank } from '@/utils/unlessBlank';
 
 // The fields go by the API's names, so that its refusals find their place.

@@ -1,5 +1,6 @@
 import { canWithdraw, startsWithinSlots } from '@releve/core';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '@/api/me';
 import { Banner } from '@/components/Banner';
 import { IconNote } from '@/components/IconNote';
 import { MainButton } from '@/components/MainButton';
@@ -7,7 +8,6 @@ import { claimBlockerFor } from '@/requests/claimBlocker';
 import type { KnownRequest } from '@/requests/shownStatus';
 import { useNow } from '@/stores/clock';
 import { useOnline } from '@/stores/connection';
-import { useMe } from '@/stores/session';
 import { ClaimBlockerBanner } from './ClaimBlockerBanner';
 import type { Claim } from './useClaim';
 

@@ -1,10 +1,8 @@
 import { COVER_BLOCKS, type CoverBlock } from '@releve/core';
 import { useEffect, useState } from 'react';
 import { refusalCodeOf } from '@/api/failure';
-import { queryClient } from '@/api/queryClient';
-import { detailKey } from '@/requests/queries';
+import { detailReadAt, useRequestAction } from '@/api/requests';
 import { isDetailed, type KnownRequest } from '@/requests/shownStatus';
-import { useRequestAction } from '@/requests/useRequestAction';
 
 const DOUBLE_TAP_MS = 500;
 
@@ -37,7 +35,7 @@ export function useClaim(request: KnownRequest, readAt: number) {
         setFailed({
           refusal: COVER_BLOCKS.find((code) => code === refusalCodeOf(error)),
           version: request.version,
-          lastReadAt: queryClient.getQueryState(detailKey(request.id))?.dataUpdatedAt ?? 0,
+          lastReadAt: detailReadAt(request.id),
         }),
     });
   }

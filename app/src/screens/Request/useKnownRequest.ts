@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { refusalCodeOf } from '@/api/failure';
+import { detailQuery } from '@/api/requests';
 import { useBrowseList } from '@/browse/listStore';
 import { RETRY_MS } from '@/browse/listSync';
-import { detailQuery } from '@/requests/queries';
 
 /** An address that names no class: an old link, or a mistyped one. */
 export const isUnknownRequest = (error: unknown) =>

@@ -5,8 +5,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { approveCertification, rejectCertification, reviewQueueQuery } from '@/api/certifications';
-import { fetchAnew } from '@/api/queryClient';
+import { approveCertification, rejectCertification } from '@/api/certifications';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { FailureBanner } from '@/components/FailureBanner';
@@ -26,7 +25,6 @@ export function ReviewActions({
   const [isRejecting, setIsRejecting] = useState(false);
   const finish = () => {
     setIsRejecting(false);
-    void fetchAnew(reviewQueueQuery.queryKey);
     onReviewed();
   };
   const approval = useMutation({ mutationFn: () => approveCertification(pending.id).then(finish) });

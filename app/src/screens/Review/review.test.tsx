@@ -93,7 +93,7 @@ describe('the document', () => {
 
 describe('the verdict', () => {
   it('approves and returns to the queue', async () => {
-    server.on('POST /review/certifications/c1/approve', {});
+    server.on('POST /review/certifications/c1/approve', sampleCertification());
     const { currentRoute } = await openDocument();
     await press('Approve');
     await waitFor(() => expect(currentRoute().name).toBe('ReviewQueue'));
@@ -118,7 +118,7 @@ describe('the verdict', () => {
     await fill('Reason', 'Blurred');
     await press('Yes, reject');
     await sees(/taking too long/);
-    server.on(route, {});
+    server.on(route, sampleCertification());
     await press('Yes, reject');
     await waitFor(() => expect(currentRoute().name).toBe('ReviewQueue'));
     expect(server.calls(route).map(({ body }) => body.reason)).toEqual(['Blurred', 'Blurred']);

@@ -1,7 +1,7 @@
 import type { Profile } from '@releve/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { savePreferences } from '@/api/profile';
+import { savePreferences } from '@/api/me';
 import { FailureBanner } from '@/components/FailureBanner';
 import { RowGroup, SwitchRow } from '@/components/Rows';
 import { SectionTitle } from '@/components/SectionTitle';

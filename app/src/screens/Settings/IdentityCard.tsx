@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useMe } from '@/api/me';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { useMe } from '@/stores/session';
 import { space } from '@/theme';
 import { fullName } from '@/utils/fullName';
 

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FreshCodePrompt } from '@/account/FreshCodePrompt';
 import { changePassword } from '@/api/account';
+import { useMe } from '@/api/me';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
 import { FormExit } from '@/components/form/FormExit';
@@ -12,7 +13,6 @@ import { TextField } from '@/components/form/TextField';
 import { useSubmission } from '@/components/form/useSubmission';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackProps } from '@/navigation/routes';
-import { useMe } from '@/stores/session';
 import { unlessBlank } from '@/utils/unlessBlank';
 
 const passwordFormSchema = passwordChangeSchema.extend({

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DeleteAccountRow } from '@/account/DeleteAccountRow';
+import { useMe } from '@/api/me';
 import { signOut } from '@/api/session';
 import { LanguagePicker } from '@/components/LanguagePicker';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -7,7 +8,6 @@ import { LinkRow, RowGroup } from '@/components/Rows';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SectionTitle } from '@/components/SectionTitle';
 import type { TabProps } from '@/navigation/routes';
-import { useMe } from '@/stores/session';
 import { AlertSwitches } from './AlertSwitches';
 import { IdentityCard } from './IdentityCard';
 

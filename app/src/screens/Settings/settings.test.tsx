@@ -101,7 +101,7 @@ describe('the password', () => {
     ['a forgotten password', true, refusal('invalid', { currentPassword: 'required' })],
   ])('takes a mailed code for %s, without being typed again', async (_, hasPassword, staleAnswer) => {
     server.on('PUT /account/password', ({ token }) => (token === 'fresh' ? undefined : staleAnswer));
-    server.on('POST /auth/code/request', undefined);
+    server.on('POST /auth/code/request', {});
     server.on('POST /auth/code/verify', ({ body }) =>
       body.code === '123456'
         ? { accessToken: 'fresh', refreshToken: 'refresh-2' }

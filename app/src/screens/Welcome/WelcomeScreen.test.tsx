@@ -11,7 +11,7 @@ const bodiesOf = (route) => server.calls(route).map(({ body }) => body);
 const untilSignedIn = () => waitFor(() => expect(useSession.getState().tokens).toEqual(sampleTokens));
 
 beforeEach(async () => {
-  server.on('POST /auth/code/request', '');
+  server.on('POST /auth/code/request', {});
   await renderAsync(<WelcomeScreen />, { wrapper: Providers });
   await fill('E-mail', ' Sample@Example.ORG ');
 });

@@ -1,0 +1,77 @@
+import { API, dayIn, type Availability, type Me, type Preferences, type ProfileEdit } from '@releve/core';
+import { queryOptions } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { useNow } from '@/stores/clock';
+import { setUserId } from '@/stores/session';
+import { callApi } from './client';
+import { queryClient } from './queryClient';
+import { defineSubject } from './subject';
+import { attach, type ProgressListener, type Upload } from './upload';
+
+/** Counts the calls that answer with the account, which tells a save that another has crossed it. */
+let callCount = 0;
+
+export const meQuery = queryOptions({
+  ...defineSubject('me').query(API.readMe, {}),
+  async queryFn() {
+    callCount += 1;
+    const me = await callApi(API.readMe, {});
+    setUserId(me.userId);
+    return me;
+  },
+});
+
+/** Undefined while signed out, and until the server has first described the account. */
+export const currentMe = () => queryClient.getQueryData(meQuery.queryKey);
+
+export function setMe(me: Me) {
+  setUserId(me.userId);
+  queryClient.setQueryData(meQuery.queryKey, me);
+}
+
+export function onMeChange(listener: (me: Me | undefined, before: Me | undefined) => void) {
+  let me = currentMe();
+  return queryClient.getQueryCache().subscribe(() => {
+    const before = me;
+    me = currentMe();
+    if (me !== before) listener(me, before);
+  });
+}
+
+/** Reads a part of the account without fetching it, and redraws only when that part changes. */
+export const useFromMe = <Part>(select: (me: Me | undefined) => Part) =>
+  useSyncExternalStore(onMeChange, () => select(currentMe()));
+
+export function useMe(): Me {
+  const me = useSyncExternalStore(onMeChange, currentMe);
+  if (!me) throw new Error('useMe is for screens that are shown once signed in.');
+  return me;
+}
+
+/** The day at the instructor's base, whatever zone the phone is in. */
+export const useToday = () => dayIn(useNow(), useMe().profile?.timeZone ?? 'UTC');
+
+/** Replaces any reading under way. If it fails, the account stays as last seen. */
+export function refreshMe() {
+  void queryClient.cancelQueries(meQuery);
+  return queryClient.prefetchQuery(meQuery);
+}
+
+/**
+ * Takes the account from a save's answer, and drops the readings still under way. A call made during
+ * the save may have been served before or after it, so the account is then read again.
+ */
+export async function adoptSavedMe(saving: Promise<Me>) {
+  const call = ++callCount;
+  const me = await saving;
+  void queryClient.cancelQueries(meQuery);
+  setMe(me);
+  if (call !== callCount) void refreshMe();
+}
+
+export const saveProfile = (body: ProfileEdit) => adoptSavedMe(callApi(API.saveProfile, { body }));
+export const saveAvailability = (body: Availability) => adoptSavedMe(callApi(API.saveAvailability, { body }));
+export const savePreferences = (body: Preferences) => adoptSavedMe(callApi(API.savePreferences, { body }));
+
+export const savePhoto = (photo: Upload, onProgress: ProgressListener) =>
+  adoptSavedMe(callApi(API.savePhoto, { body: {}, ...attach(photo, onProgress) }));

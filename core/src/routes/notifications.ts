@@ -1,0 +1,19 @@
+import { pageQuerySchema, pageSchema } from '../api/lists';
+import { receivedNotificationSchema, readNotificationsSchema } from '../api/notifications';
+import type { RouteTable } from './route';
+
+export const NOTIFICATION_ROUTES = {
+  listNotifications: {
+    method: 'GET',
+    path: '/me/notifications',
+    summary: 'My notifications, newest first',
+    query: pageQuerySchema,
+    response: pageSchema(receivedNotificationSchema),
+  },
+  markNotificationsRead: {
+    method: 'POST',
+    path: '/me/notifications/read',
+    summary: 'Mark notifications as read',
+    body: readNotificationsSchema,
+  },
+} satisfies RouteTable;
