@@ -6,7 +6,7 @@ import { mailboxOf } from './mailbox';
 type AttemptRow = typeof signInAttempts.$inferSelect;
 export type AttemptKind = AttemptRow['kind'];
 
-/** Until the transaction ends, other processes wait to count the same attempts. */
+/** Makes simultaneous attempts take turns, so that together they cannot pass a limit. */
 export async function lockAttempts(tx: DbClient, key: string) {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
 }

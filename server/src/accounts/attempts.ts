@@ -54,8 +54,8 @@ export async function countAttempt(
   let waitMs = 0;
   for (const { max, withinMs, anyNetwork } of LIMITS_BY_KIND[attempt.kind]) {
     const since = new Date(now.getTime() - withinMs);
-    const like = anyNetwork ? { ...attempt, network: undefined } : attempt;
-    const oldestCounted = await nthLatestAttempt(tx, like, max, since);
+    const filter = anyNetwork ? { ...attempt, network: undefined } : attempt;
+    const oldestCounted = await nthLatestAttempt(tx, filter, max, since);
     if (oldestCounted) waitMs = Math.max(waitMs, oldestCounted.getTime() - since.getTime());
   }
   if (waitMs > 0) throw tooManyAttempts(waitMs);

@@ -1,21 +1,37 @@
-import { MINUTE_MS, type CodeRequest, type CodeVerification, type Tokens } from '@releve/core';
+import { MINUTE_MS, type CodeRequest, type CodeVerification, type Locale, type Tokens } from '@releve/core';
 import { queueMail } from '../mail/queue';
 import { Refusal } from '../refusal';
 import { digestOf, newCode } from '../secrets';
 import type { Services } from '../services';
 import { countAttempt } from './attempts';
-import { CODE_MAILS } from './codeMail';
 import { deleteCodesOf, insertCode, spendTry } from './codeRepository';
 import { mailboxOf } from './mailbox';
 import { openSession } from './sessions';
-import { ensureUser, findAccount } from './userRepository';
+import { ensureAccount, findAccount } from './accountRepository';
 
 const CODE_MINUTES = 10;
 
 /** A phone may change network between asking and typing, but a stranger must not use up every try. */
-const ALLOWED = { tries: 5, triesFromElsewhere: 2 };
+const TRIES_PER_CODE = { tries: 5, triesFromElsewhere: 2 };
 
-/** Does the same work whether or not the address has an account. */
+const CODE_MAILS: Record<Locale, (code: string, minutes: number) => { subject: string; text: string }> = {
+  fr: (code, minutes) => ({
+    subject: 'Votre code de connexion Relève',
+    text:
+      `Votre code de connexion : ${code}\n\n` +
+      `Il est valable ${minutes} minutes et ne sert qu’une fois. Ne le communiquez à personne.\n` +
+      'Si vous ne l’avez pas demandé, ignorez ce message.',
+  }),
+  en: (code, minutes) => ({
+    subject: 'Your Relève sign-in code',
+    text:
+      `Your sign-in code: ${code}\n\n` +
+      `It lasts ${minutes} minutes and works once. Do not share it with anyone.\n` +
+      'If you did not ask for it, ignore this message.',
+  }),
+};
+
+/** Does the same work whether or not the address has an account, so that its delay reveals nothing. */
 export function requestCode(services: Services, { email, locale }: CodeRequest, network: string) {
   const now = services.now();
   const code = newCode();
@@ -39,10 +55,10 @@ export async function verifyCode(
   const now = services.now();
   // A wrong code is refused after the commit, so that its try stays spent.
   const tokens = await services.database.transaction(async (tx) => {
-    const hashes = await spendTry(tx, { email, network }, ALLOWED, now);
+    const hashes = await spendTry(tx, { email, network }, TRIES_PER_CODE, now);
     if (!hashes.includes(digestOf(code))) return null;
     await deleteCodesOf(tx, email);
-    return openSession(tx, await ensureUser(tx, email, now), 'code', now);
+    return openSession(tx, await ensureAccount(tx, email, now), 'code', now);
   });
   if (!tokens) throw new Refusal('invalid_credentials', 'This code is wrong or has expired.');
   return tokens;

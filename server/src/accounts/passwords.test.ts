@@ -5,7 +5,7 @@ import { useTestApp } from '../../test/app';
 import { clientWith, outcomeOf } from '../../test/client';
 import { PASSWORD, statusesOf, times, visitorOf } from '../../test/signIn';
 import { socketOf } from '../../test/socket';
-import { findAccount } from './userRepository';
+import { findAccount } from './accountRepository';
 
 vi.mock('@node-rs/argon2', async (original) => {
   const { hash, verify } = await original<typeof argon2>();

@@ -10,7 +10,7 @@ import { signedOut } from './authenticate';
 import { isCommonPassword } from './commonPasswords';
 import { deleteOtherSessions, findSession } from './sessionRepository';
 import { openSession } from './sessions';
-import { findAccount, lockUser, savePasswordHash } from './userRepository';
+import { findAccount, lockAccount, savePasswordHash } from './accountRepository';
 
 const FRESH_CODE_MS = 30 * MINUTE_MS;
 
@@ -46,7 +46,7 @@ export async function signIn(
   const account = await checkPassword(services, credentials, network);
   if (!account) throw refusal;
   return services.database.transaction(async (tx) => {
-    const changedMeanwhile = (await lockUser(tx, account.id))?.passwordHash !== account.passwordHash;
+    const changedMeanwhile = (await lockAccount(tx, account.id))?.passwordHash !== account.passwordHash;
     if (changedMeanwhile) throw refusal;
     return openSession(tx, account.id, 'password', services.now());
   });
@@ -84,7 +84,7 @@ export async function changePassword(
   await proveOwnership(services, caller, change.currentPassword, network);
   const passwordHash = await hashPassword(change.password);
   await services.database.transaction(async (tx) => {
-    await lockUser(tx, caller.userId);
+    await lockAccount(tx, caller.userId);
     // Another session may have changed the password meanwhile, and so ended this one.
     if (!(await findSession(tx, caller.sessionId))) throw signedOut();
     await savePasswordHash(tx, caller.userId, passwordHash);

@@ -75,13 +75,13 @@ export async function recordReview(tx: DbClient, id: string, review: Review): Pr
 }
 
 interface QueueSlice {
-  exceptUserId: string;
+  exceptAccountId: string;
   after: Position | undefined;
   count: number;
 }
 
 /** Oldest first. */
-export const pendingCertifications = (db: DbClient, { exceptUserId, after, count }: QueueSlice) =>
+export const pendingCertifications = (db: DbClient, { exceptAccountId, after, count }: QueueSlice) =>
   db
     .select({ ...filedColumns, applicant: { firstName: profiles.firstName, lastName: profiles.lastName } })
     .from(certifications)
@@ -90,7 +90,7 @@ export const pendingCertifications = (db: DbClient, { exceptUserId, after, count
     .where(
       and(
         eq(certifications.status, 'pending'),
-        ne(profiles.userId, exceptUserId),
+        ne(profiles.userId, exceptAccountId),
         after &&
           sql`(${certifications.createdAt}, ${certifications.id}) > (${after.at.toISOString()}::timestamptz, ${after.id}::uuid)`,
       ),

@@ -24,7 +24,7 @@ export async function reviewQueue(
   { cursor, limit }: PageQuery,
 ): Promise<Page<PendingCertification>> {
   const rows = await pendingCertifications(database.db, {
-    exceptUserId: reviewer.userId,
+    exceptAccountId: reviewer.userId,
     after: positionOf(cursor),
     count: limit + 1,
   });

@@ -1,6 +1,6 @@
 import { deleteAttemptsOn } from '../accounts/attemptRepository';
 import { deleteCodesOf } from '../accounts/codeRepository';
-import { deleteUser, findAccount } from '../accounts/userRepository';
+import { deleteAccountRow, findAccount } from '../accounts/accountRepository';
 import type { Caller } from '../caller';
 import { publish } from '../events/events';
 import { deleteMailsTo } from '../mail/repository';
@@ -13,7 +13,7 @@ export const deleteAccount = ({ database, dataDir, now }: Services, { userId, em
   database.transaction(async (tx) => {
     const profileId = (await findAccount(tx, email))?.profileId;
     if (profileId) await releaseRequestsOf(tx, profileId, now());
-    await deleteUser(tx, userId);
+    await deleteAccountRow(tx, userId);
     await deleteCodesOf(tx, email);
     await deleteAttemptsOn(tx, email);
     await deleteMailsTo(tx, email);

@@ -4,14 +4,14 @@ import { users } from '../database/tables/accounts';
 import { profiles } from '../database/tables/profiles';
 
 /** The id of the account with this address, which is created if there is none. */
-export async function ensureUser(tx: DbClient, email: string, now: Date) {
-  const [user] = await tx
+export async function ensureAccount(tx: DbClient, email: string, now: Date) {
+  const [account] = await tx
     .insert(users)
     .values({ email, createdAt: now })
     .onConflictDoUpdate({ target: users.email, set: { email } })
     .returning({ id: users.id });
-  if (!user) throw new Error('The account was neither created nor found.');
-  return user.id;
+  if (!account) throw new Error('The account was neither created nor found.');
+  return account.id;
 }
 
 export async function findAccount(db: DbClient, email: string) {
@@ -29,9 +29,9 @@ export async function findAccount(db: DbClient, email: string) {
 }
 
 /** Sign-ins and changes of password take turns on this lock. */
-export async function lockUser(tx: DbClient, id: string) {
-  const [user] = await tx.select().from(users).where(eq(users.id, id)).for('no key update');
-  return user;
+export async function lockAccount(tx: DbClient, id: string) {
+  const [account] = await tx.select().from(users).where(eq(users.id, id)).for('no key update');
+  return account;
 }
 
 export async function savePasswordHash(tx: DbClient, id: string, passwordHash: string) {
@@ -39,6 +39,6 @@ export async function savePasswordHash(tx: DbClient, id: string, passwordHash: s
 }
 
 /** The profile, sessions, files and all else that is the account's own follow by cascade. */
-export async function deleteUser(tx: DbClient, id: string) {
+export async function deleteAccountRow(tx: DbClient, id: string) {
   await tx.delete(users).where(eq(users.id, id));
 }
