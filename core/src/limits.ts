@@ -20,7 +20,8 @@ export const LIMITS = {
   socketsPerAccount: 20,
   fileBytes: 15 * 1024 * 1024,
   filePixels: 100_000_000,
-  progressiveFilePixels: 50_000_000,
+  progressiveFilePixels: 36_000_000,
+  fileSidePixels: 16_384,
   transfersAtOnce: 30,
   documentsPerAccount: 30,
 } as const;

@@ -69,7 +69,9 @@ describe.each([false, true])('a JPEG (progressive: %s)', (progressive) => {
   });
 });
 
-it('refuses a progressive picture of over 50 megapixels', async () => {
-  const picture = await plainPicture(10_000, 5001).jpeg({ progressive: true }).toBuffer();
-  expect(await refusalOf(picture)).toBe('file_too_many_pixels');
+it.each([
+  ['progressive and over 36 megapixels', plainPicture(6000, 6001).jpeg({ progressive: true })],
+  ['too wide', plainPicture(16_385, 1).png()],
+])('refuses a picture that is %s', async (_, picture) => {
+  expect(await refusalOf(await picture.toBuffer())).toBe('file_too_many_pixels');
 });

@@ -50,10 +50,14 @@ async function countPixels(picture: Buffer): Promise<number> {
     .catch(refuseDamaged);
   // A progressive picture is held whole in memory, where others are decoded a strip at a time.
   const limit = isProgressive ? LIMITS.progressiveFilePixels : LIMITS.filePixels;
-  if (width * height > limit) {
-    throw new Refusal('too_large', `The picture is over ${limit / 1e6} megapixels.`, {
-      fields: { file: 'file_too_many_pixels' },
-    });
+  if (width * height > limit || Math.max(width, height) > LIMITS.fileSidePixels) {
+    throw new Refusal(
+      'too_large',
+      `The picture is over ${limit / 1e6} megapixels, or ${LIMITS.fileSidePixels} pixels a side.`,
+      {
+        fields: { file: 'file_too_many_pixels' },
+      },
+    );
   }
   return width * height;
 }
