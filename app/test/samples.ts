@@ -74,6 +74,7 @@ export const sampleCard = (overrides: Partial<Card> = {}): Card => ({
   timeZone: 'Europe/Paris',
   payCents: 3500,
   currency: 'EUR',
+  title: null,
   mine: false,
   ...overrides,
 });
@@ -85,6 +86,8 @@ export const sampleDetail = (overrides: Partial<RequestDetail> = {}): RequestDet
   lat: 48.863,
   lng: 2.368,
   notes: null,
+  privateNotes: null,
+  releaseAskedAt: null,
   createdAt: CREATED_AT,
   coveredAt: null,
   cancelledAt: null,

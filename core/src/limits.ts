@@ -1,5 +1,6 @@
 export const LIMITS = {
   nameLength: 120,
+  titleLength: 60,
   addressLength: 300,
   notesLength: 500,
   passwordLength: { min: 12, max: 128 },

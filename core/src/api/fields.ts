@@ -35,6 +35,14 @@ export const lineSchema = (maxLength: number = LIMITS.nameLength) =>
     .refine((text) => !UNPRINTABLE.test(text), 'forbidden_character')
     .refine((text) => characterCount(text) <= maxLength, 'too_long');
 
+/** One line that may be left out. Blank means none. */
+export const optionalLineSchema = (maxLength: number) =>
+  z
+    .string()
+    .nullish()
+    .transform((text) => (text && VISIBLE.test(cleanText(text)) ? text : null))
+    .pipe(lineSchema(maxLength).nullable());
+
 /** Free text of several lines, possibly empty. */
 export const paragraphSchema = z
   .string(orRequired())

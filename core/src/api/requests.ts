@@ -11,6 +11,7 @@ import {
   latitudeSchema,
   lineSchema,
   longitudeSchema,
+  optionalLineSchema,
   paragraphSchema,
   queryInteger,
   radiusKmSchema,
@@ -48,6 +49,7 @@ export type RequestSummary = z.infer<typeof requestSummarySchema>;
 
 export const cardSchema = requestSummarySchema.extend({
   version: z.number(),
+  title: z.string().nullable(),
   distanceM: z.number(),
   precision: z.enum(PRECISIONS),
   currency: z.literal('EUR'),
@@ -61,6 +63,10 @@ export const requestDetailSchema = cardSchema.extend({
   lat: z.number(),
   lng: z.number(),
   notes: z.string().nullable(),
+  /** For the requester, and for the current substitute until the class ends. */
+  privateNotes: z.string().nullable(),
+  /** When the substitute asked to be released. For the two parties. */
+  releaseAskedAt: z.string().nullable(),
   createdAt: z.string(),
   coveredAt: z.string().nullable(),
   cancelledAt: z.string().nullable(),
@@ -86,6 +92,8 @@ export type RequestDetail = z.infer<typeof requestDetailSchema>;
 export const postedRequestSchema = requestDetailSchema.extend({ alertedCount: z.number().nullable() });
 export type PostedRequest = z.infer<typeof postedRequestSchema>;
 
+const notesSchema = paragraphSchema.nullish().transform((text) => (text ? text : null));
+
 /** The start's distance from now is checked apart (`startFault`), since a retried post skips it. */
 export const newRequestSchema = z.object({
   id: idSchema,
@@ -98,7 +106,9 @@ export const newRequestSchema = z.object({
   startsAt: instantSchema,
   durationMin: integerSchema(LIMITS.durationMin, 'duration_out_of_range'),
   payCents: payCentsSchema,
-  notes: paragraphSchema.nullish().transform((text) => (text ? text : null)),
+  title: optionalLineSchema(LIMITS.titleLength),
+  notes: notesSchema,
+  privateNotes: notesSchema,
   precision: z.enum(PRECISIONS).default('number'),
 });
 export type NewRequest = z.infer<typeof newRequestSchema>;

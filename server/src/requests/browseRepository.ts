@@ -35,7 +35,7 @@ export const isInRadiusAndAfterCursor = (value: SearchValue) => sql`
   and (starts_at, metres, id) > (${value('afterStart')}, ${value('afterMetres')}, ${value('afterId')})`;
 
 export const cardColumns = (value: SearchValue) => sql`
-  id, discipline, venue_name as "venueName", city,
+  id, discipline, title, venue_name as "venueName", city,
   to_char(starts_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "startsAt",
   duration_min as "durationMin", time_zone as "timeZone", pay_cents as "payCents", version,
   metres as "distanceM", precision, currency, requester_id is not distinct from ${value('callerId')} as mine`;

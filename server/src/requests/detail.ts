@@ -51,6 +51,7 @@ async function describe(
 ): Promise<RequestDetail> {
   const people = peopleOf(request, caller, parties);
   const isParty = people.mine || people.myCover;
+  const isTeaching = people.myCover && request.status === 'covered' && now < request.endsAt;
   return {
     ...commonCardOf(request),
     ...people,
@@ -61,6 +62,9 @@ async function describe(
     lat: request.lat,
     lng: request.lng,
     notes: request.notes,
+    privateNotes: people.mine || isTeaching ? request.privateNotes : null,
+    releaseAskedAt:
+      isParty && request.status === 'covered' ? (request.releaseAskedAt?.toISOString() ?? null) : null,
     createdAt: request.createdAt.toISOString(),
     coveredAt: request.coveredAt?.toISOString() ?? null,
     cancelledAt: request.cancelledAt?.toISOString() ?? null,

@@ -104,8 +104,13 @@ export async function withdrawalVersion(db: DbClient, id: string, profileId: str
 export async function eraseNotesOf(tx: DbClient, profileId: string) {
   await tx
     .update(requests)
-    .set({ notes: null, version: nextVersion })
-    .where(and(eq(requests.requesterId, profileId), isNotNull(requests.notes)));
+    .set({ notes: null, privateNotes: null, version: nextVersion })
+    .where(
+      and(
+        eq(requests.requesterId, profileId),
+        or(isNotNull(requests.notes), isNotNull(requests.privateNotes)),
+      ),
+    );
 }
 
 /** Returns the requesters' accounts. It skips locked rows, so it waits for nobody and cannot deadlock. */

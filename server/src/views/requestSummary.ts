@@ -15,6 +15,7 @@ export const requestSummaryOf = (request: Pick<RequestRow, keyof RequestSummary>
 export const commonCardOf = (request: RequestRow): CommonCard => ({
   ...requestSummaryOf(request),
   version: request.version,
+  title: request.title,
   precision: request.precision,
   currency: request.currency,
 });

@@ -53,7 +53,9 @@ it('posts the class and leads to My requests with how many were notified', async
     startsAt: instantOfWallTime(DAY, 18 * 60, 'Europe/Paris').toISOString(),
     durationMin: 60,
     payCents: 3550,
+    title: null,
     notes: null,
+    privateNotes: null,
   });
   await waitFor(() =>
     expect(currentRoute()).toMatchObject({

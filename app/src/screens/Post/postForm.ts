@@ -26,7 +26,9 @@ export interface PostForm {
   minute: number | null;
   durationMin: string;
   payCents: string;
+  title: string;
   notes: string;
+  privateNotes: string;
 }
 
 export type CheckedPost = Omit<NewRequest, 'id'>;
@@ -39,7 +41,9 @@ export const BLANK_FORM: PostForm = {
   minute: null,
   durationMin: '60',
   payCents: '',
+  title: '',
   notes: '',
+  privateNotes: '',
 };
 
 /** The form's field for each of the API's that has another name. */
@@ -74,7 +78,9 @@ const fieldsSchema = z.object({
   minute: z.number('required'),
   durationMin: typedDurationSchema,
   payCents: typedPaySchema,
+  title: newRequestSchema.shape.title,
   notes: newRequestSchema.shape.notes,
+  privateNotes: newRequestSchema.shape.privateNotes,
 });
 
 /** The start by the venue's clock: null if that time does not exist, undefined while a part is missing. */
@@ -112,10 +118,19 @@ export const postFormSchema = ({ mayBePosted }: { mayBePosted: boolean }) =>
     // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- zod's way to leave a transform that has refused
     if (!fields.success || !start || !place || !discipline) return z.NEVER;
 
-    const { venueName, durationMin, payCents, notes } = fields.data;
+    const { venueName, durationMin, payCents, title, notes, privateNotes } = fields.data;
     const { city, lat, lng, precision } = place;
     const venue = { venueName, venueAddress: searchTextSchema.parse(text), city, lat, lng, precision };
-    return { ...venue, discipline, startsAt: start.toISOString(), durationMin, payCents, notes };
+    return {
+      ...venue,
+      discipline,
+      startsAt: start.toISOString(),
+      durationMin,
+      payCents,
+      title,
+      notes,
+      privateNotes,
+    };
   });
 
 /** The form filled from an earlier request. Its date is kept only if it can still be posted. */
@@ -130,6 +145,8 @@ export function formRepeating(request: RequestDetail, locale: Locale): PostForm 
     minute: weekPositionIn(startsAt, timeZone).minuteOfDay,
     durationMin: String(request.durationMin),
     payCents: locale === 'fr' ? euros.replace('.', ',') : euros,
+    title: request.title ?? '',
     notes: request.notes ?? '',
+    privateNotes: request.privateNotes ?? '',
   };
 }

@@ -46,8 +46,11 @@ export const requests = pgTable(
     currency: text({ enum: ['EUR'] })
       .notNull()
       .default('EUR'),
+    title: text(),
     notes: text(),
+    privateNotes: text(),
     coveredAt: instant(),
+    releaseAskedAt: instant(),
     cancelledAt: instant(),
     createdAt: instant().notNull(),
   },
@@ -99,6 +102,19 @@ export const withdrawals = pgTable(
       .references(() => profiles.id, { onDelete: 'cascade' }),
     requestId: ofRequest(),
     /** The request's version as the withdrawal left it. */
+    version: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.profileId, table.requestId] })],
+);
+
+/** The latest version that each person fetched of a class with new terms, for a claim that names none. */
+export const fetchedVersions = pgTable(
+  'fetched_versions',
+  {
+    profileId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    requestId: ofRequest(),
     version: integer().notNull(),
   },
   (table) => [primaryKey({ columns: [table.profileId, table.requestId] })],
