@@ -3,6 +3,7 @@ export const LIMITS = {
   titleLength: 60,
   addressLength: 300,
   notesLength: 500,
+  codeMinutes: 10,
   passwordLength: { min: 12, max: 128 },
   radiusKm: { min: 1, max: 100, initial: 15 },
   durationMin: { min: 15, max: 240 },

@@ -7,13 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { refusalCodeOf } from '@/api/failure';
 import { useMe } from '@/api/me';
 import { requestCode, signInWithCode } from '@/api/session';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
-import { FailureBanner } from '@/components/FailureBanner';
 import { TextField } from '@/components/form/TextField';
 import { useSubmission, type Submission } from '@/components/form/useSubmission';
 import { currentLocale } from '@/stores/language';
+import { SignInFailure } from './SignInFailure';
 
 function CodeDialog({ onConfirmed, onDismiss }: { onConfirmed: () => void; onDismiss: () => void }) {
   const { t } = useTranslation();
@@ -40,11 +39,7 @@ function CodeDialog({ onConfirmed, onDismiss }: { onConfirmed: () => void; onDis
         autoComplete="one-time-code"
         onSubmitEditing={check.submit}
       />
-      {refusalCodeOf(check.failure) === 'invalid_credentials' ? (
-        <Banner tone="danger" message={t('password.wrongCode')} />
-      ) : (
-        <FailureBanner error={check.failure ?? mailing.error} />
-      )}
+      <SignInFailure error={check.failure ?? mailing.error} whenWrong={t('password.wrongCode')} />
       <Button kind="text" label={t('password.resend')} busy={mailing.isPending} onPress={() => mailCode()} />
     </Dialog>
   );

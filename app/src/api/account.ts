@@ -1,8 +1,10 @@
 import { API, type PasswordChange } from '@releve/core';
-import { endSession } from '@/stores/session';
-import { callApi } from './client';
+import { create } from 'zustand';
+import { endSession, useSession } from '@/stores/session';
+import { callApi, isUnauthenticated } from './client';
 import { ApiError, failureOf } from './failure';
 import { refreshMe } from './me';
+import { callToLeave } from './session';
 
 /** A recent code stands in for the current password, so it is what someone who gave none is asked for. */
 function preferFreshCode(error: unknown): never {
@@ -14,4 +16,20 @@ function preferFreshCode(error: unknown): never {
 export const changePassword = (body: PasswordChange) =>
   callApi(API.changePassword, { body }).then(refreshMe, preferFreshCode);
 
-export const deleteAccount = () => callApi(API.deleteAccount, {}).then(endSession);
+/** A deletion and an ended session both lead to Welcome, which must tell them apart. */
+export const useDeletionOutcome = create<'deleted' | 'unconfirmed' | null>(() => null);
+
+export async function deleteAccount() {
+  const { tokens } = useSession.getState();
+  if (!tokens) throw new ApiError({ kind: 'abandoned' });
+  try {
+    await callToLeave(API.deleteAccount, tokens);
+    useDeletionOutcome.setState('deleted');
+  } catch (error) {
+    const canRetry = !isUnauthenticated(error) && useSession.getState().tokens !== null;
+    if (canRetry) throw error;
+    // The session may have been revoked, or have gone with a deletion whose answer was lost.
+    useDeletionOutcome.setState('unconfirmed');
+  }
+  endSession();
+}

@@ -19,20 +19,20 @@ export const signInWithPassword = (body: PasswordSignIn) => callApi(API.signIn, 
 
 const REVOKE_RETRY_MS = 30 * SECOND_MS;
 
-async function revoke(tokens: Tokens) {
-  const signOutWith = ({ accessToken }: Tokens) =>
-    callWithoutSession(API.signOut, { headers: bearer(accessToken) });
+/** Makes a call that ends the session. Unlike with `callApi`, its answer counts even after a sign-out. */
+export async function callToLeave(route: typeof API.signOut | typeof API.deleteAccount, tokens: Tokens) {
+  const callWith = ({ accessToken }: Tokens) => callWithoutSession(route, { headers: bearer(accessToken) });
   try {
-    await signOutWith(tokens);
+    await callWith(tokens);
   } catch (error) {
     if (!isUnauthenticated(error)) throw error;
-    await signOutWith(await exchangeRefreshToken(tokens));
+    await callWith(await exchangeRefreshToken(tokens));
   }
 }
 
 /** The tokens wait in memory only, since nothing of the account may stay stored. */
 function revokeOnceReachable(tokens: Tokens) {
-  revoke(tokens).catch((error: unknown) => {
+  callToLeave(API.signOut, tokens).catch((error: unknown) => {
     if (isOutage(error)) atNextChance(() => revokeOnceReachable(tokens), REVOKE_RETRY_MS);
   });
 }

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '@/api/me';
 import { Banner } from '@/components/Banner';
-import { newestFirst } from './newestFirst';
+import { useVerification } from './useVerification';
 
 /** What keeps an instructor from being verified, and the way on from there. */
 export function VerificationBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { profile, certifications } = useMe();
-  const [latest] = newestFirst(certifications);
-  const upload = () => navigation.navigate('CertificationNew', latest && { replacedId: latest.id });
+  const { status, toReplace } = useVerification();
+  const upload = () => navigation.navigate('CertificationNew', toReplace && { replacedId: toReplace.id });
 
-  switch (profile?.verificationStatus) {
+  switch (status) {
     case 'none':
       return (
         <Banner
@@ -36,8 +34,18 @@ export function VerificationBanner() {
         <Banner
           tone="danger"
           title={t('certifications.banner.rejectedTitle')}
-          message={t('certifications.reason', { reason: latest?.rejectReason })}
+          message={t('certifications.reason', { reason: toReplace?.rejectReason })}
           action={{ label: t('certifications.sendAgain'), onPress: upload }}
+        />
+      );
+    case 'expired':
+      return (
+        <Banner
+          tone="warning"
+          icon="certificate"
+          title={t('certifications.banner.expiredTitle')}
+          message={t('certifications.banner.expired')}
+          action={{ label: t('certifications.renew'), onPress: upload }}
         />
       );
     default:

@@ -6,10 +6,12 @@ import { getLocales } from 'expo-localization';
 import { setItemAsync } from 'expo-secure-store';
 import { signOut } from '@/api/session';
 import { en as profile } from '@/i18n/strings/profile';
+import { useLanguage } from '@/stores/language';
 import { setTokens } from '@/stores/session';
 import { navigationRef } from '@/utils/navigationRef';
 import { App } from '../../App';
 import { refusal, server, unreachable } from '../../test/fakeServer';
+import { press } from '../../test/gestures';
 import { sampleDetail, sampleMe, sampleProfile, sampleTokens } from '../../test/samples';
 
 // The socket has its own tests, and would try to reach a real server.
@@ -114,12 +116,33 @@ it('forgets the open page at sign-out', async () => {
   expect(clearInitialURL).toHaveBeenCalled();
 });
 
-it('tells the server which language to write mails in', async () => {
-  await storeSession(sampleMe({ profile: sampleProfile({ locale: 'fr' }) }));
-  server.on('PUT /me/preferences', sampleMe());
-  await launch();
+describe('a French account on an English device', () => {
+  beforeEach(async () => {
+    getLinkingURL.mockReturnValue('releve://app/settings');
+    await storeSession(sampleMe({ profile: sampleProfile({ locale: 'fr' }) }));
+    await launch();
+    await untilOn({ name: 'Settings' });
+  });
 
-  await waitFor(() =>
-    expect(server.calls('PUT /me/preferences')).toMatchObject([{ body: { locale: 'en' } }]),
-  );
+  it('stays French, even through an edit of the profile', async () => {
+    server.on('PUT /me/profile', unreachable());
+    await press('Edit profile');
+    await press('Save');
+
+    await waitFor(() => expect(server.calls('PUT /me/profile')).toMatchObject([{ body: { locale: 'fr' } }]));
+    expect(server.calls('PUT /me/preferences')).toEqual([]);
+  });
+
+  it('takes the language that its user picks, even if that must wait for the next start', async () => {
+    server.on('PUT /me/preferences', refusal('database_unavailable'));
+    await press('English', 'radio');
+    await waitFor(() => expect(server.calls('PUT /me/preferences')).toHaveLength(1));
+    await screen.unmountAsync();
+    useLanguage.setState(useLanguage.getInitialState());
+
+    server.on('PUT /me/preferences', sampleMe());
+    await launch();
+    await waitFor(() => expect(server.calls('PUT /me/preferences')[1]?.body).toEqual({ locale: 'en' }));
+    await waitFor(() => expect(useLanguage.getState().isChoiceUnsent).toBe(false));
+  });
 });

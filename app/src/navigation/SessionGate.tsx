@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { currentMe, meQuery, savePreferences, useMe } from '@/api/me';
+import { meQuery, savePreferences, useMe } from '@/api/me';
 import { signOut } from '@/api/session';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
@@ -12,7 +12,7 @@ import { Screen } from '@/components/Screen';
 import { ProfileSetupScreen } from '@/screens/Profile/ProfileSetupScreen';
 import { WelcomeScreen } from '@/screens/Welcome/WelcomeScreen';
 import { useOnline } from '@/stores/connection';
-import { useLocale } from '@/stores/language';
+import { markLanguageSent, useLanguage } from '@/stores/language';
 import { useSession } from '@/stores/session';
 import { SignedIn } from './SignedIn';
 
@@ -61,13 +61,16 @@ function KnownAccount() {
   return isSettingUp ? <ProfileSetupScreen onDone={() => setSettingUp(false)} /> : <SignedIn />;
 }
 
-/** Has the server write its mails in the app's language. */
+/** Gives the account, and so its mail, the language that its user picks. The device's own never changes it. */
 function useMailLanguage() {
-  const locale = useLocale();
+  const { locale, isChoiceUnsent } = useLanguage();
   const isOnline = useOnline();
+  const hasProfile = useMe().profile !== null;
   useEffect(() => {
-    // Not a dependency: two devices in different languages would keep correcting each other.
-    const saved = currentMe()?.profile?.locale;
-    if (isOnline && saved && saved !== locale) savePreferences({ locale }).catch(() => undefined);
-  }, [locale, isOnline]);
+    if (!isChoiceUnsent || !isOnline || !hasProfile) return;
+    savePreferences({ locale }).then(
+      () => markLanguageSent(locale),
+      () => undefined,
+    );
+  }, [locale, isChoiceUnsent, isOnline, hasProfile]);
 }

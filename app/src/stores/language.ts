@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { localeSchema, type Locale } from '@releve/core';
 import { getLocales } from 'expo-localization';
+import { z } from 'zod';
 import { create } from 'zustand';
+import { onSignOut } from './session';
 import { bestEffort, parseStored } from './stored';
 
 const LANGUAGE_KEY = 'language';
+const UNSENT_KEY = 'languageUnsent';
 
 /** The first of the device's languages that the app speaks. */
 const deviceLocale = (): Locale =>
@@ -12,17 +15,35 @@ const deviceLocale = (): Locale =>
     .map(({ languageCode }) => localeSchema.safeParse(languageCode).data)
     .find(Boolean) ?? 'en';
 
-export const useLanguage = create(() => ({ locale: deviceLocale() }));
+export const useLanguage = create(() => ({ locale: deviceLocale(), isChoiceUnsent: false }));
 
 export const useLocale = () => useLanguage((language) => language.locale);
 export const currentLocale = () => useLanguage.getState().locale;
 
+function setChoiceUnsent(isChoiceUnsent: boolean) {
+  useLanguage.setState({ isChoiceUnsent });
+  void bestEffort(
+    isChoiceUnsent ? AsyncStorage.setItem(UNSENT_KEY, 'true') : AsyncStorage.removeItem(UNSENT_KEY),
+  );
+}
+
 export function chooseLanguage(locale: Locale) {
   useLanguage.setState({ locale });
   void bestEffort(AsyncStorage.setItem(LANGUAGE_KEY, JSON.stringify(locale)));
+  setChoiceUnsent(true);
 }
 
+export function markLanguageSent(locale: Locale) {
+  if (locale === currentLocale()) setChoiceUnsent(false);
+}
+
+// One person's choice must not reach the next one's account.
+onSignOut(() => setChoiceUnsent(false));
+
 export async function restoreLanguage() {
-  const chosen = await parseStored(AsyncStorage.getItem(LANGUAGE_KEY), localeSchema);
-  useLanguage.setState({ locale: chosen ?? deviceLocale() });
+  const [chosen, isUnsent] = await Promise.all([
+    parseStored(AsyncStorage.getItem(LANGUAGE_KEY), localeSchema),
+    parseStored(AsyncStorage.getItem(UNSENT_KEY), z.boolean()),
+  ]);
+  useLanguage.setState({ locale: chosen ?? deviceLocale(), isChoiceUnsent: Boolean(chosen && isUnsent) });
 }

@@ -14,35 +14,36 @@ import { corners, themedStyles } from '@/theme';
 import { discardCopy, keepCopy } from './localCopy';
 import { documentViewer } from './documentViewer';
 
-type Props = Pick<Certification, 'fileUrl' | 'fileType'>;
+type StoredFile = Pick<Certification, 'fileUrl' | 'fileType'>;
 
 // The server turns every picture into a JPEG.
 const MIME_TYPES = { image: 'image/jpeg', pdf: 'application/pdf' };
 
 /** Someone's papers stay on the device only for as long as they are on screen. */
-function useLocalCopy({ fileUrl, fileType }: Props) {
+export function useDocument({ fileUrl, fileType }: StoredFile) {
   const query = useQuery({
     queryKey: ['document', fileUrl, useId()],
     queryFn: async ({ signal }) => keepCopy(await downloadDocument(fileUrl, signal), MIME_TYPES[fileType]),
     staleTime: Infinity,
     gcTime: 0,
+    // A cut download counts as going offline, so fetching again on reconnection would never end.
+    refetchOnReconnect: false,
   });
-  const { data: uri } = query;
+  const { data: uri, error, isFetching, refetch } = query;
   useEffect(() => (uri === undefined ? undefined : () => discardCopy(uri)), [uri]);
-  return query;
+  return { fileType, uri, error, isFetching, refetch };
 }
 
-export function DocumentView(file: Props) {
+export function DocumentView({ fileType, uri, error, isFetching, refetch }: ReturnType<typeof useDocument>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { data: uri, error, isFetching, refetch } = useLocalCopy(file);
   const { Frame, openOutside } = documentViewer;
   const opening = useMutation({ mutationFn: openOutside });
   if (uri === undefined) return isFetching ? <Loading /> : <Failure error={error} onRetry={refetch} />;
 
   const label = t('uploads.document');
   // Where no other app can enlarge a picture, the frame does.
-  const isPlainPicture = file.fileType === 'image' && openOutside !== undefined;
+  const isPlainPicture = fileType === 'image' && openOutside !== undefined;
   return (
     <>
       {isPlainPicture ? (
@@ -65,7 +66,7 @@ export function DocumentView(file: Props) {
           icon="document"
           label={t('uploads.openDocument')}
           busy={opening.isPending}
-          onPress={() => opening.mutate({ uri, mimeType: MIME_TYPES[file.fileType] })}
+          onPress={() => opening.mutate({ uri, mimeType: MIME_TYPES[fileType] })}
         />
       )}
       {opening.isError && <Banner tone="danger" message={t('uploads.noViewer')} />}

@@ -1,4 +1,11 @@
-import { MINUTE_MS, type CodeRequest, type CodeVerification, type Locale, type Tokens } from '@releve/core';
+import {
+  LIMITS,
+  MINUTE_MS,
+  type CodeRequest,
+  type CodeVerification,
+  type Locale,
+  type Tokens,
+} from '@releve/core';
 import { queueMail } from '../mail/queue';
 import { Refusal } from '../refusal';
 import { digestOf, newCode } from '../secrets';
@@ -8,8 +15,6 @@ import { deleteCodesOf, insertCode, spendTry } from './codeRepository';
 import { mailboxOf } from './mailbox';
 import { openSession } from './sessions';
 import { ensureAccount, findAccount } from './accountRepository';
-
-const CODE_MINUTES = 10;
 
 /** A phone may change network between asking and typing, but a stranger must not use up every try. */
 const TRIES_PER_CODE = { tries: 5, triesFromElsewhere: 2 };
@@ -35,13 +40,13 @@ const CODE_MAILS: Record<Locale, (code: string, minutes: number) => { subject: s
 export function requestCode(services: Services, { email, locale }: CodeRequest, network: string) {
   const now = services.now();
   const code = newCode();
-  const expiresAt = new Date(now.getTime() + CODE_MINUTES * MINUTE_MS);
+  const expiresAt = new Date(now.getTime() + LIMITS.codeMinutes * MINUTE_MS);
   return services.database.transaction(async (tx) => {
     await countAttempt(tx, { kind: 'code', email, network }, now);
     await countAttempt(tx, { kind: 'mailbox', email: mailboxOf(email), network }, now);
     await insertCode(tx, { email, network, codeHash: digestOf(code), expiresAt });
     const language = locale ?? (await findAccount(tx, email))?.locale ?? 'fr';
-    const wording = CODE_MAILS[language](code, CODE_MINUTES);
+    const wording = CODE_MAILS[language](code, LIMITS.codeMinutes);
     await queueMail(tx, [{ ...wording, to: email, priority: 'code', expiresAt }], now);
   });
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { ProgressListener } from '@/api/upload';
 import { showRefusedFields } from './refusedFields';
@@ -11,6 +11,8 @@ export function useSubmission<Values extends FieldValues, Parsed>(
 ) {
   const [failure, setFailure] = useState<unknown>(null);
   const [sentShare, setSentShare] = useState<number | null>(null);
+  // Set at once, whereas `isPending` waits for the checks and a render.
+  const isSubmitting = useRef(false);
   const saving = useMutation({
     mutationFn: (values: Parsed) => save(values, setSentShare),
     onError: (error) => setFailure(showRefusedFields(form, error) ? null : error),
@@ -21,9 +23,12 @@ export function useSubmission<Values extends FieldValues, Parsed>(
 
   return {
     submit: () => {
-      if (saving.isPending) return;
+      if (isSubmitting.current) return;
+      isSubmitting.current = true;
       dismissFailure();
-      void form.handleSubmit((values) => saving.mutate(values))();
+      void form
+        .handleSubmit((values) => saving.mutateAsync(values).catch(() => undefined))()
+        .finally(() => (isSubmitting.current = false));
     },
     isSaving: saving.isPending,
     isSaved: saving.isSuccess,

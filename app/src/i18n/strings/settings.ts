@@ -15,6 +15,9 @@ export const en = {
       'Your upcoming requests will be cancelled and your covers withdrawn, and the other instructors will be told. Your profile and documents will be erased. This cannot be undone.',
     withoutProfile: 'Your e-mail address and sign-in details will be erased. This cannot be undone.',
     confirm: 'Delete for good',
+    deleted: 'Your account has been deleted.',
+    unconfirmed:
+      'Your session ended before the deletion could be confirmed. Sign in, and delete your account again if it is still there.',
   },
   credits: {
     title: 'Data credits',
@@ -43,6 +46,9 @@ export const fr: typeof en = {
       'Vos demandes et vos remplacements à venir seront annulés, et les coachs concernés seront prévenus. Votre profil et vos justificatifs seront effacés. C’est irréversible.',
     withoutProfile: 'Votre adresse e-mail et vos identifiants seront effacés. C’est irréversible.',
     confirm: 'Supprimer définitivement',
+    deleted: 'Votre compte a été supprimé.',
+    unconfirmed:
+      'Votre session a expiré avant la confirmation de la suppression. Reconnectez-vous, puis supprimez votre compte s’il existe encore.',
   },
   credits: {
     title: 'Sources des données',

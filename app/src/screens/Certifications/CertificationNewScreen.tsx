@@ -9,8 +9,13 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackProps } from '@/navigation/routes';
 
 /** A renewal has a new expiry date, whereas a rejected certification usually needs only a better document. */
-const carriedOver = ({ discipline, number, issuer, expiresOn, status }: Certification) => ({
-  disciplines: [discipline],
+const carriedOver = (
+  { fileUrl, number, issuer, expiresOn, status }: Certification,
+  all: Certification[],
+) => ({
+  disciplines: all
+    .filter((other) => other.fileUrl === fileUrl && [status, 'pending'].includes(other.status))
+    .map(({ discipline }) => discipline),
   number,
   issuer,
   expiresOn: status === 'rejected' ? expiresOn : undefined,
@@ -18,8 +23,9 @@ const carriedOver = ({ discipline, number, issuer, expiresOn, status }: Certific
 
 export function CertificationNewScreen({ route }: StackProps<'CertificationNew'>) {
   const { t } = useTranslation();
-  const replaced = useMe().certifications.find(({ id }) => id === route.params?.replacedId);
-  const { control, submission } = useCertificationForm(replaced ? carriedOver(replaced) : {});
+  const { certifications } = useMe();
+  const replaced = certifications.find(({ id }) => id === route.params?.replacedId);
+  const { control, submission } = useCertificationForm(replaced ? carriedOver(replaced, certifications) : {});
   return (
     <ScrollScreen
       title={t('certifications.add')}

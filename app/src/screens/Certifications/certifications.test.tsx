@@ -76,6 +76,20 @@ describe('the form', () => {
     });
   });
 
+  it('ticks every discipline of a rejected document, except one that was approved', async () => {
+    const me = holding([
+      rejected,
+      { ...rejected, id: 'b', discipline: 'pilates' },
+      { ...rejected, id: 'c', discipline: 'hiit', status: 'pending' },
+      { ...rejected, id: 'd', discipline: 'aqua', status: 'approved' },
+      { ...rejected, id: 'e', discipline: 'aqua', fileUrl: '/files/another' },
+    ]);
+    await renderScreen(CertificationNewScreen, { me, params: { replacedId: 'rejected' } });
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3);
+    for (const name of ['Yoga', 'Pilates', 'HIIT'])
+      expect(screen.getByRole('checkbox', { name })).toBeChecked();
+  });
+
   it('refuses a past day and a missing document before any upload', async () => {
     const me = holding([{ ...rejected, expiresOn: '2027-06-29' }]);
     await renderScreen(CertificationNewScreen, { me, params: { replacedId: 'rejected' } });
@@ -113,6 +127,24 @@ describe('the banner', () => {
     ['rejected', [rejected], `Reason: ${AWKWARD_TEXT}`],
   ])('explains the status %s', async (status, certifications, text) => {
     await renderScreen(VerificationBanner, { me: holding(certifications, status) });
+    await sees(text);
+  });
+
+  const expired = sampleCertification({ id: 'expired', expiresOn: '2027-06-29' });
+  const renewal = { fileUrl: '/files/renewal', createdAt: '2027-06-01T09:00:00.000Z' };
+
+  it('offers to renew once every certification has expired', async () => {
+    const { currentRoute } = await renderScreen(VerificationBanner, { me: holding([expired]) });
+    await sees('Your certifications have expired');
+    await press('Renew');
+    expect(currentRoute()).toMatchObject({ name: 'CertificationNew', params: { replacedId: 'expired' } });
+  });
+
+  it.each([
+    ['pending', 'Pending review'],
+    ['rejected', 'Certification rejected'],
+  ])('follows a renewal that is %s', async (status, text) => {
+    await renderScreen(VerificationBanner, { me: holding([expired, { ...rejected, ...renewal, status }]) });
     await sees(text);
   });
 

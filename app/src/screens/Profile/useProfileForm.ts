@@ -63,7 +63,8 @@ export function useProfileForm() {
 
   const submission = useSubmission(form, async ({ baseLabel, file, password, ...details }, onProgress) => {
     setIsPartlySaved(false);
-    await saveProfile({ ...details, ...(await baseAt(baseLabel, profile)), locale: currentLocale() });
+    const locale = profile?.locale ?? currentLocale();
+    await saveProfile({ ...details, ...(await baseAt(baseLabel, profile)), locale });
     try {
       if (file) {
         await savePhoto(file, onProgress);

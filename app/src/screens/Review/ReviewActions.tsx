@@ -14,13 +14,13 @@ import { useSubmission } from '@/components/form/useSubmission';
 import { MainButton } from '@/components/MainButton';
 import { space } from '@/theme';
 
-export function ReviewActions({
-  pending,
-  onReviewed,
-}: {
+interface Props {
   pending: PendingCertification;
+  canApprove: boolean;
   onReviewed: () => void;
-}) {
+}
+
+export function ReviewActions({ pending, canApprove, onReviewed }: Props) {
   const { t } = useTranslation();
   const [isRejecting, setIsRejecting] = useState(false);
   const finish = () => {
@@ -45,7 +45,7 @@ export function ReviewActions({
           <MainButton
             label={t('review.approve')}
             busy={approval.isPending}
-            disabled={rejection.isSaving}
+            disabled={!canApprove || rejection.isSaving}
             onPress={() => approval.mutate()}
           />
         </View>

@@ -16,13 +16,14 @@ import { Screen } from '@/components/Screen';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackProps } from '@/navigation/routes';
 import { useLocale } from '@/stores/language';
-import { DocumentView } from '@/uploads/DocumentView';
+import { DocumentView, useDocument } from '@/uploads/DocumentView';
 import { fullName } from '@/utils/fullName';
 import { ReviewActions } from './ReviewActions';
 
 function Application({ pending, onReviewed }: { pending: PendingCertification; onReviewed: () => void }) {
   const { t } = useTranslation();
   const locale = useLocale();
+  const file = useDocument(pending);
   const isOwn = useMe().profile?.id === pending.profileId;
   return (
     <ScrollScreen
@@ -31,7 +32,7 @@ function Application({ pending, onReviewed }: { pending: PendingCertification; o
         isOwn ? (
           <Banner tone="neutral" message={t('review.own')} />
         ) : (
-          <ReviewActions pending={pending} onReviewed={onReviewed} />
+          <ReviewActions pending={pending} canApprove={file.uri !== undefined} onReviewed={onReviewed} />
         )
       }
     >
@@ -44,7 +45,7 @@ function Application({ pending, onReviewed }: { pending: PendingCertification; o
         <FactRow label={t('certifications.form.issuer')}>{pending.issuer}</FactRow>
         <FactRow label={t('review.expiry')}>{dayText(pending.expiresOn, locale, 'withYear')}</FactRow>
       </RowGroup>
-      <DocumentView fileUrl={pending.fileUrl} fileType={pending.fileType} />
+      <DocumentView {...file} />
     </ScrollScreen>
   );
 }

@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { Platform } from 'react-native';
-import { refusal, server, timedOut } from '../../../test/fakeServer';
+import { setOnline } from '@/stores/connection';
+import { refusal, server, timedOut, unreachable } from '../../../test/fakeServer';
 import { AWKWARD_TEXT, fill, press, sees } from '../../../test/gestures';
 import { renderScreen } from '../../../test/render';
 import { lastPage, sampleCertification, sampleMe, sampleTokens } from '../../../test/samples';
@@ -15,6 +16,7 @@ const pending = { ...sampleCertification({ id: 'c1', status: 'pending', fileType
 const BYTES = new Uint8Array([37, 80, 68, 70]);
 
 const openDocument = (me = reviewer) => renderScreen(ReviewDocumentScreen, { me, params: { id: 'c1' } });
+const untilApprovable = () => screen.findByRole('button', { name: 'Approve', disabled: false });
 const copies = () => Paths.cache.list();
 
 beforeEach(() => {
@@ -64,13 +66,19 @@ describe('the document', () => {
     },
   );
 
-  it('can be fetched again after a failure', async () => {
-    server.on(`GET ${pending.fileUrl}`, timedOut());
+  it('that is cut waits for a retry, and Approve waits for it', async () => {
+    const route = `GET ${pending.fileUrl}`;
+    server.on(route, unreachable());
     await openDocument();
-    await sees(/taking too long/);
-    server.on(`GET ${pending.fileUrl}`, BYTES.buffer);
+    await sees('Try again');
+    for (const online of [false, true]) await act(async () => setOnline(online));
+    await sees('Try again');
+    expect(server.calls(route)).toHaveLength(1);
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+
+    server.on(route, BYTES.buffer);
     await press('Try again');
-    await waitFor(() => expect(copies()).toHaveLength(1));
+    await untilApprovable();
   });
 
   it('is found on a later page of the queue', async () => {
@@ -95,6 +103,7 @@ describe('the verdict', () => {
   it('approves and returns to the queue', async () => {
     server.on('POST /review/certifications/c1/approve', sampleCertification());
     const { currentRoute } = await openDocument();
+    await untilApprovable();
     await press('Approve');
     await waitFor(() => expect(currentRoute().name).toBe('ReviewQueue'));
   });
@@ -102,6 +111,7 @@ describe('the verdict', () => {
   it('says when someone else was first', async () => {
     server.on('POST /review/certifications/c1/approve', refusal('already_reviewed'));
     await openDocument();
+    await untilApprovable();
     await press('Approve');
     await sees('This certification has already been reviewed.');
   });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '@/api/me';
+import { useVerification } from '@/certifications/useVerification';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { Pill } from '@/components/Pill';
@@ -8,12 +9,18 @@ import { Text } from '@/components/Text';
 import { space } from '@/theme';
 import { fullName } from '@/utils/fullName';
 
-const TONES = { none: 'neutral', pending: 'warning', verified: 'success', rejected: 'danger' } as const;
+const TONES = {
+  none: 'neutral',
+  pending: 'warning',
+  verified: 'success',
+  rejected: 'danger',
+  expired: 'warning',
+} as const;
 
 export function IdentityCard() {
   const { t } = useTranslation();
   const { profile, email } = useMe();
-  const status = profile?.verificationStatus;
+  const { status } = useVerification();
   return (
     <Card style={styles.card}>
       <Avatar name={profile?.firstName ?? email} photoUrl={profile?.photoUrl ?? null} size={56} />

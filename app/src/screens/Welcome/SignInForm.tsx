@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { codeRequestSchema, passwordSignInSchema } from '@releve/core';
-import { useMutation } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { SignInFailure } from '@/account/SignInFailure';
 import { requestCode, signInWithPassword } from '@/api/session';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
+import { useSubmission } from '@/components/form/useSubmission';
 import { MainButton } from '@/components/MainButton';
 import { Segments } from '@/components/Segments';
 import { currentLocale } from '@/stores/language';
-import { SignInFailure } from './SignInFailure';
 
 const signInSchema = z.discriminatedUnion('method', [
   codeRequestSchema.extend({ method: z.literal('code'), password: z.string() }),
@@ -21,27 +21,23 @@ type SignIn = z.infer<typeof signInSchema>;
 /** Signs in with a password, or asks for a code. */
 export function SignInForm({ email, onCodeSent }: { email: string; onCodeSent: (email: string) => void }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, setValue, clearErrors, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { method: 'code', email, password: '' },
   });
+  const { control, setValue, clearErrors, setFocus } = form;
   const method = useWatch({ control, name: 'method' });
   const byCode = method === 'code';
 
-  const attempt = useMutation({
-    mutationFn: async ({ method, email, password }: SignIn) => {
-      if (method === 'password') return signInWithPassword({ email, password });
-      await requestCode({ email, locale: currentLocale() });
-      onCodeSent(email);
-    },
+  const attempt = useSubmission(form, async ({ method, email, password }) => {
+    if (method === 'password') return signInWithPassword({ email, password });
+    await requestCode({ email, locale: currentLocale() });
+    onCodeSent(email);
   });
-  const submit = () => {
-    if (!attempt.isPending) void handleSubmit((values) => attempt.mutate(values))();
-  };
   const switchTo = (chosen: SignIn['method']) => {
     setValue('method', chosen);
     clearErrors();
-    attempt.reset();
+    attempt.dismissFailure();
   };
 
   return (
@@ -65,7 +61,7 @@ export function SignInForm({ email, onCodeSent }: { email: string; onCodeSent: (
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint={byCode ? 'send' : 'next'}
-        onSubmitEditing={byCode ? submit : () => setFocus('password')}
+        onSubmitEditing={byCode ? attempt.submit : () => setFocus('password')}
       />
       {!byCode && (
         <TextField
@@ -77,14 +73,14 @@ export function SignInForm({ email, onCodeSent }: { email: string; onCodeSent: (
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="done"
-          onSubmitEditing={submit}
+          onSubmitEditing={attempt.submit}
         />
       )}
-      <SignInFailure error={attempt.error} whenWrong={t('welcome.wrongPassword')} />
+      <SignInFailure error={attempt.failure} whenWrong={t('welcome.wrongPassword')} />
       <MainButton
         label={t(byCode ? 'welcome.sendCode' : 'welcome.signIn')}
-        busy={attempt.isPending}
-        onPress={submit}
+        busy={attempt.isSaving}
+        onPress={attempt.submit}
       />
       {!byCode && <Button kind="text" label={t('welcome.forgotten')} onPress={() => switchTo('code')} />}
     </>

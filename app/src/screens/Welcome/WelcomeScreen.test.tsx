@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { deleteAccount } from '@/api/account';
 import { Providers } from '@/components/Providers';
-import { useSession } from '@/stores/session';
+import { endSession, setTokens, useSession } from '@/stores/session';
 import { refusal, server, timedOut } from '../../../test/fakeServer';
 import { fill, press, sees } from '../../../test/gestures';
 import { sampleTokens } from '../../../test/samples';
@@ -25,6 +26,38 @@ it('signs in with a code, however it and the address are spaced', async () => {
   await untilSignedIn();
   expect(bodiesOf('POST /auth/code/request')).toEqual([{ email: 'sample@example.org', locale: 'en' }]);
   expect(bodiesOf('POST /auth/code/verify')).toEqual([{ email: 'sample@example.org', code: '123456' }]);
+});
+
+it('asks for one code when the form is sent twice at once', async () => {
+  const { onSubmitEditing } = screen.getByLabelText('E-mail').props;
+  await act(async () => [onSubmitEditing(), onSubmitEditing()]);
+  await sees(/We sent a code/);
+  expect(bodiesOf('POST /auth/code/request')).toHaveLength(1);
+});
+
+it.each([
+  [9, /We sent a code to sample@example.org/],
+  [11, 'Send me a code'],
+])('reopened %i minutes after asking for a code, shows %s', async (minutes, text) => {
+  await press('Send me a code');
+  await sees(/We sent a code/);
+  await screen.unmountAsync();
+  jest.setSystemTime(Date.now() + minutes * 60_000);
+  await renderAsync(<WelcomeScreen />, { wrapper: Providers });
+  await sees(text);
+});
+
+it.each([
+  ['succeeds', undefined, 'Your account has been deleted.'],
+  ['succeeds after the socket has ended the session', () => endSession(), 'Your account has been deleted.'],
+  ['meets an ended session', refusal('unauthenticated'), /before the deletion could be confirmed/],
+])('says so when a deletion %s', async (_, answer, text) => {
+  server.on('DELETE /account', answer);
+  server.on('POST /auth/refresh', refusal('invalid_credentials'));
+  await act(async () => setTokens(sampleTokens));
+  await act(deleteAccount);
+  await sees(text);
+  expect(useSession.getState().tokens).toBeNull();
 });
 
 it('offers a new code or another address after a wrong code', async () => {

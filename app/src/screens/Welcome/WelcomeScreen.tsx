@@ -1,10 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useDeletionOutcome } from '@/api/account';
+import { Banner } from '@/components/Banner';
 import { LanguagePicker } from '@/components/LanguagePicker';
 import { useBottomClearance } from '@/components/Screen';
 import { space } from '@/theme';
+import { emailAwaitingCode, forgetAwaitedCode, rememberAwaitedCode } from './awaitedCode';
 import { CodeForm } from './CodeForm';
 import { SignInForm } from './SignInForm';
 import { WelcomeHeader } from './WelcomeHeader';
@@ -12,9 +16,41 @@ import { WelcomeHeader } from './WelcomeHeader';
 /** Kept between the caret and the keyboard: a hint and the button. */
 const ROOM_UNDER_CARET = 120;
 
+const forgetDeletion = () => useDeletionOutcome.setState(null);
+
+function DeletionBanner() {
+  const { t } = useTranslation();
+  const outcome = useDeletionOutcome();
+  useEffect(() => forgetDeletion, []);
+  if (!outcome) return null;
+  const tone = outcome === 'deleted' ? 'success' : 'danger';
+  return <Banner tone={tone} message={t(`settings.deletion.${outcome}`)} onDismiss={forgetDeletion} />;
+}
+
+function Forms() {
+  const [step, setStep] = useState<{ email: string; isAwaitingCode: boolean }>();
+  useEffect(() => {
+    void emailAwaitingCode().then((email) => setStep({ email: email ?? '', isAwaitingCode: email !== null }));
+  }, []);
+  if (!step) return null;
+
+  const awaitCode = (email: string) => {
+    rememberAwaitedCode(email);
+    setStep({ email, isAwaitingCode: true });
+  };
+  const changeEmail = () => {
+    forgetAwaitedCode();
+    setStep({ ...step, isAwaitingCode: false });
+  };
+  return step.isAwaitingCode ? (
+    <CodeForm email={step.email} onChangeEmail={changeEmail} />
+  ) : (
+    <SignInForm email={step.email} onCodeSent={awaitCode} />
+  );
+}
+
 export function WelcomeScreen() {
   const clearance = useBottomClearance();
-  const [sent, setSent] = useState({ email: '', isAwaitingCode: false });
   return (
     <KeyboardAwareScrollView
       bottomOffset={ROOM_UNDER_CARET}
@@ -25,11 +61,8 @@ export function WelcomeScreen() {
       <StatusBar style="light" />
       <WelcomeHeader />
       <View style={[styles.forms, { paddingBottom: clearance }]}>
-        {sent.isAwaitingCode ? (
-          <CodeForm email={sent.email} onChangeEmail={() => setSent({ ...sent, isAwaitingCode: false })} />
-        ) : (
-          <SignInForm email={sent.email} onCodeSent={(email) => setSent({ email, isAwaitingCode: true })} />
-        )}
+        <DeletionBanner />
+        <Forms />
         <View style={styles.language}>
           <LanguagePicker />
         </View>
