@@ -1,4 +1,5 @@
 export const en = {
+  saving: 'Saving…',
   title: 'Availability',
   available: 'Available for covers',
   on: 'You get alerts and can cover classes.',
@@ -27,6 +28,7 @@ export const en = {
 };
 
 export const fr: typeof en = {
+  saving: 'Enregistrement…',
   title: 'Disponibilités',
   available: 'Disponible pour des remplacements',
   on: 'Vous recevez des alertes et pouvez prendre des remplacements.',

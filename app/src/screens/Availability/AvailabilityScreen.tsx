@@ -1,22 +1,68 @@
-import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { saveAvailability, useMe } from '@/api/me';
+import { useAvailabilityChange } from '@/api/profile';
 import { Banner } from '@/components/Banner';
 import { FailureBanner } from '@/components/FailureBanner';
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { RowGroup, SwitchRow } from '@/components/Rows';
+import { LinkRow, RowGroup, SwitchRow } from '@/components/Rows';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
-import { DayRow } from './DayRow';
-import { WEEK } from './week';
+import { useMe } from '@/stores/session';
+import { DaySheet } from './DaySheet';
+import {
+  extentOf,
+  hoursOn,
+  nameKeyOf,
+  rangeText,
+  WEEK,
+  withHoursOn,
+  type DayHours,
+  type Weekday,
+} from './week';
+
+function DayRow({ weekday }: { weekday: Weekday }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const saving = useAvailabilityChange((change: DayHours, { slots }) => ({
+    slots: withHoursOn(change, slots),
+  }));
+  const hours = hoursOn(weekday, useMe().slots);
+  const extent = extentOf(hours);
+
+  return (
+    <>
+      <LinkRow
+        icon="clock"
+        tone={extent === 'never' ? 'neutral' : 'accent'}
+        label={t(nameKeyOf(weekday))}
+        detail={
+          saving.isPending
+            ? t('availability.saving')
+            : extent === 'someHours'
+              ? hours.map(rangeText).join(', ')
+              : t(`availability.${extent}`)
+        }
+        onPress={() => setOpen(!saving.isPending)}
+      />
+      {isOpen ? (
+        <DaySheet
+          weekday={weekday}
+          savedHours={hours}
+          onSave={saving.mutateAsync}
+          onClose={() => setOpen(false)}
+        />
+      ) : (
+        <FailureBanner error={saving.error} />
+      )}
+    </>
+  );
+}
 
 export function AvailabilityScreen() {
   const { t } = useTranslation();
   const { profile, slots } = useMe();
-  const switching = useMutation({
-    mutationFn: (available: boolean) => saveAvailability({ available, slots }),
-  });
+  const switching = useAvailabilityChange((available: boolean) => ({ available }));
   const available = switching.isPending ? switching.variables : profile?.available === true;
 
   return (
@@ -41,7 +87,7 @@ export function AvailabilityScreen() {
       {slots.length === 0 && <Banner tone="warning" message={t('availability.noSlots')} />}
       <RowGroup>
         {WEEK.map((weekday) => (
-          <DayRow key={weekday} weekday={weekday} availability={{ available, slots }} />
+          <DayRow key={weekday} weekday={weekday} />
         ))}
       </RowGroup>
     </ScrollScreen>

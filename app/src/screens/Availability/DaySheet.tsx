@@ -1,19 +1,22 @@
-import { LIMITS, MINUTES_PER_DAY, type Availability } from '@releve/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { LIMITS, MINUTES_PER_DAY, slotSchema } from '@releve/core';
+import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Field } from '@/components/form/Field';
 import { InputFrame } from '@/components/form/InputFrame';
 import { SubmitBar } from '@/components/form/SubmitBar';
 import { TimeInput } from '@/components/form/TimeInput';
+import { useSubmission } from '@/components/form/useSubmission';
 import { IconAction } from '@/components/IconAction';
 import { Segments } from '@/components/Segments';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { space } from '@/theme';
-import { useDayForm } from './useDayForm';
-import { extentOf, EXTENTS, nameKeyOf, WEEK, type Weekday } from './week';
+import { extentOf, EXTENTS, nameKeyOf, WEEK, type DayHours, type Hours, type Weekday } from './week';
 
 const SLOTS_PER_DAY = LIMITS.slots / WEEK.length;
 const BLANK_HOURS = { startMin: null, endMin: null };
@@ -23,17 +26,44 @@ const HOURS_OF_EXTENT = {
   never: [],
 };
 
+const typedMinute = z.number().nullable();
+
+const dayFormSchema = (weekday: Weekday) =>
+  z.object({
+    hours: z.array(
+      z
+        .object({ startMin: typedMinute, endMin: typedMinute })
+        // The picker has no 24:00, so an end at 00:00 stands for it.
+        .transform(({ startMin, endMin }): unknown => ({
+          weekday,
+          startMin,
+          endMin: endMin === 0 ? MINUTES_PER_DAY : endMin,
+        }))
+        .pipe(slotSchema)
+        .transform(({ startMin, endMin }) => ({ startMin, endMin })),
+    ),
+    sameOn: z.array(z.number()),
+  });
+
 interface Props {
   weekday: Weekday;
-  availability: Availability;
-  visible: boolean;
-  onDismiss: () => void;
-  onSaved: () => void;
+  savedHours: Hours[];
+  onSave: (change: DayHours) => Promise<unknown>;
+  onClose: () => void;
 }
 
-export function DaySheet({ weekday, availability, onSaved, ...sheet }: Props) {
+export function DaySheet({ weekday, savedHours, onSave, onClose }: Props) {
   const { t } = useTranslation();
-  const { control, rows, hours, submission } = useDayForm(weekday, availability, onSaved);
+  const form = useForm({
+    resolver: zodResolver(dayFormSchema(weekday)),
+    defaultValues: { hours: savedHours, sameOn: [] },
+  });
+  const { control } = form;
+  const rows = useFieldArray({ control, name: 'hours' });
+  const hours = useWatch({ control, name: 'hours' });
+  const submission = useSubmission(form, (typed) =>
+    onSave({ weekdays: [weekday, ...typed.sameOn], hours: typed.hours }).then(onClose),
+  );
   const extent = extentOf(hours);
 
   const hourRows = rows.fields.map(({ id }, index) => (
@@ -58,7 +88,8 @@ export function DaySheet({ weekday, availability, onSaved, ...sheet }: Props) {
 
   return (
     <Sheet
-      {...sheet}
+      visible
+      onDismiss={onClose}
       title={t(nameKeyOf(weekday))}
       footer={<SubmitBar label={t('common.save')} submission={submission} />}
     >

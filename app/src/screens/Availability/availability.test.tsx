@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { server, unreachable } from '../../../test/fakeServer';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { heldAnswer, server, unreachable } from '../../../test/fakeServer';
 import { press, sees } from '../../../test/gestures';
 import { pickTime } from '../../../test/pickers';
 import { renderScreen } from '../../../test/render';
@@ -64,11 +64,40 @@ it('refuses a slot that ends before it starts', async () => {
   expect(lastSaved()).toBeUndefined();
 });
 
-it('still has the hours when a sheet closed by mistake is opened again', async () => {
-  await typeFriday('18:00', '20:30');
+it('opens a day on its saved slots, not on edits that were abandoned', async () => {
+  await press('Sunday');
+  await pickTime('To', '20:30');
   await press('Close');
-  await press('Friday');
-  await sees('20:30');
+  await press('Sunday');
+  await sees('12:00');
+  expect(screen.queryByText('20:30')).toBeNull();
+});
+
+describe('while a day is being saved on a slow link', () => {
+  const week = [SUNDAY_MORNING, { weekday: 5, startMin: 1080, endMin: 1230 }];
+  let slowSave;
+
+  beforeEach(async () => {
+    slowSave = heldAnswer();
+    server.on('PUT /me/availability', () => slowSave.answer);
+    await typeFriday('18:00', '20:30');
+    await press('Save');
+    await waitFor(() => expect(lastSaved()).toEqual({ available: true, slots: week }));
+    await press('Close');
+  });
+
+  it('keeps both the day and a flip of the switch', async () => {
+    await press('Available for covers', 'switch');
+    await act(async () => slowSave.give(sampleMe({ slots: week })));
+    await waitFor(() => expect(lastSaved().available).toBe(false));
+    expect(lastSaved().slots).toEqual(week);
+  });
+
+  it('shows a failure although the sheet is closed', async () => {
+    await sees('Saving…');
+    await act(async () => slowSave.give(unreachable()));
+    await sees(/cannot be reached/);
+  });
 });
 
 it('warns that an empty week means no alerts', async () => {

@@ -8,7 +8,12 @@ export type Weekday = (typeof WEEK)[number];
 const DAY_KEYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
 export const nameKeyOf = (weekday: Weekday) => `availability.weekdays.${DAY_KEYS[weekday]}` as const;
 
-type Hours = Omit<Slot, 'weekday'>;
+export type Hours = Omit<Slot, 'weekday'>;
+
+export interface DayHours {
+  weekdays: readonly number[];
+  hours: readonly Hours[];
+}
 
 export const hoursOn = (weekday: Weekday, slots: readonly Slot[]): Hours[] =>
   slots
@@ -17,7 +22,7 @@ export const hoursOn = (weekday: Weekday, slots: readonly Slot[]): Hours[] =>
     .sort((a, b) => a.startMin - b.startMin);
 
 /** The week, once these days have these hours and no others. */
-export const withHoursOn = (weekdays: readonly number[], hours: readonly Hours[], slots: readonly Slot[]) => [
+export const withHoursOn = ({ weekdays, hours }: DayHours, slots: readonly Slot[]) => [
   ...slots.filter((slot) => !weekdays.includes(slot.weekday)),
   ...weekdays.flatMap((weekday) => hours.map((range) => ({ weekday, ...range }))),
 ];
