@@ -8,7 +8,8 @@ export type TabRoutes = {
   /** `repeatId` names a request of one's own from which to fill the form. */
   Post: { repeatId?: string } | undefined;
   /** Just after a post, `alertedCount` is missing when the server does not tell its author. */
-  MyRequests: { segment?: RequestSegment; postedId?: string; alertedCount?: number } | undefined;
+  MyRequests:
+    { segment?: RequestSegment; postedId?: string; alsoPostedId?: string; alertedCount?: number } | undefined;
   MyCovers: undefined;
   Settings: undefined;
 };

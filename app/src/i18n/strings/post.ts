@@ -23,10 +23,11 @@ export const en = {
   dailyLimit: `An account can post ${unverified} classes in 24 hours, or ${verified} once it is verified. Post this one later.`,
   unconfirmed:
     'The server did not answer, so the request may have been posted. Post it again: it will not appear twice.',
-  firstPosted: 'Your first version was posted',
-  firstPostedDetail:
-    'It reached the server before your changes, which were not applied. They are still in the form: cancel the first request before you post them.',
-  seeFirst: 'See the posted request',
+  duplicate: 'This class is already posted',
+  duplicateDetail: '{{line}}. A second request leaves that one as it is, and two substitutes could turn up.',
+  seePosted: 'See the posted request',
+  postAnyway: 'Post a second request',
+  backToForm: 'Back to the form',
   replaceDraft: 'Replace what you typed?',
   replaceDraftDetail: 'The form already holds a request that you have not posted.',
   replace: 'Replace',
@@ -54,10 +55,12 @@ export const fr: typeof en = {
   dailyLimit: `Un compte peut publier ${unverified} cours en 24 heures, ou ${verified} une fois vérifié. Publiez celui-ci plus tard.`,
   unconfirmed:
     'Le serveur n’a pas répondu\u00a0: la demande a peut-être été publiée. Publiez-la de nouveau, elle ne sera pas en double.',
-  firstPosted: 'Votre première version a été publiée',
-  firstPostedDetail:
-    'Elle est arrivée avant vos modifications, qui n’ont pas été prises en compte. Elles restent dans le formulaire\u00a0: annulez la première demande avant de les publier.',
-  seeFirst: 'Voir la demande publiée',
+  duplicate: 'Ce cours est déjà publié',
+  duplicateDetail:
+    '{{line}}. Une seconde demande ne modifie pas la première, et deux coachs pourraient se présenter.',
+  seePosted: 'Voir la demande publiée',
+  postAnyway: 'Publier une seconde demande',
+  backToForm: 'Revenir au formulaire',
   replaceDraft: 'Effacer votre saisie\u00a0?',
   replaceDraftDetail: 'Le formulaire contient déjà une demande que vous n’avez pas publiée.',
   replace: 'Effacer',

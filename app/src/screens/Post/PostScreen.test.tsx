@@ -7,7 +7,7 @@ import { refusal, server, timedOut, unreachable } from '../../../test/fakeServer
 import { fill, press, sees } from '../../../test/gestures';
 import { pickDay, pickTime } from '../../../test/pickers';
 import { renderScreen } from '../../../test/render';
-import { sampleDetail, samplePlace } from '../../../test/samples';
+import { sampleDetail, sampleMe, samplePlace } from '../../../test/samples';
 import { PostScreen } from './PostScreen';
 
 const DAY = shiftDay(dayIn(new Date(), 'Europe/Paris'), 2);
@@ -23,6 +23,13 @@ async function fillIn() {
   await pickDay(post.day, DAY);
   await pickTime(post.time, '18:00');
   await fill(post.pay, '35,50');
+}
+
+const havingPosted = (request) => sampleMe({ commitments: [{ ...sampleDetail(request), kind: 'request' }] });
+
+async function restart(options?) {
+  await screen.unmountAsync();
+  return renderScreen(PostScreen, options);
 }
 
 async function postUntil(count) {
@@ -141,6 +148,20 @@ it('cannot post offline, and can again when the server is back', async () => {
   expect(screen.getByRole('button', { name: post.submit })).toBeEnabled();
 });
 
+it('has the draft after a restart, until it is posted', async () => {
+  await renderScreen(PostScreen);
+  await fillIn();
+  await restart();
+  await screen.findByDisplayValue('Sample studio');
+  await postUntil(1);
+  expect(posts()).toMatchObject([
+    { venueAddress: '10 rue oberkampf paris', discipline: 'yoga', payCents: 3550 },
+  ]);
+
+  await restart();
+  expect(box(post.venueName)).toHaveDisplayValue('');
+});
+
 describe('after a lost answer', () => {
   async function loseAnswer(failure) {
     server.on('POST /requests', failure);
@@ -167,16 +188,53 @@ describe('after a lost answer', () => {
     expect(another).toEqual({ ...first, id: expect.not.stringMatching(first.id) });
   });
 
-  it('says that the first version was posted when the pay has changed since', async () => {
+  it('sends the same post again after a restart', async () => {
+    await loseAnswer(unreachable());
+    await restart();
+    await screen.findByDisplayValue('Sample studio');
+    accept();
+    await postUntil(2);
+    expect(posts()[1]).toEqual(posts()[0]);
+  });
+
+  /** The first post did go through, and its id now gets this answer. */
+  function answerFirstId(answer) {
+    const [first] = posts();
+    server.on('GET /me', havingPosted(first));
+    server.on('POST /requests', ({ body }) =>
+      body.id === first.id ? answer : { ...sampleDetail(body), alertedCount: 3 },
+    );
+    return first;
+  }
+
+  it('posts another class from the same form beside the first', async () => {
     const { currentRoute } = await loseAnswer(timedOut());
-    server.on('POST /requests', refusal('id_in_use'));
+    const first = answerFirstId(refusal('id_in_use'));
+    await pickDay(post.day, shiftDay(DAY, 1));
+    await postUntil(3);
+    await waitFor(() =>
+      expect(currentRoute().params).toMatchObject({ postedId: posts()[2].id, alsoPostedId: first.id }),
+    );
+  });
+
+  it('posts the class anew when the first has been cancelled since', async () => {
+    await loseAnswer(timedOut());
+    const first = answerFirstId({ ...sampleDetail({ status: 'cancelled' }), alertedCount: 3 });
+    server.on('GET /me', sampleMe());
+    await postUntil(3);
+    expect(posts()[2]).toEqual({ ...first, id: expect.not.stringMatching(first.id) });
+  });
+
+  it('says that the class is already posted when only the pay has changed since', async () => {
+    const { currentRoute } = await loseAnswer(timedOut());
+    const first = answerFirstId(refusal('id_in_use'));
     await fill(post.pay, '40');
     await postUntil(2);
 
-    await sees(post.firstPosted);
+    await sees(post.duplicate);
     expect(box(post.pay)).toHaveDisplayValue('40');
-    await press(post.seeFirst);
-    expect(currentRoute()).toMatchObject({ name: 'Request', params: { id: posts()[0].id } });
+    await press(post.seePosted);
+    expect(currentRoute()).toMatchObject({ name: 'Request', params: { id: first.id } });
   });
 });
 
@@ -190,6 +248,39 @@ describe('posting again', () => {
     await postUntil(1);
 
     expect(posts()).toMatchObject([{ id: expect.not.stringMatching('request-1'), payCents: 3500 }]);
+  });
+
+  it('warns that a class still to come is already posted, and posts it twice only if told to', async () => {
+    await renderScreen(PostScreen, {
+      me: havingPosted({ venueName: 'EARLIER studio' }),
+      params: { repeatId: 'request-1' },
+    });
+    await screen.findByDisplayValue('Earlier studio');
+    await press(post.submit);
+    await sees(post.duplicate);
+    expect(posts()).toEqual([]);
+
+    await press(post.postAnyway);
+    await waitFor(() => expect(posts()).toHaveLength(1));
+  });
+
+  it('posts the same class on another day without a warning', async () => {
+    await renderScreen(PostScreen, {
+      me: havingPosted({ venueName: 'Earlier studio' }),
+      params: { repeatId: 'request-1' },
+    });
+    await screen.findByDisplayValue('Earlier studio');
+    await pickDay(post.day, shiftDay(DAY, 7));
+    await pickTime(post.time, '18:00');
+    await postUntil(1);
+  });
+
+  it('asks before replacing a draft from before a restart', async () => {
+    await renderScreen(PostScreen);
+    await fill(post.venueName, 'Draft studio');
+    await restart({ params: { repeatId: 'request-1' } });
+    await press(post.keepDraft);
+    expect(box(post.venueName)).toHaveDisplayValue('Draft studio');
   });
 
   it('asks before replacing what was typed', async () => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { refusalCodeOf } from '@/api/failure';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { FailureBanner } from '@/components/FailureBanner';
 import { CheckFields } from '@/components/form/CheckFields';
@@ -9,22 +10,27 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { TabProps } from '@/navigation/routes';
 import { useOnline } from '@/stores/connection';
+import { useLocale } from '@/stores/language';
+import { requestLine } from '@/utils/requestText';
 import { PostFields } from './PostFields';
 import { RepeatOffer } from './RepeatOffer';
 import { usePosting } from './usePosting';
 
 export function PostScreen({ navigation, route }: TabProps<'Post'>) {
   const { t } = useTranslation();
+  const locale = useLocale();
   const isOnline = useOnline();
   const repeatId = route.params?.repeatId;
-  const posting = usePosting(({ id, alertedCount }) => {
+  const posting = usePosting(({ id, alertedCount }, alsoPostedId) => {
+    refetchMeAndRequests();
     navigation.navigate('MyRequests', {
       segment: 'open',
       postedId: id,
+      alsoPostedId,
       alertedCount: alertedCount ?? undefined,
     });
   });
-  const { form, error, firstVersionId } = posting;
+  const { form, error, duplicate } = posting;
   const { errors, isDirty, isSubmitted } = form.formState;
   const hasRefusedFields = isSubmitted && Object.keys(errors).length > 0;
 
@@ -40,7 +46,7 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
   return (
     <ScrollScreen
       // A fresh form opens at its top.
-      key={posting.round}
+      key={posting.resetCount}
       title={t('post.title')}
       footer={
         <>
@@ -55,7 +61,7 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
         </>
       }
     >
-      {repeatId !== undefined && (
+      {repeatId !== undefined && posting.isRestored && (
         <RepeatOffer
           key={repeatId}
           requestId={repeatId}
@@ -67,21 +73,23 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
         />
       )}
       <PostFields control={form.control} />
-      {firstVersionId !== null && (
+      {duplicate && (
         <Dialog
           visible
-          title={t('post.firstPosted')}
-          message={t('post.firstPostedDetail')}
-          confirm={{
-            label: t('post.seeFirst'),
-            onPress: () => {
-              posting.dismissFirstVersion();
-              navigation.navigate('Request', { id: firstVersionId });
-            },
-          }}
-          cancelLabel={t('common.close')}
-          onDismiss={posting.dismissFirstVersion}
-        />
+          title={t('post.duplicate')}
+          message={t('post.duplicateDetail', { line: requestLine(duplicate, locale) })}
+          confirm={{ label: t('post.postAnyway'), tone: 'danger', onPress: posting.submitDuplicate }}
+          cancelLabel={t('post.backToForm')}
+          onDismiss={posting.dismissDuplicate}
+        >
+          <Button
+            label={t('post.seePosted')}
+            onPress={() => {
+              posting.dismissDuplicate();
+              navigation.navigate('Request', { id: duplicate.id });
+            }}
+          />
+        </Dialog>
       )}
     </ScrollScreen>
   );

@@ -1,5 +1,5 @@
 import { sampleDetail, samplePlace } from '../../../test/samples';
-import { BLANK_FORM, formRepeating, postFormSchema } from './postForm';
+import { BLANK_FORM, findDuplicate, formRepeating, postFormSchema } from './postForm';
 
 const at = (overrides) => ({ text: samplePlace().label, place: samplePlace(overrides) });
 const FILLED = {
@@ -96,4 +96,18 @@ it('repeats a request to the cent and the minute, without a date that has passed
     minute: 150,
     payCents: '19,05',
   });
+});
+
+it.each([
+  [{ venueName: 'l’ETE fitness' }, true],
+  [{ startsAt: '2027-03-02T17:30:00Z', payCents: 5000 }, true],
+  [{ startsAt: '2027-03-02T18:00:00Z' }, false],
+  [{ venueName: 'Other gym' }, false],
+  [{ discipline: 'aqua' }, false],
+  [{ kind: 'cover' }, false],
+  [{ id: 'draft' }, false],
+])('takes a post for a duplicate of a class with %j: %s', (changes, isDuplicate) => {
+  const post = { ...check({ venueName: "L'Été Fitness" }).data, id: 'draft' };
+  const held = { ...post, id: 'earlier', kind: 'request', ...changes };
+  expect(findDuplicate(post, [held])).toBe(isDuplicate ? held : undefined);
 });

@@ -1,14 +1,16 @@
 import {
   dayIn,
   daySchema,
+  disciplineSchema,
   disciplinesSchema,
   instantOfWallTime,
   newRequestSchema,
+  placeSchema,
+  spansOverlap,
   startFault,
   typedPaySchema,
   weekPositionIn,
-  type Day,
-  type Discipline,
+  type Commitment,
   type FieldCode,
   type Locale,
   type NewRequest,
@@ -17,19 +19,22 @@ import {
 import { z } from 'zod';
 import { searchTextSchema, typedAddressSchema, type TypedAddress } from '@/components/form/typedAddress';
 
-/** The form as typed. */
-export interface PostForm {
-  venueName: string;
-  address: TypedAddress;
-  disciplines: Discipline[];
-  day: Day;
-  minute: number | null;
-  durationMin: string;
-  payCents: string;
-  title: string;
-  notes: string;
-  privateNotes: string;
-}
+/** The form as typed, however incomplete. */
+export const typedFormSchema = z.object({
+  venueName: z.string(),
+  address: z
+    .object({ text: z.string(), place: placeSchema.nullable() })
+    .transform((address): TypedAddress => address),
+  disciplines: z.array(disciplineSchema),
+  day: z.string(),
+  minute: z.number().nullable(),
+  durationMin: z.string(),
+  payCents: z.string(),
+  title: z.string(),
+  notes: z.string(),
+  privateNotes: z.string(),
+});
+export type PostForm = z.infer<typeof typedFormSchema>;
 
 export type CheckedPost = Omit<NewRequest, 'id'>;
 
@@ -150,3 +155,21 @@ export function formRepeating(request: RequestDetail, locale: Locale): PostForm 
     privateNotes: request.privateNotes ?? '',
   };
 }
+
+/** A name without its case, accents, spaces and punctuation. */
+const folded = (name: string) =>
+  name
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[^\p{L}\p{N}]/gu, '');
+
+/** One's own open or covered request for the same class: that discipline, at that venue, at that time. */
+export const findDuplicate = (post: NewRequest, commitments: readonly Commitment[]) =>
+  commitments.find(
+    (held) =>
+      held.kind === 'request' &&
+      held.id !== post.id &&
+      held.discipline === post.discipline &&
+      folded(held.venueName) === folded(post.venueName) &&
+      spansOverlap(held, post),
+  );

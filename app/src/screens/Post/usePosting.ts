@@ -1,47 +1,25 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { PostedRequest } from '@releve/core';
+import { ERROR_STATUS, type Commitment, type NewRequest, type PostedRequest } from '@releve/core';
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
 import { refusalCodeOf } from '@/api/failure';
-import { postRequest } from '@/api/requests';
+import { postRequest } from '@/api/posting';
+import { loadMe } from '@/api/session';
 import { showRefusedFields } from '@/components/form/refusedFields';
 import { addressFaultOf, placeOf, searchTextSchema } from '@/components/form/typedAddress';
-import { BLANK_FORM, FIELD_OF, postFormSchema, type CheckedPost, type PostForm } from './postForm';
+import { useMe } from '@/stores/session';
+import { BLANK_FORM, FIELD_OF, findDuplicate, type PostForm } from './postForm';
+import { newDraft, useDraft } from './useDraft';
 
-/** A request keeps its id through every attempt to post it, so that a lost answer cannot make two. */
-const newDraft = () => ({ id: randomUUID(), mayBePosted: false });
-
-/** The form and the sending of it. Nothing typed is cleared until the server has confirmed the post. */
-export function usePosting(onPosted: (request: PostedRequest) => void) {
-  const [draft, setDraft] = useState(newDraft);
-  /** A request that turned out to be posted as it was before the form's latest changes. */
-  const [firstVersionId, setFirstVersionId] = useState<string | null>(null);
-  /** Counts the times that the form has started afresh. */
-  const [round, setRound] = useState(0);
-  const form = useForm<PostForm, unknown, CheckedPost>({
-    resolver: zodResolver(postFormSchema(draft)),
-    defaultValues: BLANK_FORM,
-    mode: 'onTouched',
-  });
-
-  // The day, the time and the venue's zone make the start together, so a change to one checks it afresh.
-  useEffect(
-    () =>
-      form.subscribe({
-        name: ['address', 'day', 'minute'],
-        formState: { values: true },
-        callback: ({ values: { day, minute } }) => {
-          if (day !== '' && minute !== null) void form.trigger(['day', 'minute']);
-        },
-      }),
-    [form],
-  );
+/** Checks and sends the draft. Nothing typed is cleared until the server has confirmed the post. */
+export function usePosting(onPosted: (request: PostedRequest, alsoPostedId?: string) => void) {
+  const { form, draft, setDraft, isRestored } = useDraft();
+  const me = useMe();
+  const [duplicate, setDuplicate] = useState<Commitment>();
+  const [resetCount, setResetCount] = useState(0);
 
   function startWith(values: PostForm) {
     setDraft(newDraft());
-    setRound((count) => count + 1);
+    setResetCount((count) => count + 1);
     form.reset(values);
   }
 
@@ -60,43 +38,56 @@ export function usePosting(onPosted: (request: PostedRequest) => void) {
     if (form.getValues('address.text') === address.text) form.setValue('address', { ...address, ...outcome });
   }
 
-  async function send(post: CheckedPost) {
-    try {
-      const posted = await postRequest({ ...post, id: draft.id });
+  /** Sends a post, unless it repeats one of `posted`. */
+  async function send(post: NewRequest, posted: readonly Commitment[]): Promise<void> {
+    const repeated = findDuplicate(post, posted);
+    if (repeated) return setDuplicate(repeated);
+
+    const hasDraftId = post.id === draft.id;
+    const request = await postRequest(post).catch((error: unknown) => {
+      if (!hasDraftId || refusalCodeOf(error) !== 'id_in_use') throw error;
+    });
+    if (request && request.status !== 'cancelled') {
       startWith(BLANK_FORM);
-      onPosted(posted);
-    } catch (error) {
-      const code = refusalCodeOf(error);
-      if (code === 'id_in_use') {
-        setFirstVersionId(draft.id);
-        setDraft(newDraft());
-        return;
-      }
-      if (code === null || code === 'internal' || code === 'database_unavailable')
-        setDraft({ ...draft, mayBePosted: true });
-      if (!showRefusedFields(form, error, FIELD_OF)) throw error;
+      return onPosted(request, hasDraftId ? undefined : draft.id);
     }
+
+    // An attempt whose answer was lost did go through, and has used up the id.
+    const { commitments } = await loadMe();
+    const next = newDraft();
+    setDraft(next);
+    return send({ ...post, id: next.id }, commitments);
+  }
+
+  function showFailure(error: unknown) {
+    const code = refusalCodeOf(error);
+    if (code === null || ERROR_STATUS[code] >= 500) setDraft((sent) => ({ ...sent, mayBePosted: true }));
+    if (!showRefusedFields(form, error, FIELD_OF)) throw error;
   }
 
   const submission = useMutation({
-    mutationFn: async () => {
+    mutationFn: async (posted: readonly Commitment[]) => {
+      setDuplicate(undefined);
       await placeVenue();
-      await form.handleSubmit(send)();
+      await form.handleSubmit((post) => send({ ...post, id: draft.id }, posted).catch(showFailure))();
     },
   });
 
   return {
     form,
-    round,
+    isRestored,
+    resetCount,
     startWith: (values: PostForm) => {
       submission.reset();
       startWith(values);
     },
-    submit: () => submission.mutate(),
+    submit: () => submission.mutate(me.commitments),
     isSending: submission.isPending,
     error: submission.error,
     mayBePosted: draft.mayBePosted,
-    firstVersionId,
-    dismissFirstVersion: () => setFirstVersionId(null),
+    /** The request that the form would repeat, until the instructor has decided. */
+    duplicate,
+    submitDuplicate: () => submission.mutate([]),
+    dismissDuplicate: () => setDuplicate(undefined),
   };
 }

@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { readForAccount, writeForAccount } from '@/stores/accountStorage';
+import { BLANK_FORM, postFormSchema, typedFormSchema, type CheckedPost, type PostForm } from './postForm';
+
+const STORED_AS = 'postDraft';
+const storedSchema = z.object({ id: z.string(), mayBePosted: z.boolean(), values: typedFormSchema });
+
+/** A request keeps its id through every attempt to post it, so that a lost answer cannot make two. */
+export const newDraft = () => ({ id: randomUUID(), mayBePosted: false });
+
+/** The post being typed. It is stored at every change, and comes back after a restart. */
+export function useDraft() {
+  const [draft, setDraft] = useState(newDraft);
+  const [isRestored, setRestored] = useState(false);
+  const form = useForm<PostForm, unknown, CheckedPost>({
+    resolver: zodResolver(postFormSchema(draft)),
+    defaultValues: BLANK_FORM,
+    mode: 'onTouched',
+  });
+
+  useEffect(() => {
+    void readForAccount(STORED_AS, storedSchema).then((stored) => {
+      if (stored) {
+        setDraft({ id: stored.id, mayBePosted: stored.mayBePosted });
+        form.reset(stored.values, { keepDefaultValues: true });
+      }
+      setRestored(true);
+    });
+  }, [form]);
+
+  useEffect(() => {
+    if (!isRestored) return;
+    const store = (values: PostForm) => writeForAccount(STORED_AS, { ...draft, values });
+    store(form.getValues());
+    return form.subscribe({ formState: { values: true }, callback: ({ values }) => store(values) });
+  }, [form, draft, isRestored]);
+
+  // The day, the time and the venue's zone make the start together, so a change to one checks it afresh.
+  useEffect(
+    () =>
+      form.subscribe({
+        name: ['address', 'day', 'minute'],
+        formState: { values: true },
+        callback: ({ values: { day, minute } }) => {
+          if (day !== '' && minute !== null) void form.trigger(['day', 'minute']);
+        },
+      }),
+    [form],
+  );
+
+  return { form, draft, setDraft, isRestored };
+}
