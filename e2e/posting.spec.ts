@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { button, field, openTab, shown, submitRequest } from './support/journeys';
+import { button, field, openTab, requestCard, shown, submitRequest } from './support/journeys';
 import { expectLegible } from './support/legibility';
-import { bodyOf } from './support/service';
+import { bodyOf, parisTime } from './support/service';
 
 /** Lets the next post reach the server, and cuts the connection before its answer. */
 const loseNextAnswer = (page: Page) =>
@@ -47,6 +47,50 @@ test('a post changed after a lost answer is not passed off as posted', async ({ 
 
   await expect(page).toHaveURL(`/app/class/${posted[0].id}`);
   expect(await openRequestsOf(author)).toEqual(posted);
+});
+
+test('the first error, the draft and the confirmation are each in view', async ({ service, openAs }) => {
+  const author = await service.verified();
+  for (let days = 2; days < 10; days++)
+    await service.postRequest(author, { startsAt: parisTime(days, '18:00') });
+  const page = await openAs(author, { viewport: { width: 320, height: 568 } });
+  await openTab(page, 'Post');
+  await field(page, 'Venue name').fill('Draft studio');
+  await field(page, 'Venue address').fill('1 rue de Rivoli, 75004 Paris');
+  await field(page, 'Pay (€)').fill('35');
+  await page.reload();
+  await expect(field(page, 'Venue name')).toHaveValue('Draft studio');
+
+  await field(page, 'Notes (optional)').fill('Mats provided');
+  await expect(page.getByRole('radio', { name: 'Yoga' })).not.toBeInViewport();
+  await button(page, 'Post the request').click();
+  await expect(page.getByRole('radio', { name: 'Yoga' })).toBeInViewport();
+  await expect(page.getByRole('alert').first()).toBeInViewport();
+
+  await openTab(page, 'My requests');
+  await button(page, 'Post again').last().scrollIntoViewIfNeeded();
+  await submitRequest(page, 'Draft studio');
+  await expect(shown(page, 'Request posted')).toBeInViewport();
+});
+
+test('a claim shows in the open cancel dialog, and its banner leaves Back clear', async ({
+  service,
+  openAs,
+}) => {
+  const [author, substitute] = [await service.verified(), await service.verified()];
+  const { id } = await service.postRequest(author);
+  const page = await openAs(author);
+  await expect(shown(page, 'Live')).toBeVisible();
+  await requestCard(page, 'Sample studio').click();
+  await button(page, 'Cancel request').click();
+  bodyOf(await substitute.post(`/requests/${id}/claim`));
+
+  const banner = await page.getByTestId('alert-banner').boundingBox();
+  const back = await page.getByLabel('Back', { exact: true }).boundingBox();
+  expect(banner.y).toBeGreaterThanOrEqual(back.y + back.height);
+  await expect(page.getByRole('dialog')).toContainText('Sample has just taken this class');
+  await button(page, 'Yes, cancel it').click();
+  await expect(shown(page, 'Told of the cancellation')).toBeVisible();
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {

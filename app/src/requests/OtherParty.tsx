@@ -19,6 +19,7 @@ export function OtherParty({ request }: { request: RequestDetail }) {
   const substitute = request.mine ? request.substitute : null;
   const person = substitute ?? request.requester;
   const name = substitute ? fullName(substitute) : person?.firstName;
+  const isCancelled = request.status === 'cancelled';
 
   return (
     <View style={styles.party}>
@@ -26,12 +27,18 @@ export function OtherParty({ request }: { request: RequestDetail }) {
         <Avatar name={name ?? '?'} photoUrl={person?.photoUrl ?? null} />
         <View style={styles.words}>
           <Text variant="caption" ink="muted">
-            {t(substitute ? 'request.coveredBy' : 'request.postedBy')}
+            {t(
+              !substitute
+                ? 'request.postedBy'
+                : isCancelled
+                  ? 'request.toldOfCancellation'
+                  : 'request.coveredBy',
+            )}
           </Text>
           <Text variant="subheading">{name ?? t('request.formerMember')}</Text>
         </View>
       </View>
-      {substitute && substitute.certifiedDisciplines.length > 0 && (
+      {substitute && !isCancelled && substitute.certifiedDisciplines.length > 0 && (
         <View style={styles.wrapped}>
           <Text variant="small" ink="muted">
             {t('request.certifiedIn')}

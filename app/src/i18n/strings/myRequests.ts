@@ -21,6 +21,7 @@ export const en = {
     notified_other: '{{count}} instructors were notified.',
     nobody: 'No instructor nearby could be notified, but it is listed for those who browse.',
     listed: 'It is listed for instructors nearby.',
+    also: 'Your earlier request went through too: {{line}}.',
     notCovered: 'The class is not covered yet: you will be told as soon as it is.',
   },
 };
@@ -48,6 +49,7 @@ export const fr: typeof en = {
     notified_other: '{{count}} coachs ont reçu une alerte.',
     nobody: 'Aucun coach des environs n’a pu être alerté, mais votre demande est visible dans la liste.',
     listed: 'Elle est visible par les coachs des environs.',
+    also: 'Votre demande précédente a bien été publiée, elle aussi\u00a0: {{line}}.',
     notCovered: 'Le remplacement n’est pas encore pourvu\u00a0: nous vous prévenons dès qu’il l’est.',
   },
 };

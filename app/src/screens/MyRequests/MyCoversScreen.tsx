@@ -11,7 +11,7 @@ import type { TabProps } from '@/navigation/routes';
 import { OtherParty } from '@/requests/OtherParty';
 import { RequestCard } from '@/requests/RequestCard';
 import { StatusPill } from '@/requests/StatusPill';
-import { WithdrawAction } from '@/requests/WithdrawAction';
+import { UndoDialogHost, WithdrawAction } from '@/requests/UndoActions';
 import { useOwnRequests } from './useOwnRequests';
 
 const CoverRow = ({ item: request }: { item: RequestDetail }) => (
@@ -27,27 +27,29 @@ export function MyCoversScreen({ navigation }: TabProps<'MyCovers'>) {
   const query = useOwnRequests(myCoversQuery(period));
   return (
     <Screen title={t('myRequests.coversTitle')}>
-      <PagedList
-        query={query}
-        Row={CoverRow}
-        header={
-          <Segments
-            label={t('myRequests.coversTitle')}
-            options={COVER_PERIODS.map((value) => ({ value, label: t(`myRequests.periods.${value}`) }))}
-            value={period}
-            onChange={setPeriod}
-          />
-        }
-        empty={
-          <EmptyView
-            icon="covers"
-            title={t(`myRequests.noCovers.${period}`)}
-            message={t('myRequests.noCoversHint')}
-          >
-            <Button label={t('myRequests.browse')} onPress={() => navigation.navigate('Browse')} />
-          </EmptyView>
-        }
-      />
+      <UndoDialogHost>
+        <PagedList
+          query={query}
+          Row={CoverRow}
+          header={
+            <Segments
+              label={t('myRequests.coversTitle')}
+              options={COVER_PERIODS.map((value) => ({ value, label: t(`myRequests.periods.${value}`) }))}
+              value={period}
+              onChange={setPeriod}
+            />
+          }
+          empty={
+            <EmptyView
+              icon="covers"
+              title={t(`myRequests.noCovers.${period}`)}
+              message={t('myRequests.noCoversHint')}
+            >
+              <Button label={t('myRequests.browse')} onPress={() => navigation.navigate('Browse')} />
+            </EmptyView>
+          }
+        />
+      </UndoDialogHost>
     </Screen>
   );
 }

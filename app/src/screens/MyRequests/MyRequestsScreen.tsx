@@ -9,10 +9,10 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Segments } from '@/components/Segments';
 import type { TabProps } from '@/navigation/routes';
-import { CancelAction } from '@/requests/CancelAction';
 import { OtherParty } from '@/requests/OtherParty';
 import { RequestCard } from '@/requests/RequestCard';
 import { StatusPill } from '@/requests/StatusPill';
+import { CancelAction, UndoDialogHost } from '@/requests/UndoActions';
 import { space } from '@/theme';
 import { PostedBanner } from './PostedBanner';
 import { useOwnRequests } from './useOwnRequests';
@@ -37,38 +37,51 @@ function RequestRow({ item: request }: { item: RequestDetail }) {
 
 export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) {
   const { t } = useTranslation();
-  const { segment = 'open', postedId, alertedCount } = route.params ?? {};
+  const { segment = 'open', postedId, alsoPostedId, alertedCount } = route.params ?? {};
   const query = useOwnRequests(myRequestsQuery(segment));
-  const forgetPost = () => navigation.setParams({ postedId: undefined, alertedCount: undefined });
+  const forgetPost = () =>
+    navigation.setParams({ postedId: undefined, alsoPostedId: undefined, alertedCount: undefined });
 
   return (
     <Screen title={t('myRequests.requestsTitle')}>
-      <PagedList
-        query={query}
-        Row={RequestRow}
-        header={
-          <>
-            <Segments
-              label={t('myRequests.requestsTitle')}
-              options={REQUEST_SEGMENTS.map((value) => ({ value, label: t(`myRequests.segments.${value}`) }))}
-              value={segment}
-              onChange={(chosen) => navigation.setParams({ segment: chosen })}
-            />
-            {postedId !== undefined && segment === 'open' && (
-              <PostedBanner postedId={postedId} alertedCount={alertedCount} onDismiss={forgetPost} />
-            )}
-          </>
-        }
-        empty={
-          <EmptyView
-            icon="requests"
-            title={t(`myRequests.noRequests.${segment}`)}
-            message={t('myRequests.noRequestsHint')}
-          >
-            <Button label={t('myRequests.post')} onPress={() => navigation.navigate('Post')} />
-          </EmptyView>
-        }
-      />
+      <UndoDialogHost>
+        <PagedList
+          // After a post the list opens at its top, where the confirmation is.
+          key={postedId}
+          query={query}
+          Row={RequestRow}
+          header={
+            <>
+              <Segments
+                label={t('myRequests.requestsTitle')}
+                options={REQUEST_SEGMENTS.map((value) => ({
+                  value,
+                  label: t(`myRequests.segments.${value}`),
+                }))}
+                value={segment}
+                onChange={(chosen) => navigation.setParams({ segment: chosen })}
+              />
+              {postedId !== undefined && segment === 'open' && (
+                <PostedBanner
+                  postedId={postedId}
+                  alsoPostedId={alsoPostedId}
+                  alertedCount={alertedCount}
+                  onDismiss={forgetPost}
+                />
+              )}
+            </>
+          }
+          empty={
+            <EmptyView
+              icon="requests"
+              title={t(`myRequests.noRequests.${segment}`)}
+              message={t('myRequests.noRequestsHint')}
+            >
+              <Button label={t('myRequests.post')} onPress={() => navigation.navigate('Post')} />
+            </EmptyView>
+          }
+        />
+      </UndoDialogHost>
     </Screen>
   );
 }

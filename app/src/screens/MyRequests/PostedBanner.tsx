@@ -4,18 +4,25 @@ import { detailQuery } from '@/api/requests';
 import { Banner } from '@/components/Banner';
 import { shownStatusOf } from '@/requests/shownStatus';
 import { useNow } from '@/stores/clock';
+import { useLocale } from '@/stores/language';
+import { useMe } from '@/stores/session';
+import { requestLine } from '@/utils/requestText';
 
 interface Props {
   postedId: string;
+  /** An earlier post, whose answer was lost, that turned out to have gone through. */
+  alsoPostedId: string | undefined;
   /** Missing for an unverified author, who is not told. */
   alertedCount: number | undefined;
   onDismiss: () => void;
 }
 
 /** Says whom a new post has reached, and that this is not a cover yet, for as long as that is true. */
-export function PostedBanner({ postedId, alertedCount, onDismiss }: Props) {
+export function PostedBanner({ postedId, alsoPostedId, alertedCount, onDismiss }: Props) {
   const { t } = useTranslation();
   const now = useNow();
+  const locale = useLocale();
+  const alsoPosted = useMe().commitments.find(({ id }) => id === alsoPostedId);
   // The class may lie beyond the pages on show, so its own status decides.
   const { data: request } = useQuery(detailQuery(postedId));
   if (request && shownStatusOf(request, now) !== 'open') return null;
@@ -26,11 +33,14 @@ export function PostedBanner({ postedId, alertedCount, onDismiss }: Props) {
       : alertedCount === 0
         ? t('myRequests.posted.nobody')
         : t('myRequests.posted.notified', { count: alertedCount });
+  const alsoText = alsoPosted
+    ? `\n${t('myRequests.posted.also', { line: requestLine(alsoPosted, locale) })}`
+    : '';
   return (
     <Banner
       tone="accent"
       title={t('myRequests.posted.title')}
-      message={`${alertedText} ${t('myRequests.posted.notCovered')}`}
+      message={`${alertedText} ${t('myRequests.posted.notCovered')}${alsoText}`}
       onDismiss={onDismiss}
     />
   );

@@ -78,6 +78,32 @@ describe('My requests', () => {
     await waitFor(() => expect(screen.queryByText(/not covered yet/)).toBeNull());
   });
 
+  it('asks again when the class is claimed while the cancel dialog is open', async () => {
+    const CANCEL = `POST /requests/${open.id}/cancel`;
+    serve({ open: [open] });
+    server.on(`GET /requests/${open.id}`, open);
+    await renderScreen(MyRequestsScreen);
+    await press('Cancel request');
+
+    serve({});
+    server.on(`GET /requests/${open.id}`, { ...covered, coveredAt: inHours(0) });
+    await act(async () => refetchMeAndRequests());
+    await sees('No open requests');
+    await sees(/^Sample has just taken this class/);
+
+    server.on(CANCEL, { ...covered, version: 3, status: 'cancelled' });
+    await press('Yes, cancel it');
+    await waitFor(() => expect(screen.queryByText('Cancel this request?')).toBeNull());
+    expect(server.calls(CANCEL)).toMatchObject([{ params: { version: 2 } }]);
+  });
+
+  it('does not call a cancelled class covered', async () => {
+    serve({ cancelled: [{ ...covered, status: 'cancelled', contact: null }] });
+    await renderScreen(MyRequestsScreen, { params: { segment: 'cancelled' } });
+    await sees('Told of the cancellation');
+    expect(screen.queryByText('Covered by')).toBeNull();
+  });
+
   it('takes a class out of Open when it starts, and asks nothing before', async () => {
     serve({ open: [open] });
     server.on(`GET /requests/${open.id}`, open);
@@ -130,6 +156,34 @@ describe('My covers', () => {
     await sees(/too late to withdraw/);
     await sees('Call');
     expect(screen.queryByText('Withdraw')).toBeNull();
+  });
+
+  it('says so when the class is cancelled while the withdraw dialog is open', async () => {
+    serve({ upcoming: [cover] });
+    await renderScreen(MyCoversScreen);
+    await press('Withdraw');
+    server.on(`GET /requests/${cover.id}`, { ...cover, version: 3, status: 'cancelled' });
+    await act(async () => refetchMeAndRequests());
+    await sees('This class was cancelled');
+    expect(screen.queryByText('Yes, withdraw')).toBeNull();
+  });
+
+  it('says so when the deadline passes while the withdraw dialog is open', async () => {
+    serve({ upcoming: [cover] });
+    await renderScreen(MyCoversScreen);
+    await press('Withdraw');
+    await tickAt(Date.parse(cover.startsAt) - HOUR_MS);
+    expect(screen.getAllByText(/too late to withdraw/)).toHaveLength(2);
+    expect(screen.queryByText('Yes, withdraw')).toBeNull();
+  });
+
+  it('takes a cover out of Upcoming when it ends', async () => {
+    serve({ upcoming: [{ ...cover, startsAt: inHours(-0.5) }] });
+    await renderScreen(MyCoversScreen);
+    await sees(cover.venueName);
+    serve({});
+    await tickAt(inHours(0.5));
+    await sees('No upcoming covers');
   });
 
   it('marks a cancelled cover', async () => {

@@ -1,4 +1,4 @@
-import { epochMs, hasStarted, MINUTE_MS, type TimeSpan } from '@releve/core';
+import { endOf, epochMs, MINUTE_MS } from '@releve/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useMe } from '@/api/me';
@@ -8,15 +8,18 @@ import { useClock } from '@/stores/clock';
 /** A phone's clock may run ahead of the server's, which would then still list the class as upcoming. */
 const CLOCK_LEAD_MS = MINUTE_MS;
 
-/** A list of one's own classes. No event says that a class has started and moved to Past, so the clock does. */
+/** A list of one's own requests or covers, fetched again when one starts or ends: the server sends no event then. */
 export function useOwnRequests(options: ReturnType<typeof myRequestsQuery>) {
   const query = useInfiniteQuery(options);
   const { commitments } = useMe();
 
   const onTick = useEffectEvent((now: Date) => {
-    const startedSinceRead = (request: TimeSpan) =>
-      hasStarted(request, now) && epochMs(request.startsAt) > query.dataUpdatedAt - CLOCK_LEAD_MS;
-    if ([...commitments, ...(query.data ?? [])].some(startedSinceRead)) void query.refetch();
+    const moments = [...commitments, ...(query.data ?? [])].flatMap((request) => [
+      epochMs(request.startsAt),
+      epochMs(endOf(request)),
+    ]);
+    const readAt = query.dataUpdatedAt - CLOCK_LEAD_MS;
+    if (moments.some((moment) => readAt < moment && moment <= now.getTime())) void query.refetch();
   });
   useEffect(() => useClock.subscribe(({ now }) => onTick(now)), []);
 

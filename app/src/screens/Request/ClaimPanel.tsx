@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner';
 import { IconNote } from '@/components/IconNote';
 import { MainButton } from '@/components/MainButton';
 import { claimBlockerFor } from '@/requests/claimBlocker';
-import type { KnownRequest } from '@/requests/shownStatus';
+import { isDetailed, type KnownRequest } from '@/requests/shownStatus';
 import { useNow } from '@/stores/clock';
 import { useOnline } from '@/stores/connection';
 import { ClaimBlockerBanner } from './ClaimBlockerBanner';
@@ -29,6 +29,9 @@ export function ClaimPanel({ request, claim }: { request: KnownRequest; claim: C
     if (failure) return <Banner tone="danger" message={t(`errors.${failure}`)} />;
     return (
       <>
+        {isDetailed(request) && request.handedBack && (
+          <IconNote icon="info" ink="muted" text={t('request.outcome.handedBack')} />
+        )}
         {!canWithdraw(request, now) && (
           <IconNote icon="clock" ink="warning" text={t('request.claim.noWithdrawal')} />
         )}

@@ -4,8 +4,8 @@ import { fadeInAt } from '@/animations/entering';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
+import type { Outcome } from '@/requests/outcome';
 import { corners, space, usePalette } from '@/theme';
-import type { Outcome } from './outcome';
 
 export function OutcomePanel({ tone, icon, title, hint }: Outcome) {
   const { tints } = usePalette();

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CancelAction } from '@/requests/CancelAction';
 import { LinkButton } from '@/requests/LinkButton';
 import { directionsUrl } from '@/requests/links';
+import { outcomeOf } from '@/requests/outcome';
 import { isDetailed, shownStatusOf, type KnownRequest } from '@/requests/shownStatus';
+import { CancelAction } from '@/requests/UndoActions';
 import { useNow } from '@/stores/clock';
 import { space } from '@/theme';
 import { BackToList } from './BackToList';
 import { ClaimPanel } from './ClaimPanel';
-import { outcomeOf } from './outcome';
 import { OutcomePanel } from './OutcomePanel';
 import { useClaim } from './useClaim';
 

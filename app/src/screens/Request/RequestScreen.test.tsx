@@ -50,8 +50,8 @@ describe('why not', () => {
     [holding({ discipline: 'aqua' }), /need an approved Yoga/, 'Add a certification', 'CertificationNew'],
     [holding({ expiresOn: '2027-06-14' }), /until 14 June 2027/, 'Add a certification', 'CertificationNew'],
     [
-      holding({ status: 'pending' }),
-      /Yoga certification is pending/,
+      holding({ discipline: 'pilates' }, { status: 'pending' }),
+      /Yoga certification is awaiting review/,
       'See my certifications',
       'Certifications',
     ],
@@ -111,6 +111,12 @@ describe('the two parties', () => {
     await tap('Withdraw');
     await tap('Yes, withdraw');
     expect(coverButton()).toBeEnabled();
+  });
+
+  test('whoever withdrew is not told that another was quicker', async () => {
+    await open({ ...LOST, handedBack: true });
+    expect(screen.getByText('You handed this back')).toBeTruthy();
+    expect(screen.queryByText(/quicker/)).toBeNull();
   });
 
   test('withdrawal counts real hours across a clock change', async () => {

@@ -18,7 +18,7 @@ import { directionsUrl } from '@/requests/links';
 import { hasOtherParty, OtherParty } from '@/requests/OtherParty';
 import { isDetailed, shownStatusOf, type KnownRequest } from '@/requests/shownStatus';
 import { StatusPill } from '@/requests/StatusPill';
-import { WithdrawAction } from '@/requests/WithdrawAction';
+import { UndoDialogHost, WithdrawAction } from '@/requests/UndoActions';
 import { useNow } from '@/stores/clock';
 import { useOnline } from '@/stores/connection';
 import { space, usePalette } from '@/theme';
@@ -115,7 +115,11 @@ function RequestPage({ id }: { id: string }) {
 
 /** A tapped banner can hand this screen another class, and nothing of the first must carry over. */
 export function RequestScreen({ route }: StackProps<'Request'>) {
-  return <RequestPage key={route.params.id} id={route.params.id} />;
+  return (
+    <UndoDialogHost key={route.params.id}>
+      <RequestPage id={route.params.id} />
+    </UndoDialogHost>
+  );
 }
 
 const styles = StyleSheet.create({ pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

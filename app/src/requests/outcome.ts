@@ -1,8 +1,8 @@
 import { endOf } from '@releve/core';
 import { t } from 'i18next';
 import type { IconName } from '@/components/icons';
-import { isDetailed, type KnownRequest, type ShownStatus } from '@/requests/shownStatus';
 import type { Tone } from '@/theme';
+import { isDetailed, type KnownRequest, type ShownStatus } from './shownStatus';
 
 export interface Outcome {
   tone: Tone;
@@ -11,9 +11,17 @@ export interface Outcome {
   hint?: string;
 }
 
-/** How things stand, in words, for a class that the viewer cannot claim. */
+/** What has become of a request, in words for the signed-in instructor. */
 export function outcomeOf(request: KnownRequest, shownStatus: ShownStatus, now: Date): Outcome {
   const detail = isDetailed(request) ? request : null;
+  if (detail?.handedBack && shownStatus !== 'cancelled') {
+    return {
+      tone: 'neutral',
+      icon: 'person',
+      title: t('request.outcome.handedBack'),
+      hint: shownStatus === 'covered' ? t('request.outcome.handedBackHint') : undefined,
+    };
+  }
   switch (shownStatus) {
     case 'open':
       return {

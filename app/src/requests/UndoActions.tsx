@@ -1,0 +1,117 @@
+import { canWithdraw, hasStarted, type RequestDetail } from '@releve/core';
+import { useQuery } from '@tanstack/react-query';
+import { createContext, use, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { refusalCodeOf } from '@/api/failure';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { FailureBanner } from '@/components/FailureBanner';
+import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { useNow } from '@/stores/clock';
+import { outcomeOf } from './outcome';
+import { detailQuery } from './queries';
+import { shownStatusOf } from './shownStatus';
+import { useRequestAction } from './useRequestAction';
+
+interface Question {
+  action: 'cancel' | 'withdraw';
+  /** The request as it was when the button was tapped. */
+  asked: RequestDetail;
+}
+
+const AskContext = createContext<(question: Question) => void>(() => {
+  throw new Error('CancelAction and WithdrawAction need an UndoDialogHost around them.');
+});
+
+const canCancel = (request: RequestDetail, now: Date) =>
+  request.mine && ['open', 'covered'].includes(request.status) && !hasStarted(request, now);
+
+const isCoverToCome = (request: RequestDetail, now: Date) =>
+  shownStatusOf(request, now) === 'myCover' && !hasStarted(request, now);
+
+function UndoButton(question: Question) {
+  const { t } = useTranslation();
+  const ask = use(AskContext);
+  return (
+    <Button tone="danger" label={t(`request.${question.action}.action`)} onPress={() => ask(question)} />
+  );
+}
+
+export function CancelAction({ request }: { request: RequestDetail }) {
+  return canCancel(request, useNow()) && <UndoButton action="cancel" asked={request} />;
+}
+
+export function WithdrawAction({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  if (!isCoverToCome(request, now)) return null;
+  if (canWithdraw(request, now)) return <UndoButton action="withdraw" asked={request} />;
+  return (
+    <Text variant="small" ink="muted">
+      {t('request.withdraw.tooLate', { name: request.requester?.firstName })}
+    </Text>
+  );
+}
+
+/** Follows the request while the question is open, and says so when what was asked about changes. */
+function UndoDialog({ action, asked, onClose }: Question & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { data: fetched } = useQuery(detailQuery(asked.id));
+  const request = fetched && fetched.version > asked.version ? fetched : asked;
+  const undoing = useRequestAction(request, action);
+  const name = request.substitute?.firstName;
+  const cover = request.substitute ? 'covered' : 'open';
+
+  function whyNoLonger() {
+    if (undoing.isPending) return undefined;
+    if (!canCancel(request, now) && !isCoverToCome(request, now))
+      return hasStarted(request, now)
+        ? t('request.outcome.started')
+        : outcomeOf(request, shownStatusOf(request, now), now).title;
+    if (action === 'withdraw' && !canWithdraw(request, now))
+      return t('request.withdraw.tooLate', { name: request.requester?.firstName });
+  }
+
+  const reason = whyNoLonger();
+  const hasChangedHands = action === 'cancel' && request.coveredAt !== asked.coveredAt;
+  const change = reason ?? (hasChangedHands ? t(`request.cancel.now.${cover}`, { name }) : undefined);
+  useAnnouncement(change);
+
+  const isFailureExplained = reason ?? (change && refusalCodeOf(undoing.error) === 'outdated');
+  const question = {
+    message: action === 'cancel' ? t(`request.cancel.${cover}`, { name }) : t('request.withdraw.message'),
+    confirm: {
+      label: t(`request.${action}.confirm`),
+      tone: 'danger',
+      busy: undoing.isPending,
+      onPress: () => undoing.mutate(undefined, { onSuccess: onClose }),
+    },
+    cancelLabel: t(`request.${action}.keep`),
+  } as const;
+
+  return (
+    <Dialog
+      visible
+      title={t(`request.${action}.title`)}
+      {...(reason ? { cancelLabel: t('common.close') } : question)}
+      onDismiss={onClose}
+    >
+      {change !== undefined && <Banner tone="warning" message={change} />}
+      {!isFailureExplained && <FailureBanner error={undoing.error} />}
+    </Dialog>
+  );
+}
+
+/** Holds the dialog for a whole screen, since the row that opened it may leave the list meanwhile. */
+export function UndoDialogHost({ children }: { children: ReactNode }) {
+  const [question, setQuestion] = useState<Question | null>(null);
+  return (
+    <AskContext value={setQuestion}>
+      {children}
+      {question && <UndoDialog {...question} onClose={() => setQuestion(null)} />}
+    </AskContext>
+  );
+}
