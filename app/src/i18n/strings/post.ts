@@ -24,7 +24,7 @@ export const en = {
   unconfirmed:
     'The server did not answer, so the request may have been posted. Post it again: it will not appear twice.',
   duplicate: 'This class is already posted',
-  duplicateDetail: '{{line}}. A second request leaves that one as it is, and two substitutes could turn up.',
+  duplicateDetail: '{{line}}\n\nA second request leaves that one as it is, and two substitutes could turn up.',
   seePosted: 'See the posted request',
   postAnyway: 'Post a second request',
   backToForm: 'Back to the form',
@@ -57,7 +57,7 @@ export const fr: typeof en = {
     'Le serveur n’a pas répondu\u00a0: la demande a peut-être été publiée. Publiez-la de nouveau, elle ne sera pas en double.',
   duplicate: 'Ce cours est déjà publié',
   duplicateDetail:
-    '{{line}}. Une seconde demande ne modifie pas la première, et deux coachs pourraient se présenter.',
+    '{{line}}\n\nUne seconde demande ne modifie pas la première, et deux coachs pourraient se présenter.',
   seePosted: 'Voir la demande publiée',
   postAnyway: 'Publier une seconde demande',
   backToForm: 'Revenir au formulaire',
