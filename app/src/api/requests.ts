@@ -62,19 +62,14 @@ export async function postRequest(body: NewRequest) {
   return posted;
 }
 
-// The version lets the server refuse a copy that was held up on the network until after a later change.
-const ACTIONS = {
-  claim: ({ id, version }: Card) => callApi(API.claimRequest, { params: { id }, query: { version } }),
-  withdraw: ({ id, version }: Card) =>
-    callApi(API.withdrawFromRequest, { params: { id }, query: { version } }),
-  cancel: ({ id }: Card) => callApi(API.cancelRequest, { params: { id } }),
-};
+const ACTIONS = { claim: API.claimRequest, withdraw: API.withdrawFromRequest, cancel: API.cancelRequest };
 export type RequestAction = keyof typeof ACTIONS;
 
 /** Whatever the answer, or the lack of one, the request and the account are then read again. */
-export const useRequestAction = (request: Card, action: RequestAction) =>
+export const useRequestAction = ({ id, version }: Card, action: RequestAction) =>
   useMutation({
-    mutationFn: () => ACTIONS[action](request),
+    // The version lets the server refuse a decision that was taken before a later change.
+    mutationFn: () => callApi(ACTIONS[action], { params: { id }, query: { version } }),
     onSuccess: rememberDetail,
     onSettled: refreshMeAndRequests,
   });

@@ -50,6 +50,7 @@ export const REQUEST_ROUTES = {
     method: 'POST',
     path: '/requests/:id/cancel',
     summary: 'Cancel my request',
+    query: seenVersionSchema,
   },
   listMyRequests: {
     method: 'GET',

@@ -173,3 +173,11 @@ describe('deleting an account', () => {
     ]);
   });
 });
+
+it('refuses a cancellation decided before the claim, and takes one decided after it, twice', async () => {
+  expect(outcomeOf(await act(requester, 'cancel?version=1'))).toBe('412 outdated');
+  expect(await seenBy(substitute)).toMatchObject({ status: 'covered' });
+
+  await act(requester, 'cancel?version=2');
+  expect((await act(requester, 'cancel?version=2')).body).toMatchObject({ status: 'cancelled', version: 3 });
+});

@@ -12,11 +12,19 @@ import { eraseNotesOf, lockRequestsInvolving, withdrawalVersion } from './reposi
 const isStillToCome = (request: RequestRow, now: Date) =>
   (request.status === 'open' || request.status === 'covered') && !hasStarted(request, now);
 
-export const cancelRequest = (services: Services, requester: CallerProfile, id: string) =>
+export const cancelRequest = (
+  services: Services,
+  requester: CallerProfile,
+  id: string,
+  seenVersion = Infinity,
+) =>
   actOnRequest(services, requester, id, (request, now) => {
     if (request.requesterId !== requester.id) throw new Refusal('forbidden', 'This is not your request.');
     if (request.status === 'cancelled') return null;
     if (!isStillToCome(request, now)) throw coverRefusal('request_closed');
+    if (request.status === 'covered' && seenVersion < request.version) {
+      throw new Refusal('outdated', 'The class is covered, and has changed since that version.');
+    }
     return cancellation(now);
   });
 

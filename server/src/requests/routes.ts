@@ -31,8 +31,8 @@ export const requestRoutes: Routes = (app, { services }, done) => {
     withdrawFromRequest(services, requireProfile(caller), params.id, query.version),
   );
 
-  serve(app, API.cancelRequest, ({ caller, params }) =>
-    cancelRequest(services, requireProfile(caller), params.id),
+  serve(app, API.cancelRequest, ({ caller, params, query }) =>
+    cancelRequest(services, requireProfile(caller), params.id, query.version),
   );
 
   serve(app, API.listMyRequests, ({ caller, query }) =>
