@@ -1,5 +1,5 @@
 import { API, dayIn, type Availability, type Me, type Preferences, type ProfileEdit } from '@releve/core';
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useNow } from '@/stores/clock';
 import { setUserId } from '@/stores/session';
@@ -69,9 +69,29 @@ export async function adoptSavedMe(saving: Promise<Me>) {
   if (call !== callCount) void refreshMe();
 }
 
+/** The account as the server has it now, for a write that depends on it. */
+export async function loadMe() {
+  const reading = callApi(API.readMe, {});
+  await adoptSavedMe(reading);
+  return reading;
+}
+
 export const saveProfile = (body: ProfileEdit) => adoptSavedMe(callApi(API.saveProfile, { body }));
-export const saveAvailability = (body: Availability) => adoptSavedMe(callApi(API.saveAvailability, { body }));
+const saveAvailability = (body: Availability) => adoptSavedMe(callApi(API.saveAvailability, { body }));
 export const savePreferences = (body: Preferences) => adoptSavedMe(callApi(API.savePreferences, { body }));
 
 export const savePhoto = (photo: Upload, onProgress: ProgressListener) =>
   adoptSavedMe(callApi(API.savePhoto, { body: {}, ...attach(photo, onProgress) }));
+
+/** The API replaces availability whole, so changes take turns, each starting from what the server then holds. */
+export const useAvailabilityChange = <Input>(
+  change: (input: Input, saved: Availability) => Partial<Availability>,
+) =>
+  useMutation({
+    scope: { id: 'availability' },
+    async mutationFn(input: Input) {
+      const { profile, slots } = await loadMe();
+      const saved = { available: profile?.available === true, slots };
+      await saveAvailability({ ...saved, ...change(input, saved) });
+    },
+  });

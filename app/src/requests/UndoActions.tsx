@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refusalCodeOf } from '@/api/failure';
+import { detailQuery, useRequestAction } from '@/api/requests';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
@@ -11,9 +12,7 @@ import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useNow } from '@/stores/clock';
 import { outcomeOf } from './outcome';
-import { detailQuery } from './queries';
 import { shownStatusOf } from './shownStatus';
-import { useRequestAction } from './useRequestAction';
 
 interface Question {
   action: 'cancel' | 'withdraw';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAvailabilityChange } from '@/api/profile';
+import { useAvailabilityChange, useMe } from '@/api/me';
 import { Banner } from '@/components/Banner';
 import { FailureBanner } from '@/components/FailureBanner';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -8,7 +8,6 @@ import { LinkRow, RowGroup, SwitchRow } from '@/components/Rows';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
-import { useMe } from '@/stores/session';
 import { DaySheet } from './DaySheet';
 import {
   extentOf,

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '@/api/me';
 import { detailQuery } from '@/api/requests';
 import { Banner } from '@/components/Banner';
 import { shownStatusOf } from '@/requests/shownStatus';
 import { useNow } from '@/stores/clock';
 import { useLocale } from '@/stores/language';
-import { useMe } from '@/stores/session';
 import { requestLine } from '@/utils/requestText';
 
 interface Props {

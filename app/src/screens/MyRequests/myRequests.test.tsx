@@ -87,7 +87,7 @@ describe('My requests', () => {
 
     serve({});
     server.on(`GET /requests/${open.id}`, { ...covered, coveredAt: inHours(0) });
-    await act(async () => refetchMeAndRequests());
+    await act(async () => refreshMeAndRequests());
     await sees('No open requests');
     await sees(/^Sample has just taken this class/);
 
@@ -163,7 +163,7 @@ describe('My covers', () => {
     await renderScreen(MyCoversScreen);
     await press('Withdraw');
     server.on(`GET /requests/${cover.id}`, { ...cover, version: 3, status: 'cancelled' });
-    await act(async () => refetchMeAndRequests());
+    await act(async () => refreshMeAndRequests());
     await sees('This class was cancelled');
     expect(screen.queryByText('Yes, withdraw')).toBeNull();
   });

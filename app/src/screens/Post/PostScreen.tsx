@@ -22,7 +22,6 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
   const isOnline = useOnline();
   const repeatId = route.params?.repeatId;
   const posting = usePosting(({ id, alertedCount }, alsoPostedId) => {
-    refetchMeAndRequests();
     navigation.navigate('MyRequests', {
       segment: 'open',
       postedId: id,

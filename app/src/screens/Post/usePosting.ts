@@ -2,11 +2,10 @@ import { ERROR_STATUS, type Commitment, type NewRequest, type PostedRequest } fr
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { refusalCodeOf } from '@/api/failure';
-import { postRequest } from '@/api/posting';
-import { loadMe } from '@/api/session';
+import { loadMe, useMe } from '@/api/me';
+import { postRequest } from '@/api/requests';
 import { showRefusedFields } from '@/components/form/refusedFields';
 import { addressFaultOf, placeOf, searchTextSchema } from '@/components/form/typedAddress';
-import { useMe } from '@/stores/session';
 import { BLANK_FORM, FIELD_OF, findDuplicate, type PostForm } from './postForm';
 import { newDraft, useDraft } from './useDraft';
 
