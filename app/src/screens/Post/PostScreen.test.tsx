@@ -1,4 +1,4 @@
-import { dayIn, instantOfWallTime, shiftDay } from '@releve/core';
+import { dayIn, instantOfWallTime, requestSummarySchema, shiftDay } from '@releve/core';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { en as post } from '@/i18n/strings/post';
 import { setOnline } from '@/stores/connection';
@@ -25,7 +25,8 @@ async function fillIn() {
   await fill(post.pay, '35,50');
 }
 
-const havingPosted = (request) => sampleMe({ commitments: [{ ...sampleDetail(request), kind: 'request' }] });
+const havingPosted = (request) =>
+  sampleMe({ commitments: [{ ...requestSummarySchema.parse(sampleDetail(request)), kind: 'request' }] });
 
 async function restart(options?) {
   await screen.unmountAsync();

@@ -1,3 +1,4 @@
+import { requestSummarySchema } from '@releve/core';
 import { act, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { navigationRef } from '@/utils/navigationRef';
@@ -24,7 +25,9 @@ describe('why not', () => {
   const withProfile = (fields) => ({ profile: sampleProfile(fields) });
   const holding = (...fields) => ({ certifications: fields.map(sampleCertification) });
   const other = {
-    ...sampleCard({ id: 'other', venueName: 'Other gym', startsAt: '2027-06-15T15:30:00Z' }),
+    ...requestSummarySchema.parse(
+      sampleCard({ id: 'other', venueName: 'Other gym', startsAt: '2027-06-15T15:30:00Z' }),
+    ),
     kind: 'cover',
   };
 
