@@ -19,7 +19,7 @@ interface Props<Item> {
   empty: ReactElement;
 }
 
-/** The list draws all its cells again for each batch of rows and each change of layout. The rows are spared. */
+/** Memoises a row, since FlatList renders every cell again for each batch and each change of layout. */
 function Cell<Item>({ Row, item }: Pick<Props<Item>, 'Row'> & { item: Item }) {
   return useMemo(() => <Row item={item} />, [Row, item]);
 }
@@ -40,7 +40,7 @@ export function PagedList<Item extends { id: string }>({ query, Row, header, emp
   const failureRetriedBy = (onPress: () => void) => (
     <Banner tone="danger" message={failureText(error)} action={{ label: t('common.retry'), onPress }} />
   );
-  const standIn =
+  const placeholder =
     error && !query.isFetching ? <Failure error={error} onRetry={query.refetch} /> : <Loading />;
 
   return (
@@ -59,7 +59,7 @@ export function PagedList<Item extends { id: string }>({ query, Row, header, emp
           {query.isRefetchError && isOnline && failureRetriedBy(refresh)}
         </View>
       }
-      ListEmptyComponent={data ? empty : standIn}
+      ListEmptyComponent={data ? empty : placeholder}
       ListFooterComponent={
         query.isFetchNextPageError ? (
           failureRetriedBy(() => void fetchNextPage())

@@ -10,7 +10,7 @@ import { Bell } from './Bell';
 import { IconAction } from './IconAction';
 import { Text } from './Text';
 
-/** Of a header with a one-line title, below the status bar. */
+/** With a one-line title, and without the status bar. */
 export const HEADER_HEIGHT = textStyles.heading.lineHeight + 2 * space.lg;
 
 export interface ScreenProps {
@@ -28,7 +28,7 @@ function useCoveredHeight() {
   return use(TabBarLayoutContext)?.height ?? bottom;
 }
 
-/** The padding with which a list ends, so that its last row can be scrolled into the clear. */
+/** A list's bottom padding, so that its last row can scroll above those bars. */
 export const useBottomClearance = () => useCoveredHeight() + space.lg;
 
 function Header({ title, actions }: Pick<ScreenProps, 'title' | 'actions'>) {

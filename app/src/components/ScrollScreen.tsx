@@ -5,7 +5,7 @@ import { space } from '@/theme';
 import { Screen, useBottomClearance, type ScreenProps } from './Screen';
 import { ScrollTargets } from './ScrollTargets';
 
-/** Kept between the caret and the keyboard: the pinned action, and an error or the first suggestions. */
+/** Space between the caret and the keyboard, for the footer and an error or the first suggestions. */
 const ROOM_UNDER_CARET = 180;
 
 export function ScrollScreen({

@@ -3,10 +3,10 @@ import {
   distanceText,
   hoursText,
   type Card,
-  type RequestSummary,
   type Locale,
+  type RequestSummary,
 } from '@releve/core';
-import { dateLabel } from './dateLabel';
+import { dateLabel } from './timeText';
 
 export const whenText = (request: RequestSummary, locale: Locale) =>
   `${dateLabel(request.startsAt, request.timeZone, locale, 'short')} · ${hoursText(request, locale)}`;

@@ -39,7 +39,7 @@ export function AddressField<Values extends FieldValues, Parsed>({
   const error = fault ? t(`fields.${fault}`) : fieldError;
   function placement() {
     if (place?.precision === 'town') {
-      // The label of a town typed alone says which of its namesakes was taken.
+      // For a town typed alone, show the label: its department tells towns of the same name apart.
       const isTownAlone = place.label !== text && place.label.startsWith(`${place.city} (`);
       return t('inputs.townCentre', { city: isTownAlone ? place.label : place.city });
     }

@@ -17,7 +17,7 @@ export function FormExit({ submission: { isDirty, isSaved } }: { submission: Sub
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty && !isSaved, ({ data }) => setHeldExit(data.action));
-  // A tapped alert may have opened a class over the form meanwhile, and that is not the screen to close.
+  // Waits for the focus: a tapped notification may have opened another screen over the form.
   useEffect(() => {
     if (isSaved && isFocused) navigation.goBack();
   }, [isSaved, isFocused, navigation]);

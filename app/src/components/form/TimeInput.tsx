@@ -1,6 +1,6 @@
 import { MINUTES_PER_DAY } from '@releve/core';
 import { Duration } from 'luxon';
-import { minuteText } from '@/utils/minuteText';
+import { minuteText } from '@/utils/timeText';
 import { InputFrame, type InputProps } from './InputFrame';
 import { PickerBox } from './PickerBox';
 

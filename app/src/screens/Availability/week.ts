@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY, type Slot } from '@releve/core';
-import { minuteText } from '@/utils/minuteText';
+import { minuteText } from '@/utils/timeText';
 
 /** The API counts from Sunday, but a French week starts on Monday. */
 export const WEEK = [1, 2, 3, 4, 5, 6, 0] as const;

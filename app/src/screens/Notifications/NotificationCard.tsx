@@ -9,7 +9,7 @@ import { openNotification } from '@/notifications/openNotification';
 import { presentationOf } from '@/notifications/presentation';
 import { useLocale } from '@/stores/language';
 import { corners, space, usePalette } from '@/theme';
-import { receivedText } from '@/utils/receivedText';
+import { receivedText } from '@/utils/timeText';
 
 export function NotificationCard({ item: notification }: { item: ReceivedNotification }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { FailureBanner } from '@/components/FailureBanner';
-import { CheckFields } from '@/components/form/CheckFields';
+import { CheckFields } from '@/components/form/SubmitBar';
 import { MainButton } from '@/components/MainButton';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';

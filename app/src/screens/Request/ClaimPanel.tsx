@@ -1,15 +1,58 @@
-import { canWithdraw, startsWithinSlots } from '@releve/core';
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp } from '@react-navigation/stack';
+import { canWithdraw, dayText, DISCIPLINE_NAMES, startsWithinSlots, type Discipline } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
 import { Banner } from '@/components/Banner';
 import { IconNote } from '@/components/IconNote';
 import { MainButton } from '@/components/MainButton';
-import { claimBlockerFor } from '@/requests/claimBlocker';
+import type { StackRoutes } from '@/navigation/routes';
+import { claimBlockerFor, type ClaimBlocker } from '@/requests/claimBlocker';
 import { isDetailed, type KnownRequest } from '@/requests/shownStatus';
 import { useNow } from '@/stores/clock';
 import { useOnline } from '@/stores/connection';
-import { ClaimBlockerBanner } from './ClaimBlockerBanner';
+import { useLocale } from '@/stores/language';
+import { requestLine } from '@/utils/requestText';
 import type { Claim } from './useClaim';
+
+/** The exact reason why the button is disabled, and the screen on which to put it right. */
+function ClaimBlockerBanner({ blocker, discipline }: { blocker: ClaimBlocker; discipline: Discipline }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const navigation = useNavigation<StackNavigationProp<StackRoutes>>();
+
+  const message = t(`request.why.${blocker.kind}`, {
+    discipline: DISCIPLINE_NAMES[locale][discipline],
+    day: 'lastDay' in blocker && dayText(blocker.lastDay, locale, 'withYear'),
+    line: 'other' in blocker && requestLine(blocker.other, locale),
+  });
+
+  function remedy() {
+    switch (blocker.kind) {
+      case 'overlap':
+        return {
+          label: t('request.fix.seeOverlap'),
+          onPress: () => navigation.push('Request', { id: blocker.other.id }),
+        };
+      case 'unavailable':
+        return { label: t('request.fix.availability'), onPress: () => navigation.navigate('Availability') };
+      case 'pending':
+      case 'disciplinePending':
+      case 'rejected':
+        return {
+          label: t('request.fix.seeCertifications'),
+          onPress: () => navigation.navigate('Certifications'),
+        };
+      default:
+        return {
+          label: t('request.fix.addCertification'),
+          onPress: () => navigation.navigate('CertificationNew'),
+        };
+    }
+  }
+
+  return <Banner tone="warning" message={message} action={remedy()} />;
+}
 
 /** The cover button of someone else's open class, under whatever should be known before tapping it. */
 export function ClaimPanel({ request, claim }: { request: KnownRequest; claim: Claim }) {

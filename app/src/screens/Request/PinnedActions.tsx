@@ -1,16 +1,40 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { fadeInAt } from '@/animations/entering';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { LinkButton } from '@/requests/LinkButton';
 import { directionsUrl } from '@/requests/links';
-import { outcomeOf } from '@/requests/outcome';
+import { outcomeOf, type Outcome } from '@/requests/outcome';
 import { isDetailed, shownStatusOf, type KnownRequest } from '@/requests/shownStatus';
 import { CancelAction } from '@/requests/UndoActions';
 import { useNow } from '@/stores/clock';
-import { space } from '@/theme';
+import { corners, space, usePalette } from '@/theme';
 import { BackToList } from './BackToList';
 import { ClaimPanel } from './ClaimPanel';
-import { OutcomePanel } from './OutcomePanel';
 import { useClaim } from './useClaim';
+
+function OutcomePanel({ tone, icon, title, hint }: Outcome) {
+  const { tints } = usePalette();
+  useAnnouncement(title);
+  return (
+    <Animated.View
+      role="alert"
+      entering={fadeInAt(0)}
+      style={[styles.panel, { backgroundColor: tints[tone] }]}
+    >
+      <Icon name={icon} size={36} ink={tone} weight="duotone" />
+      <View style={styles.words}>
+        <Text variant="heading" ink={tone}>
+          {title}
+        </Text>
+        {hint !== undefined && <Text variant="small">{hint}</Text>}
+      </View>
+    </Animated.View>
+  );
+}
 
 /** The claim and its outcome share one place, under the thumb, so that the answer cannot be scrolled out of sight. */
 export function PinnedActions({ request, readAt }: { request: KnownRequest; readAt: number }) {
@@ -27,8 +51,7 @@ export function PinnedActions({ request, readAt }: { request: KnownRequest; read
   }
 
   return (
-    // The second half of a double tap must not land on whatever replaces the button.
-    <View style={[styles.stack, claim.justTapped && styles.deaf]}>
+    <>
       {shownStatus === 'open' && !request.mine ? (
         <ClaimPanel request={request} claim={claim} />
       ) : (
@@ -37,8 +60,17 @@ export function PinnedActions({ request, readAt }: { request: KnownRequest; read
           {nextStep()}
         </>
       )}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ stack: { gap: space.sm }, deaf: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  panel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: corners.panel,
+  },
+  words: { flex: 1 },
+});

@@ -5,8 +5,8 @@ import { Text } from '@/components/Text';
 import { fullAddress } from '@/requests/links';
 import { isDetailed, type KnownRequest } from '@/requests/shownStatus';
 import { useLocale } from '@/stores/language';
-import { dateLabel } from '@/utils/dateLabel';
 import { awayText, capitalised } from '@/utils/requestText';
+import { dateLabel } from '@/utils/timeText';
 
 function Aside({ children }: { children: string }) {
   return (

@@ -1,7 +1,12 @@
 import type { RequestDetail } from '@releve/core';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { failureText } from '@/api/failure';
+import { failureText, refusalCodeOf } from '@/api/failure';
+import { detailQuery } from '@/api/requests';
+import { useBrowseList } from '@/browse/listStore';
+import { RETRY_MS } from '@/browse/listSync';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { DisciplinePill } from '@/components/DisciplinePill';
@@ -25,7 +30,19 @@ import { space, usePalette } from '@/theme';
 import { BackToList } from './BackToList';
 import { PinnedActions } from './PinnedActions';
 import { RequestFacts } from './RequestFacts';
-import { isUnknownRequest, useKnownRequest } from './useKnownRequest';
+
+/** The link is old or mistyped. */
+const isUnknownRequest = (error: unknown) => ['not_found', 'invalid'].includes(refusalCodeOf(error) ?? '');
+
+/** A class's detail, kept current, with its card from the list standing in until the detail arrives. */
+function useKnownRequest(id: string) {
+  const [card] = useState(() => useBrowseList.getState().list.known.find((listed) => listed.id === id));
+  const query = useQuery({
+    ...detailQuery(id),
+    refetchInterval: ({ state: { error } }) => (error && !isUnknownRequest(error) ? RETRY_MS : false),
+  });
+  return { request: query.data ?? card, query };
+}
 
 function TitleCard({ request }: { request: KnownRequest }) {
   return (
@@ -49,7 +66,7 @@ function RequestDetails({ request }: { request: RequestDetail }) {
       <OtherParty request={request} />
     </Card>
   );
-  // Once there is someone to reach, they come first.
+  // The other party goes first once their contact details are known.
   return (
     <>
       {request.contact && party}
@@ -80,7 +97,7 @@ function RequestPage({ id }: { id: string }) {
   const { request, query } = useKnownRequest(id);
   const retry = () => void query.refetch();
 
-  function stopgap() {
+  function placeholder() {
     if (isUnknownRequest(query.error)) {
       return (
         <EmptyView icon="warning" title={t('request.missing')}>
@@ -91,7 +108,7 @@ function RequestPage({ id }: { id: string }) {
     return query.error ? <Failure error={query.error} onRetry={retry} /> : <Loading />;
   }
 
-  if (!request) return <ScrollScreen title={t('request.title')}>{stopgap()}</ScrollScreen>;
+  if (!request) return <ScrollScreen title={t('request.title')}>{placeholder()}</ScrollScreen>;
 
   return (
     <ScrollScreen

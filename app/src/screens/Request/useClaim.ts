@@ -1,12 +1,10 @@
 import { COVER_BLOCKS, type CoverBlock } from '@releve/core';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { refusalCodeOf } from '@/api/failure';
 import { detailReadAt, useRequestAction } from '@/api/requests';
 import { isDetailed, type KnownRequest } from '@/requests/shownStatus';
 
-const DOUBLE_TAP_MS = 500;
-
-/** What became of a tap that did not win. Without an answer it is `unknown` until the class is read again. */
+/** Why a claim failed. With no answer it is `unknown` until the request is fetched again. */
 export type ClaimFailure = CoverBlock | 'unknown' | 'notReceived';
 
 interface FailedTap {
@@ -15,20 +13,12 @@ interface FailedTap {
   lastReadAt: number;
 }
 
-/** A win is never assumed here: it shows only when the server's own description of the class says so. */
+/** Sends a claim and tracks its failure. Success is never assumed: it is read from the request's detail. */
 export function useClaim(request: KnownRequest, readAt: number) {
   const action = useRequestAction(request, 'claim');
   const [failed, setFailed] = useState<FailedTap | null>(null);
-  const [justTapped, setJustTapped] = useState(false);
-
-  useEffect(() => {
-    if (!justTapped) return;
-    const timer = setTimeout(() => setJustTapped(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [justTapped]);
 
   function send() {
-    setJustTapped(true);
     setFailed(null);
     action.mutate(undefined, {
       onError: (error) =>
@@ -41,7 +31,7 @@ export function useClaim(request: KnownRequest, readAt: number) {
   }
 
   function failure(): ClaimFailure | null {
-    // Once the class has changed, it tells its own story.
+    // A failure applies only to the version that was claimed.
     if (failed?.version !== request.version) return null;
     if (readAt === failed.lastReadAt) return failed.refusal ?? 'unknown';
     if (!failed.refusal) return 'notReceived';
@@ -49,7 +39,7 @@ export function useClaim(request: KnownRequest, readAt: number) {
     return isDetailed(request) ? request.coverBlock : failed.refusal;
   }
 
-  return { send, isSending: action.isPending, justTapped, failure: failure() };
+  return { send, isSending: action.isPending, failure: failure() };
 }
 
 export type Claim = ReturnType<typeof useClaim>;

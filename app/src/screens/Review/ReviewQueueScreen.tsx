@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { useLocale } from '@/stores/language';
 import { usePalette } from '@/theme';
 import { fullName } from '@/utils/fullName';
-import { receivedText } from '@/utils/receivedText';
+import { receivedText } from '@/utils/timeText';
 
 function PendingRow({ item }: { item: PendingCertification }) {
   const { id, applicant, discipline, issuer, createdAt } = item;

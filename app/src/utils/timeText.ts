@@ -1,0 +1,24 @@
+import { clockText, dateText, DAY_MS, epochMs, type Instant, type Locale } from '@releve/core';
+import { t } from 'i18next';
+import { DateTime, Duration } from 'luxon';
+
+const YEAR_NEEDED_AFTER_MS = 180 * DAY_MS;
+
+/** An old date shows its year, so that it is not mistaken for a coming one. */
+export function dateLabel(instant: Instant, timeZone: string, locale: Locale, length: 'short' | 'long') {
+  const isOld = Date.now() - epochMs(instant) > YEAR_NEEDED_AFTER_MS;
+  return dateText(instant, timeZone, locale, isOld ? 'withYear' : length);
+}
+
+/** When something arrived, in the phone's time zone rather than a venue's. */
+export function receivedText(instant: Instant, locale: Locale) {
+  const { zoneName } = DateTime.local();
+  return t('notifications.received', {
+    day: dateLabel(instant, zoneName, locale, 'short'),
+    time: clockText(instant, zoneName, locale),
+  });
+}
+
+/** A minute of the day as a clock shows it: 1110 is "18:30". */
+export const minuteText = (minutes: number) =>
+  Duration.fromObject({ minutes }, { numberingSystem: 'latn' }).toFormat('hh:mm');
