@@ -56,6 +56,7 @@ const APP_ORDER = [
   'account',
   'certifications',
   'browse',
+  'posting',
   'requests',
   'notifications',
   'live',

@@ -12,7 +12,7 @@ import type { TabProps } from '@/navigation/routes';
 import { useOnline } from '@/stores/connection';
 import { useLocale } from '@/stores/language';
 import { requestLine } from '@/utils/requestText';
-import { PostFields } from './PostFields';
+import { PostFields } from '@/posting/PostFields';
 import { RepeatOffer } from './RepeatOffer';
 import { usePosting } from './usePosting';
 

@@ -6,7 +6,7 @@ import { Dialog } from '@/components/Dialog';
 import { Failure } from '@/components/Failure';
 import { Spinner } from '@/components/Spinner';
 import { currentLocale } from '@/stores/language';
-import { formRepeating, type PostForm } from './postForm';
+import { formRepeating, type PostForm } from '@/posting/postForm';
 
 interface Props {
   requestId: string;

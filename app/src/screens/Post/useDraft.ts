@@ -4,7 +4,13 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { readForAccount, writeForAccount } from '@/stores/accountStorage';
-import { BLANK_FORM, postFormSchema, typedFormSchema, type CheckedPost, type PostForm } from './postForm';
+import {
+  BLANK_FORM,
+  postFormSchema,
+  typedFormSchema,
+  type CheckedPost,
+  type PostForm,
+} from '@/posting/postForm';
 
 const STORED_AS = 'postDraft';
 const storedSchema = z.object({ id: z.string(), mayBePosted: z.boolean(), values: typedFormSchema });

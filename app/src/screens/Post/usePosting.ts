@@ -5,8 +5,8 @@ import { refusalCodeOf } from '@/api/failure';
 import { loadMe, useMe } from '@/api/me';
 import { postRequest } from '@/api/requests';
 import { showRefusedFields } from '@/components/form/refusedFields';
-import { addressFaultOf, placeOf, searchTextSchema } from '@/components/form/typedAddress';
-import { BLANK_FORM, FIELD_OF, findDuplicate, type PostForm } from './postForm';
+import { placeVenue } from '@/posting/placeVenue';
+import { BLANK_FORM, FIELD_OF, findDuplicate, type PostForm } from '@/posting/postForm';
 import { newDraft, useDraft } from './useDraft';
 
 /** Checks and sends the draft. Nothing typed is cleared until the server has confirmed the post. */
@@ -20,21 +20,6 @@ export function usePosting(onPosted: (request: PostedRequest, alsoPostedId?: str
     setDraft(newDraft());
     setResetCount((count) => count + 1);
     form.reset(values);
-  }
-
-  /** The venue's zone comes from its address, which must therefore be found before the start can be checked. */
-  async function placeVenue() {
-    const address = form.getValues('address');
-    if (!searchTextSchema.safeParse(address.text).success) return;
-    const outcome = await placeOf(address).then(
-      (place) => ({ place }),
-      (error: unknown) => {
-        const fault = addressFaultOf(error);
-        if (!fault) throw error;
-        return { fault };
-      },
-    );
-    if (form.getValues('address.text') === address.text) form.setValue('address', { ...address, ...outcome });
   }
 
   /** Sends a post, unless it repeats one of `posted`. */
@@ -67,7 +52,7 @@ export function usePosting(onPosted: (request: PostedRequest, alsoPostedId?: str
   const submission = useMutation({
     mutationFn: async (posted: readonly Commitment[]) => {
       setDuplicate(undefined);
-      await placeVenue();
+      await placeVenue(form);
       await form.handleSubmit((post) => send({ ...post, id: draft.id }, posted).catch(showFailure))();
     },
   });

@@ -1,4 +1,4 @@
-import { sampleDetail, samplePlace } from '../../../test/samples';
+import { sampleDetail, samplePlace } from '../../test/samples';
 import { BLANK_FORM, findDuplicate, formRepeating, postFormSchema } from './postForm';
 
 const at = (overrides) => ({ text: samplePlace().label, place: samplePlace(overrides) });

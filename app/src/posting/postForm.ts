@@ -138,10 +138,14 @@ export const postFormSchema = ({ mayBePosted }: { mayBePosted: boolean }) =>
     };
   });
 
+export function typedPayOf(payCents: number, locale: Locale) {
+  const euros = (payCents / 100).toFixed(payCents % 100 === 0 ? 0 : 2);
+  return locale === 'fr' ? euros.replace('.', ',') : euros;
+}
+
 /** The form filled from an earlier request. Its date is kept only if it can still be posted. */
 export function formRepeating(request: RequestDetail, locale: Locale): PostForm {
   const { venueAddress, lat, lng, city, precision, startsAt, timeZone, payCents } = request;
-  const euros = (payCents / 100).toFixed(payCents % 100 === 0 ? 0 : 2);
   return {
     venueName: request.venueName,
     address: { text: venueAddress, place: { label: venueAddress, lat, lng, city, timeZone, precision } },
@@ -149,7 +153,7 @@ export function formRepeating(request: RequestDetail, locale: Locale): PostForm 
     day: startFault(startsAt, new Date()) ? '' : dayIn(startsAt, timeZone),
     minute: weekPositionIn(startsAt, timeZone).minuteOfDay,
     durationMin: String(request.durationMin),
-    payCents: locale === 'fr' ? euros.replace('.', ',') : euros,
+    payCents: typedPayOf(payCents, locale),
     title: request.title ?? '',
     notes: request.notes ?? '',
     privateNotes: request.privateNotes ?? '',
