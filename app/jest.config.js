@@ -10,8 +10,9 @@ const UNCOMPILED_PACKAGES = [
   'phosphor-react-native',
 ];
 
-const project = (platform) => ({
+const project = (platform, testMatch) => ({
   displayName: platform,
+  testMatch,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/test'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
@@ -26,5 +27,9 @@ const project = (platform) => ({
   ],
 });
 
-// A screen's first render compiles React Native, which is slow on a cold cache.
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = {
+  // What renders (.tsx) runs under both presets. Logic (.ts) is the same on both, so it runs once.
+  projects: [project('ios', ['**/*.test.{ts,tsx}']), project('android', ['**/*.test.tsx'])],
+  // A screen's first render compiles React Native, which is slow on a cold cache.
+  testTimeout: 120_000,
+};

@@ -36,5 +36,3 @@ export function offerPhoto({
   ImageManipulator.manipulate.mockReturnValue(context);
   return context;
 }
-
-export { partsOf } from './routeCheck';

@@ -8,7 +8,7 @@ import { queryClient } from './queryClient';
 import { defineSubject } from './subject';
 import { attach, type ProgressListener, type Upload } from './upload';
 
-/** Counts the calls that answer with the account, which tells a save that another has crossed it. */
+/** Counts readings and saves of the account, so that a save can tell if another call overlapped it. */
 let callCount = 0;
 
 export const meQuery = queryOptions({

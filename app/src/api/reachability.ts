@@ -1,15 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
-import { SECOND_MS } from '@releve/core';
+import { API, SECOND_MS } from '@releve/core';
 import { AppState } from 'react-native';
 import { useConnection } from '@/stores/connection';
-import { send } from './transport';
+import { callApi } from './client';
 
 const FIRST_PAUSE_MS = SECOND_MS;
 const LONGEST_PAUSE_MS = 10 * SECOND_MS;
 
 /** Asks the server for a sign of life. As with any call, the outcome lands in the connection store. */
 export async function checkConnection(timeout?: number) {
-  await send({ url: '/health', timeout }).catch(() => undefined);
+  await callApi(API.checkHealth, { timeout }).catch(() => undefined);
 }
 
 /**

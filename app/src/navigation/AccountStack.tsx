@@ -22,7 +22,7 @@ const Stack = createStackNavigator<StackRoutes>();
 const SCREEN_OPTIONS = {
   headerShown: false,
   cardStyle: { flex: 1 },
-  // On the web a detached screen has no size, so Browse, always at its end, would fetch and draw every page.
+  // On the web a detached screen has no size, so Browse would seem scrolled to its end and load every page.
   detachPreviousScreen: Platform.OS === 'web' ? false : undefined,
 };
 

@@ -55,7 +55,7 @@ function Account() {
 
 function KnownAccount() {
   const { profile, role } = useMe();
-  // Setup goes on to upload documents once the profile exists, so it says itself when it is over.
+  // The profile exists before setup's last step (documents), so only setup can say when it is done.
   const [isSettingUp, setSettingUp] = useState(profile === null && role === 'instructor');
   useMailLanguage();
   return isSettingUp ? <ProfileSetupScreen onDone={() => setSettingUp(false)} /> : <SignedIn />;

@@ -12,9 +12,9 @@ const INSTALLED_KEY = 'installed';
 
 interface Session {
   tokens: Tokens | null;
-  /** Null while signed out, and between a first sign-in and the server's description of the account. */
+  /** Whose data is stored on this device. Null until the server has described the account. */
   userId: string | null;
-  /** Rises at each sign-out, which tells an answer meant for the previous account. */
+  /** Counts sign-outs, so that an answer meant for the previous account can be recognised. */
   generation: number;
 }
 
@@ -50,7 +50,7 @@ export function endSession() {
   void bestEffort(eraseStoredAccount());
 }
 
-/** iOS keeps the Keychain of a deleted app but not its storage, so an empty storage tells a new install. */
+/** iOS keeps the Keychain of a deleted app but not its storage, so an empty storage means a new install. */
 async function dropTokensOfEarlierInstall() {
   if ((await AsyncStorage.getAllKeys()).length === 0) await removeSecret(TOKENS_KEY);
   await AsyncStorage.setItem(INSTALLED_KEY, 'true');

@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useSession } from '@/stores/session';
 import { heldAnswer, refusal, server, timedOut, unreachable } from '../../../test/fakeServer';
-import { offerDocument, offerPhoto, partsOf } from '../../../test/files';
+import { offerDocument, offerPhoto } from '../../../test/files';
 import { AWKWARD_TEXT, fill, press, sees } from '../../../test/gestures';
 import { pickDay } from '../../../test/pickers';
 import { renderScreen } from '../../../test/render';
+import { partsOf } from '../../../test/routeCheck';
 import { sampleMe, samplePlace, sampleProfile } from '../../../test/samples';
 import { ProfileEditScreen } from './ProfileEditScreen';
 import { ProfileSetupScreen } from './ProfileSetupScreen';
