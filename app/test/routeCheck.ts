@@ -1,5 +1,4 @@
 // Holds the fake server to core's table of routes, as the real one is held.
-import { isDeepStrictEqual } from 'node:util';
 import { API } from '@releve/core';
 import { z } from 'zod';
 
@@ -37,7 +36,10 @@ export function callFaults(call) {
   ].map((fault) => `${call.route} ${fault}`);
 }
 
-const asJson = (value) => JSON.parse(JSON.stringify([value]));
+const fieldsOf = (value, path = 'answer') =>
+  Object.entries(value !== null && typeof value === 'object' ? value : {})
+    .filter(([, part]) => part !== undefined)
+    .flatMap(([name, part]) => [`${path}.${name}`, ...fieldsOf(part, `${path}.${name}`)]);
 
 export function answerFaults(call, answer) {
   const { produces, response = z.undefined() } = routeOf(call) ?? {};
@@ -45,6 +47,11 @@ export function answerFaults(call, answer) {
   const { success, data } = response.safeParse(answer);
   if (!success) return faultsOf(`${call.route} answer`, response, answer);
   // Parsing drops an unknown field, and fills in a missing one that has a default.
-  if (isDeepStrictEqual(asJson(data), asJson(answer))) return [];
-  return [`${call.route} answer: has other fields than ${JSON.stringify(data)}`];
+  const [given, expected] = [new Set(fieldsOf(answer)), new Set(fieldsOf(data))];
+  return [
+    ...[...given]
+      .filter((field) => !expected.has(field))
+      .map((field) => `${call.route} ${field}: never sent`),
+    ...[...expected].filter((field) => !given.has(field)).map((field) => `${call.route} ${field}: missing`),
+  ];
 }

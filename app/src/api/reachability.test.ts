@@ -51,7 +51,7 @@ it.each([
   server.on('POST /auth/signout', unreachable());
   signOut();
   await jest.advanceTimersByTimeAsync(0);
-  server.on('POST /auth/signout', '');
+  server.on('POST /auth/signout', undefined);
   happen();
   await jest.advanceTimersByTimeAsync(0);
   expect(server.calls('POST /auth/signout')).toHaveLength(2);

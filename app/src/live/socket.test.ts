@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@releve/core';
+import { sampleCard, sampleNotification } from '../../test/samples';
 
 /** The part of React Native's WebSocket that partysocket uses. */
 class FakeWebSocket {
@@ -59,6 +60,20 @@ test('hears messages on a runtime that has no MessageEvent, and skips those it c
 
   expect(latest().url).toBe('wss://releve.example.org/realtime');
   expect(listener.onMessage.mock.calls).toEqual([[{ type: 'me.changed' }]]);
+});
+
+test('hears a message to which a newer server has added a field or a kind', () => {
+  const messages = [
+    { type: 'request.new', request: sampleCard({ level: 'advanced' }), sentAt: 1 },
+    { type: 'notification.new', notification: sampleNotification({ kind: 'badge_earned', badge: 'gold' }) },
+  ];
+  latest().emit('open');
+  for (const message of messages) latest().emit('message', { data: JSON.stringify(message) });
+
+  expect(listener.onMessage.mock.calls.map(([{ type }]) => type)).toEqual([
+    'request.new',
+    'notification.new',
+  ]);
 });
 
 test('drops what is sent while it is down, since the server wants `auth` first', () => {

@@ -1,7 +1,7 @@
 import { LIMITS, MINUTE_MS } from '@releve/core';
 import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { sendUpload } from '@/api/sendUpload';
+import { submitCertification } from '@/api/certifications';
 import { server } from '../../test/fakeServer';
 import { offerDocument, offerPhoto } from '../../test/files';
 import { press } from '../../test/gestures';
@@ -77,12 +77,12 @@ it('sends the file last, by its address, with the time that its size needs on a 
   signInAs();
   server.on('POST /me/certifications', { items: [] });
   const { uri } = offerDocument({ size: LIMITS.fileBytes });
-  const destination = { method: 'POST', url: '/me/certifications', fields: { number: '12' } };
-  await sendUpload(destination, await prepareUpload(await pickDocument()), jest.fn());
+  const details = { disciplines: ['yoga', 'aqua'], number: '12', issuer: 'Sample', expiresOn: '2099-12-31' };
+  await submitCertification(details, await prepareUpload(await pickDocument()), jest.fn());
 
   const [call] = server.calls('POST /me/certifications');
   expect(Object.entries(partsOf(call))).toEqual([
-    ['number', '12'],
+    ...Object.entries({ ...details, disciplines: 'yoga,aqua' }),
     ['file', { uri, name: 'diploma.pdf', type: 'application/pdf' }],
   ]);
   expect(call.config.timeout).toBeGreaterThan(10 * MINUTE_MS);

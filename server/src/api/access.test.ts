@@ -1,4 +1,5 @@
 import { subscribe } from 'node:diagnostics_channel';
+import { API } from '@releve/core';
 import type { FastifyInstance } from 'fastify';
 import { expect, test } from 'vitest';
 import { useTestApp } from '../../test/app';
@@ -85,6 +86,11 @@ async function stage() {
 
 test('the table lists every route', () => {
   expect([...Object.keys(STATUSES), ...OUTSIDE_THE_API].sort()).toEqual([...served].sort());
+});
+
+test('every route that core declares is served', () => {
+  const declared = Object.values(API).map(({ method, path }) => `${method} ${path}`);
+  expect(declared.filter((route) => !served.has(route))).toEqual([]);
 });
 
 test.each(Object.entries(STATUSES))('%s', async (route, expected) => {

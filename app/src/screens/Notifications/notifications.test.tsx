@@ -1,3 +1,4 @@
+import { certificationSummarySchema, receivedNotificationSchema } from '@releve/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { getPermissionsAsync } from 'expo-notifications';
@@ -30,7 +31,7 @@ it('opens the certifications from news of one', async () => {
     kind: 'certification_reviewed',
     requestId: null,
     request: null,
-    certification: sampleCertification(),
+    certification: certificationSummarySchema.parse(sampleCertification()),
   };
   server.on('GET /me/notifications', lastPage(notification('n1', about)));
   const { currentRoute } = await renderScreen(NotificationsScreen);
@@ -40,7 +41,8 @@ it('opens the certifications from news of one', async () => {
 
 it('shows a kind that only a newer server knows as a plain line, which opens its class if it has one', async () => {
   const aboutAccount = notification('n2', { kind: 'future', requestId: null, request: null });
-  server.on('GET /me/notifications', lastPage(aboutAccount, notification('n1', { kind: 'future' })));
+  const future = [aboutAccount, notification('n1', { kind: 'future' })];
+  server.on('GET /me/notifications', lastPage(...receivedNotificationSchema.array().parse(future)));
   const { currentRoute } = await renderScreen(NotificationsScreen);
   expect(await screen.findAllByText('News from Relève')).toHaveLength(2);
   await sees('Update the app to read it.');
