@@ -10,7 +10,7 @@ export interface CallerProfile {
 
 /** Who is calling. */
 export interface Caller {
-  userId: string;
+  accountId: string;
   sessionId: string;
   email: string;
   role: Role;

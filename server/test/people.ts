@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, EARTH_RADIUS_M, MINUTE_MS, WHOLE_WEEK, type Discipline, type Slot } from '@releve/core';
 import { openSession } from '../src/accounts/sessions';
-import { users } from '../src/database/tables/accounts';
+import { accounts } from '../src/database/tables/accounts';
 import { certifications } from '../src/database/tables/certifications';
 import { files } from '../src/database/tables/files';
 import { availabilitySlots, profiles } from '../src/database/tables/profiles';
@@ -53,9 +53,9 @@ export function peopleOf({ database, now }: Pick<Services, 'database' | 'now'>, 
 
   async function account(email = `sample-${randomUUID()}@example.org`) {
     const [{ id: userId }] = await db
-      .insert(users)
+      .insert(accounts)
       .values({ email, createdAt: now() })
-      .onConflictDoUpdate({ target: users.email, set: { email } })
+      .onConflictDoUpdate({ target: accounts.email, set: { email } })
       .returning();
     let openedAt = now();
     let tokens = await openSession(db, userId, 'code', openedAt);
@@ -77,7 +77,7 @@ export function peopleOf({ database, now }: Pick<Services, 'database' | 'now'>, 
     const [profile] = await db
       .insert(profiles)
       .values({
-        userId: person.userId,
+        accountId: person.userId,
         ...SAMPLE_PROFILE,
         createdAt: now(),
         ...values,

@@ -84,11 +84,11 @@ export async function changePassword(
   await proveOwnership(services, caller, change.currentPassword, network);
   const passwordHash = await hashPassword(change.password);
   await services.database.transaction(async (tx) => {
-    await lockAccount(tx, caller.userId);
+    await lockAccount(tx, caller.accountId);
     // Another session may have changed the password meanwhile, and so ended this one.
     if (!(await findSession(tx, caller.sessionId))) throw signedOut();
-    await savePasswordHash(tx, caller.userId, passwordHash);
-    await deleteOtherSessions(tx, caller.userId, caller.sessionId);
-    await publish(tx, { type: 'sessions.ended', userId: caller.userId });
+    await savePasswordHash(tx, caller.accountId, passwordHash);
+    await deleteOtherSessions(tx, caller.accountId, caller.sessionId);
+    await publish(tx, { type: 'sessions.ended', userId: caller.accountId });
   });
 }

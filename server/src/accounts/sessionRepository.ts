@@ -1,22 +1,22 @@
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
-import { accessTokens, sessions, users } from '../database/tables/accounts';
+import { accessTokens, accounts, sessions } from '../database/tables/accounts';
 import { profiles } from '../database/tables/profiles';
 
 const selectTokenHolder = preparedQuery('token_holder', (db) =>
   db
     .select({
-      userId: users.id,
+      accountId: accounts.id,
       sessionId: accessTokens.sessionId,
-      email: users.email,
+      email: accounts.email,
       tokenExpiresAt: accessTokens.expiresAt,
       profile: { id: profiles.id, lat: profiles.baseLat, lng: profiles.baseLng, radiusKm: profiles.radiusKm },
     })
     .from(accessTokens)
     .innerJoin(sessions, eq(sessions.id, accessTokens.sessionId))
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(profiles, eq(profiles.userId, users.id))
+    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
+    .leftJoin(profiles, eq(profiles.accountId, accounts.id))
     .where(eq(accessTokens.tokenHash, sql.placeholder('tokenHash'))),
 );
 
@@ -56,8 +56,8 @@ export async function deleteSession(tx: DbClient, id: string) {
   await tx.delete(sessions).where(eq(sessions.id, id));
 }
 
-export async function deleteOtherSessions(tx: DbClient, userId: string, keptId: string) {
-  await tx.delete(sessions).where(and(eq(sessions.userId, userId), ne(sessions.id, keptId)));
+export async function deleteOtherSessions(tx: DbClient, accountId: string, keptId: string) {
+  await tx.delete(sessions).where(and(eq(sessions.accountId, accountId), ne(sessions.id, keptId)));
 }
 
 export async function deleteExpiredSessions(db: DbClient, now: Date) {

@@ -29,7 +29,7 @@ async function issueAccessToken(tx: DbClient, sessionId: string, now: Date) {
 
 export async function openSession(
   tx: DbClient,
-  userId: string,
+  accountId: string,
   openedWith: 'code' | 'password',
   now: Date,
 ): Promise<Tokens> {
@@ -37,7 +37,7 @@ export async function openSession(
   const refreshToken = newToken();
   await insertSession(tx, {
     id,
-    userId,
+    accountId,
     openedWith,
     refreshTokenHash: digestOf(refreshToken),
     createdAt: now,
@@ -68,8 +68,8 @@ export async function refreshSession(
   throw new Refusal('invalid_credentials', 'This session has ended. Sign in again.');
 }
 
-export const signOut = ({ database }: Services, { sessionId, userId }: Caller) =>
+export const signOut = ({ database }: Services, { sessionId, accountId }: Caller) =>
   database.transaction(async (tx) => {
     await deleteSession(tx, sessionId);
-    await publish(tx, { type: 'sessions.ended', userId });
+    await publish(tx, { type: 'sessions.ended', userId: accountId });
   });

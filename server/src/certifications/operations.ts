@@ -41,7 +41,7 @@ export async function uploadCertification(
     const missing = disciplines.filter((discipline) => !earlier.some((row) => row.discipline === discipline));
     if (missing.length === 0) return earlier.map(certificationOf);
 
-    const fileId = earlier[0]?.fileId ?? (await storeDocument(tx, caller.userId, document, createdAt));
+    const fileId = earlier[0]?.fileId ?? (await storeDocument(tx, caller.accountId, document, createdAt));
     const added = await insertCertifications(
       tx,
       missing.map((discipline) => ({

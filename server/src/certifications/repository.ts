@@ -60,7 +60,7 @@ export async function lockApplicant(tx: DbClient, certificationId: string) {
   const [applicant] = await tx
     .select({
       id: profiles.id,
-      userId: profiles.userId,
+      accountId: profiles.accountId,
       base: { lat: profiles.baseLat, lng: profiles.baseLng },
     })
     .from(profiles)
@@ -90,7 +90,7 @@ export const pendingCertifications = (db: DbClient, { exceptAccountId, after, co
     .where(
       and(
         eq(certifications.status, 'pending'),
-        ne(profiles.userId, exceptAccountId),
+        ne(profiles.accountId, exceptAccountId),
         after &&
           sql`(${certifications.createdAt}, ${certifications.id}) > (${after.at.toISOString()}::timestamptz, ${after.id}::uuid)`,
       ),

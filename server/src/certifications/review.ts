@@ -24,7 +24,7 @@ export async function reviewQueue(
   { cursor, limit }: PageQuery,
 ): Promise<Page<PendingCertification>> {
   const rows = await pendingCertifications(database.db, {
-    exceptAccountId: reviewer.userId,
+    exceptAccountId: reviewer.accountId,
     after: positionOf(cursor),
     count: limit + 1,
   });
@@ -38,7 +38,7 @@ const decide = ({ database, now }: Services, reviewer: Caller, id: string, verdi
     const applicant = await lockApplicant(tx, id);
     const current = await findCertification(tx, id);
     if (!applicant || !current) throw new Refusal('not_found', 'No such certification.');
-    if (applicant.userId === reviewer.userId) {
+    if (applicant.accountId === reviewer.accountId) {
       throw new Refusal('forbidden', 'Nobody reviews their own certification.');
     }
     if (current.status === verdict.status && current.rejectReason === verdict.rejectReason) {
@@ -51,7 +51,7 @@ const decide = ({ database, now }: Services, reviewer: Caller, id: string, verdi
       throw new Refusal('certification_expired', `This certification expired on ${current.expiresOn}.`);
     }
 
-    const review = { ...verdict, reviewedBy: reviewer.userId, reviewedAt: now() };
+    const review = { ...verdict, reviewedBy: reviewer.accountId, reviewedAt: now() };
     const certification = { ...current, ...review };
     await recordReview(tx, id, review);
     await settleVerification(tx, applicant);

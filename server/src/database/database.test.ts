@@ -3,12 +3,12 @@ import { expect, test, vi } from 'vitest';
 import { useTestApp } from '../../test/app';
 import type { DbClient } from './database';
 import { isOutage, sqlStateOf } from './failures';
-import { users } from './tables/accounts';
+import { accounts } from './tables/accounts';
 
 const app = useTestApp();
 
 const addUser = (tx: DbClient) =>
-  tx.insert(users).values({ email: 'sample@example.org', createdAt: app.clock.now() });
+  tx.insert(accounts).values({ email: 'sample@example.org', createdAt: app.clock.now() });
 const announce = (tx: DbClient, payload: string) => tx.execute(sql`select pg_notify('sample', ${payload})`);
 
 test('a failed transaction keeps nothing, tells nobody and is not run again', async () => {
@@ -28,5 +28,5 @@ test('a failed transaction keeps nothing, tells nobody and is not run again', as
 
   await app.database.transaction((tx) => announce(tx, 'committed'));
   await vi.waitFor(() => expect(heard).toEqual(['committed']), 10_000);
-  expect(await app.database.db.$count(users)).toBe(0);
+  expect(await app.database.db.$count(accounts)).toBe(0);
 });

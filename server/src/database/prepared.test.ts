@@ -4,7 +4,7 @@ import { useTestApp } from '../../test/app';
 import { engine } from '../../test/databases';
 import { rowsOf, type DbClient } from './database';
 import { preparedQuery, preparedRows } from './prepared';
-import { users } from './tables/accounts';
+import { accounts } from './tables/accounts';
 
 const app = useTestApp();
 
@@ -15,7 +15,7 @@ test('a hand-written statement runs inside the transaction given, and PostgreSQL
     (value) => sql`select email from users where email = ${value('email')}`,
   );
   await app.database.transaction(async (tx) => {
-    await tx.insert(users).values({ email, createdAt: app.clock.now() });
+    await tx.insert(accounts).values({ email, createdAt: app.clock.now() });
     expect(await find(tx, { email })).toEqual([{ email }]);
     const kept = await rowsOf(tx, sql`select 1 from pg_prepared_statements where name = 'sample_rows'`);
     expect(kept).toHaveLength(engine.name === 'postgres' ? 1 : 0);

@@ -13,7 +13,7 @@ const readQueue = fairQueue(3);
 /** The content is read a slice at a time, as the caller takes it: a slow download holds little, and no turn. */
 export async function openFile({ database }: Services, caller: Caller, id: string) {
   const readFrom = (offset: number) =>
-    readQueue(caller.userId, async () => {
+    readQueue(caller.accountId, async () => {
       // The embedded database answers without yielding, so other calls could not get in between slices.
       await setImmediate();
       const found = await findFileSlice(database.db, id, offset, SLICE_BYTES);
@@ -22,7 +22,7 @@ export async function openFile({ database }: Services, caller: Caller, id: strin
     });
 
   const { slice: firstSlice, ownerId, ...file } = await readFrom(0);
-  if (file.purpose === 'document' && ownerId !== caller.userId && caller.role !== 'reviewer') {
+  if (file.purpose === 'document' && ownerId !== caller.accountId && caller.role !== 'reviewer') {
     throw new Refusal('forbidden', 'A document opens for its owner and reviewers only.');
   }
 

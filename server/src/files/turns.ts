@@ -9,14 +9,14 @@ export function fairQueue(concurrency: number) {
   const shared = pLimit(concurrency);
   const accounts = new Map<string, { queue: LimitFunction; jobs: number }>();
 
-  return async <Result>(userId: string, job: () => Promise<Result>): Promise<Result> => {
-    const account = accounts.get(userId) ?? { queue: pLimit(1), jobs: 0 };
-    accounts.set(userId, account);
+  return async <Result>(accountId: string, job: () => Promise<Result>): Promise<Result> => {
+    const account = accounts.get(accountId) ?? { queue: pLimit(1), jobs: 0 };
+    accounts.set(accountId, account);
     account.jobs++;
     try {
       return await account.queue(() => shared(job));
     } finally {
-      if (--account.jobs === 0) accounts.delete(userId);
+      if (--account.jobs === 0) accounts.delete(accountId);
     }
   };
 }
@@ -25,16 +25,16 @@ const transfersByAccount = new Map<string, number>();
 
 /** Counts the call among its account's transfers until it is answered or dropped. Refuses one too many. */
 export function admitTransfer({ request, raw }: FastifyReply): void {
-  const { userId } = request.caller;
-  const count = () => transfersByAccount.get(userId) ?? 0;
+  const { accountId } = request.caller;
+  const count = () => transfersByAccount.get(accountId) ?? 0;
   if (count() >= LIMITS.transfersAtOnce) {
     throw new Refusal('rate_limited', `Send or fetch at most ${LIMITS.transfersAtOnce} files at once.`, {
       retryAfterSeconds: 5,
     });
   }
-  transfersByAccount.set(userId, count() + 1);
+  transfersByAccount.set(accountId, count() + 1);
   finished(raw, () => {
-    if (count() > 1) transfersByAccount.set(userId, count() - 1);
-    else transfersByAccount.delete(userId);
+    if (count() > 1) transfersByAccount.set(accountId, count() - 1);
+    else transfersByAccount.delete(accountId);
   });
 }

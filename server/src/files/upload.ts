@@ -23,7 +23,7 @@ export class ReceivedFile {
 
   /** Waits for the sender's turn, then gives the file's content to `work`. */
   inTurn<Result>(work: (content: Buffer) => Promise<Result>): Promise<Result> {
-    return uploadQueue(this.reply.request.caller.userId, async () => work(await this.read()));
+    return uploadQueue(this.reply.request.caller.accountId, async () => work(await this.read()));
   }
 
   private async read(): Promise<Buffer> {

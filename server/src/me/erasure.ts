@@ -9,16 +9,16 @@ import { releaseRequestsOf } from '../requests/release';
 import type { Services } from '../services';
 
 /** Hands back the person's classes, then removes all that is theirs or names them. */
-export const deleteAccount = ({ database, dataDir, now }: Services, { userId, email }: Caller) =>
+export const deleteAccount = ({ database, dataDir, now }: Services, { accountId, email }: Caller) =>
   database.transaction(async (tx) => {
     const profileId = (await findAccount(tx, email))?.profileId;
     if (profileId) await releaseRequestsOf(tx, profileId, now());
-    await deleteAccountRow(tx, userId);
+    await deleteAccountRow(tx, accountId);
     await deleteCodesOf(tx, email);
     await deleteAttemptsOn(tx, email);
     await deleteMailsTo(tx, email);
     // Before the commit: after it, a failure would leave files that nobody can ask to erase.
     await eraseFromOutbox(dataDir, email);
-    await publish(tx, { type: 'sessions.ended', userId });
+    await publish(tx, { type: 'sessions.ended', userId: accountId });
     await publish(tx, { type: 'review.changed' });
   });

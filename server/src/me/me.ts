@@ -10,18 +10,19 @@ import { accountWithProfile, slotsOf } from '../profiles/repository';
 import { commitmentsOf } from '../requests/listsRepository';
 import type { Services } from '../services';
 
-const profileOf = ({ photoId, ...row }: ProfileRow, role: Role): Profile => ({
+const profileOf = ({ accountId, photoId, ...row }: ProfileRow, role: Role): Profile => ({
   ...row,
+  userId: accountId,
   role,
   photoUrl: photoUrlOf(photoId),
   timeZone: timeZoneAt({ lat: row.baseLat, lng: row.baseLng }),
   createdAt: row.createdAt.toISOString(),
 });
 
-export async function readMe({ database, now }: Services, { userId, email, role }: Caller): Promise<Me> {
+export async function readMe({ database, now }: Services, { accountId, email, role }: Caller): Promise<Me> {
   const { db } = database;
-  const { hasPassword, profile } = await accountWithProfile(db, userId);
-  const account = { userId, email, role, hasPassword };
+  const { hasPassword, profile } = await accountWithProfile(db, accountId);
+  const account = { userId: accountId, email, role, hasPassword };
   if (!profile) {
     return { ...account, profile: null, certifications: [], slots: [], commitments: [], unreadCount: 0 };
   }

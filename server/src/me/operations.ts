@@ -17,27 +17,31 @@ async function changeMe(
 ): Promise<Me> {
   await services.database.transaction(async (tx) => {
     await change(tx);
-    await publish(tx, { type: 'account.changed', userId: caller.userId });
+    await publish(tx, { type: 'account.changed', userId: caller.accountId });
   });
   return readMe(services, caller);
 }
 
 export const saveProfile = (services: Services, caller: Caller, edit: ProfileEdit) =>
   changeMe(services, caller, async (tx) => {
-    const newId = await insertProfile(tx, { ...edit, userId: caller.userId, createdAt: services.now() });
-    await (newId ? replaceSlots(tx, newId, WHOLE_WEEK) : updateProfile(tx, caller.userId, edit));
+    const newId = await insertProfile(tx, {
+      ...edit,
+      accountId: caller.accountId,
+      createdAt: services.now(),
+    });
+    await (newId ? replaceSlots(tx, newId, WHOLE_WEEK) : updateProfile(tx, caller.accountId, edit));
   });
 
 export const saveAvailability = (services: Services, caller: Caller, { available, slots }: Availability) =>
   changeMe(services, caller, async (tx) => {
     const { id } = await lockProfile(tx, requireProfile(caller).id);
-    await updateProfile(tx, caller.userId, { available });
+    await updateProfile(tx, caller.accountId, { available });
     await replaceSlots(tx, id, mergeSlots(slots));
   });
 
 export const savePreferences = (services: Services, caller: Caller, preferences: Preferences) =>
   changeMe(services, caller, async (tx) => {
-    if (Object.keys(preferences).length > 0) await updateProfile(tx, caller.userId, preferences);
+    if (Object.keys(preferences).length > 0) await updateProfile(tx, caller.accountId, preferences);
   });
 
 export async function savePhoto(services: Services, caller: Caller, upload: Buffer): Promise<Me> {
@@ -47,10 +51,10 @@ export async function savePhoto(services: Services, caller: Caller, upload: Buff
     const photoId = await insertFile(tx, {
       ...photo,
       purpose: 'photo',
-      ownerId: caller.userId,
+      ownerId: caller.accountId,
       createdAt: services.now(),
     });
-    await updateProfile(tx, caller.userId, { photoId });
+    await updateProfile(tx, caller.accountId, { photoId });
     if (replacedId) await deleteFile(tx, replacedId);
   });
 }

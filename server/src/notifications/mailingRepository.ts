@@ -1,6 +1,6 @@
 import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
-import { users } from '../database/tables/accounts';
+import { accounts } from '../database/tables/accounts';
 import { notifications } from '../database/tables/notifications';
 import { profiles } from '../database/tables/profiles';
 import { requests } from '../database/tables/requests';
@@ -21,7 +21,7 @@ export async function takeDueForMail(tx: DbClient, now: Date, count: number) {
     .select({
       ...NOTIFICATION_ROWS,
       reader: {
-        email: users.email,
+        email: accounts.email,
         locale: profiles.locale,
         available: profiles.available,
         alertEmails: profiles.alertEmails,
@@ -29,7 +29,7 @@ export async function takeDueForMail(tx: DbClient, now: Date, count: number) {
     })
     .from(notifications)
     .innerJoin(profiles, eq(profiles.id, notifications.profileId))
-    .innerJoin(users, eq(users.id, profiles.userId))
+    .innerJoin(accounts, eq(accounts.id, profiles.accountId))
     .leftJoin(requests, eq(requests.id, notifications.requestId))
     .where(
       and(

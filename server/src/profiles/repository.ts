@@ -2,7 +2,7 @@ import type { Claimant, Slot } from '@releve/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
-import { users } from '../database/tables/accounts';
+import { accounts } from '../database/tables/accounts';
 import { certifications } from '../database/tables/certifications';
 import { availabilitySlots, profiles, type ProfileRow } from '../database/tables/profiles';
 import { Refusal } from '../refusal';
@@ -55,12 +55,12 @@ export async function eligibilityOf(db: DbClient, id: string): Promise<Eligibili
   return { verificationStatus, available, certifications: rows.flatMap((row) => row.certification ?? []) };
 }
 
-export async function accountWithProfile(db: DbClient, userId: string) {
+export async function accountWithProfile(db: DbClient, accountId: string) {
   const [account] = await db
-    .select({ hasPassword: sql<boolean>`${users.passwordHash} is not null`, profile: profiles })
-    .from(users)
-    .leftJoin(profiles, eq(profiles.userId, users.id))
-    .where(eq(users.id, userId));
+    .select({ hasPassword: sql<boolean>`${accounts.passwordHash} is not null`, profile: profiles })
+    .from(accounts)
+    .leftJoin(profiles, eq(profiles.accountId, accounts.id))
+    .where(eq(accounts.id, accountId));
   if (!account) throw accountGone();
   return account;
 }
@@ -70,7 +70,7 @@ export async function insertProfile(tx: DbClient, profile: NewProfile): Promise<
   const [inserted] = await tx
     .insert(profiles)
     .values(profile)
-    .onConflictDoNothing({ target: profiles.userId })
+    .onConflictDoNothing({ target: profiles.accountId })
     .returning({ id: profiles.id });
   return inserted?.id;
 }
@@ -78,10 +78,10 @@ export async function insertProfile(tx: DbClient, profile: NewProfile): Promise<
 /** The update takes the same lock as `lockProfile`. */
 export async function updateProfile(
   tx: DbClient,
-  userId: string,
+  accountId: string,
   changes: Partial<NewProfile>,
 ): Promise<void> {
-  await tx.update(profiles).set(changes).where(eq(profiles.userId, userId));
+  await tx.update(profiles).set(changes).where(eq(profiles.accountId, accountId));
 }
 
 export function slotsOf(db: DbClient, profileId: string): Promise<Slot[]> {

@@ -41,7 +41,7 @@ export class Connection implements Subscriber {
   watchedKm: number | null = null;
   private token = '';
   private caller: Caller | null = null;
-  private countedUserId: string | null = null;
+  private countedAccountId: string | null = null;
   /** Null unless a step is in progress. */
   private waiting: Step[] | null = null;
   private readonly openedAt: number;
@@ -104,21 +104,21 @@ export class Connection implements Subscriber {
     // The embedded engine answers without yielding, so a run of messages would keep everyone else waiting.
     await setImmediate();
     // Also for `watch`, which may overtake the event of the change of base that prompted it.
-    const { userId, profile } = await this.reload();
-    if (!this.limits.allowsMessage(userId, this.services.now())) {
+    const { accountId, profile } = await this.reload();
+    if (!this.limits.allowsMessage(accountId, this.services.now())) {
       this.close(CLOSE_POLICY_VIOLATION, 'This account has sent too many messages this minute.');
     }
     if (this.socket.readyState !== this.socket.OPEN) return;
-    this.countAs(userId);
+    this.countAs(accountId);
     this.send(encode({ type: 'ready', radiusKm: profile && (this.watchedKm ?? profile.radiusKm) }));
   }
 
   /** A later `auth` may bring another account's token. */
-  private countAs(userId: string | null) {
-    if (userId === this.countedUserId) return;
-    if (this.countedUserId) this.limits.remove(this.countedUserId, this);
-    this.countedUserId = userId;
-    for (const oldest of userId ? this.limits.add(userId, this) : []) {
+  private countAs(accountId: string | null) {
+    if (accountId === this.countedAccountId) return;
+    if (this.countedAccountId) this.limits.remove(this.countedAccountId, this);
+    this.countedAccountId = accountId;
+    for (const oldest of accountId ? this.limits.add(accountId, this) : []) {
       oldest.close(CLOSE_POLICY_VIOLATION, 'This account has too many sockets.');
     }
   }

@@ -80,10 +80,10 @@ export function deliveryOf(event: Exclude<LiveEvent, AlertsSent>): Delivery {
         subscriber.send(encode({ type: 'notification.new', notification: event.notification }));
       };
     case 'account.changed':
-      return (subscriber, { userId }) =>
-        userId === event.userId ? subscriber.reload().then(() => subscriber.send(ME_CHANGED)) : undefined;
+      return (subscriber, { accountId }) =>
+        accountId === event.userId ? subscriber.reload().then(() => subscriber.send(ME_CHANGED)) : undefined;
     case 'sessions.ended':
-      return (subscriber, { userId }) => (userId === event.userId ? subscriber.reload() : undefined);
+      return (subscriber, { accountId }) => (accountId === event.userId ? subscriber.reload() : undefined);
     case 'review.changed':
       return (subscriber, { role }) => {
         if (role === 'reviewer') subscriber.send(REVIEW_CHANGED);

@@ -5,5 +5,6 @@ import { markExpired } from './repository';
 /** Only tidying: every rule and query compares a class's start with the clock. */
 export const expireStartedRequests = ({ database, now }: Services) =>
   database.transaction(async (tx) => {
-    for (const userId of await markExpired(tx, now())) await publish(tx, { type: 'account.changed', userId });
+    for (const accountId of await markExpired(tx, now()))
+      await publish(tx, { type: 'account.changed', userId: accountId });
   });

@@ -131,8 +131,8 @@ export async function markExpired(tx: DbClient, now: Date): Promise<string[]> {
     );
   const accounts = await tx
     .with(expired)
-    .selectDistinct({ userId: profiles.userId })
+    .selectDistinct({ accountId: profiles.accountId })
     .from(expired)
     .innerJoin(profiles, eq(profiles.id, expired.requesterId));
-  return accounts.map(({ userId }) => userId);
+  return accounts.map(({ accountId }) => accountId);
 }

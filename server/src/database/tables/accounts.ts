@@ -1,7 +1,7 @@
 import { index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../columns';
 
-export const users = pgTable('users', {
+export const accounts = pgTable('users', {
   id: randomId(),
   email: text().notNull().unique(),
   passwordHash: text(),
@@ -12,15 +12,15 @@ export const sessions = pgTable(
   'sessions',
   {
     id: randomId(),
-    userId: uuid()
+    accountId: uuid('user_id')
       .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+      .references(() => accounts.id, { onDelete: 'cascade' }),
     refreshTokenHash: text().notNull().unique(),
     openedWith: text({ enum: ['code', 'password'] }).notNull(),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },
-  (table) => [index('sessions_by_user').on(table.userId)],
+  (table) => [index('sessions_by_user').on(table.accountId)],
 );
 
 /** A session may hold several, so that a refresh whose answer is lost or late revokes nothing. */

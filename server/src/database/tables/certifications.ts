@@ -2,7 +2,7 @@ import { CERTIFICATION_STATUSES, DISCIPLINES } from '@releve/core';
 import { sql } from 'drizzle-orm';
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../columns';
-import { users } from './accounts';
+import { accounts } from './accounts';
 import { files } from './files';
 import { profiles } from './profiles';
 
@@ -22,7 +22,7 @@ export const certifications = pgTable(
       .references(() => files.id, { onDelete: 'cascade' }),
     status: text({ enum: CERTIFICATION_STATUSES }).notNull().default('pending'),
     rejectReason: text(),
-    reviewedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    reviewedBy: uuid().references(() => accounts.id, { onDelete: 'set null' }),
     reviewedAt: instant(),
     createdAt: instant().notNull(),
   },

@@ -1,6 +1,6 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { bytes, instant, randomId } from '../columns';
-import { users } from './accounts';
+import { accounts } from './accounts';
 
 export const files = pgTable(
   'files',
@@ -8,7 +8,7 @@ export const files = pgTable(
     id: randomId(),
     ownerId: uuid()
       .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+      .references(() => accounts.id, { onDelete: 'cascade' }),
     purpose: text({ enum: ['photo', 'document'] }).notNull(),
     mediaType: text().notNull(),
     content: bytes().notNull(),

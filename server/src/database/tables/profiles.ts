@@ -3,17 +3,17 @@ import { sql } from 'drizzle-orm';
 import { boolean, doublePrecision, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../columns';
 import { RADIUS_BOX } from '../radiusBox';
-import { users } from './accounts';
+import { accounts } from './accounts';
 import { files } from './files';
 
 export const profiles = pgTable(
   'profiles',
   {
     id: randomId(),
-    userId: uuid()
+    accountId: uuid('user_id')
       .notNull()
-      .unique()
-      .references(() => users.id, { onDelete: 'cascade' }),
+      .unique('profiles_userId_unique')
+      .references(() => accounts.id, { onDelete: 'cascade' }),
     firstName: text().notNull(),
     lastName: text().notNull(),
     phone: text(),
