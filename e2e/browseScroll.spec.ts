@@ -8,12 +8,14 @@ const figure = (page: Page, text: string) =>
 const topOf = async (page: Page, venue: string) => (await requestCard(page, venue).boundingBox()).y;
 
 /** "Gym 000" and on, five minutes apart from 08:00 in two days. */
-async function postMany(service: Service, count: number, valuesOf = (_index: number) => ({})) {
+async function postMany(service: Service, count: number, valuesOf?: (index: number) => object) {
   const author = await service.verified();
   const requests = [];
   for (let index = 0; index < count; index++) {
     const startsAt = new Date(Date.parse(parisTime(2, '08:00')) + index * 300_000).toISOString();
-    requests.push(await service.postRequest(author, { venueName: gym(index), startsAt, ...valuesOf(index) }));
+    requests.push(
+      await service.postRequest(author, { venueName: gym(index), startsAt, ...valuesOf?.(index) }),
+    );
   }
   return { author, requests };
 }

@@ -60,7 +60,7 @@ export const fr: typeof en = {
   new: 'Nouveau',
   empty: 'Aucun remplacement près de chez vous pour le moment',
   emptyHint: 'Les nouveaux cours s’affichent ici dès leur publication.',
-  partial: 'Seule une partie de la liste a été chargée.',
+  partial: 'La liste n’est chargée qu’en partie.',
   notLoaded: 'Ces cours n’ont pas encore été chargés',
   notLoadedHint: 'La liste se chargera dès le retour de la connexion.',
   widen: 'Élargir à {{km}}\u00a0km',

@@ -177,8 +177,8 @@ test('offline, shows the stored list with a warning, and recovers unaided', asyn
 });
 
 test('offline, filters what was loaded, and says when that is only part', async () => {
-  const PARTIAL = 'Only part of the list was loaded.';
-  await browse(pageOf([TONIGHT]));
+  const PARTIAL = /Only part of the list was loaded/;
+  await browse(pageOf([TONIGHT, TOMORROW]));
   serve(unreachable());
   async function filterBy(role, name) {
     await tap('button', 'Filters');
@@ -195,7 +195,8 @@ test('offline, filters what was loaded, and says when that is only part', async 
   expect(screen.getByText('These classes have not been loaded yet')).toBeTruthy();
 
   await tap('button', 'Remove Aqua');
-  expect(screen.getByText('1+')).toBeTruthy();
+  expect(screen.getByText('2+')).toBeTruthy();
+  expect(screen.getAllByText('1+ class')).toHaveLength(2);
   expect(screen.getByText(PARTIAL)).toBeTruthy();
 
   await tap('button', 'Reset');

@@ -16,7 +16,6 @@ export function FilterChips({ onEdit }: { onEdit: () => void }) {
   const profile = useProfile();
   const filters = useFilters();
   const { radiusKm, disciplines, period } = filters;
-  const isFiltered = hasFilters(filters);
 
   const periodLabel =
     typeof period === 'string'
@@ -24,51 +23,43 @@ export function FilterChips({ onEdit }: { onEdit: () => void }) {
       : [...new Set([period.from, period.to])].map((day) => dayText(day, locale, 'short')).join(' – ');
 
   return (
-    <View style={styles.bar}>
-      <View style={styles.chips}>
-        <ChipRow>
-          <Chip
-            icon="address"
-            label={t('inputs.kilometres', { km: radiusKm ?? profile.radiusKm })}
-            removable={radiusKm !== null}
-            onPress={radiusKm === null ? onEdit : () => changeFilters({ radiusKm: null })}
-          />
-          {disciplines.map((discipline) => (
-            <Chip
-              key={discipline}
-              removable
-              label={DISCIPLINE_NAMES[locale][discipline]}
-              onPress={() =>
-                changeFilters({ disciplines: disciplines.filter((other) => other !== discipline) })
-              }
-            />
-          ))}
-          {period !== 'any' && (
-            <Chip
-              removable
-              icon="calendar"
-              label={periodLabel}
-              onPress={() => changeFilters({ period: 'any' })}
-            />
-          )}
-          {isFiltered ? (
-            <Chip icon="filters" label={t('browse.filters.more')} onPress={onEdit} />
-          ) : (
-            <>
-              <Chip icon="discipline" label={t('browse.filters.discipline')} onPress={onEdit} />
-              <Chip icon="calendar" label={t('browse.filters.date')} onPress={onEdit} />
-            </>
-          )}
-        </ChipRow>
-      </View>
-      {isFiltered && (
-        <Button kind="text" label={t('browse.filters.reset')} onPress={() => changeFilters(NO_FILTERS)} />
+    <ChipRow>
+      <Chip
+        icon="address"
+        label={t('inputs.kilometres', { km: radiusKm ?? profile.radiusKm })}
+        removable={radiusKm !== null}
+        onPress={radiusKm === null ? onEdit : () => changeFilters({ radiusKm: null })}
+      />
+      {disciplines.map((discipline) => (
+        <Chip
+          key={discipline}
+          removable
+          label={DISCIPLINE_NAMES[locale][discipline]}
+          onPress={() => changeFilters({ disciplines: disciplines.filter((other) => other !== discipline) })}
+        />
+      ))}
+      {period !== 'any' && (
+        <Chip
+          removable
+          icon="calendar"
+          label={periodLabel}
+          onPress={() => changeFilters({ period: 'any' })}
+        />
       )}
-    </View>
+      {hasFilters(filters) ? (
+        <View style={styles.pair}>
+          <Chip icon="filters" label={t('browse.filters.more')} onPress={onEdit} />
+          <Button kind="text" label={t('browse.filters.reset')} onPress={() => changeFilters(NO_FILTERS)} />
+        </View>
+      ) : (
+        <>
+          <Chip icon="discipline" label={t('browse.filters.discipline')} onPress={onEdit} />
+          <Chip icon="calendar" label={t('browse.filters.date')} onPress={onEdit} />
+        </>
+      )}
+    </ChipRow>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'flex-start' },
-  chips: { flex: 1 },
-});
+// They wrap together, so that Reset is never alone on a row.
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', maxWidth: '100%', gap: space.xs } });

@@ -111,7 +111,7 @@ export function FilterSheet({ visible, onDismiss }: { visible: boolean; onDismis
       />
       <PeriodPicker />
       <Banner
-        tone="neutral"
+        tone="accent"
         message={t('browse.filters.alertsHint', { km: profile.radiusKm })}
         action={{ label: t('browse.filters.editProfile'), onPress: editProfile }}
       />

@@ -24,11 +24,8 @@ export function ListWarning({ isEmpty, isPartial, isRefreshing, onRetry }: ListS
   const failure = useBrowseList((state) => state.failure);
 
   if (isOffline) {
-    const words =
-      isPartial && !isEmpty
-        ? { title: t('common.offline'), message: t('browse.partial') }
-        : { message: t('common.offline') };
-    return <Banner tone="warning" icon="offline" {...words} />;
+    const lines = [t('common.offline'), ...(isPartial && !isEmpty ? [t('browse.partial')] : [])];
+    return <Banner tone="warning" icon="offline" message={lines.join('\n')} />;
   }
   if (!failure || isEmpty || isRefreshing) return null;
   return (

@@ -58,7 +58,8 @@ export function RequestFeed({ view, head, isRefreshing, onRefresh }: Props) {
   const waiting = useStore(view.store, (state) => state.waiting);
   const query = useStore(view.store, (state) => state.query);
   const isPartial = useStore(view.store, (state) => state.isPartial);
-  const rows = useMemo(() => rowsOf(shown, isPartial), [shown, isPartial]);
+  const answered = useStore(view.store, (state) => state.answered);
+  const rows = useMemo(() => rowsOf(shown, isPartial, answered), [shown, isPartial, answered]);
   const status = { isEmpty: shown.length === 0, isPartial, isRefreshing, onRetry: onRefresh };
   // Never given back, or the cards would move under a reader at the end of the list.
   const [roomForWarning, setRoomForWarning] = useState(0);

@@ -6,27 +6,28 @@ export interface DayRow {
   key: string;
   day: Day;
   count: number;
-  /** The next page may hold more of this day. */
+  /** This day may have more classes than are listed. */
   isPartial: boolean;
 }
 
-/** The head is a row too: the list keeps its first visible row in place, and at the top that must be the head. */
+/** FlashList holds its first visible row still. With the head as that row, a new first card cannot scroll it away. */
 export type Row = { type: 'head'; key: 'head' } | DayRow | { type: 'card'; key: string; card: ListedCard };
 
 const HEAD: Row = { type: 'head', key: 'head' };
 
-export function rowsOf(cards: readonly ListedCard[], hasMore: boolean): Row[] {
+/** A partial answer lacks cards only at its end. Before the answer, any day may lack some. */
+export function rowsOf(cards: readonly ListedCard[], isPartial: boolean, answered: boolean): Row[] {
   const rows: Row[] = [HEAD];
   let section: DayRow | undefined;
   for (const card of cards) {
     if (!section || card.day > section.day) {
-      section = { type: 'day', key: card.day, day: card.day, count: 0, isPartial: false };
+      section = { type: 'day', key: card.day, day: card.day, count: 0, isPartial: isPartial && !answered };
       rows.push(section);
     }
     section.count += 1;
     rows.push({ type: 'card', key: card.id, card });
   }
-  if (section) section.isPartial = hasMore;
+  if (section) section.isPartial = isPartial;
   return rows;
 }
 
