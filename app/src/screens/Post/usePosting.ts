@@ -25,7 +25,10 @@ export function usePosting(onPosted: (request: PostedRequest, alsoPostedId?: str
   /** Sends a post, unless it repeats one of `posted`. */
   async function send(post: NewRequest, posted: readonly Commitment[]): Promise<void> {
     const repeated = findDuplicate(post, posted);
-    if (repeated) return setDuplicate(repeated);
+    if (repeated) {
+      setDuplicate(repeated);
+      return;
+    }
 
     const hasDraftId = post.id === draft.id;
     const request = await postRequest(post).catch((error: unknown) => {
@@ -33,7 +36,8 @@ export function usePosting(onPosted: (request: PostedRequest, alsoPostedId?: str
     });
     if (request && request.status !== 'cancelled') {
       startWith(BLANK_FORM);
-      return onPosted(request, hasDraftId ? undefined : draft.id);
+      onPosted(request, hasDraftId ? undefined : draft.id);
+      return;
     }
 
     // An attempt whose answer was lost did go through, and has used up the id.

@@ -1,5 +1,5 @@
 import { COVER_BLOCKS, type CoverBlock } from '@releve/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { refusalCodeOf } from '@/api/failure';
 import { detailReadAt, useRequestAction } from '@/api/requests';
 import { isDetailed, type KnownRequest } from '@/requests/shownStatus';
@@ -17,10 +17,15 @@ interface FailedTap {
 export function useClaim(request: KnownRequest, readAt: number) {
   const action = useRequestAction(request, 'claim');
   const [failed, setFailed] = useState<FailedTap | null>(null);
+  // `isPending` turns true only at the next render, which a second press can beat.
+  const isInFlight = useRef(false);
 
   function send() {
+    if (isInFlight.current) return;
+    isInFlight.current = true;
     setFailed(null);
     action.mutate(undefined, {
+      onSettled: () => (isInFlight.current = false),
       onError: (error) =>
         setFailed({
           refusal: COVER_BLOCKS.find((code) => code === refusalCodeOf(error)),
