@@ -1,3 +1,4 @@
+import { notificationKindsOf } from '../server/test/requests';
 import { expect, test } from './support/fixtures';
 import { button, requestCard, field, openRow, openTab, shown } from './support/journeys';
 import { bodyOf, parisTime } from './support/service';
@@ -21,8 +22,13 @@ test('availability: slots up to midnight decide alerts, and the switch stops the
   await button(page, 'Save').click();
   await expect(page.getByText('22:00–24:00')).toHaveCount(7);
 
-  const alertedAt = async (time) =>
-    (await service.postRequest(requester, { startsAt: parisTime(2, time) })).alertedCount;
+  const witness = await service.verified();
+  async function alertedAt(time) {
+    const { id } = await service.postRequest(requester, { startsAt: parisTime(2, time) });
+    // The witness is always free, and is in the same slice of the round.
+    await expect.poll(() => notificationKindsOf(witness, id)).toEqual(['new_nearby']);
+    return (await notificationKindsOf(substitute, id)).length;
+  }
   expect([await alertedAt('21:59'), await alertedAt('23:59'), await alertedAt('00:00')]).toEqual([0, 1, 0]);
 
   const available = page.getByRole('switch', { name: 'Available for covers' });

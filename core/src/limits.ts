@@ -15,6 +15,9 @@ export const LIMITS = {
   pageSize: { initial: 30, max: 100 },
   suggestions: 8,
   alertsPerDay: 20,
+  /** The last of a day's alerts are kept for classes this near, from verified authors. */
+  alertReserve: { alerts: 5, withinHours: 24 },
+  handBacksPerRequest: 2,
   postsPerDay: { verified: 200, unverified: 10 },
   jsonBytes: 64 * 1024,
   socketMessageBytes: 4 * 1024,

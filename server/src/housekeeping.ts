@@ -1,10 +1,12 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@releve/core';
-import { forgetOldCounts } from './alerts/nearby';
+import { forgetOldCounts } from './alerts/round';
 import { dropExpiredMail } from './mail/delivery';
 import { forgetOldSignIns } from './accounts/expiry';
+import { forgetOldNotifications } from './notifications/keeping';
 import { mailNotifications } from './notifications/mailing';
-import { remindOfExpiries, remindOfOpenRequests } from './reminders/reminders';
+import { queueSecondRounds, remindOfExpiries, remindOfOpenRequests } from './reminders/reminders';
 import { expireStartedRequests } from './requests/expiry';
+import { forgetOldPosts } from './requests/postingLimit';
 import type { Services } from './services';
 
 interface Job {
@@ -18,6 +20,9 @@ export const JOBS: Job[] = [
   { name: 'still-open reminders', everyMs: MINUTE_MS / 2, run: remindOfOpenRequests },
   { name: 'expired requests', everyMs: MINUTE_MS, run: expireStartedRequests },
   { name: 'certification reminders', everyMs: HOUR_MS, run: remindOfExpiries },
+  { name: 'second rounds', everyMs: MINUTE_MS / 2, run: queueSecondRounds },
+  { name: 'old notifications', everyMs: HOUR_MS, run: forgetOldNotifications },
+  { name: 'old post counts', everyMs: HOUR_MS, run: forgetOldPosts },
   { name: 'old alert counts', everyMs: HOUR_MS, run: forgetOldCounts },
   { name: 'notification mail', everyMs: SECOND_MS, run: mailNotifications },
   { name: 'old sign-ins', everyMs: 10 * MINUTE_MS, run: forgetOldSignIns },

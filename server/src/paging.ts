@@ -2,7 +2,7 @@ import { idSchema, type Page } from '@releve/core';
 import { z } from 'zod';
 import { invalidField } from './refusal';
 
-/** Where a list stands: at an instant, then a whole number (Browse's distance), then an id. */
+/** Where a list stands: at an instant, then a whole number (such as Browse's distance), then an id. */
 export interface Position {
   at: Date;
   rank?: number;
@@ -12,7 +12,7 @@ export interface Position {
 const cursorSchema = z
   .string()
   .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([z.string().regex(/^\d{1,13}$/), z.string().regex(/^\d{1,9}$/), idSchema]));
+  .pipe(z.tuple([z.string().regex(/^\d{1,13}$/), z.string().regex(/^\d{1,15}$/), idSchema]));
 
 export function positionOf(cursor: string | undefined): Required<Position> | undefined {
   if (cursor === undefined) return undefined;

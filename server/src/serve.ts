@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@releve/core';
 import type { FastifyInstance } from 'fastify';
+import { startAlertRounds } from './alerts/runner';
 import { buildServer } from './api/server';
 import type { Settings } from './config/settings';
 import { rootCauseOf } from './database/failures';
@@ -46,6 +47,7 @@ export async function startService(settings: Settings, parts: Partial<Services> 
 
   try {
     stops.push(await startMailDelivery(services));
+    stops.push(await startAlertRounds(services));
     const server = await buildServer(services, settings);
     stops.push(() => drain(server));
     url = await listen(server, settings);

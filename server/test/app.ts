@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { sendAlerts } from '../src/alerts/runner';
 import { buildServer } from '../src/api/server';
 import { readSettings } from '../src/config/settings';
 import type { Database } from '../src/database/database';
@@ -47,8 +48,18 @@ export async function startTestApp(given?: { database: Database; databaseUrl: st
   const server = await buildServer(services, settings);
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
 
+  const people = peopleOf(services, url);
+
   return {
-    ...peopleOf(services, url),
+    ...people,
+    /** Runs the rounds of alerts that are waiting. */
+    sendAlerts: () => sendAlerts(services),
+    /** Posts, and runs the post's round. */
+    async postRequest(...post: Parameters<typeof people.postRequest>) {
+      const request = await people.postRequest(...post);
+      await sendAlerts(services);
+      return request;
+    },
     url,
     server,
     services,
@@ -62,9 +73,11 @@ export async function startTestApp(given?: { database: Database; databaseUrl: st
       while (await sendNextMail(services));
       return sent.splice(0);
     },
-    /** Runs every periodic job once. */
+    /** Runs every periodic job once, with the rounds that wait before and after. */
     async housekeep() {
+      await sendAlerts(services);
       for (const job of JOBS) await job.run(services);
+      await sendAlerts(services);
     },
     async reset() {
       await emptyTables(database);

@@ -75,6 +75,7 @@ export async function stageEveryRoute(app: TestApp) {
     },
     'POST /requests': { json: app.newRequest({ notes: 'Notes', precision: 'street' }) },
     'GET /requests/:id': { id },
+    'POST /requests/:id/seen': { id },
     'POST /requests/:id/claim': { id, query: { version: 2 } },
     'POST /requests/:id/withdraw': { id, query: { version: 2 } },
     'POST /requests/:id/cancel': { id },

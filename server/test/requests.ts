@@ -1,8 +1,10 @@
 import { newRequestSchema, type Notification, type Page } from '@releve/core';
 import type { DbClient } from '../src/database/database';
 import { requests } from '../src/database/tables/requests';
+import { moveRequest, type Move } from '../src/requests/move';
 import { storedFormOf } from '../src/requests/post';
-import type { RequestValues } from '../src/requests/repository';
+import { lockRequest, type RequestValues } from '../src/requests/repository';
+import type { Services } from '../src/services';
 import type { Client } from './client';
 
 /** The row for a body from `newClass`, in any state and at any date: no rule or limit of posting applies. */
@@ -26,3 +28,7 @@ export async function notificationKindsOf(person: Pick<Client, 'get'>, requestId
     .map(({ kind }) => kind)
     .reverse();
 }
+
+/** Moves a request, whatever the rules say. */
+export const applyMove = ({ services: { database, now } }: { services: Services }, id: string, move: Move) =>
+  database.transaction(async (tx) => moveRequest(tx, await lockRequest(tx, id), move, now()));

@@ -62,13 +62,13 @@ export const sendMarker = (database: Database, profileId: string, id: string) =>
     notification: {
       id,
       profileId,
-      kind: 'marker' as never,
+      kind: 'marker',
       requestId: null,
       request: null,
       certification: null,
       readAt: null,
       createdAt: '',
-    },
+    } as never,
   });
 
 /** Takes all that the socket has heard of the commits so far: a marker, sent after them, shows when that is. */

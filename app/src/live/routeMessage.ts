@@ -20,6 +20,7 @@ export function routeMessage(message: ServerMessage) {
       break;
     case 'request.covered':
     case 'request.cancelled':
+    case 'request.removed':
       listSync.apply({ type: 'closed', id: message.id, version: message.version });
       refreshDetail(message.id);
       break;

@@ -28,7 +28,7 @@ export const linking: LinkingOptions<StackRoutes> = {
         screens: {
           Browse: 'browse',
           Post: 'post',
-          MyRequests: { path: 'requests', parse: { segment: segmentNamed, alertedCount: Number } },
+          MyRequests: { path: 'requests', parse: { segment: segmentNamed } },
           MyCovers: 'covers',
           Settings: 'settings',
         },

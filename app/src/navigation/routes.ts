@@ -7,9 +7,7 @@ export type TabRoutes = {
   Browse: undefined;
   /** `repeatId` names a request of one's own from which to fill the form. */
   Post: { repeatId?: string } | undefined;
-  /** Just after a post, `alertedCount` is missing when the server does not tell its author. */
-  MyRequests:
-    { segment?: RequestSegment; postedId?: string; alsoPostedId?: string; alertedCount?: number } | undefined;
+  MyRequests: { segment?: RequestSegment; postedId?: string; alsoPostedId?: string } | undefined;
   MyCovers: undefined;
   Settings: undefined;
 };

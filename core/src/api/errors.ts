@@ -15,6 +15,7 @@ export const ERROR_STATUS = {
   not_certified: 403,
   unavailable: 403,
   overlap: 403,
+  withdrew_twice: 403,
   too_late_to_withdraw: 403,
   not_found: 404,
   address_not_found: 404,

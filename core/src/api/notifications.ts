@@ -31,7 +31,13 @@ const aboutCertification = aboutAccount.extend({ certification: certificationSum
 
 /** Each kind carries the facts of its moment, so that showing it needs no further call. */
 export const notificationSchema = z.discriminatedUnion('kind', [
-  aboutRequest.extend({ kind: z.literal('new_nearby') }),
+  aboutRequest.extend({
+    kind: z.literal('new_nearby'),
+    distanceM: z.number(),
+    batchId: z.string().nullable(),
+    /** How many classes of the batch suit the reader. `request` is the soonest. */
+    classCount: z.number(),
+  }),
   aboutRequest.extend({ kind: z.literal('covered') }),
   aboutRequest.extend({ kind: z.literal('cancelled') }),
   aboutRequest.extend({ kind: z.literal('withdrawn') }),

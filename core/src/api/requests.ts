@@ -27,6 +27,7 @@ export const COVER_BLOCKS = [
   'own_request',
   'already_covered',
   'request_closed',
+  'withdrew_twice',
   'not_verified',
   'not_certified',
   'unavailable',
@@ -73,6 +74,8 @@ export const requestDetailSchema = cardSchema.extend({
   /** Null once the requester has deleted their account. */
   requester: z.object({ firstName: z.string(), photoUrl: z.string().nullable() }).nullable(),
   coverBlock: z.enum(COVER_BLOCKS).nullable(),
+  /** For the author: how many instructors who could cover the class have opened it. */
+  seenCount: z.number().nullable(),
   /** The caller is the substitute, or was when the class was cancelled. */
   myCover: z.boolean(),
   /** The caller was the substitute, gave the class up, and has not claimed it again. */
@@ -88,9 +91,6 @@ export const requestDetailSchema = cardSchema.extend({
   contact: z.object({ email: z.string(), phone: z.string().nullable() }).nullable(),
 });
 export type RequestDetail = z.infer<typeof requestDetailSchema>;
-
-export const postedRequestSchema = requestDetailSchema.extend({ alertedCount: z.number().nullable() });
-export type PostedRequest = z.infer<typeof postedRequestSchema>;
 
 const notesSchema = paragraphSchema.nullish().transform((text) => (text ? text : null));
 

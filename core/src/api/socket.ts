@@ -20,6 +20,8 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('request.new'), request: cardSchema }),
   z.object({ type: z.literal('request.covered'), id: z.string(), version: z.number() }),
   z.object({ type: z.literal('request.cancelled'), id: z.string(), version: z.number() }),
+  /** An edit moved the class out of the radius. */
+  z.object({ type: z.literal('request.removed'), id: z.string(), version: z.number() }),
   z.object({ type: z.literal('notification.new'), notification: receivedNotificationSchema }),
   z.object({ type: z.literal('me.changed') }),
   /** To reviewers: a certification joined or left the queue. */

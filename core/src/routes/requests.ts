@@ -6,7 +6,6 @@ import {
   myCoversQuerySchema,
   myRequestsQuerySchema,
   newRequestSchema,
-  postedRequestSchema,
   requestDetailSchema,
   seenVersionSchema,
 } from '../api/requests';
@@ -27,10 +26,16 @@ export const REQUEST_ROUTES = {
     path: '/requests',
     summary: 'Post a class that needs cover',
     body: newRequestSchema,
-    response: postedRequestSchema,
+    response: requestDetailSchema,
     statuses: [201, 200],
   },
   readRequest: { ...oneRequest, method: 'GET', path: '/requests/:id', summary: 'A class, in any status' },
+  markRequestSeen: {
+    method: 'POST',
+    path: '/requests/:id/seen',
+    summary: 'Say that I opened a class',
+    params: idParamsSchema,
+  },
   claimRequest: {
     ...oneRequest,
     method: 'POST',

@@ -11,6 +11,8 @@ export interface RequestToCover extends TimeSpan {
   timeZone: string;
   mine: boolean;
   myCover: boolean;
+  /** By this person. A card does not say. */
+  timesHandedBack?: number;
 }
 
 type Credential = Pick<Certification, 'discipline' | 'status' | 'expiresOn'>;
@@ -49,6 +51,7 @@ export function requestBlockFor(request: RequestToCover, now: Date): CoverBlock 
 export function coverBlockFor(request: RequestToCover, claimant: Claimant, now: Date): CoverBlock | null {
   const requestBlock = requestBlockFor(request, now);
   if (requestBlock || request.status === 'covered') return requestBlock;
+  if ((request.timesHandedBack ?? 0) >= LIMITS.handBacksPerRequest) return 'withdrew_twice';
   if (claimant.verificationStatus !== 'verified') return 'not_verified';
   if (!isCertifiedFor(request, claimant.certifications)) return 'not_certified';
   if (!claimant.available) return 'unavailable';

@@ -1,38 +1,49 @@
 import { DAY_MS, HOUR_MS } from '@releve/core';
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { useTestApp } from '../../test/app';
 import { notificationsOf } from '../../test/notifications';
 import { northOfParis } from '../../test/people';
 import { several } from '../../test/several';
+import { useTwoServers } from '../../test/twoServers';
+import { openPostgres } from '../database/postgres';
 import { mailNotifications } from '../notifications/mailing';
 import { remindOfExpiries, remindOfOpenRequests } from '../reminders/reminders';
+import { sendAlerts, startAlertRounds } from './runner';
 
 const app = useTestApp();
+const servers = useTwoServers(app);
 
-it('holds the cap under concurrent posts, with no deadlock', async () => {
+it('holds the cap while two processes post and several run the rounds', async () => {
   const readers = await several(60, (index) => app.verified({ baseLat: northOfParis(index * 100).lat }));
   const authors = await several(40, () => app.verified({ slots: [] }));
-  let attempts = 0;
-  const { transaction } = app.database;
-  const counting = vi
-    .spyOn(app.database, 'transaction')
-    .mockImplementation((work) => transaction((tx) => (attempts++, work(tx))));
+  const otherPool = { database: await openPostgres(app.databaseUrl), now: app.clock.now };
+  onTestFinished(otherPool.database.close);
 
-  const posted = await Promise.all(authors.map((author) => app.postRequest(author)));
-  counting.mockRestore();
+  await several(authors.length, async (index) => {
+    await authors[index].at(servers.urls[index % 2]).post('/requests', app.newRequest());
+    if (index % 5 === 0) await sendAlerts(index % 2 === 0 ? app.services : otherPool);
+  });
+  await app.sendAlerts();
 
-  expect(attempts).toBe(authors.length);
-  expect(posted.reduce((sum, { alertedCount }) => sum + alertedCount, 0)).toBe(readers.length * 20);
-  for (const reader of readers) expect(await notificationsOf(reader, 'new_nearby')).toHaveLength(20);
+  for (const reader of readers) {
+    const alerts = await notificationsOf(reader, 'new_nearby');
+    expect([alerts.length, new Set(alerts.map(({ requestId }) => requestId)).size]).toEqual([20, 20]);
+  }
 });
 
-it('posts while recipients delete their accounts', async () => {
-  const readers = await several(20, () => app.verified());
-  const author = await app.verified();
+it('runs rounds while their recipients delete their accounts', async () => {
+  const [author, staying] = [await app.verified(), await app.verified()];
+  const leavers = await several(20, () => app.verified());
+  onTestFinished(await startAlertRounds(app.services));
+
   const answers = await Promise.all(
-    readers.flatMap((reader) => [author.post('/requests', app.newRequest()), reader.delete('/account')]),
+    leavers.flatMap((leaver) => [author.post('/requests', app.newRequest()), leaver.delete('/account')]),
   );
-  expect(answers.map(({ status }) => status)).toEqual(readers.flatMap(() => [201, 204]));
+  await app.sendAlerts();
+
+  expect(answers.map(({ status }) => status)).toEqual(leavers.flatMap(() => [201, 204]));
+  expect(await notificationsOf(staying, 'new_nearby')).toHaveLength(20);
+  expect(app.logLines.filter((line) => line.includes('"err"'))).toEqual([]);
 });
 
 it('gives and mails each reminder once when several processes run the jobs together', async () => {

@@ -41,6 +41,7 @@ const STATUSES = {
   'GET /requests':                           [401, 403, 200, 200, 200, 403],
   'POST /requests':                          [401, 403, 201, 422, 422, 403],
   'GET /requests/:id':                       [401, 403, 200, 200, 200, 403],
+  'POST /requests/:id/seen':                 [401, 403, 204, 204, 204, 403],
   'POST /requests/:id/claim':                [401, 403, 409, 200, 403, 403],
   'POST /requests/:id/withdraw':             [401, 403, 403, 200, 403, 403],
   'POST /requests/:id/cancel':               [401, 403, 403, 403, 200, 403],

@@ -9,6 +9,7 @@ import type { Caller } from '../caller';
 import { timeZoneAt } from '../geo/timeZone';
 import { notify } from '../notifications/notify';
 import { pageOf, positionOf } from '../paging';
+import { tickDiscipline } from '../profiles/repository';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { findCertification, lockApplicant, pendingCertifications, recordReview } from './repository';
@@ -54,6 +55,7 @@ const decide = ({ database, now }: Services, reviewer: Caller, id: string, verdi
     const review = { ...verdict, reviewedBy: reviewer.accountId, reviewedAt: now() };
     const certification = { ...current, ...review };
     await recordReview(tx, id, review);
+    if (verdict.status === 'approved') await tickDiscipline(tx, applicant.id, current.discipline);
     await settleVerification(tx, applicant);
     await notify(tx, applicant.id, { kind: 'certification_reviewed', certification }, review.reviewedAt);
     return certificationOf(certification);

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Database, DbClient } from './database';
 
 const BATCH_SIZE = 200;
@@ -8,6 +9,9 @@ export async function inBatches(
   work: (tx: DbClient, size: number) => Promise<unknown[]>,
 ) {
   let handled;
-  do handled = await database.transaction((tx) => work(tx, BATCH_SIZE));
-  while (handled.length >= BATCH_SIZE);
+  do {
+    handled = await database.transaction((tx) => work(tx, BATCH_SIZE));
+    // The embedded engine answers without yielding, so a backlog would keep callers waiting.
+    await setImmediate();
+  } while (handled.length >= BATCH_SIZE);
 }

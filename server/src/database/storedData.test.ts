@@ -90,6 +90,11 @@ test('classes and notifications are kept, and an open class can still be found a
     { certification: { discipline: 'yoga', status: 'approved', expiresOn: '2028-06-30' } },
   ]);
 
+  const alerts = (await itemsOf(substitute, '/me/notifications')).filter(({ kind }) => kind === 'new_nearby');
+  expect(alerts).toMatchObject(
+    [0, 1490, 0].map((distanceM) => ({ distanceM, classCount: 1, batchId: null })),
+  );
+
   for (const radiusKm of [5, 100]) {
     const cards = await itemsOf(substitute, `/requests?radiusKm=${radiusKm}&from=2027-03-02&to=2027-03-02`);
     expect(cards).toMatchObject([{ venueName: 'Reopened studio', distanceM: 1490, version: 3 }]);

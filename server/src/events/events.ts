@@ -2,7 +2,7 @@ import type { Notification, NotificationOf, Point, RequestStatus } from '@releve
 import type { DbClient } from '../database/database';
 import type { CommonCard, RequestRow } from '../database/tables/requests';
 import { commonCardOf } from '../views/requestSummary';
-import { sendOnCommit } from './repository';
+import { sendAllOnCommit, sendOnCommit } from './repository';
 
 export const LIVE_CHANNEL = 'releve_live';
 
@@ -11,17 +11,21 @@ export interface RequestChanged {
   status: RequestStatus;
   card: CommonCard;
   venue: Point;
+  /** Set if the change moved the class. */
+  formerVenue?: Point;
   requesterId: string | null;
   substituteId: string | null;
 }
 
-/** A round of `new_nearby` alerts. Its recipients would not fit in a payload. */
+/** Some alerts that name one request. */
 export interface AlertsSent {
   type: 'alerts.sent';
-  request: NotificationOf<'new_nearby'>['request'];
-  requestVersion: number;
-  createdAt: string;
+  shared: Pick<NotificationOf<'new_nearby'>, 'request' | 'batchId' | 'createdAt'>;
+  recipients: [profileId: string, notificationId: string, distanceM: number, classCount: number][];
 }
+
+/** At 92 bytes each, this leaves room for the longest request. */
+export const RECIPIENTS_PER_EVENT = 60;
 
 /** What processes tell each other. As JSON, an event must stay under PostgreSQL's 8,000 bytes. */
 export type LiveEvent =
@@ -37,12 +41,20 @@ export async function publish(tx: DbClient, event: LiveEvent) {
   await sendOnCommit(tx, { channel: LIVE_CHANNEL, payload: JSON.stringify(event) });
 }
 
+export async function publishAll(tx: DbClient, events: LiveEvent[]) {
+  const payloads = events.map((event) => JSON.stringify(event));
+  if (payloads.length > 0) await sendAllOnCommit(tx, { channel: LIVE_CHANNEL, payloads });
+}
+
 /** The event for a request as just written. A substitute whom the move removed still hears of it. */
 export const requestChanged = (request: RequestRow, before = request): RequestChanged => ({
   type: 'request.changed',
   status: request.status,
   card: commonCardOf(request),
   venue: { lat: request.lat, lng: request.lng },
+  ...((before.lat !== request.lat || before.lng !== request.lng) && {
+    formerVenue: { lat: before.lat, lng: before.lng },
+  }),
   requesterId: request.requesterId,
   substituteId: request.substituteId ?? before.substituteId,
 });

@@ -6,21 +6,22 @@ import { notificationsOf, recordRead } from './repository';
 import { notificationOf } from './view';
 
 export async function listNotifications(
-  { database }: Services,
+  { database, now }: Services,
   caller: Caller,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Notification>> {
   const rows = await notificationsOf(
     database.db,
     requireProfile(caller).id,
-    positionOf(cursor)?.id,
+    positionOf(cursor)?.rank,
     limit + 1,
   );
   const page = pageOf(rows, limit, ({ notification }) => ({
     at: notification.createdAt,
+    rank: notification.position,
     id: notification.id,
   }));
-  return { ...page, items: page.items.map(notificationOf) };
+  return { ...page, items: page.items.map((row) => notificationOf(row, now())) };
 }
 
 /** Ids that are unknown, someone else's or already read are passed over. */

@@ -56,6 +56,7 @@ describe('a new class', () => {
     const { id } = await app.postRequest(await app.verified());
     await substitute.post(`/requests/${id}/claim`);
     await substitute.post(`/requests/${id}/withdraw`);
+    await app.sendAlerts();
 
     const [mail] = await mailsAfter(2 * MINUTE_MS, reader);
     expect(mail.text.match(/https:\S+/g)).toEqual([linkTo(id)]);
@@ -79,8 +80,8 @@ describe('a new class', () => {
     ['the reader’s account is deleted', ({ reader }) => reader.delete('/account')],
   ])('is not mailed once %s', async (_, change) => {
     const [author, reader] = [await app.verified(), await app.verified()];
-    const { id, alertedCount } = await app.postRequest(author);
-    expect(alertedCount).toBe(1);
+    const { id } = await app.postRequest(author);
+    expect(await notificationsOf(reader, 'new_nearby')).toHaveLength(1);
     await change({ author, reader, id });
     expect(await mailsAfter(2 * MINUTE_MS, reader)).toEqual([]);
   });

@@ -12,7 +12,7 @@ import { notificationOf } from './view';
 function requestWorthMailing({ notification, request, reader }: DueForMail, now: Date) {
   const wanted = reader.alertEmails && reader.available && !notification.readAt;
   // A class that was reopened since has a newer alert.
-  const unchanged = request?.status === 'open' && request.version === notification.requestVersion;
+  const unchanged = request?.status === 'open' && request.alertRound === notification.alertRound;
   return wanted && unchanged && !hasStarted(request, now) ? request : undefined;
 }
 
@@ -22,7 +22,7 @@ function mailsFor(due: DueForMail[], publicUrl: string, now: Date): OutgoingMail
   for (const row of due) {
     const to = { ...row.reader, publicUrl };
     if (row.notification.kind !== 'new_nearby') {
-      news.push({ ...notificationMail(notificationOf(row), to), priority: 'news' });
+      news.push({ ...notificationMail(notificationOf(row, now), to), priority: 'news' });
       continue;
     }
     const request = requestWorthMailing(row, now);

@@ -33,6 +33,6 @@ export async function notify(tx: DbClient, profileId: string, content: Content, 
   if (!notification) return;
   await publish(tx, {
     type: 'notification.sent',
-    notification: notificationOf({ notification, request, formerCard: null }),
+    notification: notificationOf({ notification, request, formerCard: null }, now),
   });
 }

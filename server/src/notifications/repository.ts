@@ -45,19 +45,18 @@ export const insertNotification = async (tx: DbClient, values: NewNotification) 
 
 export const countUnread = (db: DbClient, profileId: string) => db.$count(notifications, unreadOf(profileId));
 
-/** Newest first, from just after the notification `afterId`. */
-export function notificationsOf(db: DbClient, profileId: string, afterId: string | undefined, count: number) {
-  const isOwn = eq(notifications.profileId, profileId);
-  const positionOf = (id: string) =>
-    db
-      .select({ position: notifications.position })
-      .from(notifications)
-      .where(and(isOwn, eq(notifications.id, id)));
+/** Newest first. Pages go by position, since the last row of a page may be revived or deleted meanwhile. */
+export function notificationsOf(db: DbClient, profileId: string, before: number | undefined, count: number) {
   return db
     .select(NOTIFICATION_ROWS)
     .from(notifications)
     .leftJoin(requests, eq(requests.id, notifications.requestId))
-    .where(and(isOwn, afterId ? lt(notifications.position, positionOf(afterId)) : undefined))
+    .where(
+      and(
+        eq(notifications.profileId, profileId),
+        before === undefined ? undefined : lt(notifications.position, before),
+      ),
+    )
     .orderBy(desc(notifications.position))
     .limit(count);
 }

@@ -1,7 +1,7 @@
 import { notificationSchema, type Notification } from '@releve/core';
 import type { NotificationRow } from '../database/tables/notifications';
 import type { CommonCard, RequestRow } from '../database/tables/requests';
-import { commonCardOf } from '../views/requestSummary';
+import { commonCardOf, statusAt } from '../views/requestSummary';
 
 interface NotificationRows {
   notification: NotificationRow;
@@ -11,10 +11,14 @@ interface NotificationRows {
 }
 
 /** The schema keeps the fields that belong to the row's kind. */
-export const notificationOf = ({ notification, request, formerCard }: NotificationRows): Notification =>
+export const notificationOf = (
+  { notification, request, formerCard }: NotificationRows,
+  now: Date,
+): Notification =>
   notificationSchema.parse({
     ...notification,
-    request: request && { ...commonCardOf(request), ...formerCard, status: request.status },
+    request: request && { ...commonCardOf(request), ...formerCard, status: statusAt(request, now) },
+    batchId: request?.batchId,
     certification: null,
     ...notification.facts,
     readAt: notification.readAt?.toISOString() ?? null,

@@ -1,4 +1,4 @@
-import type { Claimant, Slot } from '@releve/core';
+import type { Claimant, Discipline, Slot } from '@releve/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
@@ -82,6 +82,14 @@ export async function updateProfile(
   changes: Partial<NewProfile>,
 ): Promise<void> {
   await tx.update(profiles).set(changes).where(eq(profiles.accountId, accountId));
+}
+
+/** Alerts follow the disciplines ticked in the profile. */
+export async function tickDiscipline(tx: DbClient, id: string, discipline: Discipline): Promise<void> {
+  await tx
+    .update(profiles)
+    .set({ disciplines: sql`array_append(${profiles.disciplines}, ${discipline})` })
+    .where(and(eq(profiles.id, id), sql`${discipline} <> all(${profiles.disciplines})`));
 }
 
 export function slotsOf(db: DbClient, profileId: string): Promise<Slot[]> {

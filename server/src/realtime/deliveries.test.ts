@@ -156,7 +156,7 @@ describe('notifications', () => {
     expect(await typesHeard(unalerted, uncertified)).toEqual(['request.new']);
   });
 
-  it('sends a reopened class’s new alert, and not the old one to whoever withdrew', async () => {
+  it('sends a reopened class’s alert again, but not to whoever withdrew', async () => {
     const [substitute, other] = [await app.verified(), await app.verified()];
     const [substituteSocket, otherSocket] = [
       await socketOf(app.url, substitute),
@@ -168,8 +168,9 @@ describe('notifications', () => {
 
     await substitute.post(`/requests/${id}/claim`);
     await substitute.post(`/requests/${id}/withdraw`);
+    await app.sendAlerts();
 
-    expect((await otherSocket.next('notification.new')).notification.id).not.toBe(first.notification.id);
+    expect((await otherSocket.next('notification.new')).notification.id).toBe(first.notification.id);
     expect(await typesHeard(substituteSocket, substitute)).not.toContain('notification.new');
   });
 });

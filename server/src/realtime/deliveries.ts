@@ -1,4 +1,4 @@
-import { isWithinRadius, metresBetween, type Notification, type ServerMessage } from '@releve/core';
+import { isWithinRadius, metresBetween, type ServerMessage } from '@releve/core';
 import type { Caller } from '../caller';
 import type { AlertsSent, LiveEvent, RequestChanged } from '../events/events';
 
@@ -16,19 +16,18 @@ export type Delivery = (subscriber: Subscriber, caller: Caller) => Promise<unkno
 
 export const encode = (message: ServerMessage) => Buffer.from(JSON.stringify(message));
 
-/** Encodes once the part of a message that all share. The function returned adds one caller's fields. */
-function encodeShared(type: ServerMessage['type'], key: string, shared: object) {
-  const start = Buffer.from(JSON.stringify({ type, [key]: shared }).slice(0, -'}}'.length));
-  return (ownFields: string) => Buffer.concat([start, Buffer.from(`,${ownFields}}}`)]);
-}
-
 const ME_CHANGED = encode({ type: 'me.changed' });
 const REVIEW_CHANGED = encode({ type: 'review.changed' });
 
 function requestMessage({ status, card }: RequestChanged): (distanceM: number, mine: boolean) => Buffer {
   if (status === 'open') {
-    const complete = encodeShared('request.new', 'request', card);
-    return (distanceM, mine) => complete(`"distanceM":${distanceM},"mine":${String(mine)}`);
+    // Encoded once, and left open for each caller's own fields.
+    const start = Buffer.from(JSON.stringify({ type: 'request.new', request: card })).subarray(
+      0,
+      -'}}'.length,
+    );
+    return (distanceM, mine) =>
+      Buffer.concat([start, Buffer.from(`,"distanceM":${distanceM},"mine":${String(mine)}}}`)]);
   }
   const type = status === 'covered' ? 'request.covered' : 'request.cancelled';
   const message = encode({ type, id: card.id, version: card.version });
@@ -37,43 +36,50 @@ function requestMessage({ status, card }: RequestChanged): (distanceM: number, m
 
 function requestDelivery(event: RequestChanged): Delivery {
   const messageFor = requestMessage(event);
+  const removal = encode({ type: 'request.removed', id: event.card.id, version: event.card.version });
   return (subscriber, { profile }) => {
     if (!profile) return;
     const mine = profile.id === event.requesterId;
     const isParty = mine || profile.id === event.substituteId;
     const distanceM = metresBetween(profile.base, event.venue);
-    if (isParty || isWithinRadius(distanceM, subscriber.watchedKm ?? profile.radiusKm)) {
+    const radiusKm = subscriber.watchedKm ?? profile.radiusKm;
+    if (isParty || isWithinRadius(distanceM, radiusKm)) {
       subscriber.send(messageFor(distanceM, mine));
+    } else if (
+      event.formerVenue &&
+      isWithinRadius(metresBetween(profile.base, event.formerVenue), radiusKm)
+    ) {
+      subscriber.send(removal);
     }
     // Their commitments have changed.
     if (isParty) subscriber.send(ME_CHANGED);
   };
 }
 
-/** `notificationIds` maps each recipient's profile to their own notification. */
-export function alertsDelivery(
-  { request, createdAt }: AlertsSent,
-  notificationIds: Map<string, string>,
-): Delivery {
-  const shared: Omit<Notification, 'id' | 'profileId'> = {
+function alertsDelivery({ shared, recipients }: AlertsSent): Delivery {
+  const byProfile = new Map(recipients.map((recipient) => [recipient[0], recipient]));
+  const common = {
+    ...shared,
     kind: 'new_nearby',
-    requestId: request.id,
-    request,
+    requestId: shared.request.id,
     certification: null,
     readAt: null,
-    createdAt,
-  };
-  const complete = encodeShared('notification.new', 'notification', shared);
+  } as const;
   return (subscriber, { profile }) => {
-    const id = profile && notificationIds.get(profile.id);
-    if (id) subscriber.send(complete(`"id":"${id}","profileId":"${profile.id}"`));
+    const recipient = profile && byProfile.get(profile.id);
+    if (!recipient) return;
+    const [profileId, id, distanceM, classCount] = recipient;
+    const notification = { ...common, id, profileId, distanceM, classCount };
+    subscriber.send(encode({ type: 'notification.new', notification }));
   };
 }
 
-export function deliveryOf(event: Exclude<LiveEvent, AlertsSent>): Delivery {
+export function deliveryOf(event: LiveEvent): Delivery {
   switch (event.type) {
     case 'request.changed':
       return requestDelivery(event);
+    case 'alerts.sent':
+      return alertsDelivery(event);
     case 'notification.sent':
       return (subscriber, { profile }) => {
         if (profile?.id !== event.notification.profileId) return;

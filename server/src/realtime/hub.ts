@@ -1,11 +1,10 @@
 import type { WebSocket } from '@fastify/websocket';
-import { alertedProfiles } from '../alerts/nearbyRepository';
 import type { ChannelListener } from '../database/database';
-import type { AlertsSent, LiveEvent } from '../events/events';
+import type { LiveEvent } from '../events/events';
 import type { Services } from '../services';
 import { AccountLimits } from './accountLimits';
 import { CLOSE_GOING_AWAY, CLOSE_TRY_AGAIN, Connection } from './connection';
-import { alertsDelivery, deliveryOf, type Delivery } from './deliveries';
+import { deliveryOf } from './deliveries';
 
 /** One timer serves every socket's deadlines and heartbeats. */
 const TICK_MS = 250;
@@ -41,28 +40,19 @@ export class Hub implements ChannelListener {
 
   onMessage(payload: string) {
     if (this.connections.size === 0) return;
-    this.forward(payload).catch((error: unknown) => {
+    try {
+      const delivery = deliveryOf(JSON.parse(payload) as LiveEvent);
+      for (const connection of this.connections) connection.hear(delivery);
+    } catch (error) {
       this.services.log.warn({ err: error }, 'Sockets were closed because an event could not be forwarded');
       this.closeAll(CLOSE_TRY_AGAIN, NOT_LISTENING);
-    });
+    }
   }
 
   stop() {
     clearInterval(this.timer);
     this.listening = false;
     this.closeAll(CLOSE_GOING_AWAY, 'The server is stopping.');
-  }
-
-  /** Only alerts wait for a read. Everything else goes out at once, and so in the order of commits. */
-  private async forward(payload: string) {
-    const event = JSON.parse(payload) as LiveEvent;
-    const delivery = event.type === 'alerts.sent' ? await this.readAlerts(event) : deliveryOf(event);
-    for (const connection of this.connections) connection.hear(delivery);
-  }
-
-  private async readAlerts(event: AlertsSent): Promise<Delivery> {
-    const rows = await alertedProfiles(this.services.database.db, event.request.id, event.requestVersion);
-    return alertsDelivery(event, new Map(rows.map(({ profileId, id }) => [profileId, id])));
   }
 
   private tick() {

@@ -1,7 +1,8 @@
+import { queueRound } from '../alerts/jobRepository';
 import { inBatches } from '../database/batches';
 import { notify } from '../notifications/notify';
 import type { Services } from '../services';
-import { lockExpiringCertifications, lockRequestsStillOpen } from './repository';
+import { lockExpiringCertifications, lockRequestsStillOpen, startSecondRounds } from './repository';
 
 /** Warns each requester, once, that their class is near and nobody has taken it. */
 export const remindOfOpenRequests = ({ database, now }: Services) =>
@@ -20,5 +21,13 @@ export const remindOfExpiries = ({ database, now }: Services) =>
     for (const certification of due) {
       await notify(tx, certification.profileId, { kind: 'certification_expiring', certification }, now());
     }
+    return due;
+  });
+
+/** A day before a class that is still open, alerts those who now qualify and were never told of it. */
+export const queueSecondRounds = ({ database, now }: Services) =>
+  inBatches(database, async (tx, size) => {
+    const due = await startSecondRounds(tx, now(), size);
+    for (const request of due) await queueRound(tx, 'day_before', [request]);
     return due;
   });

@@ -1,5 +1,5 @@
 import { dayIn, HOUR_MS, shiftDay, type NotificationKind } from '@releve/core';
-import { and, between, eq, gt, isNotNull, lte, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, isNotNull, lte, notExists, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { DbClient } from '../database/database';
 import { certifications } from '../database/tables/certifications';
@@ -7,6 +7,7 @@ import { notifications } from '../database/tables/notifications';
 import { requests } from '../database/tables/requests';
 
 const STILL_OPEN_LEAD_MS = 2 * HOUR_MS;
+const SECOND_ROUND = { lead: sql`interval '24 hours'`, ifPostedAhead: sql`interval '36 hours'` };
 const EXPIRY_LEAD_DAYS = 14;
 
 const notYetGiven = (tx: DbClient, kind: NotificationKind, subject: SQL) =>
@@ -64,4 +65,28 @@ export function lockExpiringCertifications(tx: DbClient, now: Date, count: numbe
     )
     .limit(count)
     .for('no key update', { skipLocked: true });
+}
+
+/** Raises the round of the open classes that were posted well ahead, and have had none since they came within a day. */
+export function startSecondRounds(tx: DbClient, now: Date, count: number) {
+  const { id, status, startsAt, createdAt, lastRoundAt, alertRound } = requests;
+  const due = tx
+    .select({ id })
+    .from(requests)
+    .where(
+      and(
+        eq(status, 'open'),
+        gt(startsAt, now),
+        sql`${startsAt} <= ${now.toISOString()}::timestamptz + ${SECOND_ROUND.lead}`,
+        sql`${createdAt} < ${startsAt} - ${SECOND_ROUND.ifPostedAhead}`,
+        sql`coalesce(${lastRoundAt}, ${createdAt}) < ${startsAt} - ${SECOND_ROUND.lead}`,
+      ),
+    )
+    .limit(count)
+    .for('no key update', { skipLocked: true });
+  return tx
+    .update(requests)
+    .set({ alertRound: sql`${alertRound} + 1`, lastRoundAt: now })
+    .where(inArray(id, due))
+    .returning({ id });
 }

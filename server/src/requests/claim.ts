@@ -4,6 +4,7 @@ import type { Services } from '../services';
 import { coverRefusal, readCoverBlock } from './coverBlock';
 import { actOnRequest, covering } from './move';
 import { withdrawalVersion } from './repository';
+import { recordOpening } from './seenRepository';
 
 /** The request's lock gives a class one winner, and the profile's stops one person from winning two that overlap. */
 export const claimRequest = (
@@ -16,9 +17,12 @@ export const claimRequest = (
     const block = await readCoverBlock(tx, request, claimant.id, now);
     if (block) throw coverRefusal(block);
     if (request.substituteId === claimant.id) return null;
+    if (seenVersion < request.termsVersion)
+      throw new Refusal('outdated', 'The terms of this class have changed.');
     if (seenVersion < request.version) {
       const withdrawnAt = (await withdrawalVersion(tx, id, claimant.id)) ?? 0;
       if (seenVersion < withdrawnAt) throw new Refusal('outdated', 'You withdrew after sending this claim.');
     }
+    await recordOpening(tx, request, claimant.id, { couldCover: true, now });
     return covering(claimant.id, now);
   });

@@ -4,11 +4,13 @@ import type { RequestRow } from '../database/tables/requests';
 import { eligibilityOf } from '../profiles/repository';
 import { Refusal } from '../refusal';
 import { commitmentsDuring } from './listsRepository';
+import { countHandBacks } from './repository';
 
 const EXPLANATIONS: Record<CoverBlock, string> = {
   own_request: 'This is your own request.',
   already_covered: 'Someone else covers this class.',
   request_closed: 'This class is cancelled or has started.',
+  withdrew_twice: 'You have handed this class back twice.',
   not_verified: 'Your profile is not verified.',
   not_certified:
     'Your certification for this discipline is awaiting review, missing, or not valid on that day.',
@@ -31,5 +33,7 @@ export async function readCoverBlock(db: DbClient, request: RequestRow, profileI
   if (requestBlock || request.status === 'covered') return requestBlock;
   const eligibility = await eligibilityOf(db, profileId);
   const commitments = await commitmentsDuring(db, profileId, request, now);
-  return coverBlockFor(toCover, { ...eligibility, commitments }, now);
+  // A class that has never changed was never handed back.
+  const timesHandedBack = request.version > 1 ? await countHandBacks(db, request.id, profileId) : 0;
+  return coverBlockFor({ ...toCover, timesHandedBack }, { ...eligibility, commitments }, now);
 }

@@ -1,13 +1,15 @@
-import { DISCIPLINES, hasStarted, isCertifiedFor, metresBetween, type RequestDetail } from '@releve/core';
+import { DISCIPLINES, isCertifiedFor, metresBetween, type RequestDetail } from '@releve/core';
 import type { CallerProfile } from '../caller';
 import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
 import { photoUrlOf } from '../files/fileUrl';
+import { lockProfile } from '../profiles/repository';
 import type { Services } from '../services';
-import { commonCardOf } from '../views/requestSummary';
+import { commonCardOf, statusAt } from '../views/requestSummary';
 import { readCoverBlock } from './coverBlock';
 import { partiesById, type Party } from './partiesRepository';
 import { readRequest, withdrawalVersion } from './repository';
+import { recordOpening, seenCountOf } from './seenRepository';
 
 type Parties = ReadonlyMap<string | null, Party>;
 
@@ -56,8 +58,9 @@ async function describe(
     ...commonCardOf(request),
     ...people,
     handedBack: !isParty && (await withdrawalVersion(db, request.id, caller.id)) !== undefined,
+    seenCount: people.mine ? await seenCountOf(db, request.id) : null,
     distanceM: metresBetween(caller.base, request),
-    status: request.status === 'open' && hasStarted(request, now) ? 'expired' : request.status,
+    status: statusAt(request, now),
     venueAddress: request.venueAddress,
     lat: request.lat,
     lng: request.lng,
@@ -85,3 +88,12 @@ export async function detailsOf({ database, now }: Services, caller: CallerProfi
 
 export const showRequest = async (services: Services, caller: CallerProfile, id: string) =>
   detailOf(services, caller, await readRequest(services.database.db, id));
+
+/** Distance plays no part in who is counted, so the count tells the author nothing about anyone's home. */
+export const markRequestSeen = ({ database, now }: Services, caller: CallerProfile, id: string) =>
+  database.transaction(async (tx) => {
+    await lockProfile(tx, caller.id);
+    const request = await readRequest(tx, id);
+    const couldCover = (await readCoverBlock(tx, request, caller.id, now())) === null;
+    await recordOpening(tx, request, caller.id, { couldCover, now: now() });
+  });

@@ -1,23 +1,24 @@
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { useTestApp } from '../../test/app';
+import { outcomeOf } from '../../test/client';
 import { everyRow } from '../../test/databases';
 import { notificationsOf } from '../../test/notifications';
+import { northOfParis } from '../../test/people';
+import { applyMove } from '../../test/requests';
+import { heardSoFar, socketOf } from '../../test/socket';
 import { certifications } from '../database/tables/certifications';
-import { covering, moveRequest, type Move } from './move';
-import { lockRequest, readRequest } from './repository';
+import { covering, moveRequest } from './move';
+import { readRequest } from './repository';
 
 const app = useTestApp();
-
-const apply = (id: string, move: Move) =>
-  app.database.transaction(async (tx) => moveRequest(tx, await lockRequest(tx, id), move, app.clock.now()));
 
 it('leaves each notification the class as it was then, with its present status', async () => {
   const [author, substitute] = [await app.verified(), await app.verified()];
   const { id } = await app.postRequest(author, { payCents: 3000 });
-  await apply(id, { change: { payCents: 4000 } });
+  await applyMove(app, id, { change: { payCents: 4000 } });
   await substitute.post(`/requests/${id}/claim`);
-  await apply(id, { change: { payCents: 5000 } });
+  await applyMove(app, id, { change: { payCents: 5000 } });
   await author.post(`/requests/${id}/cancel`);
 
   const paying = (payCents) => [{ request: { payCents, status: 'cancelled' }, certification: null }];
@@ -40,8 +41,8 @@ it('leaves a verdict as it was given', async () => {
 it('can erase a text from every table', async () => {
   const reader = await app.verified();
   const { id } = await app.postRequest(await app.verified(), { venueName: 'Insult' });
-  await apply(id, { change: { venueName: 'Insult again' } });
-  await apply(id, { change: { venueName: 'Hidden' }, erasesHistory: true });
+  await applyMove(app, id, { change: { venueName: 'Insult again' } });
+  await applyMove(app, id, { change: { venueName: 'Hidden' }, erasesHistory: true });
 
   expect((await everyRow(app.database)).join()).not.toContain('Insult');
   expect(await notificationsOf(reader, 'new_nearby')).toMatchObject([{ request: { venueName: 'Hidden' } }]);
@@ -58,4 +59,51 @@ it('refuses to move a row that has changed since it was read', async () => {
     'lock',
   );
   expect((await winner.get(`/requests/${id}`)).body.myCover).toBe(true);
+});
+
+it.each([
+  [{ notes: 'Bring a mat' }, '200'],
+  [{ payCents: 3501 }, '200'],
+  [{ payCents: 3499 }, '412 outdated'],
+  [{ durationMin: 45 }, '412 outdated'],
+  [{ venueName: 'Another studio' }, '412 outdated'],
+  [{ startsAt: new Date('2027-03-02T09:15Z') }, '412 outdated'],
+])('answers a claim made before the change %j with %s', async (change, outcome) => {
+  const claimant = await app.verified();
+  const { id } = await app.postRequest(await app.instructor());
+  await applyMove(app, id, { change });
+  expect(outcomeOf(await claimant.post(`/requests/${id}/claim?version=1`))).toBe(outcome);
+  expect(outcomeOf(await claimant.post(`/requests/${id}/claim?version=2`))).toBe('200');
+});
+
+it('removes a class from the lists that held only its old venue', async () => {
+  const { id } = await app.postRequest(await app.instructor());
+  const listeners = [];
+  for (const metres of [-10_000, 5000, 50_000]) {
+    const person = await app.instructor({ baseLat: northOfParis(metres).lat });
+    listeners.push({ person, live: await socketOf(app.url, person) });
+  }
+
+  await applyMove(app, id, { change: northOfParis(10_000) });
+
+  expect(await Promise.all(listeners.map(({ person, live }) => heardSoFar(app, live, person)))).toMatchObject(
+    [
+      [{ type: 'request.removed', id, version: 2 }],
+      [{ type: 'request.new', request: { id, version: 2 } }],
+      [],
+    ],
+  );
+});
+
+it('refuses a third claim from someone who has handed the class back twice', async () => {
+  const [fickle, other] = [await app.verified(), await app.verified()];
+  const { id } = await app.postRequest(await app.instructor());
+  const outcomes = [];
+  for (const action of ['claim', 'withdraw', 'withdraw', 'claim', 'withdraw', 'claim']) {
+    outcomes.push(outcomeOf(await fickle.post(`/requests/${id}/${action}`)));
+  }
+
+  expect(outcomes).toEqual([...Array(5).fill('200'), '403 withdrew_twice']);
+  expect((await fickle.get(`/requests/${id}`)).body.coverBlock).toBe('withdrew_twice');
+  expect(outcomeOf(await other.post(`/requests/${id}/claim`))).toBe('200');
 });

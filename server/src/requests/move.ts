@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { alertNearby } from '../alerts/nearby';
+import { hasNewTerms } from '@releve/core';
+import { queueRound } from '../alerts/jobRepository';
 import type { CallerProfile } from '../caller';
 import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
@@ -18,11 +19,11 @@ import {
 } from './repository';
 
 export interface Move {
-  change: Partial<Omit<RequestRow, 'id' | 'version'>>;
+  change: Partial<Omit<RequestRow, 'id' | 'version' | 'termsVersion' | 'alertRound' | 'lastRoundAt'>>;
   toRequester?: RequestFacts;
   /** For the substitute whom the move confirms, keeps or removes. */
   toSubstitute?: RequestFacts;
-  /** The substitute chose to give the class up. */
+  /** The substitute chose to give the class up, which counts towards `withdrew_twice`. */
   handedBack?: boolean;
   /** Earlier notifications show the class as this move leaves it, so that text it removes is kept nowhere. */
   erasesHistory?: boolean;
@@ -45,6 +46,9 @@ export const WITHDRAWAL: Move = { change: REOPENED, toRequester: { kind: 'withdr
 /** Writes a move of a locked request, publishes it and records what must follow. The caller has allowed it. */
 export async function moveRequest(tx: DbClient, before: RequestRow, move: Move, now: Date) {
   const request: RequestRow = { ...before, ...move.change, version: before.version + 1 };
+  if (hasNewTerms(before, request)) request.termsVersion = request.version;
+  const roundCause = roundCauseOf(before, request);
+  if (roundCause) Object.assign(request, { alertRound: before.alertRound + 1, lastRoundAt: now });
   const { requesterId } = request;
   const substituteId = request.substituteId ?? before.substituteId;
 
@@ -57,9 +61,14 @@ export async function moveRequest(tx: DbClient, before: RequestRow, move: Move, 
   if (move.toRequester && requesterId) await notify(tx, requesterId, { ...move.toRequester, request }, now);
   if (move.toSubstitute && substituteId)
     await notify(tx, substituteId, { ...move.toSubstitute, request }, now);
-  if (request.status === 'open' && before.status !== 'open')
-    await alertNearby(tx, request, now, substituteId);
+  if (roundCause) await queueRound(tx, roundCause, [request], substituteId);
   return request;
+}
+
+function roundCauseOf(before: RequestRow, after: RequestRow) {
+  if (after.status !== 'open') return null;
+  if (before.status !== 'open') return 'reopened';
+  return after.termsVersion > before.termsVersion ? 'new_terms' : null;
 }
 
 const cardsDiffer = (before: RequestRow, after: RequestRow) =>

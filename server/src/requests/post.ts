@@ -1,17 +1,6 @@
-import {
-  DAY_MS,
-  dayIn,
-  endOf,
-  LIMITS,
-  SECOND_MS,
-  startFault,
-  type NewRequest,
-  type PostedRequest,
-} from '@releve/core';
-import { alertNearby } from '../alerts/nearby';
-import { alertedProfiles } from '../alerts/nearbyRepository';
+import { dayIn, endOf, startFault, type NewRequest } from '@releve/core';
+import { queueRound } from '../alerts/jobRepository';
 import type { CallerProfile } from '../caller';
-import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
 import { publish, requestChanged } from '../events/events';
 import { timeZoneAt } from '../geo/timeZone';
@@ -20,7 +9,8 @@ import { invalidField, Refusal } from '../refusal';
 import type { Services } from '../services';
 import { detailOf } from './detail';
 import { cellOf } from './grid';
-import { findRequest, insertRequest, nthLatestPostAt } from './repository';
+import { countPosts } from './postingLimit';
+import { findRequest, insertRequest } from './repository';
 
 /** A post with everything that the server derives from it. */
 export function storedFormOf(post: NewRequest, timeZone: string) {
@@ -43,36 +33,21 @@ function isSamePost(earlier: RequestRow, post: NewRequest): boolean {
   return Object.entries(sent).every(([field, value]) => stored[field] === value);
 }
 
-async function checkDailyLimit(tx: DbClient, profileId: string, verified: boolean, now: Date) {
-  const limit = LIMITS.postsPerDay[verified ? 'verified' : 'unverified'];
-  const dayAgo = new Date(now.getTime() - DAY_MS);
-  const oldestCounted = await nthLatestPostAt(tx, profileId, limit, dayAgo);
-  if (!oldestCounted) return;
-  throw new Refusal('rate_limited', `This account may post ${limit} classes in 24 hours.`, {
-    retryAfterSeconds: Math.ceil((oldestCounted.getTime() - dayAgo.getTime()) / SECOND_MS),
-  });
-}
-
 /** The same post sent again is answered, whatever the time rules and limits now say, and alerts nobody. */
-export async function postRequest(
-  services: Services,
-  author: CallerProfile,
-  post: NewRequest,
-): Promise<{ created: boolean; request: PostedRequest }> {
+export async function postRequest(services: Services, author: CallerProfile, post: NewRequest) {
   const timeZone = timeZoneAt(post);
-  const { created, row, alerted, verified } = await services.database.transaction(async (tx) => {
-    const verified = (await lockProfile(tx, author.id)).verificationStatus === 'verified';
+  const { created, row } = await services.database.transaction(async (tx) => {
+    const profile = await lockProfile(tx, author.id);
     const earlier = await findRequest(tx, post.id);
     if (earlier) {
       if (earlier.requesterId !== author.id || !isSamePost(earlier, post)) throw idInUse();
-      const firstRound = await alertedProfiles(tx, post.id, 1);
-      return { created: false, row: earlier, alerted: firstRound.length, verified };
+      return { created: false, row: earlier };
     }
 
     const now = services.now();
     const fault = startFault(post.startsAt, now);
     if (fault) throw invalidField('startsAt', fault);
-    await checkDailyLimit(tx, author.id, verified, now);
+    await countPosts(tx, profile, 1, now);
     const row = await insertRequest(tx, {
       ...storedFormOf(post, timeZone),
       requesterId: author.id,
@@ -80,10 +55,8 @@ export async function postRequest(
     });
     if (!row) throw idInUse();
     await publish(tx, requestChanged(row));
-    return { created: true, row, alerted: await alertNearby(tx, row, now), verified };
+    await queueRound(tx, 'posted', [row]);
+    return { created: true, row };
   });
-
-  // Posted at chosen points, the count would let anyone with an e-mail address locate instructors' homes.
-  const alertedCount = verified ? alerted : null;
-  return { created, request: { ...(await detailOf(services, author, row)), alertedCount } };
+  return { created, request: await detailOf(services, author, row) };
 }

@@ -19,7 +19,9 @@ beforeEach(async () => {
 
 describe('withdrawing', () => {
   it('reopens the class, tells the requester and alerts everyone but the one who withdrew', async () => {
+    const newcomer = await app.verified();
     const { body } = await act(substitute, 'withdraw');
+    await app.sendAlerts();
 
     expect(body).toMatchObject({
       status: 'open',
@@ -30,8 +32,8 @@ describe('withdrawing', () => {
     });
     expect(idsOf((await other.get('/requests')).body.items)).toEqual([request.id]);
     expect(await notificationKindsOf(requester, request.id)).toEqual(['covered', 'withdrawn']);
-    expect(await notificationKindsOf(other, request.id)).toEqual(['new_nearby', 'new_nearby']);
-    expect(await notificationKindsOf(substitute, request.id)).toEqual(['new_nearby']);
+    expect(await notificationKindsOf(newcomer, request.id)).toEqual(['new_nearby']);
+    expect((await substitute.get('/me')).body.unreadCount).toBe(0);
   });
 
   it('changes nothing when repeated, whatever has become of the class', async () => {
@@ -63,7 +65,7 @@ describe('withdrawing', () => {
     await act(substitute, 'claim?version=3');
     expect((await act(substitute, 'withdraw?version=2')).body).toMatchObject({ myCover: true, version: 4 });
     expect((await act(substitute, 'withdraw?version=4')).body).toMatchObject({ myCover: false, version: 5 });
-    expect(outcomeOf(await act(substitute, 'claim?version=3'))).toBe('412 outdated');
+    expect(outcomeOf(await act(substitute, 'claim?version=3'))).toBe('403 withdrew_twice');
   });
 
   it('is for the substitute alone', async () => {

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, gt, inArray, isNotNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNotNull, lte, or, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
 import { profiles } from '../database/tables/profiles';
@@ -59,18 +59,6 @@ export const lockRequestsInvolving = (tx: DbClient, profileId: string) =>
 export const insertRequest = async (tx: DbClient, values: RequestValues) =>
   (await tx.insert(requests).values(values).onConflictDoNothing().returning()).at(0);
 
-/** When this person made their `nth` latest post, if that was after `since`. */
-export async function nthLatestPostAt(db: DbClient, profileId: string, nth: number, since: Date) {
-  const [post] = await db
-    .select({ createdAt: requests.createdAt })
-    .from(requests)
-    .where(and(eq(requests.requesterId, profileId), gt(requests.createdAt, since)))
-    .orderBy(desc(requests.createdAt))
-    .offset(nth - 1)
-    .limit(1);
-  return post?.createdAt;
-}
-
 /** Writes `request` over the version before it, and over no other. */
 export async function saveNextVersion(tx: DbClient, request: RequestRow) {
   const saved = await replaceRow(tx).execute(request);
@@ -89,17 +77,30 @@ export async function recordWithdrawal(tx: DbClient, { id, version }: RequestRow
   await tx
     .insert(withdrawals)
     .values({ profileId, requestId: id, version })
-    .onConflictDoUpdate({ target: [withdrawals.profileId, withdrawals.requestId], set: { version } });
+    .onConflictDoUpdate({
+      target: [withdrawals.profileId, withdrawals.requestId],
+      set: { version, times: sql`${withdrawals.times} + 1` },
+    });
 }
 
-/** The version that this person's latest withdrawal from the class produced, if they ever withdrew. */
-export async function withdrawalVersion(db: DbClient, id: string, profileId: string) {
-  const [withdrawal] = await db
-    .select({ version: withdrawals.version })
+const selectWithdrawal = preparedQuery('withdrawal', (db) =>
+  db
+    .select({ version: withdrawals.version, times: withdrawals.times })
     .from(withdrawals)
-    .where(and(eq(withdrawals.profileId, profileId), eq(withdrawals.requestId, id)));
-  return withdrawal?.version;
-}
+    .where(
+      and(
+        eq(withdrawals.profileId, sql.placeholder('profileId')),
+        eq(withdrawals.requestId, sql.placeholder('id')),
+      ),
+    ),
+);
+
+/** The version that this person's latest withdrawal from the class produced, if they ever withdrew. */
+export const withdrawalVersion = async (db: DbClient, id: string, profileId: string) =>
+  (await selectWithdrawal(db).execute({ id, profileId })).at(0)?.version;
+
+export const countHandBacks = async (db: DbClient, id: string, profileId: string) =>
+  (await selectWithdrawal(db).execute({ id, profileId })).at(0)?.times ?? 0;
 
 export async function eraseNotesOf(tx: DbClient, profileId: string) {
   await tx

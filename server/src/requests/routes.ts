@@ -3,7 +3,7 @@ import { requireProfile } from '../caller';
 import { serve, type Routes } from '../http/routes';
 import { browseRequests } from './browse';
 import { claimRequest } from './claim';
-import { showRequest } from './detail';
+import { markRequestSeen, showRequest } from './detail';
 import { listMyRequests } from './myRequests';
 import { postRequest } from './post';
 import { cancelRequest, withdrawFromRequest } from './release';
@@ -21,6 +21,10 @@ export const requestRoutes: Routes = (app, { services }, done) => {
 
   serve(app, API.readRequest, ({ caller, params }) =>
     showRequest(services, requireProfile(caller), params.id),
+  );
+
+  serve(app, API.markRequestSeen, ({ caller, params }) =>
+    markRequestSeen(services, requireProfile(caller), params.id),
   );
 
   serve(app, API.claimRequest, ({ caller, params, query }) =>

@@ -1,4 +1,4 @@
-import type { RequestSummary } from '@releve/core';
+import { hasStarted, type RequestSummary } from '@releve/core';
 import type { CommonCard, RequestRow } from '../database/tables/requests';
 
 export const requestSummaryOf = (request: Pick<RequestRow, keyof RequestSummary>): RequestSummary => ({
@@ -19,3 +19,7 @@ export const commonCardOf = (request: RequestRow): CommonCard => ({
   precision: request.precision,
   currency: request.currency,
 });
+
+/** An open class expires as it starts, a little before its row says so. */
+export const statusAt = (request: RequestRow, now: Date) =>
+  request.status === 'open' && hasStarted(request, now) ? 'expired' : request.status;

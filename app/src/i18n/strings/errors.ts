@@ -17,6 +17,7 @@ export const en: Record<ErrorCode, string> = {
   not_certified:
     'Your certification for this discipline is awaiting review, missing, or not valid on that day.',
   unavailable: 'You are marked as unavailable for covers.',
+  withdrew_twice: 'You have handed this class back twice, so you cannot take it again.',
   overlap: 'This class overlaps another of your classes.',
   too_late_to_withdraw: `The class starts within ${LIMITS.withdrawalHours} hours: it is too late to withdraw.`,
   not_found: 'This could not be found.',
@@ -49,6 +50,7 @@ export const fr: typeof en = {
   not_certified:
     'Votre certification dans cette discipline est en cours de vérification, absente ou non valable à cette date.',
   unavailable: 'Vous avez indiqué ne pas être disponible pour des remplacements.',
+  withdrew_twice: 'Vous avez rendu ce remplacement deux fois\u00a0: vous ne pouvez plus le prendre.',
   overlap: 'Ce cours chevauche un autre de vos cours.',
   too_late_to_withdraw: `Le cours commence dans moins de ${LIMITS.withdrawalHours} heures\u00a0: il est trop tard pour vous désister.`,
   not_found: 'Cet élément est introuvable.',

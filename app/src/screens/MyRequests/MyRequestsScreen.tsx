@@ -11,6 +11,7 @@ import { Segments } from '@/components/Segments';
 import type { TabProps } from '@/navigation/routes';
 import { OtherParty } from '@/requests/OtherParty';
 import { RequestCard } from '@/requests/RequestCard';
+import { SeenCount } from '@/requests/SeenCount';
 import { StatusPill } from '@/requests/StatusPill';
 import { CancelAction, UndoDialogHost } from '@/requests/UndoActions';
 import { space } from '@/theme';
@@ -23,6 +24,7 @@ function RequestRow({ item: request }: { item: RequestDetail }) {
   return (
     <RequestCard card={request} status={<StatusPill request={request} />}>
       {request.substitute && <OtherParty request={request} />}
+      <SeenCount request={request} />
       <View style={styles.actions}>
         <CancelAction request={request} />
         <Button
@@ -37,10 +39,9 @@ function RequestRow({ item: request }: { item: RequestDetail }) {
 
 export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) {
   const { t } = useTranslation();
-  const { segment = 'open', postedId, alsoPostedId, alertedCount } = route.params ?? {};
+  const { segment = 'open', postedId, alsoPostedId } = route.params ?? {};
   const query = useOwnRequests(myRequestsQuery(segment));
-  const forgetPost = () =>
-    navigation.setParams({ postedId: undefined, alsoPostedId: undefined, alertedCount: undefined });
+  const forgetPost = () => navigation.setParams({ postedId: undefined, alsoPostedId: undefined });
 
   return (
     <Screen title={t('myRequests.requestsTitle')}>
@@ -65,7 +66,7 @@ export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) 
                 <PostedBanner
                   postedId={postedId}
                   alsoPostedId={alsoPostedId}
-                  alertedCount={alertedCount}
+
                   onDismiss={forgetPost}
                 />
               )}

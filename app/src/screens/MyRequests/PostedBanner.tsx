@@ -12,13 +12,11 @@ interface Props {
   postedId: string;
   /** An earlier post, whose answer was lost, that turned out to have gone through. */
   alsoPostedId: string | undefined;
-  /** Missing for an unverified author, who is not told. */
-  alertedCount: number | undefined;
   onDismiss: () => void;
 }
 
-/** Says whom a new post has reached, and that this is not a cover yet, for as long as that is true. */
-export function PostedBanner({ postedId, alsoPostedId, alertedCount, onDismiss }: Props) {
+/** Says that a new post is listed, and that this is not a cover yet, for as long as that is true. */
+export function PostedBanner({ postedId, alsoPostedId, onDismiss }: Props) {
   const { t } = useTranslation();
   const now = useNow();
   const locale = useLocale();
@@ -27,12 +25,6 @@ export function PostedBanner({ postedId, alsoPostedId, alertedCount, onDismiss }
   const { data: request } = useQuery(detailQuery(postedId));
   if (request && shownStatusOf(request, now) !== 'open') return null;
 
-  const alertedText =
-    alertedCount === undefined
-      ? t('myRequests.posted.listed')
-      : alertedCount === 0
-        ? t('myRequests.posted.nobody')
-        : t('myRequests.posted.notified', { count: alertedCount });
   const alsoText = alsoPosted
     ? `\n${t('myRequests.posted.also', { line: requestLine(alsoPosted, locale) })}`
     : '';
@@ -40,7 +32,7 @@ export function PostedBanner({ postedId, alsoPostedId, alertedCount, onDismiss }
     <Banner
       tone="accent"
       title={t('myRequests.posted.title')}
-      message={`${alertedText} ${t('myRequests.posted.notCovered')}${alsoText}`}
+      message={`${t('myRequests.posted.listed')} ${t('myRequests.posted.notCovered')}${alsoText}`}
       onDismiss={onDismiss}
     />
   );

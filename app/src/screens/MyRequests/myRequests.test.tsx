@@ -53,13 +53,19 @@ describe('My requests', () => {
   });
 
   it.each([
-    [3, /^3 instructors were notified\. The class is not covered yet/],
-    [1, /^1 instructor was notified\./],
-    [0, /^No instructor nearby could be notified.*not covered yet/],
-    [undefined, /^It is listed for instructors nearby\. The class is not covered yet/],
-  ])('tells what a post reached: %s', async (alertedCount, message) => {
+    [4, 'Seen by 4 instructors'],
+    [1, 'Seen by 1 instructor'],
+    [0, 'Not seen yet'],
+  ])('says how many have seen an open class: %s', async (seenCount, text) => {
+    serve({ open: [{ ...open, seenCount }] });
+    await renderScreen(MyRequestsScreen);
+    await sees(text);
+  });
+
+  it('confirms a post, until it is dismissed', async () => {
+    const message = /^It is listed for instructors nearby\. The class is not covered yet/;
     serve({ open: [open] });
-    await renderScreen(MyRequestsScreen, { params: { postedId: open.id, alertedCount } });
+    await renderScreen(MyRequestsScreen, { params: { postedId: open.id } });
     await sees(message);
     await press('Close');
     expect(screen.queryByText(message)).toBeNull();
@@ -68,7 +74,7 @@ describe('My requests', () => {
   it('stops saying "not covered yet" as soon as the class is covered', async () => {
     serve({ open: [open] });
     server.on(`GET /requests/${open.id}`, open);
-    await renderScreen(MyRequestsScreen, { params: { postedId: open.id, alertedCount: 1 } });
+    await renderScreen(MyRequestsScreen, { params: { postedId: open.id } });
     await sees(AWKWARD_TEXT);
 
     serve({ covered: [covered] });

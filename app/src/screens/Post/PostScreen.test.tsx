@@ -14,7 +14,7 @@ const DAY = shiftDay(dayIn(new Date(), 'Europe/Paris'), 2);
 
 const box = (label) => screen.getByLabelText(label);
 const posts = () => server.calls('POST /requests').map(({ body }) => body);
-const accept = () => server.on('POST /requests', ({ body }) => ({ ...sampleDetail(body), alertedCount: 3 }));
+const accept = () => server.on('POST /requests', ({ body }) => sampleDetail(body));
 
 async function fillIn() {
   await fill(post.venueName, 'Sample studio');
@@ -68,7 +68,7 @@ it('posts the class and leads to My requests with how many were notified', async
   await waitFor(() =>
     expect(currentRoute()).toMatchObject({
       name: 'MyRequests',
-      params: { segment: 'open', postedId: id, alertedCount: 3 },
+      params: { segment: 'open', postedId: id },
     }),
   );
 });
@@ -202,9 +202,7 @@ describe('after a lost answer', () => {
   function answerFirstId(answer) {
     const [first] = posts();
     server.on('GET /me', havingPosted(first));
-    server.on('POST /requests', ({ body }) =>
-      body.id === first.id ? answer : { ...sampleDetail(body), alertedCount: 3 },
-    );
+    server.on('POST /requests', ({ body }) => (body.id === first.id ? answer : sampleDetail(body)));
     return first;
   }
 
@@ -220,7 +218,7 @@ describe('after a lost answer', () => {
 
   it('posts the class anew when the first has been cancelled since', async () => {
     await loseAnswer(timedOut());
-    const first = answerFirstId({ ...sampleDetail({ status: 'cancelled' }), alertedCount: 3 });
+    const first = answerFirstId(sampleDetail({ status: 'cancelled' }));
     server.on('GET /me', sampleMe());
     await postUntil(3);
     expect(posts()[2]).toEqual({ ...first, id: expect.not.stringMatching(first.id) });

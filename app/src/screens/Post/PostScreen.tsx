@@ -21,12 +21,11 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
   const locale = useLocale();
   const isOnline = useOnline();
   const repeatId = route.params?.repeatId;
-  const posting = usePosting(({ id, alertedCount }, alsoPostedId) => {
+  const posting = usePosting(({ id }, alsoPostedId) => {
     navigation.navigate('MyRequests', {
       segment: 'open',
       postedId: id,
       alsoPostedId,
-      alertedCount: alertedCount ?? undefined,
     });
   });
   const { form, error, duplicate } = posting;

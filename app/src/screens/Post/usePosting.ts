@@ -1,4 +1,4 @@
-import { ERROR_STATUS, type Commitment, type NewRequest, type PostedRequest } from '@releve/core';
+import { ERROR_STATUS, type Commitment, type NewRequest, type RequestDetail } from '@releve/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { refusalCodeOf } from '@/api/failure';
@@ -10,7 +10,7 @@ import { BLANK_FORM, FIELD_OF, findDuplicate, type PostForm } from '@/posting/po
 import { newDraft, useDraft } from './useDraft';
 
 /** Checks and sends the draft. Nothing typed is cleared until the server has confirmed the post. */
-export function usePosting(onPosted: (request: PostedRequest, alsoPostedId?: string) => void) {
+export function usePosting(onPosted: (request: RequestDetail, alsoPostedId?: string) => void) {
   const { form, draft, setDraft, isRestored } = useDraft();
   const me = useMe();
   const [duplicate, setDuplicate] = useState<Commitment>();

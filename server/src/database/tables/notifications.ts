@@ -15,13 +15,8 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../columns';
 import { certifications } from './certifications';
-import { profiles } from './profiles';
+import { ofProfile, profiles } from './profiles';
 import { requests } from './requests';
-
-const owner = () =>
-  uuid()
-    .notNull()
-    .references(() => profiles.id, { onDelete: 'cascade' });
 
 export const notifications = pgTable(
   'notifications',
@@ -29,7 +24,7 @@ export const notifications = pgTable(
     id: randomId(),
     /** The order of writing, which also separates notifications of the same millisecond. */
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
-    profileId: owner(),
+    profileId: ofProfile(),
     kind: text().$type<NotificationKind>().notNull(),
     requestId: uuid().references(() => requests.id, { onDelete: 'cascade' }),
     /** Finds the class as it was then: see `requestRevisions`. */
@@ -37,6 +32,14 @@ export const notifications = pgTable(
     certificationId: uuid().references(() => certifications.id, { onDelete: 'cascade' }),
     /** Whatever else its kind records, as the API gives it. */
     facts: jsonb().$type<object>(),
+    // An alert's facts have columns, since alerts are most of the table and are searched by them.
+    alertRound: integer(),
+    /** The day at the venue. */
+    alertedOn: date(),
+    distanceM: integer(),
+    classCount: smallint(),
+    /** The classes of a batch that it told of, beside `requestId`. */
+    otherRequestIds: uuid().array(),
     /** Null once the mail is queued, or when there is to be none. */
     mailDueAt: instant(),
     readAt: instant(),
@@ -51,6 +54,12 @@ export const notifications = pgTable(
     index('notifications_to_mail')
       .on(table.mailDueAt)
       .where(sql`${table.mailDueAt} is not null`),
+    index('notifications_by_age')
+      .on(table.createdAt)
+      .where(sql`${table.kind} <> 'new_nearby'`),
+    uniqueIndex('one_alert_a_day')
+      .on(table.requestId, table.profileId, table.alertedOn)
+      .where(sql`${table.kind} = 'new_nearby'`),
     uniqueIndex('one_still_open_notice')
       .on(table.requestId)
       .where(sql`${table.kind} = 'still_open'`),
@@ -61,9 +70,27 @@ export const notifications = pgTable(
 );
 export type NotificationRow = typeof notifications.$inferSelect;
 
-/** Concurrent posts queue on this row, which a count of notifications could not make them do. */
+/** What the daily cap counts. */
 export const alertCounts = pgTable(
   'alert_counts',
-  { profileId: owner(), day: date().notNull(), sent: smallint().notNull() },
+  { profileId: ofProfile(), day: date().notNull(), sent: smallint().notNull() },
   (table) => [primaryKey({ columns: [table.profileId, table.day] })],
 );
+
+/** What remains to do of the rounds of alerts. A round starts as one row, which is replaced by its slices. */
+export const alertJobs = pgTable(
+  'alert_jobs',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    cause: text({ enum: ['posted', 'reopened', 'new_terms', 'day_before'] }).notNull(),
+    requestIds: uuid().array().notNull(),
+    /** The substitute whom a reopening removed. */
+    exceptId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
+    /** From 1, nearest first. 0 until the round is sliced. */
+    slice: integer().notNull().default(0),
+    profileIds: uuid().array(),
+    failures: integer().notNull().default(0),
+  },
+  (table) => [index('alert_jobs_in_order').on(table.failures, table.slice, table.id)],
+);
+export type AlertJob = typeof alertJobs.$inferSelect;

@@ -40,13 +40,17 @@ export const profiles = pgTable(
 );
 export type ProfileRow = typeof profiles.$inferSelect;
 
+/** The column of a row that is deleted with its profile. */
+export const ofProfile = () =>
+  uuid()
+    .notNull()
+    .references(() => profiles.id, { onDelete: 'cascade' });
+
 export const availabilitySlots = pgTable(
   'availability_slots',
   {
     id: randomId(),
-    profileId: uuid()
-      .notNull()
-      .references(() => profiles.id, { onDelete: 'cascade' }),
+    profileId: ofProfile(),
     weekday: smallint().notNull(),
     startMin: smallint().notNull(),
     endMin: smallint().notNull(),

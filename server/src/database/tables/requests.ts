@@ -13,15 +13,24 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, isOneOf } from '../columns';
-import { profiles } from './profiles';
+import { instant, isOneOf, randomId } from '../columns';
+import { ofProfile, profiles } from './profiles';
 
 /** The overlap constraint and Browse's indexes are beyond Drizzle's schema: see the second migration. */
 export const requests = pgTable(
   'requests',
   {
     id: uuid().primaryKey(),
+    /** Rises with any change, and decides which event wins in a list. */
     version: integer().notNull().default(1),
+    /** The version of the last change of terms. A claim made on an older one is refused. */
+    termsVersion: integer().notNull().default(1),
+    /** Rises with each round of alerts, and tells who has heard of the class as it is now offered. */
+    alertRound: integer().notNull().default(1),
+    /** Null while the post's own round is the only one. */
+    lastRoundAt: instant(),
+    /** Shared by classes that were posted together. */
+    batchId: uuid(),
     /** Null once the requester has deleted their account; likewise the substitute. */
     requesterId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     substituteId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
@@ -60,7 +69,9 @@ export const requests = pgTable(
     index('requests_cancelled_by_requester')
       .on(table.requesterId, table.startsAt, table.id)
       .where(sql`${table.status} = 'cancelled'`),
-    index('requests_by_posting').on(table.requesterId, table.createdAt),
+    index('requests_by_batch')
+      .on(table.batchId)
+      .where(sql`${table.batchId} is not null`),
     index('requests_by_substitute')
       .on(table.substituteId, table.startsAt, table.id)
       .where(sql`${table.substituteId} is not null`),
@@ -71,7 +82,7 @@ export const requests = pgTable(
 );
 export type RequestRow = typeof requests.$inferSelect;
 
-export const ofRequest = () =>
+const ofRequest = () =>
   uuid()
     .notNull()
     .references(() => requests.id, { onDelete: 'cascade' });
@@ -97,12 +108,11 @@ export const requestRevisions = pgTable(
 export const withdrawals = pgTable(
   'withdrawals',
   {
-    profileId: uuid()
-      .notNull()
-      .references(() => profiles.id, { onDelete: 'cascade' }),
+    profileId: ofProfile(),
     requestId: ofRequest(),
     /** The request's version as the withdrawal left it. */
     version: integer().notNull(),
+    times: smallint().notNull().default(1),
   },
   (table) => [primaryKey({ columns: [table.profileId, table.requestId] })],
 );
@@ -111,11 +121,26 @@ export const withdrawals = pgTable(
 export const fetchedVersions = pgTable(
   'fetched_versions',
   {
-    profileId: uuid()
-      .notNull()
-      .references(() => profiles.id, { onDelete: 'cascade' }),
+    profileId: ofProfile(),
     requestId: ofRequest(),
     version: integer().notNull(),
   },
   (table) => [primaryKey({ columns: [table.profileId, table.requestId] })],
+);
+
+/** Who has opened a class while they could cover it, and in which round they last did. */
+export const requestViews = pgTable(
+  'request_views',
+  { requestId: ofRequest(), profileId: ofProfile(), alertRound: integer().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.requestId, table.profileId] }),
+    index('request_views_by_profile').on(table.profileId),
+  ],
+);
+
+/** What the limit on posting counts. It is kept for a day, even if the account is deleted. */
+export const recentPosts = pgTable(
+  'recent_posts',
+  { id: randomId(), mailboxDigest: text().notNull(), postedAt: instant().notNull() },
+  (table) => [index('recent_posts_by_mailbox').on(table.mailboxDigest, table.postedAt)],
 );

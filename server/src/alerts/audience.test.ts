@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { useTestApp } from '../../test/app';
-import { notificationsOf } from '../../test/notifications';
-import { northOfParis, type Person } from '../../test/people';
+import { alertedTo, notificationsOf } from '../../test/notifications';
+import { northOfParis, SAMPLE_PROFILE, type Person } from '../../test/people';
 import { alertCounts } from '../database/tables/notifications';
 
 const app = useTestApp();
@@ -10,16 +10,15 @@ const REUNION = { lat: -20.8789, lng: 55.4481 };
 const alertsOf = async (person: Person) =>
   (await notificationsOf(person, 'new_nearby')).map(({ requestId }) => requestId);
 const alertedBy = async (values = {}) =>
-  (await app.postRequest(await app.verified({ slots: [] }), values)).alertedCount;
+  (await alertedTo(app, await app.postRequest(await app.verified({ slots: [] }), values))).length;
 
 describe('who is alerted', () => {
   it('is everyone who could take the class, but never its author', async () => {
     const [author, first, second] = [await app.verified(), await app.verified(), await app.verified()];
     await app.certify(second, { expiresOn: '2030-01-01' });
 
-    const { id, alertedCount } = await app.postRequest(author);
+    const { id } = await app.postRequest(author);
 
-    expect(alertedCount).toBe(2);
     expect(await Promise.all([author, first, second].map(alertsOf))).toEqual([[], [id], [id]]);
   });
 
@@ -56,6 +55,37 @@ describe('who is alerted', () => {
     expect(await alertedBy(venue)).toBe(1);
   });
 
+  it('follows the ticks of the profile, which an approval adds', async () => {
+    const person = await app.verified();
+    await person.put('/me/profile', { ...SAMPLE_PROFILE, disciplines: ['zumba'] });
+    expect(await alertedBy()).toBe(0);
+
+    const reviewer = await app.reviewer();
+    for (const discipline of ['aqua', 'zumba'] as const) {
+      const { id } = await app.certify(person, { discipline, status: 'pending' });
+      await reviewer.post(`/review/certifications/${id}/approve`);
+    }
+    expect((await person.get('/me')).body.profile.disciplines).toEqual(['zumba', 'aqua']);
+    expect(await alertedBy({ discipline: 'aqua' })).toBe(1);
+  });
+
+  it.each(['cover', 'request'])(
+    'is not someone whose own %s overlaps the class, until it is cancelled',
+    async (held) => {
+      const person = await app.verified();
+      const author = held === 'cover' ? await app.instructor() : person;
+      const at = (time) => ({ startsAt: `2027-03-05T${time}+01:00` });
+      const { id } = await app.postRequest(author, at('18:00'));
+      if (held === 'cover') await person.post(`/requests/${id}/claim`);
+
+      const counts = [];
+      for (const time of ['17:00', '17:01', '18:30', '19:00']) counts.push(await alertedBy(at(time)));
+      expect(counts).toEqual([1, 0, 0, 1]);
+      await author.post(`/requests/${id}/cancel`);
+      expect(await alertedBy(at('18:30'))).toBe(1);
+    },
+  );
+
   it('needs a certification that is valid on the day of the class, at the venue', async () => {
     app.clock.set('2027-06-20T10:00Z');
     await app.verified({ expiresOn: '2027-06-30' });
@@ -91,10 +121,23 @@ describe('the daily cap', () => {
   async function capped() {
     const [author, reader] = [await app.verified({ slots: [] }), await app.verified()];
     const counts = [];
-    for (let post = 0; post < 21; post++) counts.push((await app.postRequest(author)).alertedCount);
+    for (let post = 0; post < 21; post++)
+      counts.push((await alertedTo(app, await app.postRequest(author))).length);
     expect(counts).toEqual([...Array(20).fill(1), 0]);
     return { author, reader };
   }
+
+  it('keeps its last five for classes within 24 hours from verified authors', async () => {
+    const [author, reader] = [await app.verified({ slots: [] }), await app.verified()];
+    const tonight = { startsAt: '2027-03-01T19:00+01:00' };
+    for (let post = 0; post < 20; post++) await app.postRequest(author, { startsAt: '2027-04-01T10:00Z' });
+    await app.postRequest(author, { startsAt: '2027-03-02T09:01Z' });
+    await app.postRequest(await app.instructor(), tonight);
+    expect(await alertsOf(reader)).toHaveLength(15);
+
+    for (let post = 0; post < 6; post++) await app.postRequest(author, tonight);
+    expect(await alertsOf(reader)).toHaveLength(20);
+  });
 
   it('lifts at midnight on the venue’s clock, and old counts are dropped later', async () => {
     await capped();
@@ -118,12 +161,4 @@ describe('the daily cap', () => {
     await author.post(`/requests/${id}/claim`);
     expect(await notificationsOf(reader, 'covered')).toHaveLength(1);
   });
-});
-
-it('alerts again for a reopened class, except the one who withdrew', async () => {
-  const [author, substitute, other] = [await app.verified(), await app.verified(), await app.verified()];
-  const { id } = await app.postRequest(author);
-  await substitute.post(`/requests/${id}/claim`);
-  await substitute.post(`/requests/${id}/withdraw`);
-  expect(await Promise.all([author, substitute, other].map(alertsOf))).toEqual([[], [id], [id, id]]);
 });

@@ -11,9 +11,9 @@ import {
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { useTestApp } from '../../test/app';
+import { alertedTo } from '../../test/notifications';
 import { PARIS } from '../../test/people';
 import { alertCounts } from '../database/tables/notifications';
-import { alertedProfiles } from './nearbyRepository';
 
 const app = useTestApp();
 
@@ -42,6 +42,7 @@ const candidateNear = (centre: Point) =>
     radiusKm: between(30, 100),
     available: mostly,
     verified: mostly,
+    disciplines: fc.tuple(mostly, discipline).map(([both, one]) => (both ? ['yoga', 'aqua'] : [one])),
     slots: fc.array(slot, { minLength: 7, maxLength: 14 }),
     certifications: fc.array(
       fc.record({
@@ -65,7 +66,7 @@ it.each(CENTRES)('alerts exactly those whom the shared rules pick, around %j', a
   const author = await app.verified();
   const people = [];
   for (const candidate of fc.sample(candidateNear(centre), { seed, numRuns: 40 })) {
-    const { base, radiusKm, available, verified, slots, certifications } = candidate;
+    const { base, radiusKm, available, verified, disciplines, slots, certifications } = candidate;
     const verificationStatus = verified ? 'verified' : 'pending';
     const person = await app.instructor({
       baseLat: base.lat,
@@ -73,6 +74,7 @@ it.each(CENTRES)('alerts exactly those whom the shared rules pick, around %j', a
       radiusKm,
       available,
       verificationStatus,
+      disciplines,
       slots,
     });
     for (const certification of certifications) await app.certify(person, certification);
@@ -87,12 +89,13 @@ it.each(CENTRES)('alerts exactly those whom the shared rules pick, around %j', a
       (person) =>
         person.available &&
         person.verified &&
+        person.disciplines.includes(request.discipline) &&
         isWithinRadius(metresBetween(person.base, venue), person.radiusKm) &&
         isCertifiedFor(request, person.certifications) &&
         startsWithinSlots(request, person.slots),
     );
-    const alerted = await alertedProfiles(app.database.db, request.id, request.version);
-    expect(alerted.map(({ profileId }) => profileId).sort()).toEqual(expected.map(({ id }) => id).sort());
+    const alerted = await alertedTo(app, request);
+    expect(alerted.sort()).toEqual(expected.map(({ id }) => id).sort());
     alerts += alerted.length;
   }
   expect(alerts).toBeGreaterThan(40);

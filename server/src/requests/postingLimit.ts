@@ -1,0 +1,27 @@
+import { DAY_MS, LIMITS, SECOND_MS } from '@releve/core';
+import { lockAttempts } from '../accounts/attemptRepository';
+import { mailboxOf } from '../accounts/mailbox';
+import type { DbClient } from '../database/database';
+import type { ProfileRow } from '../database/tables/profiles';
+import { Refusal } from '../refusal';
+import { digestOf } from '../secrets';
+import type { Services } from '../services';
+import { deletePostsUntil, emailOf, insertPosts, nthLatestPostAt } from './postingLimitRepository';
+
+/** Counts posts against their author's mailbox, or refuses them all. A new account there starts from the same count. */
+export async function countPosts(tx: DbClient, author: ProfileRow, count: number, now: Date) {
+  const limit = LIMITS.postsPerDay[author.verificationStatus === 'verified' ? 'verified' : 'unverified'];
+  const message = `This account may post ${limit} classes in 24 hours.`;
+  if (count > limit) throw new Refusal('rate_limited', message);
+
+  const mailboxDigest = digestOf(mailboxOf(await emailOf(tx, author.accountId)));
+  await lockAttempts(tx, mailboxDigest);
+  const inTheWay = await nthLatestPostAt(tx, mailboxDigest, limit - count + 1);
+  const waitMs = inTheWay ? inTheWay.getTime() + DAY_MS - now.getTime() : 0;
+  if (waitMs > 0)
+    throw new Refusal('rate_limited', message, { retryAfterSeconds: Math.ceil(waitMs / SECOND_MS) });
+  await insertPosts(tx, mailboxDigest, count, now);
+}
+
+export const forgetOldPosts = ({ database, now }: Services) =>
+  deletePostsUntil(database.db, new Date(now().getTime() - DAY_MS));
