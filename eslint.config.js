@@ -33,6 +33,7 @@ const SERVER_ORDER = [
   'notifications',
   'alerts',
   'requests',
+  'timetable',
   'certifications',
   'reminders',
   'me',

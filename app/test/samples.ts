@@ -75,6 +75,7 @@ export const sampleCard = (overrides: Partial<Card> = {}): Card => ({
   payCents: 3500,
   currency: 'EUR',
   title: null,
+  batchId: null,
   mine: false,
   ...overrides,
 });

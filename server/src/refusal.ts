@@ -16,5 +16,9 @@ export class Refusal extends Error {
   }
 }
 
-export const invalidField = (field: string, code: FieldCode) =>
-  new Refusal('invalid', `Check ${field} (${code}).`, { fields: { [field]: code } });
+export function invalidFields(fields: Record<string, FieldCode>) {
+  const named = Object.entries(fields).map(([field, code]) => `${field} (${code})`);
+  return new Refusal('invalid', `Check ${named.join(', ')}.`, { fields });
+}
+
+export const invalidField = (field: string, code: FieldCode) => invalidFields({ [field]: code });

@@ -1,5 +1,5 @@
 import type { TestApp } from './app';
-import { SAMPLE_PDF, SAMPLE_PROFILE } from './people';
+import { SAMPLE_PDF, SAMPLE_PROFILE, sampleEntry } from './people';
 import { PASSWORD } from './signIn';
 import { plainPicture } from './uploads';
 
@@ -74,6 +74,13 @@ export async function stageEveryRoute(app: TestApp) {
       query: { ...page, radiusKm: 15, discipline: 'aqua', from: '2027-01-01', to: '2027-12-31' },
     },
     'POST /requests': { json: app.newRequest({ notes: 'Notes', precision: 'street' }) },
+    'POST /requests/batch': { json: { id, requests: [app.newRequest()] } },
+    'GET /me/batches': {},
+    'POST /me/batches/:id/cancel': { id, json: { requestIds: [id] } },
+    'GET /me/timetable': {},
+    'GET /me/timetable/suggestions': {},
+    'PUT /me/timetable/:id': { id, json: sampleEntry({ title: 'Title', privateNotes: 'Notes' }) },
+    'DELETE /me/timetable/:id': { id },
     'GET /requests/:id': { id },
     'POST /requests/:id/seen': { id },
     'POST /requests/:id/claim': { id, query: { version: 2 } },

@@ -44,6 +44,12 @@ export const sampleRequest = (now: Date, values: Record<string, unknown> = {}) =
   ...values,
 });
 
+/** A valid body for `PUT /me/timetable/:id`: that class, on Mondays at 18:00. */
+export function sampleEntry(values: Record<string, unknown> = {}) {
+  const { id, startsAt, ...fields } = sampleRequest(new Date());
+  return { ...fields, weekday: 1, startMin: 18 * 60, ...values };
+}
+
 type InstructorOptions = Partial<typeof profiles.$inferInsert> & { email?: string; slots?: readonly Slot[] };
 type CertificationOptions = Partial<typeof certifications.$inferInsert>;
 

@@ -9,6 +9,7 @@ export const ERROR_STATUS = {
   profile_required: 403,
   fresh_code_required: 403,
   too_many_documents: 403,
+  timetable_full: 403,
   certification_expired: 403,
   own_request: 403,
   not_verified: 403,

@@ -51,6 +51,7 @@ export type RequestSummary = z.infer<typeof requestSummarySchema>;
 export const cardSchema = requestSummarySchema.extend({
   version: z.number(),
   title: z.string().nullable(),
+  batchId: z.string().nullable(),
   distanceM: z.number(),
   precision: z.enum(PRECISIONS),
   currency: z.literal('EUR'),
@@ -125,6 +126,7 @@ export const browseQuerySchema = pageQuerySchema
     discipline: commaSeparatedDisciplinesSchema.optional(),
     from: daySchema.optional(),
     to: daySchema.optional(),
+    batchId: idSchema.optional(),
   })
   .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'ends_before_start' });
 export type BrowseQuery = z.infer<typeof browseQuerySchema>;

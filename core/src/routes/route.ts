@@ -10,6 +10,8 @@ export interface Route {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** Raises the limit on the size of a JSON body. */
+  bodyBytes?: number;
   /** The body is a multipart form, with a `file` beside its fields. */
   upload?: true;
   /** The JSON answer. */

@@ -1,18 +1,22 @@
 import { ACCOUNT_ROUTES } from './accounts';
+import { BATCH_ROUTES } from './batches';
 import { CERTIFICATION_ROUTES } from './certifications';
 import { ME_ROUTES } from './me';
 import { NOTIFICATION_ROUTES } from './notifications';
 import { PLACE_ROUTES } from './places';
 import { REQUEST_ROUTES } from './requests';
 import { SERVICE_ROUTES } from './service';
+import { TIMETABLE_ROUTES } from './timetable';
 
 /** Every route of the API, by name. */
 export const API = {
   ...ACCOUNT_ROUTES,
+  ...BATCH_ROUTES,
   ...CERTIFICATION_ROUTES,
   ...ME_ROUTES,
   ...NOTIFICATION_ROUTES,
   ...PLACE_ROUTES,
   ...REQUEST_ROUTES,
   ...SERVICE_ROUTES,
+  ...TIMETABLE_ROUTES,
 };

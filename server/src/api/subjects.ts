@@ -6,6 +6,7 @@ import type { Routes } from '../http/routes';
 import { erasureRoutes, meRoutes } from '../me/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { requestRoutes } from '../requests/routes';
+import { timetableRoutes } from '../timetable/routes';
 import { healthRoutes } from './health';
 
 /** Every subject's routes. Each is a scope of its own, so what it registers reaches no other. */
@@ -19,5 +20,6 @@ export const SUBJECTS: Routes[] = [
   fileRoutes,
   geoRoutes,
   requestRoutes,
+  timetableRoutes,
   notificationRoutes,
 ];

@@ -15,6 +15,8 @@ export interface RequestChanged {
   formerVenue?: Point;
   requesterId: string | null;
   substituteId: string | null;
+  /** Another event of the same batch follows, so its author refetches their lists once, after the last. */
+  moreFollow?: boolean;
 }
 
 /** Some alerts that name one request. */

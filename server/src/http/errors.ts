@@ -1,7 +1,7 @@
 import { ERROR_STATUS, fieldCodeOf, type ErrorBody, type FieldCode } from '@releve/core';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify';
 import { isOutage, isUnwritable, sqlStateOf } from '../database/failures';
-import { Refusal } from '../refusal';
+import { invalidFields, Refusal } from '../refusal';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -12,9 +12,8 @@ function invalidInput(faults: FastifySchemaValidationError[]) {
     const field = instancePath.slice(1).replaceAll('/', '.');
     if (field) fields[field] ??= fieldCodeOf(message);
   }
-  const named = Object.entries(fields).map(([field, code]) => `${field} (${code})`);
-  if (named.length === 0) return new Refusal('invalid', 'The body must be a JSON object.');
-  return new Refusal('invalid', `Check ${named.join(', ')}.`, { fields });
+  if (Object.keys(fields).length === 0) return new Refusal('invalid', 'The body must be a JSON object.');
+  return invalidFields(fields);
 }
 
 function refusalFor(error: FastifyError): Refusal {

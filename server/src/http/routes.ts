@@ -45,6 +45,7 @@ export function serve<R extends Route>(
   app.route({
     method,
     url: path,
+    bodyLimit: route.bodyBytes,
     config: { access },
     // Fastify warns of a part that is present but undefined.
     schema: {

@@ -52,7 +52,7 @@ function requestDelivery(event: RequestChanged): Delivery {
       subscriber.send(removal);
     }
     // Their commitments have changed.
-    if (isParty) subscriber.send(ME_CHANGED);
+    if (isParty && !event.moreFollow) subscriber.send(ME_CHANGED);
   };
 }
 

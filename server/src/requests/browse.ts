@@ -3,7 +3,7 @@ import type { CallerProfile } from '../caller';
 import type { DbClient } from '../database/database';
 import { pageOf, positionOf } from '../paging';
 import type { Services } from '../services';
-import { cardsInCells, type Search } from './browseRepository';
+import { cardsInBatch, cardsInCells, type Search } from './browseRepository';
 
 /** No venue's clock is further than this from UTC. */
 const WIDEST_OFFSET_MS = 14 * HOUR_MS;
@@ -38,7 +38,11 @@ export async function browseRequests(
   query: BrowseQuery,
   findCards: (db: DbClient, search: Search) => Promise<Card[]> = cardsInCells,
 ): Promise<Page<Card>> {
-  const cards = await findCards(database.db, searchOf(caller, query, now()));
+  const { batchId } = query;
+  const search = searchOf(caller, query, now());
+  const cards = await (batchId
+    ? cardsInBatch(database.db, { ...search, batchId })
+    : findCards(database.db, search));
   return pageOf(cards, query.limit, ({ startsAt, distanceM, id }) => ({
     at: new Date(startsAt),
     rank: distanceM,

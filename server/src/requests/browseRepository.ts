@@ -35,7 +35,7 @@ export const isInRadiusAndAfterCursor = (value: SearchValue) => sql`
   and (starts_at, metres, id) > (${value('afterStart')}, ${value('afterMetres')}, ${value('afterId')})`;
 
 export const cardColumns = (value: SearchValue) => sql`
-  id, discipline, title, venue_name as "venueName", city,
+  id, discipline, title, batch_id as "batchId", venue_name as "venueName", city,
   to_char(starts_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "startsAt",
   duration_min as "durationMin", time_zone as "timeZone", pay_cents as "payCents", version,
   metres as "distanceM", precision, currency, requester_id is not distinct from ${value('callerId')} as mine`;
@@ -82,3 +82,14 @@ export function cardsInCells(db: DbClient, search: Search): Promise<Card[]> {
   const area = searchAreaOf(search, search.radiusKm);
   return CELL_SEARCHES[area.grid](db, { ...search, ...area });
 }
+
+/** A batch is small, so it is read whole and needs no grid. */
+export const cardsInBatch = preparedRows<Search & { batchId: string }, Card>(
+  'browse_batch',
+  (value) => sql`
+    select ${cardColumns(value)} from (
+      select *, ${metresFromCaller(value)} as metres from requests where batch_id = ${value('batchId')} offset 0
+    ) requests
+    where ${passesFilters(value)} and ${isInRadiusAndAfterCursor(value)}
+    order by starts_at, metres, id limit ${value('count')}`,
+);

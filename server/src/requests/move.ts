@@ -4,7 +4,7 @@ import { queueRound } from '../alerts/jobRepository';
 import type { CallerProfile } from '../caller';
 import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
-import { publish, requestChanged } from '../events/events';
+import { publish, requestChanged, type RequestChanged } from '../events/events';
 import { notify, type RequestFacts } from '../notifications/notify';
 import { lockProfile } from '../profiles/repository';
 import type { Services } from '../services';
@@ -27,6 +27,7 @@ export interface Move {
   handedBack?: boolean;
   /** Earlier notifications show the class as this move leaves it, so that text it removes is kept nowhere. */
   erasesHistory?: boolean;
+  moreFollow?: RequestChanged['moreFollow'];
 }
 
 export const covering = (substituteId: string, now: Date): Move => ({
@@ -57,7 +58,7 @@ export async function moveRequest(tx: DbClient, before: RequestRow, move: Move, 
   else if (cardsDiffer(before, request)) await insertRevision(tx, commonCardOf(before));
   if (move.handedBack && substituteId) await recordWithdrawal(tx, request, substituteId);
 
-  await publish(tx, requestChanged(request, before));
+  await publish(tx, { ...requestChanged(request, before), moreFollow: move.moreFollow });
   if (move.toRequester && requesterId) await notify(tx, requesterId, { ...move.toRequester, request }, now);
   if (move.toSubstitute && substituteId)
     await notify(tx, substituteId, { ...move.toSubstitute, request }, now);

@@ -1,16 +1,16 @@
-import { dayIn, endOf, startFault, type NewRequest } from '@releve/core';
+import { dayIn, endOf, startFault, type NewBatch, type NewRequest, type RequestDetail } from '@releve/core';
 import { queueRound } from '../alerts/jobRepository';
 import type { CallerProfile } from '../caller';
 import type { RequestRow } from '../database/tables/requests';
-import { publish, requestChanged } from '../events/events';
+import { publishAll, requestChanged } from '../events/events';
 import { timeZoneAt } from '../geo/timeZone';
 import { lockProfile } from '../profiles/repository';
-import { invalidField, Refusal } from '../refusal';
+import { invalidFields, Refusal } from '../refusal';
 import type { Services } from '../services';
-import { detailOf } from './detail';
+import { detailsOf } from './detail';
 import { cellOf } from './grid';
 import { countPosts } from './postingLimit';
-import { findRequest, insertRequest } from './repository';
+import { findPosted, insertPosted } from './repository';
 
 /** A post with everything that the server derives from it. */
 export function storedFormOf(post: NewRequest, timeZone: string) {
@@ -25,7 +25,7 @@ export function storedFormOf(post: NewRequest, timeZone: string) {
   };
 }
 
-const idInUse = () => new Refusal('id_in_use', 'Another request has this id.');
+const idInUse = () => new Refusal('id_in_use', 'Another request or batch has this id.');
 
 function isSamePost(earlier: RequestRow, post: NewRequest): boolean {
   const stored: Record<string, unknown> = { ...earlier, startsAt: earlier.startsAt.getTime() };
@@ -33,30 +33,68 @@ function isSamePost(earlier: RequestRow, post: NewRequest): boolean {
   return Object.entries(sent).every(([field, value]) => stored[field] === value);
 }
 
-/** The same post sent again is answered, whatever the time rules and limits now say, and alerts nobody. */
-export async function postRequest(services: Services, author: CallerProfile, post: NewRequest) {
-  const timeZone = timeZoneAt(post);
-  const { created, row } = await services.database.transaction(async (tx) => {
+interface Posting {
+  posts: NewRequest[];
+  batchId: string | null;
+}
+
+function checkStarts({ posts, batchId }: Posting, now: Date) {
+  const faults = posts.flatMap(({ startsAt }, index) => {
+    const fault = startFault(startsAt, now);
+    return fault ? [[batchId ? `requests.${index}.startsAt` : 'startsAt', fault] as const] : [];
+  });
+  if (faults.length > 0) throw invalidFields(Object.fromEntries(faults));
+}
+
+/** Puts `rows` in the order of the posts, and refuses unless they are exactly those posts. */
+function matchRows(rows: RequestRow[], { posts, batchId }: Posting, author: CallerProfile) {
+  if (rows.length !== posts.length) throw idInUse();
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return posts.map((post) => {
+    const row = byId.get(post.id);
+    if (row?.requesterId !== author.id || row.batchId !== batchId || !isSamePost(row, post)) throw idInUse();
+    return row;
+  });
+}
+
+/** Looks each venue's zone up once: a batch has many classes in a few venues. */
+function storedFormsOf(posts: NewRequest[]) {
+  const zones: Record<string, string> = {};
+  return posts.map((post) => storedFormOf(post, (zones[`${post.lat} ${post.lng}`] ??= timeZoneAt(post))));
+}
+
+/** All or none. Sent again, it is answered whatever the time rules and limits now say, and alerts nobody. */
+async function postAll(services: Services, author: CallerProfile, posting: Posting) {
+  const { posts, batchId } = posting;
+  const forms = storedFormsOf(posts);
+  const { created, rows } = await services.database.transaction(async (tx) => {
     const profile = await lockProfile(tx, author.id);
-    const earlier = await findRequest(tx, post.id);
-    if (earlier) {
-      if (earlier.requesterId !== author.id || !isSamePost(earlier, post)) throw idInUse();
-      return { created: false, row: earlier };
-    }
+    const earlier = await findPosted(
+      tx,
+      posts.map(({ id }) => id),
+      batchId,
+    );
+    if (earlier.length > 0) return { created: false, rows: matchRows(earlier, posting, author) };
 
     const now = services.now();
-    const fault = startFault(post.startsAt, now);
-    if (fault) throw invalidField('startsAt', fault);
-    await countPosts(tx, profile, 1, now);
-    const row = await insertRequest(tx, {
-      ...storedFormOf(post, timeZone),
-      requesterId: author.id,
-      createdAt: now,
-    });
-    if (!row) throw idInUse();
-    await publish(tx, requestChanged(row));
-    await queueRound(tx, 'posted', [row]);
-    return { created: true, row };
+    checkStarts(posting, now);
+    await countPosts(tx, profile, posts.length, now);
+    const values = forms.map((form) => ({ ...form, batchId, requesterId: author.id, createdAt: now }));
+    const rows = matchRows(await insertPosted(tx, values), posting, author);
+    await publishAll(
+      tx,
+      rows.map((row) => ({ ...requestChanged(row), moreFollow: row !== rows.at(-1) })),
+    );
+    await queueRound(tx, 'posted', rows);
+    return { created: true, rows };
   });
-  return { created, request: await detailOf(services, author, row) };
+  return { created, items: await detailsOf(services, author, rows) };
+}
+
+export const postBatch = (services: Services, author: CallerProfile, { id, requests }: NewBatch) =>
+  postAll(services, author, { posts: requests, batchId: id });
+
+export async function postRequest(services: Services, author: CallerProfile, post: NewRequest) {
+  const { created, items } = await postAll(services, author, { posts: [post], batchId: null });
+  return { created, request: items[0] as RequestDetail };
 }

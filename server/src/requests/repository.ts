@@ -40,7 +40,21 @@ function found([request]: RequestRow[]): RequestRow {
   return request;
 }
 
-export const findRequest = async (db: DbClient, id: string) => (await selectById(db).execute({ id })).at(0);
+const selectPosted = preparedQuery('posted_requests', (db) =>
+  db
+    .select()
+    .from(requests)
+    .where(
+      or(
+        sql`${requests.id} = any(${sql.placeholder('ids')})`,
+        eq(requests.batchId, sql.placeholder('batchId')),
+      ),
+    ),
+);
+
+/** The requests that have one of these ids or belong to this batch. */
+export const findPosted = (db: DbClient, ids: string[], batchId: string | null) =>
+  selectPosted(db).execute({ ids, batchId });
 
 export const readRequest = async (db: DbClient, id: string) => found(await selectById(db).execute({ id }));
 
@@ -55,9 +69,13 @@ export const lockRequestsInvolving = (tx: DbClient, profileId: string) =>
     .orderBy(requests.id)
     .for('no key update');
 
-/** Undefined when the id is taken. */
-export const insertRequest = async (tx: DbClient, values: RequestValues) =>
-  (await tx.insert(requests).values(values).onConflictDoNothing().returning()).at(0);
+/** Leaves out those whose id is taken. Inserting in the order of ids keeps two batches from deadlocking. */
+export const insertPosted = (tx: DbClient, rows: RequestValues[]) =>
+  tx
+    .insert(requests)
+    .values(rows.toSorted((a, b) => (a.id < b.id ? -1 : 1)))
+    .onConflictDoNothing()
+    .returning();
 
 /** Writes `request` over the version before it, and over no other. */
 export async function saveNextVersion(tx: DbClient, request: RequestRow) {

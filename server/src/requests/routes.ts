@@ -4,8 +4,9 @@ import { serve, type Routes } from '../http/routes';
 import { browseRequests } from './browse';
 import { claimRequest } from './claim';
 import { markRequestSeen, showRequest } from './detail';
+import { cancelOpenRequests, listMyBatches } from './myBatches';
 import { listMyRequests } from './myRequests';
-import { postRequest } from './post';
+import { postBatch, postRequest } from './post';
 import { cancelRequest, withdrawFromRequest } from './release';
 
 export const requestRoutes: Routes = (app, { services }, done) => {
@@ -18,6 +19,20 @@ export const requestRoutes: Routes = (app, { services }, done) => {
     reply.code(created ? 201 : 200);
     return request;
   });
+
+  serve(app, API.postBatch, async ({ caller, body }, reply) => {
+    const { created, items } = await postBatch(services, requireProfile(caller), body);
+    reply.code(created ? 201 : 200);
+    return { items };
+  });
+
+  serve(app, API.listMyBatches, async ({ caller }) => ({
+    items: await listMyBatches(services, requireProfile(caller)),
+  }));
+
+  serve(app, API.cancelBatch, ({ caller, params, body }) =>
+    cancelOpenRequests(services, requireProfile(caller), params.id, body.requestIds),
+  );
 
   serve(app, API.readRequest, ({ caller, params }) =>
     showRequest(services, requireProfile(caller), params.id),

@@ -16,6 +16,7 @@ export const commonCardOf = (request: RequestRow): CommonCard => ({
   ...requestSummaryOf(request),
   version: request.version,
   title: request.title,
+  batchId: request.batchId,
   precision: request.precision,
   currency: request.currency,
 });

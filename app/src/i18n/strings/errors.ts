@@ -9,6 +9,7 @@ export const en: Record<ErrorCode, string> = {
   forbidden: 'You are not allowed to do this.',
   profile_required: 'Create your profile first.',
   fresh_code_required: 'Enter your current password, or sign in again with a code.',
+  timetable_full: `A timetable holds ${LIMITS.timetableEntries} classes at most. Remove some to make room.`,
   too_many_documents: `Your account has reached its limit of ${LIMITS.documentsPerAccount} documents, and they cannot be removed to make room. Your approved certifications remain valid until they expire.`,
   certification_expired:
     'This certification expired while it was waiting. Reject it so that its holder can send a valid one.',
@@ -42,6 +43,7 @@ export const fr: typeof en = {
   forbidden: 'Vous n’avez pas l’autorisation de faire cela.',
   profile_required: 'Créez d’abord votre profil.',
   fresh_code_required: 'Saisissez votre mot de passe actuel, ou reconnectez-vous avec un code.',
+  timetable_full: `Un planning compte ${LIMITS.timetableEntries} cours au plus. Retirez-en pour faire de la place.`,
   too_many_documents: `Votre compte a atteint sa limite de ${LIMITS.documentsPerAccount} justificatifs, et il n’est pas possible d’en retirer. Vos certifications validées restent valables jusqu’à leur expiration.`,
   certification_expired:
     'Cette certification a expiré pendant l’attente. Refusez-la pour que le coach en envoie une valide.',
