@@ -4,6 +4,7 @@ import { BarbellIcon } from 'phosphor-react-native/src/icons/Barbell';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
+import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
@@ -21,6 +22,7 @@ import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
@@ -28,6 +30,7 @@ import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
+import { SuitcaseRollingIcon } from 'phosphor-react-native/src/icons/SuitcaseRolling';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
@@ -39,6 +42,7 @@ import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 export const ICONS = {
   add: PlusIcon,
   address: MapPinIcon,
+  away: SuitcaseRollingIcon,
   back: ArrowLeftIcon,
   bell: BellIcon,
   blocked: ProhibitIcon,
@@ -56,6 +60,7 @@ export const ICONS = {
   directions: NavigationArrowIcon,
   discipline: BarbellIcon,
   document: FileTextIcon,
+  edit: PencilSimpleIcon,
   filters: SlidersHorizontalIcon,
   hide: EyeSlashIcon,
   info: InfoIcon,
@@ -70,6 +75,7 @@ export const ICONS = {
   settings: GearSixIcon,
   show: EyeIcon,
   signOut: SignOutIcon,
+  timetable: CalendarDotsIcon,
   trash: TrashIcon,
   up: ArrowUpIcon,
   verified: SealCheckIcon,

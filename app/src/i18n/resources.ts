@@ -1,5 +1,7 @@
 import type { Locale } from '@releve/core';
 import * as availability from './strings/availability';
+import * as away from './strings/away';
+import * as batch from './strings/batch';
 import * as browse from './strings/browse';
 import * as certifications from './strings/certifications';
 import * as common from './strings/common';
@@ -17,11 +19,14 @@ import * as request from './strings/request';
 import * as review from './strings/review';
 import * as settings from './strings/settings';
 import * as tabs from './strings/tabs';
+import * as timetable from './strings/timetable';
 import * as uploads from './strings/uploads';
 import * as welcome from './strings/welcome';
 
 export const stringsIn = (locale: Locale) => ({
   availability: availability[locale],
+  away: away[locale],
+  batch: batch[locale],
   browse: browse[locale],
   certifications: certifications[locale],
   common: common[locale],
@@ -39,6 +44,7 @@ export const stringsIn = (locale: Locale) => ({
   review: review[locale],
   settings: settings[locale],
   tabs: tabs[locale],
+  timetable: timetable[locale],
   uploads: uploads[locale],
   welcome: welcome[locale],
 });

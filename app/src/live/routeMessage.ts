@@ -1,4 +1,5 @@
 import type { ServerMessage } from '@releve/core';
+import { refreshBatchOf } from '@/api/batches';
 import { refreshReviewQueue } from '@/api/certifications';
 import { refreshNotifications } from '@/api/notifications';
 import { refreshDetail, refreshMeAndRequests } from '@/api/requests';
@@ -17,12 +18,14 @@ export function routeMessage(message: ServerMessage) {
     case 'request.new':
       listSync.apply({ type: 'opened', card: message.request });
       refreshDetail(message.request.id);
+      refreshBatchOf(message.request);
       break;
     case 'request.covered':
     case 'request.cancelled':
     case 'request.removed':
       listSync.apply({ type: 'closed', id: message.id, version: message.version });
       refreshDetail(message.id);
+      refreshBatchOf(message);
       break;
     case 'notification.new':
       deliverLocally(message.notification);

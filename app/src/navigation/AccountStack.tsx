@@ -3,6 +3,8 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { AvailabilityScreen } from '@/screens/Availability/AvailabilityScreen';
+import { AwayScreen } from '@/screens/Away/AwayScreen';
+import { BatchScreen } from '@/screens/Batch/BatchScreen';
 import { CertificationNewScreen } from '@/screens/Certifications/CertificationNewScreen';
 import { CertificationsScreen } from '@/screens/Certifications/CertificationsScreen';
 import { NotificationsScreen } from '@/screens/Notifications/NotificationsScreen';
@@ -12,6 +14,8 @@ import { ReviewDocumentScreen } from '@/screens/Review/ReviewDocumentScreen';
 import { ReviewQueueScreen } from '@/screens/Review/ReviewQueueScreen';
 import { CreditsScreen } from '@/screens/Settings/CreditsScreen';
 import { PasswordScreen } from '@/screens/Settings/PasswordScreen';
+import { TimetableEntryScreen } from '@/screens/Timetable/TimetableEntryScreen';
+import { TimetableScreen } from '@/screens/Timetable/TimetableScreen';
 import { HIDDEN_SCREEN_STYLE } from './hiddenScreenStyle';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
@@ -43,6 +47,10 @@ export function AccountStack() {
       <Stack.Screen name="Certifications" component={CertificationsScreen} />
       <Stack.Screen name="CertificationNew" component={CertificationNewScreen} />
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
+      <Stack.Screen name="Timetable" component={TimetableScreen} />
+      <Stack.Screen name="TimetableEntry" component={TimetableEntryScreen} />
+      <Stack.Screen name="Away" component={AwayScreen} />
+      <Stack.Screen name="Batch" component={BatchScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />

@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { APP_PATH, REQUEST_SEGMENTS, requestPagePath } from '@releve/core';
+import { APP_PATH, batchPagePath, REQUEST_SEGMENTS, requestPagePath } from '@releve/core';
 import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 import { serverUrl } from '@/api/serverUrl';
@@ -28,7 +28,7 @@ export const linking: LinkingOptions<StackRoutes> = {
         screens: {
           Browse: 'browse',
           Post: 'post',
-          MyRequests: { path: 'requests', parse: { segment: segmentNamed } },
+          MyRequests: { path: 'requests', parse: { segment: segmentNamed, postedCount: Number } },
           MyCovers: 'covers',
           Settings: 'settings',
         },
@@ -39,6 +39,10 @@ export const linking: LinkingOptions<StackRoutes> = {
       Certifications: 'certifications',
       CertificationNew: 'certifications/new',
       Availability: 'availability',
+      Timetable: 'timetable',
+      TimetableEntry: 'timetable/class',
+      Away: 'away',
+      Batch: batchPagePath(':id').slice(APP_PATH.length),
       Password: 'password',
       Credits: 'credits',
       ReviewQueue: 'review',
@@ -47,10 +51,11 @@ export const linking: LinkingOptions<StackRoutes> = {
   },
 };
 
-// A mailed link to a class may meet a session that has ended, and must outlast the sign-in that follows.
+// A mailed link may meet a session that has ended, and must outlast the sign-in that follows.
 // Any other page was the previous account's.
 onSignOut(() => {
-  if (!navigationRef.isReady() || navigationRef.getCurrentRoute()?.name === 'Request') return;
+  if (!navigationRef.isReady() || ['Request', 'Batch'].includes(navigationRef.getCurrentRoute()?.name ?? ''))
+    return;
   latestLink = null;
   forgetLink();
 });

@@ -7,7 +7,8 @@ export type TabRoutes = {
   Browse: undefined;
   /** `repeatId` names a request of one's own from which to fill the form. */
   Post: { repeatId?: string } | undefined;
-  MyRequests: { segment?: RequestSegment; postedId?: string; alsoPostedId?: string } | undefined;
+  MyRequests:
+    { segment?: RequestSegment; postedId?: string; alsoPostedId?: string; postedCount?: number } | undefined;
   MyCovers: undefined;
   Settings: undefined;
 };
@@ -21,6 +22,10 @@ export type StackRoutes = {
   /** `replacedId` names a certification to renew or send again, from which to fill the form. */
   CertificationNew: { replacedId: string } | undefined;
   Availability: undefined;
+  Timetable: undefined;
+  TimetableEntry: { id?: string } | undefined;
+  Away: undefined;
+  Batch: { id: string };
   Password: undefined;
   Credits: undefined;
   ReviewQueue: undefined;

@@ -31,12 +31,18 @@ const naming = (request: RequestSummary, locale: Locale): Pick<Presentation, 'bo
 });
 
 const PRESENTATIONS: ByKind<Locale, Presentation> = {
-  new_nearby: ({ request }, locale) => ({
+  new_nearby: ({ request, batchId, classCount }, locale) => ({
     ...naming(request, locale),
     icon: 'address',
     tone: 'accent',
     title: t('notificationText.titles.new_nearby'),
     body: `${requestLine(request, locale)} · ${payText(request.payCents, locale)}`,
+    ...(batchId !== null &&
+      classCount > 1 && {
+        title: t('batch.alertTitle', { count: classCount }),
+        body: t('batch.alertBody', { line: requestLine(request, locale) }),
+        link: { name: 'Batch', params: { id: batchId } },
+      }),
   }),
   covered: ({ request }, locale) => ({
     ...naming(request, locale),

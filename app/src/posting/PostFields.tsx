@@ -1,8 +1,10 @@
 import { characterCount, dayIn, LIMITS, shiftDay } from '@releve/core';
 import { SystemZone } from 'luxon';
+import { useState, type ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow } from '@/components/Chip';
 import { AddressField } from '@/components/form/AddressField';
 import { DayInput } from '@/components/form/DayInput';
 import { DisciplinePicker } from '@/components/form/DisciplinePicker';
@@ -10,83 +12,161 @@ import { Field } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
 import { TimeInput } from '@/components/form/TimeInput';
 import { SectionTitle } from '@/components/SectionTitle';
+import { SideBySide } from '@/components/SideBySide';
 import { Text } from '@/components/Text';
 import { VenueMap } from '@/components/VenueMap';
 import { useNow } from '@/stores/clock';
 import { space } from '@/theme';
-import type { CheckedPost, PostForm } from './postForm';
+import type { PostForm } from './postForm';
 
-export function PostFields({ control }: { control: Control<PostForm, unknown, CheckedPost> }) {
+interface FormProps<Parsed> {
+  control: Control<PostForm, unknown, Parsed>;
+}
+
+const EXTRAS = ['title', 'privateNotes'] as const;
+type Extra = (typeof EXTRAS)[number];
+
+function CountedField<Parsed>({ control, name }: FormProps<Parsed> & { name: Extra | 'notes' }) {
   const { t } = useTranslation();
-  const [{ place }, notes] = useWatch({ control, name: ['address', 'notes'] });
+  const text = useWatch({ control, name });
+  // An extra that opens empty has just been asked for.
+  const [takesFocus] = useState(name !== 'notes' && text === '');
+  const isLine = name === 'title';
+  const words = isLine ? 'classTitle' : name;
+  return (
+    <TextField
+      control={control}
+      name={name}
+      label={t(`post.${words}`)}
+      hint={t(`post.${words}Hint`)}
+      aside={`${characterCount(text)}/${isLine ? LIMITS.titleLength : LIMITS.notesLength}`}
+      multiline={!isLine}
+      autoFocus={takesFocus}
+    />
+  );
+}
+
+/** Each shows once it is asked for or holds text, and then stays. */
+function ExtraFields<Parsed>({ control }: FormProps<Parsed>) {
+  const { t } = useTranslation();
+  const texts = useWatch({ control, name: EXTRAS });
+  const [shown, setShown] = useState<Extra[]>([]);
+  const hidden = EXTRAS.filter((name) => !shown.includes(name));
+  const filled = hidden.filter((name) => texts[EXTRAS.indexOf(name)]);
+  if (filled.length > 0) setShown([...shown, ...filled]);
+  return (
+    <>
+      {shown.map((name) => (
+        <CountedField key={name} control={control} name={name} />
+      ))}
+      {hidden.length > 0 && (
+        <ChipRow>
+          {hidden.map((name) => (
+            <Chip
+              key={name}
+              icon="add"
+              label={t(`post.add.${name}`)}
+              onPress={() => setShown([...shown, name])}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
+  );
+}
+
+function Section({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View style={styles.section}>
+      <SectionTitle title={title} />
+      {children}
+    </View>
+  );
+}
+
+interface Props<Parsed> extends FormProps<Parsed> {
+  /** Shortcuts, above the venue's fields. */
+  venues?: ReactNode;
+  /** Takes the place of the date, for a weekly class. */
+  weekdays?: ReactNode;
+}
+
+/** The fields of a class, whether it is posted, edited or put in the timetable. */
+export function PostFields<Parsed>({ control, venues, weekdays }: Props<Parsed>) {
+  const { t } = useTranslation();
+  const { place } = useWatch({ control, name: 'address' });
   const today = dayIn(useNow(), place?.timeZone ?? 'system');
   const zoneHint =
     place && place.timeZone !== SystemZone.instance.name
       ? t('post.venueTime', { city: place.city })
       : undefined;
+  const time = (
+    <Field control={control} name="minute">
+      {(input) => <TimeInput label={t('post.time')} hint={zoneHint} {...input} />}
+    </Field>
+  );
 
   return (
     <>
-      <SectionTitle title={t('post.where')} />
-      <TextField
-        control={control}
-        name="venueName"
-        label={t('post.venueName')}
-        autoCapitalize="words"
-        autoComplete="off"
-      />
-      <AddressField control={control} name="address" label={t('post.address')} />
-      {place && <VenueMap point={place} label={place.label} />}
+      <Section title={t('post.where')}>
+        {venues}
+        <TextField
+          control={control}
+          name="venueName"
+          label={t('post.venueName')}
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+        <AddressField control={control} name="address" label={t('post.address')} />
+        {place && <VenueMap point={place} label={place.label} />}
+      </Section>
 
-      <SectionTitle title={t('post.what')} />
-      <Field control={control} name="disciplines">
-        {(input) => (
-          <DisciplinePicker single label={t('post.discipline')} hint={t('post.disciplineHint')} {...input} />
+      <Section title={t('post.what')}>
+        <Field control={control} name="disciplines">
+          {(input) => (
+            <DisciplinePicker
+              single
+              label={t('post.discipline')}
+              hint={t('post.disciplineHint')}
+              {...input}
+            />
+          )}
+        </Field>
+        {weekdays}
+        {weekdays ? (
+          time
+        ) : (
+          <SideBySide minWidth={160}>
+            <Field control={control} name="day">
+              {(input) => (
+                <DayInput
+                  label={t('post.day')}
+                  min={today}
+                  max={shiftDay(today, LIMITS.maxLeadDays)}
+                  {...input}
+                />
+              )}
+            </Field>
+            {time}
+          </SideBySide>
         )}
-      </Field>
-      <View style={styles.pair}>
-        <View style={styles.wide}>
-          <Field control={control} name="day">
-            {(input) => (
-              <DayInput
-                label={t('post.day')}
-                min={today}
-                max={shiftDay(today, LIMITS.maxLeadDays)}
-                {...input}
-              />
-            )}
-          </Field>
+        <View style={styles.hinted}>
+          <SideBySide>
+            <TextField control={control} name="durationMin" label={t('post.duration')} inputMode="numeric" />
+            <TextField control={control} name="payCents" label={t('post.pay')} inputMode="decimal" />
+          </SideBySide>
+          <Text variant="small" ink="muted">
+            {t('post.payHint')}
+          </Text>
         </View>
-        <View style={styles.half}>
-          <Field control={control} name="minute">
-            {(input) => <TimeInput label={t('post.time')} hint={zoneHint} {...input} />}
-          </Field>
-        </View>
-      </View>
-      <View style={styles.pair}>
-        <View style={styles.half}>
-          <TextField control={control} name="durationMin" label={t('post.duration')} inputMode="numeric" />
-        </View>
-        <View style={styles.half}>
-          <TextField control={control} name="payCents" label={t('post.pay')} inputMode="decimal" />
-        </View>
-      </View>
-      <Text variant="small" ink="muted">
-        {t('post.payHint')}
-      </Text>
-      <TextField
-        control={control}
-        name="notes"
-        label={t('post.notes')}
-        hint={t('post.notesHint', { length: characterCount(notes), max: LIMITS.notesLength })}
-        multiline
-      />
+      </Section>
+
+      <Section title={t('post.forSubstitute')}>
+        <CountedField control={control} name="notes" />
+        <ExtraFields control={control} />
+      </Section>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  half: { flexGrow: 1, flexBasis: 130 },
-  wide: { flexGrow: 1, flexBasis: 170 },
-});
+const styles = StyleSheet.create({ section: { gap: space.lg, paddingBottom: space.sm }, hinted: { gap: 6 } });

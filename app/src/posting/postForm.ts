@@ -3,18 +3,21 @@ import {
   daySchema,
   disciplineSchema,
   disciplinesSchema,
+  entryFrom,
   instantOfWallTime,
   newRequestSchema,
   placeSchema,
   spansOverlap,
   startFault,
   typedPaySchema,
-  weekPositionIn,
+  venueKeyOf,
   type Commitment,
   type FieldCode,
   type Locale,
   type NewRequest,
   type RequestDetail,
+  type TimetableEdit,
+  type TimetableEntry,
 } from '@releve/core';
 import { z } from 'zod';
 import { searchTextSchema, typedAddressSchema, type TypedAddress } from '@/components/form/typedAddress';
@@ -27,6 +30,8 @@ export const typedFormSchema = z.object({
     .transform((address): TypedAddress => address),
   disciplines: z.array(disciplineSchema),
   day: z.string(),
+  /** A weekly class has these in place of a day. */
+  weekdays: z.array(z.number()),
   minute: z.number().nullable(),
   durationMin: z.string(),
   payCents: z.string(),
@@ -37,12 +42,14 @@ export const typedFormSchema = z.object({
 export type PostForm = z.infer<typeof typedFormSchema>;
 
 export type CheckedPost = Omit<NewRequest, 'id'>;
+export type CheckedEntry = Omit<TimetableEdit, 'weekday'> & Pick<PostForm, 'weekdays'>;
 
 export const BLANK_FORM: PostForm = {
   venueName: '',
   address: { text: '', place: null },
   disciplines: [],
   day: '',
+  weekdays: [],
   minute: null,
   durationMin: '60',
   payCents: '',
@@ -79,7 +86,6 @@ const fieldsSchema = z.object({
   venueName: newRequestSchema.shape.venueName,
   address: typedAddressSchema,
   disciplines: disciplinesSchema,
-  day: daySchema,
   minute: z.number('required'),
   durationMin: typedDurationSchema,
   payCents: typedPaySchema,
@@ -101,79 +107,94 @@ function leadFaultOf({ day, address }: PostForm, start: Date | null | undefined)
   return start ? startFault(start, now) : null;
 }
 
+function refuse(context: z.RefinementCtx, field: keyof PostForm, message: string) {
+  context.addIssue({ code: 'custom', path: [field], message });
+}
+
+/** What a post and a weekly class share, or undefined once its faults have been reported. */
+function checkSharedFields(form: PostForm, context: z.RefinementCtx) {
+  const fields = fieldsSchema.safeParse(form);
+  for (const { path, message } of fields.error?.issues ?? [])
+    context.addIssue({ code: 'custom', path, message });
+
+  const { text, place, fault } = form.address;
+  const [discipline] = form.disciplines;
+  if (!place && fields.success) refuse(context, 'address', fault ?? 'address_not_found');
+  if (!fields.success || !place || !discipline) return undefined;
+
+  const { address, disciplines, minute, ...typed } = fields.data;
+  const { city, lat, lng, precision } = place;
+  return { ...typed, venueAddress: searchTextSchema.parse(text), city, lat, lng, precision, discipline };
+}
+
 /**
  * Turns the form into a request. A post that may already have reached the server is spared
  * the rules on how soon it starts, since sending it again is the way to find out.
  */
 export const postFormSchema = ({ mayBePosted }: { mayBePosted: boolean }) =>
   z.custom<PostForm>().transform((form, context): CheckedPost => {
-    const refuse = (field: PropertyKey[], message: string) =>
-      context.addIssue({ code: 'custom', path: field, message });
-    const fields = fieldsSchema.safeParse(form);
-    for (const { path, message } of fields.error?.issues ?? []) refuse(path, message);
+    const shared = checkSharedFields(form, context);
+    for (const { message } of daySchema.safeParse(form.day).error?.issues ?? [])
+      refuse(context, 'day', message);
 
     const start = startOf(form);
-    if (start === null) refuse(['minute'], 'time_does_not_exist');
+    if (start === null) refuse(context, 'minute', 'time_does_not_exist');
     const fault = mayBePosted ? null : leadFaultOf(form, start);
-    if (fault) refuse([fault === 'starts_too_soon' ? 'minute' : 'day'], fault);
-
-    const { text, place } = form.address;
-    const [discipline] = form.disciplines;
-    if (!place && fields.success) refuse(['address'], form.address.fault ?? 'address_not_found');
-    // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- zod's way to leave a transform that has refused
-    if (!fields.success || !start || !place || !discipline) return z.NEVER;
-
-    const { venueName, durationMin, payCents, title, notes, privateNotes } = fields.data;
-    const { city, lat, lng, precision } = place;
-    const venue = { venueName, venueAddress: searchTextSchema.parse(text), city, lat, lng, precision };
-    return {
-      ...venue,
-      discipline,
-      startsAt: start.toISOString(),
-      durationMin,
-      payCents,
-      title,
-      notes,
-      privateNotes,
-    };
+    if (fault) refuse(context, fault === 'starts_too_soon' ? 'minute' : 'day', fault);
+    return shared && start ? { ...shared, startsAt: start.toISOString() } : z.NEVER;
   });
+
+/** Turns the form into a weekly class. */
+export const entryFormSchema = z.custom<PostForm>().transform((form, context): CheckedEntry => {
+  const shared = checkSharedFields(form, context);
+  const { weekdays, minute } = form;
+  if (weekdays.length === 0) refuse(context, 'weekdays', 'required');
+  return shared && minute !== null ? { ...shared, weekdays, startMin: minute } : z.NEVER;
+});
 
 export function typedPayOf(payCents: number, locale: Locale) {
   const euros = (payCents / 100).toFixed(payCents % 100 === 0 ? 0 : 2);
   return locale === 'fr' ? euros.replace('.', ',') : euros;
 }
 
-/** The form filled from an earlier request. Its date is kept only if it can still be posted. */
-export function formRepeating(request: RequestDetail, locale: Locale): PostForm {
-  const { venueAddress, lat, lng, city, precision, startsAt, timeZone, payCents } = request;
-  return {
-    venueName: request.venueName,
-    address: { text: venueAddress, place: { label: venueAddress, lat, lng, city, timeZone, precision } },
-    disciplines: [request.discipline],
-    day: startFault(startsAt, new Date()) ? '' : dayIn(startsAt, timeZone),
-    minute: weekPositionIn(startsAt, timeZone).minuteOfDay,
-    durationMin: String(request.durationMin),
-    payCents: typedPayOf(payCents, locale),
-    title: request.title ?? '',
-    notes: request.notes ?? '',
-    privateNotes: request.privateNotes ?? '',
-  };
+export function addressOf({
+  venueAddress,
+  lat,
+  lng,
+  city,
+  timeZone,
+  precision,
+}: TimetableEntry): TypedAddress {
+  return { text: venueAddress, place: { label: venueAddress, lat, lng, city, timeZone, precision } };
 }
 
-/** A name without its case, accents, spaces and punctuation. */
-const folded = (name: string) =>
-  name
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[^\p{L}\p{N}]/gu, '');
+export const formOfEntry = (entry: TimetableEntry, locale: Locale): PostForm => ({
+  venueName: entry.venueName,
+  address: addressOf(entry),
+  disciplines: [entry.discipline],
+  day: '',
+  weekdays: [entry.weekday],
+  minute: entry.startMin,
+  durationMin: String(entry.durationMin),
+  payCents: typedPayOf(entry.payCents, locale),
+  title: entry.title ?? '',
+  notes: entry.notes ?? '',
+  privateNotes: entry.privateNotes ?? '',
+});
+
+/** The form filled from an earlier request. Its date is kept only if it can still be posted. */
+export const formRepeating = (request: RequestDetail, locale: Locale): PostForm => ({
+  ...formOfEntry(entryFrom(request), locale),
+  day: startFault(request.startsAt, new Date()) ? '' : dayIn(request.startsAt, request.timeZone),
+});
 
 /** One's own open or covered request for the same class: that discipline, at that venue, at that time. */
-export const findDuplicate = (post: NewRequest, commitments: readonly Commitment[]) =>
+export const findDuplicate = (post: CheckedPost & { id?: string }, commitments: readonly Commitment[]) =>
   commitments.find(
     (held) =>
       held.kind === 'request' &&
       held.id !== post.id &&
       held.discipline === post.discipline &&
-      folded(held.venueName) === folded(post.venueName) &&
-      spansOverlap(held, post),
+      spansOverlap(held, post) &&
+      venueKeyOf(held) === venueKeyOf(post),
   );

@@ -1,12 +1,18 @@
 import {
   coverBlockFor,
+  dayText,
+  DISCIPLINE_NAMES,
   findOverlap,
   type Card,
   type Commitment,
   type Day,
+  type Discipline,
+  type Locale,
   type Me,
   type VerificationStatus,
 } from '@releve/core';
+import { t } from 'i18next';
+import { requestLine } from '@/utils/requestText';
 
 /** What keeps this instructor from someone else's open class, precisely enough to say how to lift it. */
 export type ClaimBlocker =
@@ -52,3 +58,10 @@ export function claimBlockerFor(card: Card, me: Me, now: Date): ClaimBlocker | n
       return null;
   }
 }
+
+export const blockerText = (blocker: ClaimBlocker, discipline: Discipline, locale: Locale) =>
+  t(`request.why.${blocker.kind}`, {
+    discipline: DISCIPLINE_NAMES[locale][discipline],
+    day: 'lastDay' in blocker && dayText(blocker.lastDay, locale, 'withYear'),
+    line: 'other' in blocker && requestLine(blocker.other, locale),
+  });

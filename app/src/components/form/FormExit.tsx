@@ -10,7 +10,11 @@ import { Dialog } from '../Dialog';
 import type { Submission } from './useSubmission';
 
 /** Leaves a form's screen once it is saved, and asks before any other exit would lose what was typed. */
-export function FormExit({ submission: { isDirty, isSaved } }: { submission: Submission }) {
+export function FormExit({
+  submission: { isDirty, isSaved },
+}: {
+  submission: Pick<Submission, 'isDirty' | 'isSaved'>;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();

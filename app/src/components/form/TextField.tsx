@@ -9,13 +9,14 @@ export function TextField<Values extends FieldValues, Parsed>({
   control,
   name,
   hint,
+  aside,
   ...box
 }: FieldProps<Values, FieldPathByValue<Values, string | null | undefined>, Parsed> &
-  TextBoxProps & { hint?: string }) {
+  TextBoxProps & { hint?: string; aside?: string }) {
   const { ref, value, onChange, onBlur, error } = useField({ control, name });
   const textInput = useRef<TextInput>(null);
   return (
-    <InputFrame ref={ref} textInput={textInput} label={box.label} hint={hint} error={error}>
+    <InputFrame ref={ref} textInput={textInput} label={box.label} aside={aside} hint={hint} error={error}>
       <TextBox
         {...box}
         ref={textInput}

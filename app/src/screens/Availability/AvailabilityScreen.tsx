@@ -8,17 +8,9 @@ import { LinkRow, RowGroup, SwitchRow } from '@/components/Rows';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
+import { nameKeyOf, WEEK, type Weekday } from '@/utils/weekdays';
 import { DaySheet } from './DaySheet';
-import {
-  extentOf,
-  hoursOn,
-  nameKeyOf,
-  rangeText,
-  WEEK,
-  withHoursOn,
-  type DayHours,
-  type Weekday,
-} from './week';
+import { extentOf, hoursOn, rangeText, withHoursOn, type DayHours } from './week';
 
 function DayRow({ weekday }: { weekday: Weekday }) {
   const { t } = useTranslation();

@@ -16,7 +16,8 @@ import { Segments } from '@/components/Segments';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { space } from '@/theme';
-import { extentOf, EXTENTS, nameKeyOf, WEEK, type DayHours, type Hours, type Weekday } from './week';
+import { nameKeyOf, WEEK, type Weekday } from '@/utils/weekdays';
+import { extentOf, EXTENTS, type DayHours, type Hours } from './week';
 
 const SLOTS_PER_DAY = LIMITS.slots / WEEK.length;
 const BLANK_HOURS = { startMin: null, endMin: null };

@@ -15,6 +15,7 @@ import { SeenCount } from '@/requests/SeenCount';
 import { StatusPill } from '@/requests/StatusPill';
 import { CancelAction, UndoDialogHost } from '@/requests/UndoActions';
 import { space } from '@/theme';
+import { Absences } from './Absences';
 import { PostedBanner } from './PostedBanner';
 import { useOwnRequests } from './useOwnRequests';
 
@@ -39,7 +40,7 @@ function RequestRow({ item: request }: { item: RequestDetail }) {
 
 export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) {
   const { t } = useTranslation();
-  const { segment = 'open', postedId, alsoPostedId } = route.params ?? {};
+  const { segment = 'open', postedId, alsoPostedId, postedCount } = route.params ?? {};
   const query = useOwnRequests(myRequestsQuery(segment));
   const forgetPost = () => navigation.setParams({ postedId: undefined, alsoPostedId: undefined });
 
@@ -66,10 +67,12 @@ export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) 
                 <PostedBanner
                   postedId={postedId}
                   alsoPostedId={alsoPostedId}
+                  postedCount={postedCount}
 
                   onDismiss={forgetPost}
                 />
               )}
+              {(segment === 'open' || segment === 'covered') && <Absences />}
             </>
           }
           empty={

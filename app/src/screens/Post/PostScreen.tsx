@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refusalCodeOf } from '@/api/failure';
 import { Banner } from '@/components/Banner';
@@ -9,11 +10,16 @@ import { MainButton } from '@/components/MainButton';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { TabProps } from '@/navigation/routes';
+import { plannedLine, type ReadyPost } from '@/posting/plannedPosts';
+import { PostFields } from '@/posting/PostFields';
+import { formOfEntry } from '@/posting/postForm';
 import { useOnline } from '@/stores/connection';
 import { useLocale } from '@/stores/language';
 import { requestLine } from '@/utils/requestText';
-import { PostFields } from '@/posting/PostFields';
+import { NextClasses } from './NextClasses';
 import { RepeatOffer } from './RepeatOffer';
+import { ReplaceDraftDialog } from './ReplaceDraftDialog';
+import { Shortcuts } from './Shortcuts';
 import { usePosting } from './usePosting';
 
 export function PostScreen({ navigation, route }: TabProps<'Post'>) {
@@ -21,7 +27,10 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
   const locale = useLocale();
   const isOnline = useOnline();
   const repeatId = route.params?.repeatId;
+  // What filled the form, which then comes first on the screen.
+  const [source, setSource] = useState<ReadyPost | 'earlierRequest'>();
   const posting = usePosting(({ id }, alsoPostedId) => {
+    setSource(undefined);
     navigation.navigate('MyRequests', {
       segment: 'open',
       postedId: id,
@@ -31,6 +40,13 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
   const { form, error, duplicate } = posting;
   const { errors, isDirty, isSubmitted } = form.formState;
   const hasRefusedFields = isSubmitted && Object.keys(errors).length > 0;
+
+  const [offered, setOffered] = useState<ReadyPost>();
+  function fillFrom(planned: ReadyPost) {
+    setOffered(undefined);
+    setSource(planned);
+    posting.startWith({ ...formOfEntry(planned.entry, locale), day: planned.day });
+  }
 
   function status() {
     if (posting.isSending) return null;
@@ -66,11 +82,30 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
           isFormInUse={isDirty}
           onSettled={(values) => {
             navigation.setParams({ repeatId: undefined });
-            if (values) posting.startWith(values);
+            if (!values) return;
+            setSource('earlierRequest');
+            posting.startWith(values);
           }}
         />
       )}
+      {source ? (
+        <Banner
+          tone="accent"
+          icon="timetable"
+          title={t('post.filled')}
+          message={source === 'earlierRequest' ? t('post.fromEarlier') : plannedLine(source, locale)}
+          action={{ label: t('post.pickAnother'), onPress: () => setSource(undefined) }}
+        />
+      ) : (
+        <>
+          <Shortcuts />
+          <NextClasses onPick={isDirty ? setOffered : fillFrom} />
+        </>
+      )}
       <PostFields control={form.control} />
+      {offered && (
+        <ReplaceDraftDialog onReplace={() => fillFrom(offered)} onKeep={() => setOffered(undefined)} />
+      )}
       {duplicate && (
         <Dialog
           visible

@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { detailQuery } from '@/api/requests';
-import { Dialog } from '@/components/Dialog';
 import { Failure } from '@/components/Failure';
 import { Spinner } from '@/components/Spinner';
 import { currentLocale } from '@/stores/language';
 import { formRepeating, type PostForm } from '@/posting/postForm';
+import { ReplaceDraftDialog } from './ReplaceDraftDialog';
 
 interface Props {
   requestId: string;
@@ -18,7 +17,6 @@ interface Props {
 
 /** Fetches the request that is to be posted again. */
 export function RepeatOffer({ requestId, isFormInUse, onSettled }: Props) {
-  const { t } = useTranslation();
   const { data: request, error, isFetching, refetch } = useQuery(detailQuery(requestId));
   const fill = () => onSettled(request ? formRepeating(request, currentLocale()) : null);
 
@@ -29,14 +27,5 @@ export function RepeatOffer({ requestId, isFormInUse, onSettled }: Props) {
   }, [canFill]);
 
   if (!request) return isFetching ? <Spinner /> : <Failure error={error} onRetry={refetch} />;
-  return (
-    <Dialog
-      visible={isFormInUse}
-      title={t('post.replaceDraft')}
-      message={t('post.replaceDraftDetail')}
-      confirm={{ label: t('post.replace'), tone: 'danger', onPress: fill }}
-      cancelLabel={t('post.keepDraft')}
-      onDismiss={() => onSettled(null)}
-    />
-  );
+  return isFormInUse && <ReplaceDraftDialog onReplace={fill} onKeep={() => onSettled(null)} />;
 }

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
-import { canWithdraw, dayText, DISCIPLINE_NAMES, startsWithinSlots, type Discipline } from '@releve/core';
+import { canWithdraw, startsWithinSlots, type Discipline } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
 import { Banner } from '@/components/Banner';
 import { IconNote } from '@/components/IconNote';
 import { MainButton } from '@/components/MainButton';
 import type { StackRoutes } from '@/navigation/routes';
-import { claimBlockerFor, type ClaimBlocker } from '@/requests/claimBlocker';
+import { blockerText, claimBlockerFor, type ClaimBlocker } from '@/requests/claimBlocker';
 import { isDetailed, type KnownRequest } from '@/requests/shownStatus';
+import { useUsualClassText } from '@/requests/useUsualClassText';
 import { useNow } from '@/stores/clock';
 import { useOnline } from '@/stores/connection';
 import { useLocale } from '@/stores/language';
-import { requestLine } from '@/utils/requestText';
 import type { Claim } from './useClaim';
 
 /** The exact reason why the button is disabled, and the screen on which to put it right. */
@@ -20,12 +20,6 @@ function ClaimBlockerBanner({ blocker, discipline }: { blocker: ClaimBlocker; di
   const { t } = useTranslation();
   const locale = useLocale();
   const navigation = useNavigation<StackNavigationProp<StackRoutes>>();
-
-  const message = t(`request.why.${blocker.kind}`, {
-    discipline: DISCIPLINE_NAMES[locale][discipline],
-    day: 'lastDay' in blocker && dayText(blocker.lastDay, locale, 'withYear'),
-    line: 'other' in blocker && requestLine(blocker.other, locale),
-  });
 
   function remedy() {
     switch (blocker.kind) {
@@ -51,7 +45,7 @@ function ClaimBlockerBanner({ blocker, discipline }: { blocker: ClaimBlocker; di
     }
   }
 
-  return <Banner tone="warning" message={message} action={remedy()} />;
+  return <Banner tone="warning" message={blockerText(blocker, discipline, locale)} action={remedy()} />;
 }
 
 /** The cover button of someone else's open class, under whatever should be known before tapping it. */
@@ -60,6 +54,7 @@ export function ClaimPanel({ request, claim }: { request: KnownRequest; claim: C
   const me = useMe();
   const now = useNow();
   const online = useOnline();
+  const usualClass = useUsualClassText()(request);
   const blocker = claimBlockerFor(request, me, now);
   const { failure } = claim;
 
@@ -75,6 +70,7 @@ export function ClaimPanel({ request, claim }: { request: KnownRequest; claim: C
         {isDetailed(request) && request.handedBack && (
           <IconNote icon="info" ink="muted" text={t('request.outcome.handedBack')} />
         )}
+        {usualClass !== undefined && <IconNote icon="timetable" ink="warning" text={usualClass} />}
         {!canWithdraw(request, now) && (
           <IconNote icon="clock" ink="warning" text={t('request.claim.noWithdrawal')} />
         )}

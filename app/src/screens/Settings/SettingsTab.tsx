@@ -34,6 +34,13 @@ export function SettingsTab({ navigation }: TabProps<'Settings'>) {
         />
         {profile && (
           <LinkRow
+            icon="timetable"
+            label={t('timetable.title')}
+            onPress={() => navigation.navigate('Timetable')}
+          />
+        )}
+        {profile && (
+          <LinkRow
             icon="clock"
             label={t('availability.title')}
             detail={t(profile.available ? 'settings.available' : 'settings.unavailable')}

@@ -1,0 +1,42 @@
+import { useMutation } from '@tanstack/react-query';
+import { postBatch } from '@/api/batches';
+import { refusalCodeOf } from '@/api/failure';
+import { loadMe } from '@/api/me';
+import type { ReadyPost } from '@/posting/plannedPosts';
+import { findDuplicate } from '@/posting/postForm';
+import { useStableIds } from '@/posting/useStableIds';
+
+/** Sees to it that each chosen class is posted, once. The result is the ids of their requests. */
+export function useBatchPosting() {
+  const ids = useStableIds();
+  const sending = useMutation({
+    mutationFn: (rows: ReadyPost[]) =>
+      postBatch({
+        id: ids.of('batch'),
+        requests: rows.map(({ key, post }) => ({ ...post, id: ids.of(key) })),
+      }),
+  });
+
+  async function postMissing(chosen: ReadyPost[]) {
+    // Another device, or an attempt whose answer was lost, may have posted some.
+    const { commitments } = await loadMe();
+    const earlier = chosen.flatMap(({ post }) => findDuplicate(post, commitments) ?? []);
+    const missing = chosen.filter(({ post }) => !findDuplicate(post, commitments));
+    const posted = missing.length > 0 ? (await sending.mutateAsync(missing)).items : [];
+    return [...posted, ...earlier].map(({ id }) => id);
+  }
+
+  const posting = useMutation({
+    mutationFn: (chosen: ReadyPost[]) =>
+      postMissing(chosen).catch((error: unknown) => {
+        if (refusalCodeOf(error) !== 'id_in_use') throw error;
+        ids.renew();
+        return postMissing(chosen);
+      }),
+  });
+
+  /** A refusal names a class by its place in `sent`. */
+  return { ...posting, sent: sending.variables ?? [] };
+}
+
+export type BatchPosting = ReturnType<typeof useBatchPosting>;

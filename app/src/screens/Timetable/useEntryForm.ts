@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { entryKeyOf, LIMITS, type TimetableEntry } from '@releve/core';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { ApiError } from '@/api/failure';
+import { deleteEntry, saveEntry } from '@/api/timetable';
+import { useSubmission, type Submission } from '@/components/form/useSubmission';
+import { placeVenue } from '@/posting/placeVenue';
+import {
+  BLANK_FORM,
+  entryFormSchema,
+  formOfEntry,
+  type CheckedEntry,
+  type PostForm,
+} from '@/posting/postForm';
+import { useStableIds } from '@/posting/useStableIds';
+import { currentLocale } from '@/stores/language';
+
+/** Saves one entry for each weekday. One that the timetable already has is replaced, not doubled. */
+export function useEntryForm(timetable: TimetableEntry[], edited: TimetableEntry | undefined) {
+  const ids = useStableIds();
+  const form = useForm<PostForm, unknown, CheckedEntry>({
+    resolver: zodResolver(entryFormSchema),
+    defaultValues: edited ? formOfEntry(edited, currentLocale()) : BLANK_FORM,
+    mode: 'onTouched',
+  });
+
+  const saving = useSubmission(form, async ({ weekdays, ...fields }) => {
+    const editedWeekday = edited && (weekdays.includes(edited.weekday) ? edited.weekday : weekdays[0]);
+    const writes = weekdays.map((weekday) => {
+      const edit = { ...fields, weekday };
+      const same = timetable.find((entry) => entryKeyOf(entry) === entryKeyOf(edit));
+      const replaced = same ?? (weekday === editedWeekday ? edited : undefined);
+      return { id: replaced?.id ?? ids.of(String(weekday)), edit };
+    });
+    // The server would refuse only the last few, and leave the class saved for some of its days.
+    if (new Set([...timetable, ...writes].map(({ id }) => id)).size > LIMITS.timetableEntries)
+      throw new ApiError({ kind: 'refused', code: 'timetable_full' });
+
+    for (const { id, edit } of writes) await saveEntry(id, edit);
+    if (edited && !writes.some(({ id }) => id === edited.id)) await deleteEntry(edited.id);
+  });
+
+  const placing = useMutation({ mutationFn: () => placeVenue(form), onSuccess: saving.submit });
+  const submission: Submission = {
+    ...saving,
+    submit: () => placing.mutate(),
+    isSaving: placing.isPending || saving.isSaving,
+    failure: placing.error ?? saving.failure,
+  };
+  return { form, submission };
+}
