@@ -92,10 +92,13 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
     },
     editRequest(choice: number) {
       const row = pick(rows, choice);
-      const { startsAt, discipline } = pick(requests, Math.floor(choice / REQUESTS));
+      const { startsAt, discipline, distanceM } = pick(requests, Math.floor(choice / REQUESTS));
       if (!row.open) return;
-      row.card = { ...row.card, startsAt, discipline, version: row.card.version + 1 };
-      if (row.card.distanceM <= watchedKm * 1000) inFlight.push({ type: 'request.new', request: row.card });
+      const wasWatched = row.card.distanceM <= watchedKm * 1000;
+      row.card = { ...row.card, startsAt, discipline, distanceM, version: row.card.version + 1 };
+      const { id, version } = row.card;
+      if (distanceM <= watchedKm * 1000) inFlight.push({ type: 'request.new', request: row.card });
+      else if (wasWatched) inFlight.push({ type: 'request.removed', id, version });
     },
     serverHears() {
       const message = replayer.sent.shift();

@@ -156,6 +156,17 @@ describe('the list', () => {
     expect(listed()).toEqual(expected);
   });
 
+  test('drops a class that moved away, and finds it again in a wider radius', async () => {
+    const { say, ready } = await liveWith(R1);
+    await say({ type: 'request.removed', id: 'R1', version: 2 });
+    expect(listed()).toEqual([]);
+
+    serve(pageOf([{ ...R1, version: 2, distanceM: 20_000 }]));
+    changeFilters({ radiusKm: 30 });
+    await ready();
+    expect(listed()).toEqual(['R1']);
+  });
+
   test('takes new distances after a change of base', async () => {
     const { connect } = await liveWith(R1);
     serve(pageOf([{ ...R1, distanceM: 9000 }]));
@@ -452,7 +463,7 @@ describe('what is stored', () => {
   test('by release 0.1 is listed as part of the list', async () => {
     await AsyncStorage.setItem(
       'account:user-a:classes',
-      JSON.stringify([{ ...R1, day: '2027-06-15', arrivedLive: true }]),
+      JSON.stringify([{ ...R1, title: undefined, batchId: undefined, day: '2027-06-15', arrivedLive: true }]),
     );
     await startLive();
     expect([listed(), isPartial(useBrowseList.getState().list)]).toEqual([['R1'], true]);

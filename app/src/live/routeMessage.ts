@@ -22,10 +22,14 @@ export function routeMessage(message: ServerMessage) {
       break;
     case 'request.covered':
     case 'request.cancelled':
-    case 'request.removed':
       listSync.apply({ type: 'closed', id: message.id, version: message.version });
       refreshDetail(message.id);
       refreshBatchOf(message);
+      break;
+    case 'request.removed':
+      // Only its earlier versions are gone. This one is open elsewhere, where a wider radius will find it.
+      listSync.apply({ type: 'closed', id: message.id, version: message.version - 1 });
+      refreshDetail(message.id);
       break;
     case 'notification.new':
       deliverLocally(message.notification);
