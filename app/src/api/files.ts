@@ -22,6 +22,8 @@ export const photoQuery = (photoUrl: string | null) =>
     queryKey: ['photo', photoUrl],
     queryFn: photoUrl === null ? skipToken : () => readAsDataUrl(photoUrl),
     staleTime: Infinity,
+    // A cut download counts as going offline, so one that is always cut would be retried for ever.
+    refetchOnReconnect: ({ state }) => state.errorUpdateCount < 3,
   });
 
 export const downloadDocument = (fileUrl: string, signal: AbortSignal) =>

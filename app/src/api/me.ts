@@ -52,9 +52,9 @@ export function useMe(): Me {
 export const useToday = () => dayIn(useNow(), useMe().profile?.timeZone ?? 'UTC');
 
 /** Replaces any reading under way. If it fails, the account stays as last seen. */
-export function refreshMe() {
+export async function refreshMe() {
   void queryClient.cancelQueries(meQuery);
-  return queryClient.prefetchQuery(meQuery);
+  await queryClient.query(meQuery).catch(() => undefined);
 }
 
 /**
