@@ -1,10 +1,15 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@releve/core';
 import { forgetOldCounts } from './alerts/round';
-import { dropExpiredMail } from './mail/delivery';
+import { dropExpiredMail } from './delivery/send';
 import { forgetOldSignIns } from './accounts/expiry';
 import { forgetOldNotifications } from './notifications/keeping';
 import { mailNotifications } from './notifications/mailing';
-import { queueSecondRounds, remindOfExpiries, remindOfOpenRequests } from './reminders/reminders';
+import {
+  queueSecondRounds,
+  remindOfCovers,
+  remindOfExpiries,
+  remindOfOpenRequests,
+} from './reminders/reminders';
 import { expireStartedRequests } from './requests/expiry';
 import { forgetOldPosts } from './requests/postingLimit';
 import type { Services } from './services';
@@ -18,6 +23,7 @@ interface Job {
 /** Every process runs every job, so each must claim its rows in the statement that selects them. */
 export const JOBS: Job[] = [
   { name: 'still-open reminders', everyMs: MINUTE_MS / 2, run: remindOfOpenRequests },
+  { name: 'cover reminders', everyMs: MINUTE_MS / 2, run: remindOfCovers },
   { name: 'expired requests', everyMs: MINUTE_MS, run: expireStartedRequests },
   { name: 'certification reminders', everyMs: HOUR_MS, run: remindOfExpiries },
   { name: 'second rounds', everyMs: MINUTE_MS / 2, run: queueSecondRounds },

@@ -14,6 +14,7 @@ import { socketOf } from '../test/socket';
 import { readSettings } from './config/settings';
 import type { Database } from './database/database';
 import { JOBS } from './housekeeping';
+import { localMailer } from './mailers/mailer';
 import { startService } from './serve';
 
 afterEach(() => void vi.useRealTimers());
@@ -21,7 +22,7 @@ afterEach(() => void vi.useRealTimers());
 async function serviceWith(variables = {}, given?: Database) {
   const database = given ?? (await freshDatabase()).database;
   const settings = readSettings({ PORT: '0', LOG_LEVEL: 'warn', ...variables });
-  const service = await startService(settings, { database, mailer: { send: async () => {} } });
+  const service = await startService(settings, { database, mailer: localMailer(() => {}) });
   onTestFinished(service.close);
   return service;
 }

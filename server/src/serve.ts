@@ -5,7 +5,7 @@ import { buildServer } from './api/server';
 import type { Settings } from './config/settings';
 import { rootCauseOf } from './database/failures';
 import { JOBS, startHousekeeping } from './housekeeping';
-import { startMailDelivery } from './mail/delivery';
+import { startMailDelivery } from './delivery/senders';
 import { OperatorError } from './operatorError';
 import { createServices, type Services } from './services';
 
@@ -46,12 +46,12 @@ export async function startService(settings: Settings, parts: Partial<Services> 
   }
 
   try {
-    stops.push(await startMailDelivery(services));
     stops.push(await startAlertRounds(services));
     const server = await buildServer(services, settings);
     stops.push(() => drain(server));
     url = await listen(server, settings);
-    // Last, because its mails link to that address.
+    // Mails link to that address. They stop after the calls, which may still queue some.
+    stops.splice(1, 0, await startMailDelivery(services));
     stops.push(startHousekeeping(services, JOBS));
     return { url, services, close };
   } catch (error) {

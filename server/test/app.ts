@@ -6,8 +6,8 @@ import { readSettings } from '../src/config/settings';
 import type { Database } from '../src/database/database';
 import { JOBS } from '../src/housekeeping';
 import { createLog } from '../src/logging';
-import { sendNextMail } from '../src/mail/delivery';
-import type { Mail } from '../src/mailers/mailer';
+import { sendNextMail } from '../src/delivery/send';
+import { localMailer, type Mail } from '../src/mailers/mailer';
 import { createServices } from '../src/services';
 import { clientOf } from './client';
 import { emptyTables, freshDatabase } from './databases';
@@ -42,7 +42,7 @@ export async function startTestApp(given?: { database: Database; databaseUrl: st
     database,
     log: createLog('debug', { write: (line) => logLines.push(line) }),
     now: clock.now,
-    mailer: { send: async (mail) => void sent.push(mail) },
+    mailer: localMailer((mail) => sent.push(mail)),
     publicUrl: () => 'https://releve.example.org',
   });
   const server = await buildServer(services, settings);

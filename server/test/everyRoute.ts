@@ -70,6 +70,7 @@ export async function stageEveryRoute(app: TestApp) {
     'GET /me/covers': { query: { ...page, when: 'upcoming' } },
     'GET /me/notifications': { query: page },
     'POST /me/notifications/read': { json: { ids: [notification.id] } },
+    'POST /me/notifications/read-all': { query: { until: notification.createdAt } },
     'GET /requests': {
       query: { ...page, radiusKm: 15, discipline: 'aqua', from: '2027-01-01', to: '2027-12-31' },
     },

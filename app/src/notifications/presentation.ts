@@ -44,6 +44,12 @@ const PRESENTATIONS: ByKind<Locale, Presentation> = {
         link: { name: 'Batch', params: { id: batchId } },
       }),
   }),
+  cover_reminder: ({ request }, locale) => ({
+    ...naming(request, locale),
+    icon: 'clock',
+    tone: 'success',
+    title: t('notificationText.titles.cover_reminder'),
+  }),
   covered: ({ request }, locale) => ({
     ...naming(request, locale),
     icon: 'confirmed',

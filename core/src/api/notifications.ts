@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { certificationSchema } from './certifications';
-import { idSchema, orRequired } from './fields';
+import { idSchema, instantSchema, orRequired } from './fields';
 import { requestDetailSchema, requestSummarySchema } from './requests';
 
 const aboutAccount = z.object({
@@ -38,6 +38,7 @@ export const notificationSchema = z.discriminatedUnion('kind', [
     /** How many classes of the batch suit the reader. `request` is the soonest. */
     classCount: z.number(),
   }),
+  aboutRequest.extend({ kind: z.literal('cover_reminder') }),
   aboutRequest.extend({ kind: z.literal('covered') }),
   aboutRequest.extend({ kind: z.literal('cancelled') }),
   aboutRequest.extend({ kind: z.literal('withdrawn') }),
@@ -73,6 +74,9 @@ export const receivedNotificationSchema = z.union([
   }),
 ]);
 export type ReceivedNotification = z.infer<typeof receivedNotificationSchema>;
+
+/** `until` leaves later notifications unread, so that a late copy of the call hides nothing new. */
+export const readAllQuerySchema = z.object({ until: instantSchema.optional() });
 
 export const readNotificationsSchema = z.object({
   ids: z.array(idSchema, orRequired()).max(10 * LIMITS.pageSize.max, 'too_long'),

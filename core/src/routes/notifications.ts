@@ -1,5 +1,9 @@
 import { pageQuerySchema, pageSchema } from '../api/lists';
-import { receivedNotificationSchema, readNotificationsSchema } from '../api/notifications';
+import {
+  readAllQuerySchema,
+  receivedNotificationSchema,
+  readNotificationsSchema,
+} from '../api/notifications';
 import type { RouteTable } from './route';
 
 export const NOTIFICATION_ROUTES = {
@@ -15,5 +19,11 @@ export const NOTIFICATION_ROUTES = {
     path: '/me/notifications/read',
     summary: 'Mark notifications as read',
     body: readNotificationsSchema,
+  },
+  markAllNotificationsRead: {
+    method: 'POST',
+    path: '/me/notifications/read-all',
+    summary: 'Mark all my notifications as read',
+    query: readAllQuerySchema,
   },
 } satisfies RouteTable;

@@ -46,8 +46,8 @@ export function requestCode(services: Services, { email, locale }: CodeRequest, 
     await countAttempt(tx, { kind: 'mailbox', email: mailboxOf(email), network }, now);
     await insertCode(tx, { email, network, codeHash: digestOf(code), expiresAt });
     const language = locale ?? (await findAccount(tx, email))?.locale ?? 'fr';
-    const wording = CODE_MAILS[language](code, LIMITS.codeMinutes);
-    await queueMail(tx, [{ ...wording, to: email, priority: 'code', expiresAt }], now);
+    const content = { type: 'text', ...CODE_MAILS[language](code, LIMITS.codeMinutes) } as const;
+    await queueMail(tx, [{ to: email, content, priority: 'code', expiresAt }], now);
   });
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dayIn, HOUR_MS, LIMITS, MINUTE_MS, shiftDay } from '@releve/core';
+import { dayIn, HOUR_MS, LIMITS, SECOND_MS, shiftDay } from '@releve/core';
 import type { DbClient } from '../database/database';
 import type { AlertJob } from '../database/tables/notifications';
 import { publishAll, RECIPIENTS_PER_EVENT, type AlertsSent } from '../events/events';
@@ -23,7 +23,7 @@ const MIN_PEOPLE_PER_SLICE = 50;
 
 const MAIL_AT_ONCE_WITHIN_MS = 12 * HOUR_MS;
 /** Time for those with the app open to read the alert, or take the class, before anyone is mailed. */
-const MAIL_DELAY_MS = 2 * MINUTE_MS;
+const MAIL_DELAY_MS = 20 * SECOND_MS;
 
 /** The alerts of a slice that name one request. */
 interface Group extends AlertHeading {

@@ -38,6 +38,7 @@ const STATUSES = {
   'GET /me/covers':                          [401, 403, 200, 200, 200, 403],
   'GET /me/notifications':                   [401, 403, 200, 200, 200, 403],
   'POST /me/notifications/read':             [401, 403, 204, 204, 204, 403],
+  'POST /me/notifications/read-all':         [401, 403, 204, 204, 204, 403],
   'GET /requests':                           [401, 403, 200, 200, 200, 403],
   'POST /requests':                          [401, 403, 201, 422, 422, 403],
   'POST /requests/batch':                    [401, 403, 201, 422, 422, 403],
@@ -60,8 +61,16 @@ const STATUSES = {
   'GET /geo/resolve':                        [401, 200, 200, 200, 200, 200],
 };
 
-/** The web app's files are public, and the socket is guarded by its first message. */
-const OUTSIDE_THE_API = ['GET /', 'GET /*', 'GET /app', 'GET /app/*', 'GET /realtime'];
+/** The web app's files are public. The socket is guarded by its first message, and unsubscribing by its token. */
+const OUTSIDE_THE_API = [
+  'GET /',
+  'GET /*',
+  'GET /app',
+  'GET /app/*',
+  'GET /realtime',
+  'GET /unsubscribe/:token',
+  'POST /unsubscribe/:token',
+];
 
 /** All that a caller may learn of somebody else, of the facts below. */
 const MAY_LEARN: Record<string, string[]> = {

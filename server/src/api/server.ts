@@ -2,6 +2,7 @@ import { LIMITS, MINUTE_MS } from '@releve/core';
 import { fastify, LogController, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Settings } from '../config/settings';
+import { unsubscribePages } from '../delivery/unsubscribe';
 import { serveAppLinks } from '../http/appLinks';
 import { parseBodies } from '../http/bodies';
 import { answerError } from '../http/errors';
@@ -47,6 +48,7 @@ export async function buildServer(
 
   await serveRealtime(server, services);
   serveAppLinks(server, settings);
+  server.register(unsubscribePages, { services });
   server.register(webApp, { folder: webFolder });
   server.register(async (api) => {
     guardRoutes(api, services);

@@ -1,14 +1,19 @@
 import { DAY_MS } from '@releve/core';
 import type { DbClient } from '../database/database';
-import type { Mail } from '../mailers/mailer';
+import type { MailContent } from '../database/tables/mail';
 import { insertMails } from './repository';
 
+/** Codes leave first, then news of one's own classes and certifications, then alerts. */
 const PRIORITIES = ['code', 'news', 'alert'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+export const rankOf = (priority: Priority) => PRIORITIES.indexOf(priority);
+
 const KEPT_MS = 3 * DAY_MS;
 
-export interface OutgoingMail extends Mail {
-  /** Codes leave first, then news of one's own classes and certifications, then alerts. */
-  priority: (typeof PRIORITIES)[number];
+export interface OutgoingMail {
+  to: string;
+  content: MailContent;
+  priority: Priority;
   /** When the mail is no longer worth sending. */
   expiresAt?: Date;
 }
@@ -19,7 +24,7 @@ export const queueMail = (tx: DbClient, mails: OutgoingMail[], now: Date) =>
     tx,
     mails.map(({ priority, expiresAt = new Date(now.getTime() + KEPT_MS), ...mail }) => ({
       ...mail,
-      rank: PRIORITIES.indexOf(priority),
+      rank: rankOf(priority),
       dueAt: now,
       expiresAt,
     })),

@@ -1,5 +1,6 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
+import { preparedQuery } from '../database/prepared';
 import { queuedMails } from '../database/tables/mail';
 
 export const MAIL_CHANNEL = 'releve_mail';
@@ -13,22 +14,26 @@ export async function insertMails(tx: DbClient, rows: (typeof queuedMails.$infer
   if (rows.length > 0) await tx.execute(sql`select pg_notify(${MAIL_CHANNEL}, '')`);
 }
 
-/** Takes the most urgent mail that is due, and hides it from other senders until `until`. */
-export async function leaseNextMail(db: DbClient, now: Date, until: Date) {
+const lease = preparedQuery('lease_mail', (db) => {
+  const { id, rank, dueAt, expiresAt, position, attempts } = queuedMails;
+  const now = sql`${sql.placeholder('now')}::timestamptz`;
   const next = db
-    .select({ id: queuedMails.id })
+    .select({ id })
     .from(queuedMails)
-    .where(and(lte(queuedMails.dueAt, now), gt(queuedMails.expiresAt, now)))
-    .orderBy(queuedMails.rank, queuedMails.dueAt)
+    .where(and(lte(rank, sql.placeholder('lastRank')), lte(dueAt, now), gt(expiresAt, now)))
+    .orderBy(rank, dueAt, position)
     .limit(1)
     .for('update', { skipLocked: true });
-  const [mail] = await db
+  return db
     .update(queuedMails)
-    .set({ dueAt: until, attempts: sql`${queuedMails.attempts} + 1` })
-    .where(eq(queuedMails.id, next))
+    .set({ dueAt: sql`${sql.placeholder('until')}::timestamptz`, attempts: sql`${attempts} + 1` })
+    .where(eq(id, next))
     .returning();
-  return mail;
-}
+});
+
+/** Takes the most urgent mail that is due, and hides it from other senders until `until`. */
+export const leaseNextMail = async (db: DbClient, lastRank: number, now: Date, until: Date) =>
+  (await lease(db).execute({ lastRank, now: now.toISOString(), until: until.toISOString() })).at(0);
 
 export async function postponeMail(db: DbClient, id: string, dueAt: Date) {
   await db.update(queuedMails).set({ dueAt }).where(eq(queuedMails.id, id));

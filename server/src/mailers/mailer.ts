@@ -1,12 +1,28 @@
-export interface Mail {
-  to: string;
+export interface Message {
   subject: string;
   text: string;
+  html?: string;
+  headers?: Record<string, string>;
+}
+
+export interface Mail extends Message {
+  to: string;
 }
 
 export interface Mailer {
+  /** How many mails it can send at once. */
+  connections: number;
   send: (mail: Mail) => Promise<void>;
+  /** Hangs up. The sends under way fail. */
+  close: () => void;
 }
+
+/** A mailer that needs no mail server. */
+export const localMailer = (deliver: (mail: Mail) => unknown): Mailer => ({
+  connections: 4,
+  send: async (mail) => void (await deliver(mail)),
+  close: () => undefined,
+});
 
 /** The mail server refuses this mail in particular, as opposed to being down or refusing all of ours. */
 export class MailRefused extends Error {

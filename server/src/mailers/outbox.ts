@@ -4,7 +4,7 @@ import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { prepareDataDir } from '../config/dataDir';
 import { digestOf } from '../secrets';
-import type { Mail, Mailer } from './mailer';
+import { localMailer, type Mail, type Mailer } from './mailer';
 
 const outboxIn = (dataDir: string) => join(dataDir, 'outbox');
 
@@ -24,13 +24,10 @@ function fileMail(dataDir: string, mail: Mail) {
 /** Stands in for an SMTP server: prints each mail, and writes it to a file whose name sorts by date. */
 export function outboxMailer(dataDir: string): Mailer {
   prepareDataDir(dataDir);
-  return {
-    send(mail) {
-      fileMail(dataDir, mail);
-      process.stdout.write(`\nTo: ${mail.to}\nSubject: ${mail.subject}\n\n${mail.text}\n\n`);
-      return Promise.resolve();
-    },
-  };
+  return localMailer((mail) => {
+    fileMail(dataDir, mail);
+    process.stdout.write(`\nTo: ${mail.to}\nSubject: ${mail.subject}\n\n${mail.text}\n\n`);
+  });
 }
 
 /** Removes the mail to this address. Mail to others stays, as it would in their inboxes. */

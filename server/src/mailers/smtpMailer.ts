@@ -3,6 +3,8 @@ import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 import { MailRefused, type Mailer } from './mailer';
 
+const connectionsSchema = z.coerce.number().int().positive().catch(12);
+
 const permanentRefusalSchema = z.object({
   command: z.enum(['RCPT TO', 'DATA']),
   response: z.string().startsWith('5'),
@@ -25,17 +27,25 @@ function refusalIn(cause: unknown) {
 }
 
 export function smtpMailer({ url, from }: { url: string; from: string }): Mailer {
+  const connections = connectionsSchema.parse(new URL(url).searchParams.get('maxConnections'));
   const transport = createTransport({
     url,
+    pool: true,
+    maxConnections: connections,
+    // Routers forget idle connections in silence, and a mail sent on one would hang.
+    idleTimeout: 30 * SECOND_MS,
+    socketCloseTimeout: SECOND_MS,
     connectionTimeout: 10 * SECOND_MS,
     greetingTimeout: 10 * SECOND_MS,
     // RFC 5321 gives a server this long to accept a message. Hanging up sooner would send it twice.
     socketTimeout: 10 * MINUTE_MS,
   });
   return {
+    connections,
+    close: () => transport.close({ force: true }),
     async send(mail) {
       try {
-        await transport.sendMail({ ...mail, from, headers: { 'Auto-Submitted': 'auto-generated' } });
+        await transport.sendMail({ ...mail, from });
       } catch (cause) {
         throw refusalIn(cause) ?? cause;
       }

@@ -46,6 +46,19 @@ it('marks as read one’s own alone, and keeps the first time of reading', async
   expect([await unreadCountOf(reader), await unreadCountOf(other)]).toEqual([1, 2]);
 });
 
+it('marks all of one’s own as read, up to the moment given', async () => {
+  const [author, reader, other] = [await app.verified(), await app.verified(), await app.verified()];
+  await app.postRequest(author);
+  await app.postRequest(author);
+  app.clock.advance(1);
+  await app.postRequest(author);
+
+  expect((await reader.post(`/me/notifications/read-all?until=${START}`)).status).toBe(204);
+  expect(await unreadCountOf(reader)).toBe(1);
+  await reader.post('/me/notifications/read-all');
+  expect([await unreadCountOf(reader), await unreadCountOf(other)]).toEqual([0, 3]);
+});
+
 it('takes an empty list, and refuses bad input and callers without a profile', async () => {
   const reader = await app.instructor();
   const answers = [

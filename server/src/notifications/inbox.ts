@@ -2,7 +2,7 @@ import type { Notification, Page, PageQuery } from '@releve/core';
 import { requireProfile, type Caller } from '../caller';
 import { pageOf, positionOf } from '../paging';
 import type { Services } from '../services';
-import { notificationsOf, recordRead } from './repository';
+import { notificationsOf, recordAllRead, recordRead } from './repository';
 import { notificationOf } from './view';
 
 export async function listNotifications(
@@ -27,3 +27,6 @@ export async function listNotifications(
 /** Ids that are unknown, someone else's or already read are passed over. */
 export const readNotifications = ({ database, now }: Services, caller: Caller, ids: string[]) =>
   database.transaction((tx) => recordRead(tx, requireProfile(caller).id, ids, now()));
+
+export const readAllNotifications = ({ database, now }: Services, caller: Caller, until?: string) =>
+  database.transaction((tx) => recordAllRead(tx, requireProfile(caller).id, new Date(until ?? now()), now()));

@@ -4,7 +4,9 @@ import { accounts } from '../database/tables/accounts';
 import { notifications } from '../database/tables/notifications';
 import { profiles } from '../database/tables/profiles';
 import { requests } from '../database/tables/requests';
-import { NOTIFICATION_ROWS } from './repository';
+
+/** A round writes its alerts from the nearest person outwards. */
+const NEAREST_FIRST = [notifications.mailDueAt, notifications.position];
 
 /**
  * Takes notifications that are due for mail, for this transaction alone. With each comes whatever else
@@ -15,17 +17,18 @@ export async function takeDueForMail(tx: DbClient, now: Date, count: number) {
     .select({ profileId: notifications.profileId, kind: notifications.kind })
     .from(notifications)
     .where(lte(notifications.mailDueAt, now))
-    .orderBy(notifications.mailDueAt)
+    .orderBy(...NEAREST_FIRST)
     .limit(count);
   const taken = await tx
     .select({
-      ...NOTIFICATION_ROWS,
-      reader: {
-        email: accounts.email,
-        locale: profiles.locale,
-        available: profiles.available,
-        alertEmails: profiles.alertEmails,
-      },
+      id: notifications.id,
+      kind: notifications.kind,
+      position: notifications.position,
+      requestId: notifications.requestId,
+      version: notifications.requestVersion,
+      to: accounts.email,
+      substituteEmail: sql<string | null>`(
+        select u.email from profiles p join users u on u.id = p.user_id where p.id = ${requests.substituteId})`,
     })
     .from(notifications)
     .innerJoin(profiles, eq(profiles.id, notifications.profileId))
@@ -37,11 +40,11 @@ export async function takeDueForMail(tx: DbClient, now: Date, count: number) {
         sql`(${notifications.profileId}, ${notifications.kind}) in ${due}`,
       ),
     )
-    .orderBy(notifications.position)
+    .orderBy(...NEAREST_FIRST)
     .for('no key update', { of: notifications, skipLocked: true });
 
   if (taken.length > 0) {
-    const ids = taken.map(({ notification }) => notification.id);
+    const ids = taken.map(({ id }) => id);
     await tx.update(notifications).set({ mailDueAt: null }).where(inArray(notifications.id, ids));
   }
   return taken;

@@ -6,6 +6,7 @@ import {
   dayText,
   DISCIPLINE_NAMES,
   hoursText,
+  LIMITS,
   payText,
   requestPagePath,
   type ByKind,
@@ -13,83 +14,73 @@ import {
   type Notification,
   type RequestSummary,
 } from '@releve/core';
-import type { Mail } from '../mailers/mailer';
+import { layOut, type Panel } from '../mail/letter';
+import type { Message } from '../mailers/mailer';
 
-type Wording = Record<Locale, { subject: string; lead: string }>;
+export type Wording = Record<Locale, { subject: string; lead: string }>;
 
-export interface Addressee {
-  email: string;
+interface Addressee {
   locale: Locale;
   publicUrl: string;
 }
 
-/** Mails are plain text, and what users typed goes in the body alone. */
-const mailTo = ({ email }: Addressee, subject: string, paragraphs: string[]): Mail => ({
-  to: email,
-  subject,
-  text: `${paragraphs.join('\n\n')}\n`,
-});
+const SEE_CLASS = { en: 'See the class', fr: 'Voir le cours' };
+const OPEN_APP = { en: 'Open Relève', fr: 'Ouvrir Relève' };
 
+/** What users typed goes in the body alone. */
 function subjectNaming(request: RequestSummary, opening: string, locale: Locale) {
   const { discipline, startsAt, timeZone } = request;
   const when = `${dateText(startsAt, timeZone, locale, 'short')}, ${clockText(startsAt, timeZone, locale)}`;
   return `${opening} – ${DISCIPLINE_NAMES[locale][discipline]}, ${when}`;
 }
 
-const describe = (request: RequestSummary, { locale, publicUrl }: Addressee) =>
-  [
-    `${DISCIPLINE_NAMES[locale][request.discipline]}, ${payText(request.payCents, locale)}`,
+export const requestPanel = (request: RequestSummary, locale: Locale, place: Panel['lines']): Panel => ({
+  title: `${DISCIPLINE_NAMES[locale][request.discipline]}, ${payText(request.payCents, locale)}`,
+  lines: [
     `${dateText(request.startsAt, request.timeZone, locale, 'long')}, ${hoursText(request, locale)}`,
-    `${request.venueName}, ${request.city}`,
-    publicUrl + requestPagePath(request.id),
-  ].join('\n');
-
-const requestMail = (request: RequestSummary, to: Addressee, { [to.locale]: words }: Wording) =>
-  mailTo(to, subjectNaming(request, words.subject, to.locale), [words.lead, describe(request, to)]);
-
-const accountMail = (to: Addressee, { [to.locale]: words }: Wording) =>
-  mailTo(to, words.subject, [words.lead, to.publicUrl + APP_PATH]);
-
-const ONE_NEARBY: Wording = {
-  en: {
-    subject: 'Class to cover',
-    lead: 'A class near you needs cover. The first to take it is confirmed.',
-  },
-  fr: {
-    subject: 'Remplacement à pourvoir',
-    lead: 'Un cours près de chez vous est à remplacer. La première personne à le prendre est confirmée.',
-  },
-};
-
-const severalNearby = (count: number): Wording => ({
-  en: {
-    subject: `${count} classes to cover near you`,
-    lead: 'These classes near you need cover. The first to take one is confirmed.',
-  },
-  fr: {
-    subject: `${count} remplacements près de chez vous`,
-    lead: 'Ces cours près de chez vous sont à remplacer. La première personne à en prendre un est confirmée.',
-  },
+    ...place,
+  ],
 });
 
-const STOP_ALERTS: Record<Locale, string> = {
-  en: 'To stop e-mails about new classes, switch them off in Settings.',
-  fr: 'Pour ne plus recevoir les nouveaux cours par e-mail, désactivez l’option dans les réglages.',
-};
+export const requestLetter = (
+  request: RequestSummary,
+  { locale, publicUrl }: Addressee,
+  { [locale]: words }: Wording,
+) => ({
+  locale,
+  subject: subjectNaming(request, words.subject, locale),
+  heading: words.subject,
+  lead: words.lead,
+  panels: [requestPanel(request, locale, [`${request.venueName}, ${request.city}`])],
+  button: { label: SEE_CLASS[locale], url: publicUrl + requestPagePath(request.id) },
+});
 
-export function alertsMail(requests: RequestSummary[], to: Addressee): Mail {
-  const only = requests.length === 1 ? requests[0] : undefined;
-  const { subject, lead } = (only ? ONE_NEARBY : severalNearby(requests.length))[to.locale];
-  const soonestFirst = [...requests].sort((a, b) => a.startsAt.localeCompare(b.startsAt));
-  return mailTo(to, only ? subjectNaming(only, subject, to.locale) : subject, [
-    lead,
-    ...soonestFirst.map((request) => describe(request, to)),
-    STOP_ALERTS[to.locale],
-  ]);
-}
+const requestMail = (request: RequestSummary, to: Addressee, wording: Wording) =>
+  layOut(requestLetter(request, to, wording));
 
-const MAILS: ByKind<Addressee, Mail> = {
-  new_nearby: ({ request }, to) => alertsMail([request], to),
+const accountMail = ({ locale, publicUrl }: Addressee, { [locale]: words }: Wording) =>
+  layOut({
+    ...words,
+    locale,
+    heading: words.subject,
+    panels: [],
+    button: { label: OPEN_APP[locale], url: publicUrl + APP_PATH },
+  });
+
+const MAILS: ByKind<Addressee, Message | null> = {
+  // A person's alerts share one mail: see `alertsMail`.
+  new_nearby: () => null,
+  cover_reminder: ({ request }, to) =>
+    requestMail(request, to, {
+      en: {
+        subject: 'Reminder of your cover',
+        lead: `You are covering this class soon. If you cannot make it, withdraw in the app at least ${LIMITS.withdrawalHours} hours before it starts.`,
+      },
+      fr: {
+        subject: 'Rappel de votre remplacement',
+        lead: `Vous assurez bientôt ce cours. En cas d’empêchement, désistez-vous dans l’application au moins ${LIMITS.withdrawalHours}\u00a0heures avant le début.`,
+      },
+    }),
   covered: ({ request }, to) =>
     requestMail(request, to, {
       en: {

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
 import { notifications, type NotificationRow } from '../database/tables/notifications';
@@ -59,6 +59,13 @@ export function notificationsOf(db: DbClient, profileId: string, before: number 
     )
     .orderBy(desc(notifications.position))
     .limit(count);
+}
+
+export async function recordAllRead(tx: DbClient, profileId: string, until: Date, readAt: Date) {
+  await tx
+    .update(notifications)
+    .set({ readAt })
+    .where(and(unreadOf(profileId), lte(notifications.createdAt, until)));
 }
 
 export async function recordRead(tx: DbClient, profileId: string, ids: string[], readAt: Date) {

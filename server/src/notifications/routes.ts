@@ -1,11 +1,15 @@
 import { API } from '@releve/core';
 import { serve, type Routes } from '../http/routes';
-import { listNotifications, readNotifications } from './inbox';
+import { listNotifications, readAllNotifications, readNotifications } from './inbox';
 
 export const notificationRoutes: Routes = (app, { services }, done) => {
   serve(app, API.listNotifications, ({ caller, query }) => listNotifications(services, caller, query));
 
   serve(app, API.markNotificationsRead, ({ caller, body }) => readNotifications(services, caller, body.ids));
+
+  serve(app, API.markAllNotificationsRead, ({ caller, query }) =>
+    readAllNotifications(services, caller, query.until),
+  );
 
   done();
 };

@@ -2,7 +2,12 @@ import { queueRound } from '../alerts/jobRepository';
 import { inBatches } from '../database/batches';
 import { notify } from '../notifications/notify';
 import type { Services } from '../services';
-import { lockExpiringCertifications, lockRequestsStillOpen, startSecondRounds } from './repository';
+import {
+  lockCoversToRemindOf,
+  lockExpiringCertifications,
+  lockRequestsStillOpen,
+  startSecondRounds,
+} from './repository';
 
 /** Warns each requester, once, that their class is near and nobody has taken it. */
 export const remindOfOpenRequests = ({ database, now }: Services) =>
@@ -10,6 +15,17 @@ export const remindOfOpenRequests = ({ database, now }: Services) =>
     const due = await lockRequestsStillOpen(tx, now(), size);
     for (const request of due) {
       if (request.requesterId) await notify(tx, request.requesterId, { kind: 'still_open', request }, now());
+    }
+    return due;
+  });
+
+/** Reminds each substitute, once, of tomorrow's cover. */
+export const remindOfCovers = ({ database, now }: Services) =>
+  inBatches(database, async (tx, size) => {
+    const due = await lockCoversToRemindOf(tx, now(), size);
+    for (const request of due) {
+      if (request.substituteId)
+        await notify(tx, request.substituteId, { kind: 'cover_reminder', request }, now());
     }
     return due;
   });

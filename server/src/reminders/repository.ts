@@ -1,4 +1,4 @@
-import { dayIn, HOUR_MS, shiftDay, type NotificationKind } from '@releve/core';
+import { dayIn, HOUR_MS, LIMITS, shiftDay, type NotificationKind } from '@releve/core';
 import { and, between, eq, gt, inArray, isNotNull, lte, notExists, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { DbClient } from '../database/database';
@@ -8,6 +8,7 @@ import { requests } from '../database/tables/requests';
 
 const STILL_OPEN_LEAD_MS = 2 * HOUR_MS;
 const SECOND_ROUND = { lead: sql`interval '24 hours'`, ifPostedAhead: sql`interval '36 hours'` };
+const COVER_LEAD_HOURS = 24;
 const EXPIRY_LEAD_DAYS = 14;
 
 const notYetGiven = (tx: DbClient, kind: NotificationKind, subject: SQL) =>
@@ -35,6 +36,26 @@ export const lockRequestsStillOpen = (tx: DbClient, now: Date, count: number) =>
     )
     .limit(count)
     .for('no key update', { skipLocked: true });
+
+/** Due from a day before the start until it is too late to withdraw, for a cover claimed before then. */
+export function lockCoversToRemindOf(tx: DbClient, now: Date, count: number) {
+  const inHours = (hours: number) => new Date(now.getTime() + hours * HOUR_MS);
+  const sinceClaim = sql`${eq(notifications.requestId, requests.id)} and ${gt(notifications.createdAt, requests.coveredAt)}`;
+  return tx
+    .select()
+    .from(requests)
+    .where(
+      and(
+        eq(requests.status, 'covered'),
+        isNotNull(requests.substituteId),
+        between(requests.startsAt, inHours(LIMITS.withdrawalHours), inHours(COVER_LEAD_HOURS)),
+        sql`${requests.coveredAt} < ${requests.startsAt} - ${COVER_LEAD_HOURS} * interval '1 hour'`,
+        notYetGiven(tx, 'cover_reminder', sinceClaim),
+      ),
+    )
+    .limit(count)
+    .for('no key update', { skipLocked: true });
+}
 
 /** Due from fourteen days before the last day until that day. An hour matters little here, so days are UTC's. */
 export function lockExpiringCertifications(tx: DbClient, now: Date, count: number) {

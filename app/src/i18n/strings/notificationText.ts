@@ -2,6 +2,7 @@ export const en = {
   channel: 'Classes and covers',
   titles: {
     new_nearby: 'New class nearby',
+    cover_reminder: 'Your cover is coming up',
     covered: 'Your class is covered',
     cancelled: 'Class cancelled',
     withdrawn: 'Your substitute withdrew',
@@ -20,6 +21,7 @@ export const fr: typeof en = {
   channel: 'Cours et remplacements',
   titles: {
     new_nearby: 'Remplacement près de chez vous',
+    cover_reminder: 'Votre remplacement approche',
     covered: 'Votre remplacement est pourvu',
     cancelled: 'Remplacement annulé',
     withdrawn: 'Désistement sur votre cours',

@@ -60,6 +60,9 @@ export const notifications = pgTable(
     uniqueIndex('one_alert_a_day')
       .on(table.requestId, table.profileId, table.alertedOn)
       .where(sql`${table.kind} = 'new_nearby'`),
+    uniqueIndex('one_cover_reminder')
+      .on(table.requestId, table.requestVersion)
+      .where(sql`${table.kind} = 'cover_reminder'`),
     uniqueIndex('one_still_open_notice')
       .on(table.requestId)
       .where(sql`${table.kind} = 'still_open'`),

@@ -28,6 +28,8 @@ export const profiles = pgTable(
     locale: text({ enum: LOCALES }).notNull(),
     alertBanners: boolean().notNull().default(true),
     alertEmails: boolean().notNull().default(true),
+    /** In every alert's mail. All that it allows is to turn `alertEmails` off. */
+    unsubscribeToken: uuid().notNull().defaultRandom().unique('profiles_by_unsubscribe_token'),
     pushToken: text(),
     createdAt: instant().notNull(),
   },

@@ -75,6 +75,9 @@ export const requests = pgTable(
     index('requests_by_substitute')
       .on(table.substituteId, table.startsAt, table.id)
       .where(sql`${table.substituteId} is not null`),
+    index('requests_covered_by_start')
+      .on(table.startsAt)
+      .where(sql`${table.status} = 'covered'`),
     index('requests_open_by_start')
       .on(table.startsAt)
       .where(sql`${table.status} = 'open'`),

@@ -6,23 +6,26 @@ import { text as readText } from 'node:stream/consumers';
 import { setTimeout as pause } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@releve/core';
 import { gt } from 'drizzle-orm';
+import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { useTestApp } from '../../test/app';
+import { clientOf } from '../../test/client';
 import { freePort } from '../../test/cluster';
-import { scratchFolder } from '../../test/processes';
+import { scratchFolder, spawnServer } from '../../test/processes';
 import { queuedMails } from '../database/tables/mail';
+import { queueMail, type OutgoingMail } from '../mail/queue';
+import { localMailer } from '../mailers/mailer';
 import { outboxMailer } from '../mailers/outbox';
 import { smtpMailer } from '../mailers/smtpMailer';
-import { sendNextMail, startMailDelivery } from './delivery';
-import { queueMail, type OutgoingMail } from './queue';
+import { sendNextMail } from './send';
+import { startMailDelivery } from './senders';
 
 const app = useTestApp();
 
 const mail = (subject: string, values: Partial<OutgoingMail> = {}): OutgoingMail => ({
   to: 'sample@example.org',
-  subject,
-  text: 'Text',
+  content: { type: 'text', subject, text: '<b>Relève</b>' },
   priority: 'news',
   ...values,
 });
@@ -57,7 +60,7 @@ describe('the queue', () => {
     stopIntervals();
     await queue(mail('stuck'));
     await new Promise<void>((resolve) => {
-      void sendNextMail({ ...app.services, mailer: { send: () => new Promise(() => resolve()) } });
+      void sendNextMail({ ...app.services, mailer: localMailer(() => new Promise(() => resolve())) });
     });
     expect(await subjectsSent()).toEqual([]);
     app.clock.advance(2 * MINUTE_MS);
@@ -68,7 +71,7 @@ describe('the queue', () => {
     stopIntervals();
     const subjects = Array.from({ length: 60 }, (_, index) => `Mail ${index}`);
     const sent: string[] = [];
-    const services = { ...app.services, mailer: { send: async ({ subject }) => void sent.push(subject) } };
+    const services = { ...app.services, mailer: localMailer(({ subject }) => sent.push(subject)) };
     const stops = [await startMailDelivery(services), await startMailDelivery(services)];
 
     await queue(...subjects.map((subject) => mail(subject)));
@@ -80,11 +83,12 @@ describe('the queue', () => {
 
 describe('through an SMTP server', () => {
   async function smtpServer(port: number, refusal?: string, accept = async () => {}) {
-    const received: { to: string[]; message: string }[] = [];
+    const received: { to: string[]; message: string; connection: string }[] = [];
     const server = new SMTPServer({
       disabledCommands: ['STARTTLS'],
       disableReverseLookup: true,
       allowInsecureAuth: true,
+      closeTimeout: 1,
       onAuth: ({ username, password }, _, done) =>
         password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
       onRcptTo: ({ address }, _, done) =>
@@ -95,8 +99,12 @@ describe('through an SMTP server', () => {
               })
             : null,
         ),
-      async onData(stream, { envelope }, done) {
-        received.push({ to: envelope.rcptTo.map(({ address }) => address), message: await readText(stream) });
+      async onData(stream, { envelope, id }, done) {
+        received.push({
+          to: envelope.rcptTo.map(({ address }) => address),
+          message: await readText(stream),
+          connection: id,
+        });
         accept().then(() => done(), done);
       },
     });
@@ -105,15 +113,81 @@ describe('through an SMTP server', () => {
     return received;
   }
 
-  function sendThrough(port: number, password = 'p%40ss') {
-    const url = `smtp://releve:${password}@127.0.0.1:${port}`;
-    return sendNextMail({ ...app.services, mailer: smtpMailer({ url, from: 'Cover <releve@example.org>' }) });
+  function servicesUsing(port: number, { password = 'p%40ss', query = '' } = {}) {
+    const url = `smtp://releve:${password}@127.0.0.1:${port}${query}`;
+    const mailer = smtpMailer({ url, from: 'Cover <releve@example.org>' });
+    onTestFinished(mailer.close);
+    return { ...app.services, mailer };
   }
+  const sendThrough = (port: number, password?: string) => sendNextMail(servicesUsing(port, { password }));
+  const until = (condition: () => boolean) => vi.waitUntil(condition, 30 * SECOND_MS);
+  const alerts = (count: number) => Array.from({ length: count }, () => mail('alert', { priority: 'alert' }));
+  const never = () => new Promise<void>(() => {});
+
+  test('an alert arrives as text and HTML, with the headers of one-click unsubscribing', async () => {
+    const port = await freePort();
+    const received = await smtpServer(port);
+    const reader = await app.verified({ locale: 'fr' });
+    const { id } = await app.postRequest(await app.verified());
+    app.clock.advance(MINUTE_MS);
+    await app.housekeep();
+    await sendThrough(port);
+
+    const { subject, text, html, headers } = await PostalMime.parse(received[0].message);
+    expect(subject).toMatch(/^Remplacement à pourvoir/);
+    for (const part of [text, html]) expect(part).toContain(`https://releve.example.org/app/class/${id}`);
+    expect(Object.fromEntries(headers.map(({ key, value }) => [key, value]))).toMatchObject({
+      'list-unsubscribe': `<https://releve.example.org/unsubscribe/${reader.profile.unsubscribeToken}>`,
+      'list-unsubscribe-post': 'List-Unsubscribe=One-Click',
+      'auto-submitted': 'auto-generated',
+    });
+  });
+
+  test('reuses its connections, and opens no more than the operator allows', async () => {
+    const port = await freePort();
+    const received = await smtpServer(port, undefined, () => pause(5));
+    await queue(...alerts(30));
+    const stop = await startMailDelivery(servicesUsing(port, { query: '?maxConnections=3' }));
+    await until(() => received.length === 30);
+    await stop();
+    expect(new Set(received.map(({ connection }) => connection)).size).toBeLessThanOrEqual(3);
+    expect(await app.database.db.$count(queuedMails)).toBe(0);
+  });
+
+  test('while every alert hangs, a code still leaves, and a stop keeps the alerts without waiting for them', async () => {
+    const port = await freePort();
+    const isCode = () => received.at(-1)?.message.includes('Subject: code');
+    const received = await smtpServer(port, undefined, async () => (isCode() ? undefined : never()));
+    await queue(...alerts(200));
+    const stop = await startMailDelivery(servicesUsing(port));
+    await until(() => received.length === 10);
+
+    await queue(mail('code', { priority: 'code' }));
+    await until(isCode);
+    await stop();
+
+    app.clock.advance(5 * SECOND_MS);
+    expect(await subjectsSent()).toEqual(Array(200).fill('alert'));
+  });
+
+  test('a process stops cleanly while its mail server hangs', async () => {
+    const port = await freePort();
+    const received = await smtpServer(port, undefined, never);
+    const server = await spawnServer({
+      SMTP_URL: `smtp://releve:p%40ss@127.0.0.1:${port}`,
+      MAIL_FROM: 'releve@example.org',
+      ...(app.databaseUrl && { DATABASE_URL: app.databaseUrl }),
+    });
+    onTestFinished(async () => void (await server.stop('SIGKILL')));
+    await clientOf(server.url).post('/auth/code/request', { email: 'sample@example.org' });
+    await until(() => received.length === 1);
+    expect(await server.stop()).toBe(0);
+  });
 
   test("signs in, and keeps users' text out of the headers", async () => {
     const port = await freePort();
     const received = await smtpServer(port);
-    await queue(mail('Yoga\r\nBcc: other@example.org', { text: '<b>Relève</b>' }));
+    await queue(mail('Yoga\r\nBcc: other@example.org'));
     await sendThrough(port);
     expect(received).toMatchObject([{ to: ['sample@example.org'] }]);
     expect(received[0].message).toMatch(/^From: Cover <releve@example.org>/m);

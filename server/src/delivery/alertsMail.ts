@@ -1,0 +1,90 @@
+import { APP_PATH, batchPagePath, distanceText, requestPagePath, type Locale } from '@releve/core';
+import { matchesAmong } from '../alerts/audienceRepository';
+import type { MailContent } from '../database/tables/mail';
+import { townNameOf } from '../geo/townName';
+import { layOut, type Panel } from '../mail/letter';
+import { requestLetter, requestPanel, type Wording } from '../notifications/mails';
+import type { Services } from '../services';
+import { requestSummaryOf } from '../views/requestSummary';
+import { offersToMail, type OfferToMail } from './repository';
+import { unsubscribePath } from './unsubscribe';
+
+const MOST_LISTED = 10;
+
+type Offer = OfferToMail & { distanceM: number };
+
+const ONE: Wording = {
+  en: {
+    subject: 'Class to cover',
+    lead: 'A class near you needs cover. The first to take it is confirmed.',
+  },
+  fr: {
+    subject: 'Remplacement à pourvoir',
+    lead: 'Un cours près de chez vous est à remplacer. La première personne à le prendre est confirmée.',
+  },
+};
+
+const several = (count: number) => ({
+  en: {
+    subject: `${count} classes to cover near you`,
+    lead: 'These classes near you need cover. The first to take one is confirmed.',
+    label: `See the ${count} classes`,
+  },
+  fr: {
+    subject: `${count} remplacements près de chez vous`,
+    lead: 'Ces cours près de chez vous sont à remplacer. La première personne à en prendre un est confirmée.',
+    label: `Voir les ${count} cours`,
+  },
+});
+
+/** Anyone can sign up and post, so what an unverified author typed is never mailed to strangers. */
+function panelOf({ request, authorStatus, distanceM }: Offer, locale: Locale): Panel {
+  const away = (request.precision === 'town' ? '≈\u00a0' : '') + distanceText(distanceM, locale);
+  const isTrusted = authorStatus === 'verified';
+  const place = isTrusted ? `${request.venueName}, ${request.city}` : townNameOf(request);
+  const lines = [place ? `${place} · ${away}` : away, isTrusted ? request.title : null];
+  return requestPanel(requestSummaryOf(request), locale, lines);
+}
+
+function letterOf(offers: [Offer, ...Offer[]], publicUrl: string) {
+  const [first] = offers;
+  const { locale } = first.reader;
+  if (offers.length === 1) {
+    const letter = requestLetter(requestSummaryOf(first.request), { locale, publicUrl }, ONE);
+    return { ...letter, panels: [panelOf(first, locale)] };
+  }
+  const { subject, lead, label } = several(offers.length)[locale];
+  const { batchId } = first.request;
+  const isBatch = batchId !== null && offers.every(({ request }) => request.batchId === batchId);
+  return {
+    locale,
+    subject,
+    heading: subject,
+    lead,
+    panels: offers
+      .slice(0, MOST_LISTED)
+      .map((offer) => ({ ...panelOf(offer, locale), url: publicUrl + requestPagePath(offer.request.id) })),
+    button: { label, url: publicUrl + (isBatch ? batchPagePath(batchId) : APP_PATH) },
+  };
+}
+
+/** One person's alerts, less the classes that would no longer alert them. Null if none is left. */
+export async function alertsMail(
+  { database, now, publicUrl }: Services,
+  alerts: MailContent & { type: 'alerts' },
+) {
+  const open = await offersToMail(database.db, alerts, now());
+  const reader = open[0]?.reader;
+  if (!reader) return null;
+
+  const byId = new Map(open.map((offer) => [offer.request.id, offer]));
+  const requests = [...byId.values()].map(({ request }) => request);
+  const matches = await matchesAmong(database.db, [reader.id], requests, now());
+  const [first, ...others] = matches.flatMap(({ requestId, distanceM }) => {
+    const offer = byId.get(requestId);
+    return offer ? { ...offer, distanceM } : [];
+  });
+  if (!first) return null;
+  const unsubscribeUrl = publicUrl() + unsubscribePath(reader.unsubscribeToken);
+  return layOut({ ...letterOf([first, ...others], publicUrl()), unsubscribeUrl });
+}

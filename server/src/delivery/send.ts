@@ -1,0 +1,103 @@
+import { hasStarted, MINUTE_MS, SECOND_MS } from '@releve/core';
+import type { MailContent, QueuedMailRow } from '../database/tables/mail';
+import { rankOf, type Priority } from '../mail/queue';
+import { deleteExpiredMails, deleteMail, leaseNextMail, postponeMail } from '../mail/repository';
+import { MailRefused, type Message } from '../mailers/mailer';
+import { notificationMail } from '../notifications/mails';
+import { notificationOf } from '../notifications/view';
+import type { Services } from '../services';
+import { alertsMail } from './alertsMail';
+import { confirmationMail } from './confirmationMail';
+import { notificationToMail } from './repository';
+
+/** How long a mail is hidden from other senders. If its sender dies, another takes it after this. */
+const LEASE_MS = 2 * MINUTE_MS;
+const FIRST_RETRY_MS = 5 * SECOND_MS;
+const LONGEST_RETRY_MS = 5 * MINUTE_MS;
+
+const leaseEnd = (now: Date) => new Date(now.getTime() + LEASE_MS);
+
+/** News stays true, but a reminder does not. */
+async function newsMail({ database, now, publicUrl }: Services, id: string) {
+  const rows = await notificationToMail(database.db, id);
+  if (!rows) return null;
+  const { notification, request, locale } = rows;
+  const coming = request && !hasStarted(request, now()) ? request : undefined;
+  const isOwnCover = coming?.status === 'covered' && coming.substituteId === notification.profileId;
+  if (notification.kind === 'still_open' && coming?.status !== 'open') return null;
+  if (notification.kind === 'cover_reminder' && !isOwnCover) return null;
+  return notificationMail(notificationOf(rows, now()), { locale, publicUrl: publicUrl() });
+}
+
+/** Null when there is no longer anything to say. */
+async function write(services: Services, content: MailContent): Promise<Message | null> {
+  switch (content.type) {
+    case 'text':
+      return { subject: content.subject, text: content.text };
+    case 'notification':
+      return newsMail(services, content.id);
+    case 'alerts':
+      return alertsMail(services, content);
+    case 'confirmation':
+      return confirmationMail(services, content);
+  }
+}
+
+/** Renews the mail's lease for as long as the mail server takes. */
+async function sendUnderLease(
+  { database, mailer, log, now }: Services,
+  { id, to }: QueuedMailRow,
+  message: Message,
+) {
+  let renewal = Promise.resolve();
+  const renewals = setInterval(() => {
+    renewal = postponeMail(database.db, id, leaseEnd(now())).catch((err: unknown) =>
+      log.warn({ err }, 'The lease of a mail could not be renewed'),
+    );
+  }, LEASE_MS / 4);
+  try {
+    await mailer.send({
+      to,
+      ...message,
+      headers: { 'Auto-Submitted': 'auto-generated', ...message.headers },
+    });
+  } finally {
+    clearInterval(renewals);
+    await renewal;
+  }
+}
+
+async function send(services: Services, mail: QueuedMailRow) {
+  const { database, log, now } = services;
+  const { id, attempts } = mail;
+  try {
+    const message = await write(services, mail.content);
+    if (message) await sendUnderLease(services, mail, message);
+  } catch (err) {
+    if (!(err instanceof MailRefused) || attempts < err.maxAttempts) {
+      log.warn({ err, attempts }, 'A mail could not be sent, and will be tried again');
+      const delayMs = Math.min(FIRST_RETRY_MS * 2 ** (attempts - 1), LONGEST_RETRY_MS);
+      return postponeMail(database.db, id, new Date(now().getTime() + delayMs));
+    }
+    log.warn({ err }, 'A mail was refused for good');
+  }
+  await deleteMail(database.db, id);
+}
+
+/** Tries the most urgent mail that is due. Returns false when there is none. */
+export async function sendNextMail(
+  services: Services,
+  { lowest = 'alert', onFound }: { lowest?: Priority; onFound?: () => void } = {},
+) {
+  const now = services.now();
+  const mail = await leaseNextMail(services.database.db, rankOf(lowest), now, leaseEnd(now));
+  if (!mail) return false;
+  onFound?.();
+  await send(services, mail);
+  return true;
+}
+
+export async function dropExpiredMail({ database, log, now }: Services) {
+  const count = await deleteExpiredMails(database.db, now());
+  if (count > 0) log.warn({ count }, 'Mail expired before it could be sent');
+}
