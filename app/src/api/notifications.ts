@@ -1,6 +1,6 @@
 import { API, LIMITS } from '@releve/core';
 import { callApi } from './client';
-import { refreshMe } from './me';
+import { currentMe, refreshMe } from './me';
 import { defineSubject } from './subject';
 
 const notifications = defineSubject('notifications');
@@ -13,6 +13,12 @@ export const refreshNotifications = () => Promise.all([refreshMe(), notification
 const sendRead = (ids: string[]) => callApi(API.markNotificationsRead, { body: { ids } });
 
 export const markNotificationsRead = (ids: string[]) => sendRead(ids).then(refreshNotifications);
+
+/** Opening a class reads one's notifications about it, and counts towards its author's "Seen by". */
+export async function markRequestSeen(id: string) {
+  await callApi(API.markRequestSeen, { params: { id } });
+  if (currentMe()?.unreadCount) await refreshNotifications();
+}
 
 /** Goes back in time until that many unread ones are found, since they may lie beyond the pages on show. */
 async function sendAllRead(unreadCount: number, cursor?: string) {

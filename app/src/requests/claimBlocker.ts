@@ -9,6 +9,7 @@ import {
   type Discipline,
   type Locale,
   type Me,
+  type RequestDetail,
   type VerificationStatus,
 } from '@releve/core';
 import { t } from 'i18next';
@@ -17,7 +18,14 @@ import { requestLine } from '@/utils/requestText';
 /** What keeps this instructor from someone else's open class, precisely enough to say how to lift it. */
 export type ClaimBlocker =
   | {
-      kind: 'pending' | 'unverified' | 'rejected' | 'uncertified' | 'disciplinePending' | 'unavailable';
+      kind:
+        | 'pending'
+        | 'unverified'
+        | 'rejected'
+        | 'uncertified'
+        | 'disciplinePending'
+        | 'unavailable'
+        | 'withdrewTwice';
     }
   | { kind: 'lapsed'; lastDay: Day }
   | { kind: 'overlap'; other: Commitment };
@@ -37,7 +45,9 @@ function uncertifiedBlocker(card: Card, { certifications }: Me): ClaimBlocker {
   return lastDay ? { kind: 'lapsed', lastDay } : { kind: 'uncertified' };
 }
 
-export function claimBlockerFor(card: Card, me: Me, now: Date): ClaimBlocker | null {
+export function claimBlockerFor(card: Card | RequestDetail, me: Me, now: Date): ClaimBlocker | null {
+  // Only the server counts withdrawals.
+  if ('coverBlock' in card && card.coverBlock === 'withdrew_twice') return { kind: 'withdrewTwice' };
   const { verificationStatus, available } = me.profile ?? { verificationStatus: 'none', available: false };
   // The account can be a moment ahead of the card, and a class just won does not overlap itself.
   const commitments = me.commitments.filter(({ id }) => id !== card.id);

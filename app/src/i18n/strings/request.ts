@@ -67,6 +67,7 @@ export const en = {
       'Your {{discipline}} certification is awaiting review. There is no need to send it again.',
     lapsed: 'Your {{discipline}} certification is valid until {{day}}, before this class.',
     unavailable: 'You are marked as unavailable for covers.',
+    withdrewTwice: 'You have handed this class back twice, so you cannot take it again.',
     overlap: 'This class overlaps one of yours: {{line}}.',
     offline: 'You are offline. Covering a class needs a connection.',
   },
@@ -79,6 +80,7 @@ export const en = {
     disciplinePending: 'Awaiting review',
     lapsed: 'Certification ends before this class',
     unavailable: 'You are unavailable',
+    withdrewTwice: 'Handed back twice',
     overlap: 'Overlaps one of your classes',
   },
   fix: {
@@ -175,6 +177,7 @@ export const fr: typeof en = {
       'Votre certification {{discipline}} est en cours de vérification. Inutile de la renvoyer.',
     lapsed: 'Votre certification {{discipline}} prend fin le {{day}}, avant ce cours.',
     unavailable: 'Vous avez indiqué ne pas être disponible pour des remplacements.',
+    withdrewTwice: 'Vous avez rendu ce remplacement deux fois\u00a0: vous ne pouvez plus le prendre.',
     overlap: 'Ce cours chevauche l’un des vôtres\u00a0: {{line}}.',
     offline: 'Vous êtes hors ligne. Il faut une connexion pour prendre un remplacement.',
   },
@@ -187,6 +190,7 @@ export const fr: typeof en = {
     disciplinePending: 'Certification en cours de vérification',
     lapsed: 'Certification expirée à cette date',
     unavailable: 'Vous êtes indisponible',
+    withdrewTwice: 'Rendu deux fois',
     overlap: 'Chevauche un de vos cours',
   },
   fix: {

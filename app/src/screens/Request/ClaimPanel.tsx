@@ -28,6 +28,8 @@ function ClaimBlockerBanner({ blocker, discipline }: { blocker: ClaimBlocker; di
           label: t('request.fix.seeOverlap'),
           onPress: () => navigation.push('Request', { id: blocker.other.id }),
         };
+      case 'withdrewTwice':
+        return undefined;
       case 'unavailable':
         return { label: t('request.fix.availability'), onPress: () => navigation.navigate('Availability') };
       case 'pending':

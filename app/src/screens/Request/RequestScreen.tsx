@@ -1,9 +1,10 @@
 import type { RequestDetail } from '@releve/core';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { failureText, refusalCodeOf } from '@/api/failure';
+import { markRequestSeen } from '@/api/notifications';
 import { detailQuery } from '@/api/requests';
 import { useBrowseList } from '@/browse/listStore';
 import { RETRY_MS } from '@/browse/listSync';
@@ -96,6 +97,10 @@ function RequestPage({ id }: { id: string }) {
   const online = useOnline();
   const { request, query } = useKnownRequest(id);
   const retry = () => void query.refetch();
+  useEffect(() => {
+    // If this fails, the bell only goes on counting the alert.
+    if (online) markRequestSeen(id).catch(() => undefined);
+  }, [id, online]);
 
   function placeholder() {
     if (isUnknownRequest(query.error)) {
