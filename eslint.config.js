@@ -34,6 +34,7 @@ const SERVER_ORDER = [
   'notifications',
   'alerts',
   'requests',
+  'earnings',
   'timetable',
   'certifications',
   'reminders',

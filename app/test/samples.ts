@@ -89,6 +89,7 @@ export const sampleDetail = (overrides: Partial<RequestDetail> = {}): RequestDet
   notes: null,
   privateNotes: null,
   releaseAskedAt: null,
+  paidAt: null,
   createdAt: CREATED_AT,
   coveredAt: null,
   cancelledAt: null,

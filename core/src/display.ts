@@ -1,5 +1,5 @@
 import { INTL_TAGS, type Locale } from './locales';
-import { endOf, type Instant, type TimeSpan } from './time';
+import { endOf, type Instant, type Month, type TimeSpan } from './time';
 
 /** Building an `Intl` formatter costs far more than using one, and a list formats hundreds of cards. */
 function cached<Key extends string[], Formatter>(build: (...key: Key) => Formatter) {
@@ -57,3 +57,11 @@ export function dateText(instant: Instant, timeZone: string, locale: Locale, len
 /** A calendar day belongs to no zone, so it reads the same on every phone. */
 export const dayText = (day: string, locale: Locale, length: DateLength) =>
   dateText(`${day}T12:00:00Z`, 'UTC', locale, length);
+
+const MONTH_STYLES = {
+  name: dateStyle({ month: 'long' }),
+  withYear: dateStyle({ month: 'long', year: 'numeric' }),
+};
+
+export const monthText = (month: Month, locale: Locale, length: keyof typeof MONTH_STYLES) =>
+  MONTH_STYLES[length](locale, 'UTC').format(new Date(`${month}-15T12:00:00Z`));

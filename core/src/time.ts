@@ -12,6 +12,9 @@ export type Instant = string | Date;
 /** A calendar day, `YYYY-MM-DD`. Days compare as text. */
 export type Day = string;
 
+/** A calendar month, `YYYY-MM`. Months compare as text. */
+export type Month = string;
+
 export interface TimeSpan {
   startsAt: Instant;
   durationMin: number;
@@ -37,6 +40,11 @@ export const dayIn = (instant: Instant, timeZone: string): Day => dayOf(inZone(i
 
 export const shiftDay = (day: Day, days: number): Day =>
   dayOf(DateTime.fromISO(day, { zone: 'utc' }).plus({ days }));
+
+export const monthOf = (day: Day): Month => day.slice(0, 7);
+
+export const shiftMonth = (month: Month, months: number): Month =>
+  monthOf(dayOf(DateTime.fromISO(month, { zone: 'utc' }).plus({ months })));
 
 /** Where an instant falls in the venue's week. Weekday 0 is Sunday. */
 export function weekPositionIn(instant: Instant, timeZone: string) {

@@ -61,6 +61,7 @@ export const idSchema = z.guid(orRequired()).toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 export const daySchema = z.iso.date(orRequired('invalid_day')).regex(/^(19|2\d)/, 'invalid_day');
+export const monthSchema = z.string(orRequired()).regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/);
 export const instantSchema = z.union(
   [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
   orRequired(),

@@ -11,6 +11,7 @@ import {
   latitudeSchema,
   lineSchema,
   longitudeSchema,
+  monthSchema,
   optionalLineSchema,
   paragraphSchema,
   queryInteger,
@@ -69,6 +70,8 @@ export const requestDetailSchema = cardSchema.extend({
   privateNotes: z.string().nullable(),
   /** When the substitute asked to be released. For the two parties. */
   releaseAskedAt: z.string().nullable(),
+  /** When the substitute marked the cover as paid. For them alone. */
+  paidAt: z.string().nullable(),
   createdAt: z.string(),
   coveredAt: z.string().nullable(),
   cancelledAt: z.string().nullable(),
@@ -139,6 +142,12 @@ export const myRequestsQuerySchema = pageQuerySchema.extend({
 
 export const COVER_PERIODS = ['upcoming', 'past'] as const;
 export type CoverPeriod = (typeof COVER_PERIODS)[number];
-export const myCoversQuerySchema = pageQuerySchema.extend({
-  when: z.enum(COVER_PERIODS).default('upcoming'),
-});
+export const myCoversQuerySchema = pageQuerySchema
+  .extend({
+    when: z.enum(COVER_PERIODS).default('upcoming'),
+    /** Either of these two replaces `when`. */
+    month: monthSchema.optional(),
+    unpaidBefore: monthSchema.optional(),
+  })
+  .refine(({ month, unpaidBefore }) => !month || !unpaidBefore, { path: ['unpaidBefore'], error: 'invalid' });
+export type MyCoversQuery = z.infer<typeof myCoversQuerySchema>;

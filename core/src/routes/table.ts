@@ -1,6 +1,7 @@
 import { ACCOUNT_ROUTES } from './accounts';
 import { BATCH_ROUTES } from './batches';
 import { CERTIFICATION_ROUTES } from './certifications';
+import { EARNINGS_ROUTES } from './earnings';
 import { ME_ROUTES } from './me';
 import { NOTIFICATION_ROUTES } from './notifications';
 import { PLACE_ROUTES } from './places';
@@ -13,6 +14,7 @@ export const API = {
   ...ACCOUNT_ROUTES,
   ...BATCH_ROUTES,
   ...CERTIFICATION_ROUTES,
+  ...EARNINGS_ROUTES,
   ...ME_ROUTES,
   ...NOTIFICATION_ROUTES,
   ...PLACE_ROUTES,

@@ -1,5 +1,6 @@
 import { accountRoutes, signInRoutes } from '../accounts/routes';
 import { certificationRoutes } from '../certifications/routes';
+import { earningsRoutes } from '../earnings/routes';
 import { fileRoutes } from '../files/routes';
 import { geoRoutes } from '../geo/routes';
 import type { Routes } from '../http/routes';
@@ -20,6 +21,7 @@ export const SUBJECTS: Routes[] = [
   fileRoutes,
   geoRoutes,
   requestRoutes,
+  earningsRoutes,
   timetableRoutes,
   notificationRoutes,
 ];

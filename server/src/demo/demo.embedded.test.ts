@@ -17,6 +17,9 @@ it("serves the samples, and leaves the operator's data and mail settings alone",
   const { items } = (await inParis.get('/requests')).body;
   expect(items.length).toBeGreaterThan(15);
   expect((await inParis.post(`/requests/${items[0].id}/claim`)).body.myCover).toBe(true);
+  const past = (await inParis.get('/me/covers?when=past')).body.items;
+  expect(new Set(past.map(({ startsAt }) => startsAt.slice(0, 7))).size).toBeGreaterThan(3);
+  expect(new Set(past.map(({ paidAt }) => paidAt === null)).size).toBe(2);
 
   const inLyon = await signIn('pending@example.org');
   const [nearLyon] = (await inLyon.get('/requests')).body.items;

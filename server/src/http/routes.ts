@@ -20,6 +20,11 @@ export type Routes = FastifyPluginCallback<{ services: Services }>;
 /** How OpenAPI describes a file. */
 export const BINARY = { type: 'string', format: 'binary' };
 
+/** The header of a file that is to be saved rather than shown. */
+export const asDownload = (fileName: string) => ({
+  'content-disposition': `attachment; filename="${fileName}"`,
+});
+
 type RequestOf<R extends Route> = FastifyRequest<{
   Params: Parsed<R, 'params'>;
   Querystring: Parsed<R, 'query'>;

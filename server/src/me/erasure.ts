@@ -2,6 +2,7 @@ import { deleteAttemptsOn } from '../accounts/attemptRepository';
 import { deleteCodesOf } from '../accounts/codeRepository';
 import { deleteAccountRow, findAccount } from '../accounts/accountRepository';
 import type { Caller } from '../caller';
+import { erasePaidMarksOf } from '../earnings/repository';
 import { publish } from '../events/events';
 import { deleteMailsTo } from '../mail/repository';
 import { eraseFromOutbox } from '../mailers/outbox';
@@ -12,7 +13,10 @@ import type { Services } from '../services';
 export const deleteAccount = ({ database, dataDir, now }: Services, { accountId, email }: Caller) =>
   database.transaction(async (tx) => {
     const profileId = (await findAccount(tx, email))?.profileId;
-    if (profileId) await releaseRequestsOf(tx, profileId, now());
+    if (profileId) {
+      await releaseRequestsOf(tx, profileId, now());
+      await erasePaidMarksOf(tx, profileId);
+    }
     await deleteAccountRow(tx, accountId);
     await deleteCodesOf(tx, email);
     await deleteAttemptsOn(tx, email);

@@ -55,6 +55,12 @@ export async function eligibilityOf(db: DbClient, id: string): Promise<Eligibili
   return { verificationStatus, available, certifications: rows.flatMap((row) => row.certification ?? []) };
 }
 
+export async function localeOf(db: DbClient, id: string) {
+  const [profile] = await db.select({ locale: profiles.locale }).from(profiles).where(eq(profiles.id, id));
+  if (!profile) throw accountGone();
+  return profile.locale;
+}
+
 export async function accountWithProfile(db: DbClient, accountId: string) {
   const [account] = await db
     .select({ hasPassword: sql<boolean>`${accounts.passwordHash} is not null`, profile: profiles })

@@ -68,6 +68,7 @@ async function describe(
     privateNotes: people.mine || isTeaching ? request.privateNotes : null,
     releaseAskedAt:
       isParty && request.status === 'covered' ? (request.releaseAskedAt?.toISOString() ?? null) : null,
+    paidAt: people.myCover ? (request.paidAt?.toISOString() ?? null) : null,
     createdAt: request.createdAt.toISOString(),
     coveredAt: request.coveredAt?.toISOString() ?? null,
     cancelledAt: request.cancelledAt?.toISOString() ?? null,

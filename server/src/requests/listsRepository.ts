@@ -1,5 +1,16 @@
-import { LIMITS, MINUTE_MS, type Commitment, type CoverPeriod, type RequestSegment } from '@releve/core';
-import { and, asc, desc, eq, gt, lt, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import {
+  DAY_MS,
+  epochMs,
+  LIMITS,
+  MINUTE_MS,
+  shiftMonth,
+  type Commitment,
+  type CoverPeriod,
+  type Month,
+  type MyCoversQuery,
+  type RequestSegment,
+} from '@releve/core';
+import { and, asc, desc, eq, gt, gte, isNull, lt, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
@@ -14,9 +25,9 @@ interface Slice {
   count: number;
 }
 
-export type ListName = `${RequestSegment} requests` | `${CoverPeriod} covers`;
+type ListName = `${RequestSegment} requests` | `${CoverPeriod} covers`;
 
-interface List {
+export interface List {
   owner: PgColumn;
   holds: (now: Date) => SQL | undefined;
   first: 'soonest' | 'latest';
@@ -31,9 +42,15 @@ const isOver = (now: Date) => and(lte(requests.endsAt, now), isBehind(now));
 const isNotOver = (now: Date) =>
   and(gt(requests.endsAt, now), isAhead(new Date(now.getTime() - LIMITS.durationMin.max * MINUTE_MS)));
 
+// Months are the venue's. Here too, the condition on the instant only bounds the index scan.
+export const startsFrom = (month: Month) =>
+  and(gte(requests.startsOn, `${month}-01`), isAhead(new Date(epochMs(month) - DAY_MS)));
+export const startsBefore = (month: Month) =>
+  and(lt(requests.startsOn, `${month}-01`), isBehind(new Date(epochMs(month) + DAY_MS)));
+
 const { requesterId, substituteId } = requests;
 
-const LISTS: Record<ListName, List> = {
+export const LISTS: Record<ListName, List> = {
   'open requests': { owner: requesterId, holds: (now) => and(isOpen, isAhead(now)), first: 'soonest' },
   'covered requests': { owner: requesterId, holds: (now) => and(isCovered, isAhead(now)), first: 'soonest' },
   'past requests': {
@@ -51,8 +68,21 @@ const LISTS: Record<ListName, List> = {
   'past covers': { owner: substituteId, holds: (now) => and(isCovered, isOver(now)), first: 'latest' },
 };
 
-export function sliceOfList(db: DbClient, name: ListName, { profileId, now, after, count }: Slice) {
-  const { owner, holds, first } = LISTS[name];
+export function coverListOf({ when, month, unpaidBefore }: MyCoversQuery): List {
+  if (month) {
+    const holds = () => and(isCovered, startsFrom(month), startsBefore(shiftMonth(month, 1)));
+    return { owner: substituteId, holds, first: 'soonest' };
+  }
+  if (unpaidBefore) {
+    const holds = (now: Date) =>
+      and(isCovered, isOver(now), isNull(requests.paidAt), startsBefore(unpaidBefore));
+    return { owner: substituteId, holds, first: 'latest' };
+  }
+  return LISTS[`${when} covers`];
+}
+
+export function sliceOfList(db: DbClient, list: List, { profileId, now, after, count }: Slice) {
+  const { owner, holds, first } = list;
   const [direction, beyond] = first === 'soonest' ? [asc, sql`>`] : [desc, sql`<`];
   const isBeyondCursor =
     after &&

@@ -48,6 +48,7 @@ export const WITHDRAWAL: Move = { change: REOPENED, toRequester: { kind: 'withdr
 export async function moveRequest(tx: DbClient, before: RequestRow, move: Move, now: Date) {
   const request: RequestRow = { ...before, ...move.change, version: before.version + 1 };
   if (hasNewTerms(before, request)) request.termsVersion = request.version;
+  if (request.substituteId !== before.substituteId) request.paidAt = null;
   const roundCause = roundCauseOf(before, request);
   if (roundCause) Object.assign(request, { alertRound: before.alertRound + 1, lastRoundAt: now });
   const { requesterId } = request;

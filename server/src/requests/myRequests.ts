@@ -3,12 +3,12 @@ import type { CallerProfile } from '../caller';
 import { pageOf, positionOf } from '../paging';
 import type { Services } from '../services';
 import { detailsOf } from './detail';
-import { sliceOfList, type ListName } from './listsRepository';
+import { sliceOfList, type List } from './listsRepository';
 
 export async function listMyRequests(
   services: Services,
   caller: CallerProfile,
-  list: ListName,
+  list: List,
   { cursor, limit }: PageQuery,
 ): Promise<Page<RequestDetail>> {
   const rows = await sliceOfList(services.database.db, list, {

@@ -5,6 +5,7 @@ import { browseRequests } from './browse';
 import { claimRequest } from './claim';
 import { markRequestSeen, showRequest } from './detail';
 import { cancelOpenRequests, listMyBatches } from './myBatches';
+import { coverListOf, LISTS } from './listsRepository';
 import { listMyRequests } from './myRequests';
 import { postBatch, postRequest } from './post';
 import { cancelRequest, withdrawFromRequest } from './release';
@@ -55,11 +56,11 @@ export const requestRoutes: Routes = (app, { services }, done) => {
   );
 
   serve(app, API.listMyRequests, ({ caller, query }) =>
-    listMyRequests(services, requireProfile(caller), `${query.segment} requests`, query),
+    listMyRequests(services, requireProfile(caller), LISTS[`${query.segment} requests`], query),
   );
 
   serve(app, API.listMyCovers, ({ caller, query }) =>
-    listMyRequests(services, requireProfile(caller), `${query.when} covers`, query),
+    listMyRequests(services, requireProfile(caller), coverListOf(query), query),
   );
 
   done();

@@ -60,6 +60,8 @@ export const requests = pgTable(
     privateNotes: text(),
     coveredAt: instant(),
     releaseAskedAt: instant(),
+    /** The substitute's private mark. It goes when they do. */
+    paidAt: instant(),
     cancelledAt: instant(),
     createdAt: instant().notNull(),
   },
@@ -78,6 +80,9 @@ export const requests = pgTable(
     index('requests_covered_by_start')
       .on(table.startsAt)
       .where(sql`${table.status} = 'covered'`),
+    index('requests_unpaid_by_substitute')
+      .on(table.substituteId, table.startsAt, table.id)
+      .where(sql`${table.substituteId} is not null and ${table.paidAt} is null`),
     index('requests_open_by_start')
       .on(table.startsAt)
       .where(sql`${table.status} = 'open'`),

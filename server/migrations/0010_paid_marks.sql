@@ -1,0 +1,2 @@
+ALTER TABLE "requests" ADD COLUMN "paid_at" timestamp (3) with time zone;--> statement-breakpoint
+CREATE INDEX "requests_unpaid_by_substitute" ON "requests" USING btree ("substitute_id","starts_at","id") WHERE "requests"."substitute_id" is not null and "requests"."paid_at" is null;

@@ -1,0 +1,22 @@
+import { API } from '@releve/core';
+import { requireProfile } from '../caller';
+import { asDownload, serve, type Routes } from '../http/routes';
+import { exportEarnings, markPaid, readEarnings } from './operations';
+
+export const earningsRoutes: Routes = (app, { services }, done) => {
+  serve(app, API.markPaid, ({ caller, params, body }) =>
+    markPaid(services, requireProfile(caller), params.id, body.paid),
+  );
+
+  serve(app, API.readEarnings, ({ caller, query }) =>
+    readEarnings(services, requireProfile(caller), query.year),
+  );
+
+  serve(app, API.exportEarnings, async ({ caller, query }, reply) => {
+    const { fileName, csv } = await exportEarnings(services, requireProfile(caller), query.year);
+    reply.headers(asDownload(fileName)).type('text/csv; charset=utf-8');
+    return csv;
+  });
+
+  done();
+};
