@@ -3,11 +3,11 @@ import { button, field, openReviewQueue, openRow, shown } from './support/journe
 import { REVIEWER_EMAIL } from './support/service';
 
 /** Taps again on the same spot once `swapped` shows. The page's clock is stopped, so load cannot part the taps. */
-async function doubleTap(control, swapped) {
+async function doubleTap(control, swapped, position = undefined) {
   const page = control.page();
   await control.hover();
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
-  await control.click();
+  await control.click({ position });
   for (let ms = 0; ms < 300 && !(await swapped.isVisible()); ms += 5) {
     await page.clock.runFor(5);
     await swapped.waitFor({ timeout: 300 }).catch(() => undefined);
@@ -65,6 +65,10 @@ test('Approve waits for the document, and a double tap on it opens no other', as
   await page.unroute('**/files/*');
   await button(page, 'Try again').click();
 
-  await doubleTap(button(page, 'Approve'), page.getByRole('heading', { name: 'Review queue' }));
+  // The button's middle lies over the gap between two applicants.
+  await doubleTap(button(page, 'Approve'), page.getByRole('heading', { name: 'Review queue' }), {
+    x: 40,
+    y: 8,
+  });
   await expect(page.getByRole('button', { name: /^Sample/ })).toHaveCount(7);
 });
