@@ -2,13 +2,13 @@ import { heldAnswer, server, unreachable } from '../../test/fakeServer';
 import { pass } from '../../test/liveStage';
 import { signInAs } from '../../test/render';
 import { sampleMe, sampleProfile } from '../../test/samples';
-import { currentMe, refreshMe, saveAvailability, savePreferences } from './me';
+import { currentMe, refreshMe, savePreferences } from './me';
 
 beforeEach(() => signInAs());
 
 describe('answers about the account that cross', () => {
-  const UNAVAILABLE = sampleMe({ profile: sampleProfile({ available: false }) });
-  const goUnavailable = () => saveAvailability({ available: false, slots: [] });
+  const SILENCED = sampleMe({ profile: sampleProfile({ alertBanners: false }) });
+  const silence = () => savePreferences({ alertBanners: false });
 
   /** Sends a call whose answer is held, and returns the function that lets it arrive. */
   async function delayed(route, call) {
@@ -33,34 +33,34 @@ describe('answers about the account that cross', () => {
 
   it('do not let a reading from before a save undo it', async () => {
     const answerReading = await delayed('GET /me', refreshMe);
-    server.on('PUT /me/availability', UNAVAILABLE);
-    await goUnavailable();
+    server.on('PUT /me/preferences', SILENCED);
+    await silence();
     await answerReading(sampleMe());
 
-    expect(currentMe()).toEqual(UNAVAILABLE);
+    expect(currentMe()).toEqual(SILENCED);
     expect(server.calls('GET /me')).toHaveLength(1);
   });
 
   it('do not let a reading that overtook a save undo it', async () => {
-    const answerSave = await delayed('PUT /me/availability', goUnavailable);
+    const answerSave = await delayed('PUT /me/preferences', silence);
     const answerReading = await delayed('GET /me', refreshMe);
     server.on('GET /me', unreachable());
-    await answerSave(UNAVAILABLE);
+    await answerSave(SILENCED);
     await answerReading(sampleMe());
 
-    expect(currentMe()).toEqual(UNAVAILABLE);
+    expect(currentMe()).toEqual(SILENCED);
   });
 
   it.each([
     ['GET /me', refreshMe],
     ['PUT /me/preferences', () => savePreferences({ alertEmails: false })],
   ])("do not let a save's late answer undo what %s said since", async (route, call) => {
-    const latest = sampleMe({ profile: sampleProfile({ available: false, alertEmails: false }) });
-    const answerSave = await delayed('PUT /me/availability', goUnavailable);
+    const latest = sampleMe({ profile: sampleProfile({ alertBanners: false, alertEmails: false }) });
+    const answerSave = await delayed('PUT /me/preferences', silence);
     server.on('GET /me', latest);
     server.on(route, latest);
     await call();
-    await answerSave(UNAVAILABLE);
+    await answerSave(SILENCED);
 
     expect(currentMe()).toEqual(latest);
   });
