@@ -14,6 +14,7 @@ const storedCardSchema = cardSchema.extend({
   day: z.iso.date(),
   // Cards stored by release 0.1 lack the fields added since.
   title: cardSchema.shape.title.default(null),
+  batchId: cardSchema.shape.batchId.default(null),
 });
 const storedCardsSchema = storedCardSchema
   .array()
