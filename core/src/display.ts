@@ -58,10 +58,7 @@ export function dateText(instant: Instant, timeZone: string, locale: Locale, len
 export const dayText = (day: string, locale: Locale, length: DateLength) =>
   dateText(`${day}T12:00:00Z`, 'UTC', locale, length);
 
-const MONTH_STYLES = {
-  name: dateStyle({ month: 'long' }),
-  withYear: dateStyle({ month: 'long', year: 'numeric' }),
-};
+const monthAndYear = dateStyle({ month: 'long', year: 'numeric' });
 
-export const monthText = (month: Month, locale: Locale, length: keyof typeof MONTH_STYLES) =>
-  MONTH_STYLES[length](locale, 'UTC').format(new Date(`${month}-15T12:00:00Z`));
+export const monthText = (month: Month, locale: Locale) =>
+  monthAndYear(locale, 'UTC').format(new Date(`${month}-15T12:00:00Z`));

@@ -14,6 +14,8 @@ interface PhoneOptions extends Pick<
 }
 
 interface Fixtures {
+  /** The empty database, which a test may fill before `service` opens it. */
+  dataDir: string;
   /** A real server on an empty database. */
   service: Service;
   /** A phone of its own, signed in with a mailed code through the Welcome screen. */
@@ -45,13 +47,17 @@ export const test = base.extend<Fixtures, { emptyDataDir: string }>({
     { scope: 'worker' },
   ],
 
-  service: async ({ emptyDataDir }, use) => {
+  dataDir: async ({ emptyDataDir }, use) => {
     const folder = scratchFolder();
     cpSync(emptyDataDir, folder, { recursive: true });
-    const service = await launchService({ DATA_DIR: folder });
+    await use(folder);
+    rmSync(folder, { recursive: true });
+  },
+
+  service: async ({ dataDir }, use) => {
+    const service = await launchService({ DATA_DIR: dataDir });
     await use(service);
     await service.stop('SIGKILL');
-    rmSync(folder, { recursive: true });
   },
 
   openAs: async ({ browser, service }, use) => {

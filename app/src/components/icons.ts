@@ -6,12 +6,16 @@ import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
+import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { CheckSquareIcon } from 'phosphor-react-native/src/icons/CheckSquare';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
+import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
@@ -28,8 +32,10 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
+import { SquareIcon } from 'phosphor-react-native/src/icons/Square';
 import { SuitcaseRollingIcon } from 'phosphor-react-native/src/icons/SuitcaseRolling';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
@@ -60,6 +66,8 @@ export const ICONS = {
   directions: NavigationArrowIcon,
   discipline: BarbellIcon,
   document: FileTextIcon,
+  download: DownloadSimpleIcon,
+  earnings: ChartBarIcon,
   edit: PencilSimpleIcon,
   filters: SlidersHorizontalIcon,
   hide: EyeSlashIcon,
@@ -71,12 +79,16 @@ export const ICONS = {
   person: UserIcon,
   phone: PhoneIcon,
   post: PlusCircleIcon,
+  previous: CaretLeftIcon,
+  privacy: ShieldCheckIcon,
   requests: MegaphoneIcon,
   settings: GearSixIcon,
   show: EyeIcon,
   signOut: SignOutIcon,
+  ticked: CheckSquareIcon,
   timetable: CalendarDotsIcon,
   trash: TrashIcon,
+  unticked: SquareIcon,
   up: ArrowUpIcon,
   verified: SealCheckIcon,
   warning: WarningIcon,

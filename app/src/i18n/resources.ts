@@ -5,6 +5,7 @@ import * as batch from './strings/batch';
 import * as browse from './strings/browse';
 import * as certifications from './strings/certifications';
 import * as common from './strings/common';
+import * as earnings from './strings/earnings';
 import * as errors from './strings/errors';
 import * as failures from './strings/failures';
 import * as fields from './strings/fields';
@@ -30,6 +31,7 @@ export const stringsIn = (locale: Locale) => ({
   browse: browse[locale],
   certifications: certifications[locale],
   common: common[locale],
+  earnings: earnings[locale],
   errors: errors[locale],
   failures: failures[locale],
   fields: fields[locale],

@@ -7,6 +7,7 @@ import { AwayScreen } from '@/screens/Away/AwayScreen';
 import { BatchScreen } from '@/screens/Batch/BatchScreen';
 import { CertificationNewScreen } from '@/screens/Certifications/CertificationNewScreen';
 import { CertificationsScreen } from '@/screens/Certifications/CertificationsScreen';
+import { EarningsScreen } from '@/screens/Earnings/EarningsScreen';
 import { NotificationsScreen } from '@/screens/Notifications/NotificationsScreen';
 import { ProfileEditScreen } from '@/screens/Profile/ProfileEditScreen';
 import { RequestScreen } from '@/screens/Request/RequestScreen';
@@ -43,6 +44,7 @@ export function AccountStack() {
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Request" component={RequestScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
       <Stack.Screen name="Certifications" component={CertificationsScreen} />
       <Stack.Screen name="CertificationNew" component={CertificationNewScreen} />

@@ -35,6 +35,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       },
       Request: requestPagePath(':id').slice(APP_PATH.length),
       Notifications: 'notifications',
+      Earnings: 'earnings',
       ProfileEdit: 'profile',
       Certifications: 'certifications',
       CertificationNew: 'certifications/new',

@@ -17,6 +17,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Request: { id: string };
   Notifications: undefined;
+  Earnings: undefined;
   ProfileEdit: undefined;
   Certifications: undefined;
   /** `replacedId` names a certification to renew or send again, from which to fill the form. */

@@ -3,6 +3,7 @@ import { File, Paths } from 'expo-file-system';
 
 /** Where the pickers and the image manipulator leave their copies, within the cache. */
 const LIBRARY_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+export const SHARED_FOLDER = 'Shared';
 const KEPT_COPY_NAME = /^[\da-f-]{36}\.\w+$/;
 
 /** Keeps downloaded bytes where a viewer can open them, and gives their address. */
@@ -19,11 +20,12 @@ export function discardCopy(uri: string) {
   if (copy.exists) copy.delete();
 }
 
-/** Erases every document that was picked or downloaded. The rest of the cache is other libraries'. */
+/** Erases every document that was picked, downloaded or shared. The rest of the cache is other libraries'. */
 export function discardAllCopies() {
   for (const entry of Paths.cache.list()) {
     try {
-      if (LIBRARY_FOLDERS.includes(entry.name) || KEPT_COPY_NAME.test(entry.name)) entry.delete();
+      if ([...LIBRARY_FOLDERS, SHARED_FOLDER].includes(entry.name) || KEPT_COPY_NAME.test(entry.name))
+        entry.delete();
     } catch {
       // This must not stop a sign-out, and the next start tries again.
     }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { myCoversQuery } from '@/api/requests';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
+import { IconAction } from '@/components/IconAction';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Segments } from '@/components/Segments';
@@ -26,7 +27,16 @@ export function MyCoversScreen({ navigation }: TabProps<'MyCovers'>) {
   const [period, setPeriod] = useState<CoverPeriod>('upcoming');
   const query = useOwnRequests(myCoversQuery(period));
   return (
-    <Screen title={t('myRequests.coversTitle')}>
+    <Screen
+      title={t('myRequests.coversTitle')}
+      actions={
+        <IconAction
+          icon="earnings"
+          label={t('earnings.title')}
+          onPress={() => navigation.navigate('Earnings')}
+        />
+      }
+    >
       <UndoDialogHost>
         <PagedList
           query={query}
