@@ -43,7 +43,8 @@ export async function stageEveryRoute(app: TestApp) {
   const requester = await personOf('requester', 1);
   const substitute = await personOf('substitute', 2);
   const stranger = await personOf('stranger', 3);
-  const { id } = await app.postRequest(requester);
+  const { id, ...edit } = app.newRequest({ privateNotes: 'Door code of the requester' });
+  await app.postRequest(requester, { id, ...edit });
   await substitute.post(`/requests/${id}/claim`);
   await app.postRequest(requester, { discipline: 'aqua' });
   const pending = await app.certify(requester, { status: 'pending', number: 'Number of the requester' });
@@ -88,6 +89,9 @@ export async function stageEveryRoute(app: TestApp) {
     'GET /requests/:id': { id },
     'POST /requests/:id/seen': { id },
     'POST /requests/:id/claim': { id, query: { version: 2 } },
+    'PUT /requests/:id': { id, query: { version: 2 }, json: { ...edit, title: 'Title', notes: 'Notes' } },
+    'POST /requests/:id/ask-release': { id, query: { version: 2 } },
+    'POST /requests/:id/reopen': { id, query: { version: 2 } },
     'POST /requests/:id/withdraw': { id, query: { version: 2 } },
     'POST /requests/:id/cancel': { id },
     'GET /review/certifications': { query: page },

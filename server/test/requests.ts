@@ -1,4 +1,4 @@
-import { newRequestSchema, type Notification, type Page } from '@releve/core';
+import { newRequestSchema, type Notification, type Page, type RequestDetail } from '@releve/core';
 import type { DbClient } from '../src/database/database';
 import { requests } from '../src/database/tables/requests';
 import { moveRequest, type Move } from '../src/requests/move';
@@ -17,6 +17,10 @@ export const requestRow = (body: unknown, values: Partial<RequestValues> = {}): 
 export async function insertRequests(db: DbClient, rows: RequestValues[]) {
   if (rows.length > 0) await db.insert(requests).values(rows);
 }
+
+/** Edits a class from the detail that its requester last saw. */
+export const sendEdit = (requester: Pick<Client, 'put'>, seen: RequestDetail, change: object) =>
+  requester.put(`/requests/${seen.id}?version=${seen.version}`, { ...seen, ...change });
 
 export const idsOf = (items: { id: string }[]) => items.map(({ id }) => id);
 

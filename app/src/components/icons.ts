@@ -15,6 +15,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { CheckSquareIcon } from 'phosphor-react-native/src/icons/CheckSquare';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
+import { DotsThreeVerticalIcon } from 'phosphor-react-native/src/icons/DotsThreeVertical';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
@@ -32,6 +33,7 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
+import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
@@ -39,6 +41,7 @@ import { SquareIcon } from 'phosphor-react-native/src/icons/Square';
 import { SuitcaseRollingIcon } from 'phosphor-react-native/src/icons/SuitcaseRolling';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { TrendUpIcon } from 'phosphor-react-native/src/icons/TrendUp';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
@@ -74,6 +77,7 @@ export const ICONS = {
   info: InfoIcon,
   language: TranslateIcon,
   mail: EnvelopeSimpleIcon,
+  more: DotsThreeVerticalIcon,
   offline: WifiSlashIcon,
   password: LockKeyIcon,
   person: UserIcon,
@@ -81,8 +85,10 @@ export const ICONS = {
   post: PlusCircleIcon,
   previous: CaretLeftIcon,
   privacy: ShieldCheckIcon,
+  raise: TrendUpIcon,
   requests: MegaphoneIcon,
   settings: GearSixIcon,
+  share: ShareNetworkIcon,
   show: EyeIcon,
   signOut: SignOutIcon,
   ticked: CheckSquareIcon,

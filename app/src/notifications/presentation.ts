@@ -68,6 +68,28 @@ const PRESENTATIONS: ByKind<Locale, Presentation> = {
     tone: 'warning',
     title: t('notificationText.titles.withdrawn'),
   }),
+  changed({ request, reopened, former }, locale) {
+    const change = request.payCents > former.payCents ? 'pay' : 'details';
+    return {
+      ...naming(request, locale),
+      icon: 'edit',
+      tone: reopened ? 'warning' : 'accent',
+      title: t(`notificationText.titles.changed.${reopened ? 'terms' : change}`),
+      body: `${requestLine(request, locale)} · ${payText(request.payCents, locale)}`,
+    };
+  },
+  release_asked: ({ request }, locale) => ({
+    ...naming(request, locale),
+    icon: 'warning',
+    tone: 'warning',
+    title: t('notificationText.titles.release_asked'),
+  }),
+  released: ({ request }, locale) => ({
+    ...naming(request, locale),
+    icon: 'confirmed',
+    tone: 'success',
+    title: t('notificationText.titles.released'),
+  }),
   still_open: ({ request }, locale) => ({
     ...naming(request, locale),
     icon: 'clock',

@@ -42,6 +42,14 @@ export const notificationSchema = z.discriminatedUnion('kind', [
   aboutRequest.extend({ kind: z.literal('covered') }),
   aboutRequest.extend({ kind: z.literal('cancelled') }),
   aboutRequest.extend({ kind: z.literal('withdrawn') }),
+  aboutRequest.extend({
+    kind: z.literal('changed'),
+    /** The edit set new terms, so the recipient no longer covers the class. */
+    reopened: z.boolean(),
+    former: requestSummarySchema.pick({ startsAt: true, timeZone: true, payCents: true }),
+  }),
+  aboutRequest.extend({ kind: z.literal('release_asked') }),
+  aboutRequest.extend({ kind: z.literal('released') }),
   aboutRequest.extend({ kind: z.literal('still_open') }),
   aboutCertification.extend({ kind: z.literal('certification_reviewed') }),
   aboutCertification.extend({ kind: z.literal('certification_expiring') }),

@@ -117,6 +117,9 @@ export const newRequestSchema = z.object({
 });
 export type NewRequest = z.infer<typeof newRequestSchema>;
 
+export const requestEditSchema = newRequestSchema.omit({ id: true });
+export type RequestEdit = z.infer<typeof requestEditSchema>;
+
 /**
  * A claim or a withdrawal may name the version of the class that its sender was looking at. A copy held up
  * on the network then cannot undo what the sender has done since.

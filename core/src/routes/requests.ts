@@ -7,6 +7,7 @@ import {
   myRequestsQuerySchema,
   newRequestSchema,
   requestDetailSchema,
+  requestEditSchema,
   seenVersionSchema,
 } from '../api/requests';
 import type { RouteTable } from './route';
@@ -36,6 +37,14 @@ export const REQUEST_ROUTES = {
     summary: 'Say that I opened a class',
     params: idParamsSchema,
   },
+  editRequest: {
+    ...oneRequest,
+    method: 'PUT',
+    path: '/requests/:id',
+    summary: 'Edit my request',
+    query: seenVersionSchema.required(),
+    body: requestEditSchema,
+  },
   claimRequest: {
     ...oneRequest,
     method: 'POST',
@@ -48,6 +57,20 @@ export const REQUEST_ROUTES = {
     method: 'POST',
     path: '/requests/:id/withdraw',
     summary: 'Withdraw from a class that I cover',
+    query: seenVersionSchema,
+  },
+  askRelease: {
+    ...oneRequest,
+    method: 'POST',
+    path: '/requests/:id/ask-release',
+    summary: 'Ask to be released from a class that I cover',
+    query: seenVersionSchema,
+  },
+  reopenRequest: {
+    ...oneRequest,
+    method: 'POST',
+    path: '/requests/:id/reopen',
+    summary: 'Release the substitute who asked, and offer my class again',
     query: seenVersionSchema,
   },
   cancelRequest: {

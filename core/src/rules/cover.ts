@@ -58,6 +58,10 @@ export function coverBlockFor(request: RequestToCover, claimant: Claimant, now: 
   return findOverlap(request, claimant.commitments) ? 'overlap' : null;
 }
 
+/** Only such a class can be edited, cancelled or handed back. */
+export const isStillToCome = (request: Pick<RequestToCover, 'status' | 'startsAt'>, now: Date) =>
+  (request.status === 'open' || request.status === 'covered') && !hasStarted(request, now);
+
 /** Counted in real hours, so a clock change moves the deadline's wall time. */
 export const canWithdraw = (request: Pick<TimeSpan, 'startsAt'>, now: Date) =>
   epochMs(request.startsAt) - now.getTime() > LIMITS.withdrawalHours * HOUR_MS;

@@ -55,6 +55,9 @@ const STATUSES = {
   'POST /requests/:id/seen':                 [401, 403, 204, 204, 204, 403],
   'POST /requests/:id/claim':                [401, 403, 409, 200, 403, 403],
   'POST /requests/:id/withdraw':             [401, 403, 403, 200, 403, 403],
+  'PUT /requests/:id':                       [401, 403, 403, 403, 200, 403],
+  'POST /requests/:id/ask-release':          [401, 403, 403, 200, 403, 403],
+  'POST /requests/:id/reopen':               [401, 403, 403, 403, 403, 403],
   'POST /requests/:id/cancel':               [401, 403, 403, 403, 200, 403],
   'GET /review/certifications':              [401, 403, 403, 403, 403, 200],
   'POST /review/certifications/:id/approve': [401, 403, 403, 403, 403, 200],
@@ -78,7 +81,7 @@ const OUTSIDE_THE_API = [
 /** All that a caller may learn of somebody else, of the facts below. */
 const MAY_LEARN: Record<string, string[]> = {
   requester: ['substitute.email', 'substitute.phone', 'substitute.lastName'],
-  substitute: ['requester.email', 'requester.phone'],
+  substitute: ['requester.email', 'requester.phone', 'requester.privateNotes'],
   reviewer: ['requester.lastName', 'requester.certification'],
 };
 
@@ -90,7 +93,7 @@ function privateFacts({ requester, substitute, stranger, notificationId }) {
       facts[`${name}.${fact}`] = String(value);
     }
   }
-  return facts;
+  return { ...facts, 'requester.privateNotes': 'Door code of the requester' };
 }
 
 async function stage() {

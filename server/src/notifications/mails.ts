@@ -114,6 +114,55 @@ const MAILS: ByKind<Addressee, Message | null> = {
         lead: 'La personne qui devait vous remplacer s’est désistée. Votre cours est de nouveau proposé.',
       },
     }),
+  changed({ request, reopened, former }, to) {
+    if (reopened) {
+      const day = dateText(former.startsAt, former.timeZone, to.locale, 'long');
+      const time = clockText(former.startsAt, former.timeZone, to.locale);
+      return requestMail(request, to, {
+        en: {
+          subject: 'Class changed: you no longer cover it',
+          lead: `The class that you were to cover on ${day} at ${time} has changed, so you are no longer expected. If these new terms suit you, take it again.`,
+        },
+        fr: {
+          subject: 'Cours modifié\u00a0: vous ne l’assurez plus',
+          lead: `Le cours que vous deviez assurer le ${day} à ${time} a changé\u00a0: vous n’avez plus à l’assurer. Si ces nouvelles conditions vous conviennent, reprenez-le.`,
+        },
+      });
+    }
+    const isRaised = request.payCents > former.payCents;
+    return requestMail(request, to, {
+      en: {
+        subject: isRaised ? 'Your cover pays more' : 'Your cover has new details',
+        lead: 'You still cover this class, at the same time and place. Its latest details are in the app.',
+      },
+      fr: {
+        subject: isRaised ? 'Tarif augmenté' : 'Consignes mises à jour',
+        lead: 'Vous assurez toujours ce cours, au même endroit et à la même heure. Les détails à jour sont dans l’application.',
+      },
+    });
+  },
+  release_asked: ({ request }, to) =>
+    requestMail(request, to, {
+      en: {
+        subject: 'Your substitute asks to be released',
+        lead: 'Your substitute can no longer teach this class. If you agree, reopen it in the app to offer it to other instructors.',
+      },
+      fr: {
+        subject: 'Demande de désistement',
+        lead: 'La personne qui vous remplace a un empêchement. Si vous acceptez son désistement, rouvrez le cours dans l’application pour le proposer aux autres coachs.',
+      },
+    }),
+  released: ({ request }, to) =>
+    requestMail(request, to, {
+      en: {
+        subject: 'You are released',
+        lead: 'The instructor has agreed to release you from this class. You are no longer expected.',
+      },
+      fr: {
+        subject: 'Désistement accepté',
+        lead: 'Votre désistement est accepté. Vous n’avez plus à assurer ce cours.',
+      },
+    }),
   still_open: ({ request }, to) =>
     requestMail(request, to, {
       en: {

@@ -7,6 +7,7 @@ import { lockProfile } from '../profiles/repository';
 import type { Services } from '../services';
 import { commonCardOf, statusAt } from '../views/requestSummary';
 import { readCoverBlock } from './coverBlock';
+import { recordFetch } from './fetchedRepository';
 import { partiesById, type Party } from './partiesRepository';
 import { readRequest, withdrawalVersion } from './repository';
 import { recordOpening, seenCountOf } from './seenRepository';
@@ -87,8 +88,12 @@ export async function detailsOf({ database, now }: Services, caller: CallerProfi
   return Promise.all(rows.map((request) => describe(database.db, request, context)));
 }
 
-export const showRequest = async (services: Services, caller: CallerProfile, id: string) =>
-  detailOf(services, caller, await readRequest(services.database.db, id));
+export async function showRequest(services: Services, caller: CallerProfile, id: string) {
+  const { db } = services.database;
+  const request = await readRequest(db, id);
+  if (request.termsVersion > 1) await recordFetch(db, request, caller.id);
+  return detailOf(services, caller, request);
+}
 
 /** Distance plays no part in who is counted, so the count tells the author nothing about anyone's home. */
 export const markRequestSeen = ({ database, now }: Services, caller: CallerProfile, id: string) =>

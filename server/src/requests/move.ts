@@ -31,7 +31,7 @@ export interface Move {
 }
 
 export const covering = (substituteId: string, now: Date): Move => ({
-  change: { status: 'covered', substituteId, coveredAt: now },
+  change: { status: 'covered', substituteId, coveredAt: now, releaseAskedAt: null },
   toRequester: { kind: 'covered' },
 });
 

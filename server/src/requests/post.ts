@@ -27,7 +27,7 @@ export function storedFormOf(post: NewRequest, timeZone: string) {
 
 const idInUse = () => new Refusal('id_in_use', 'Another request or batch has this id.');
 
-function isSamePost(earlier: RequestRow, post: NewRequest): boolean {
+export function isSamePost(earlier: RequestRow, post: NewRequest): boolean {
   const stored: Record<string, unknown> = { ...earlier, startsAt: earlier.startsAt.getTime() };
   const sent = { ...post, startsAt: new Date(post.startsAt).getTime() };
   return Object.entries(sent).every(([field, value]) => stored[field] === value);

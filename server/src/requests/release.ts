@@ -1,4 +1,4 @@
-import { canWithdraw, hasStarted, LIMITS } from '@releve/core';
+import { canWithdraw, isStillToCome, LIMITS } from '@releve/core';
 import type { CallerProfile } from '../caller';
 import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
@@ -6,11 +6,16 @@ import { lockProfile } from '../profiles/repository';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { coverRefusal } from './coverBlock';
-import { actOnRequest, cancellation, moveRequest, WITHDRAWAL } from './move';
+import { actOnRequest, cancellation, moveRequest, REOPENED, WITHDRAWAL, type Move } from './move';
 import { eraseNotesOf, lockRequestsInvolving, withdrawalVersion } from './repository';
 
-const isStillToCome = (request: RequestRow, now: Date) =>
-  (request.status === 'open' || request.status === 'covered') && !hasStarted(request, now);
+export function requireStillToCome(request: RequestRow, now: Date) {
+  if (!isStillToCome(request, now)) throw coverRefusal('request_closed');
+}
+
+export function requireRequester(request: RequestRow, caller: CallerProfile) {
+  if (request.requesterId !== caller.id) throw new Refusal('forbidden', 'This is not your request.');
+}
 
 export const cancelRequest = (
   services: Services,
@@ -19,32 +24,54 @@ export const cancelRequest = (
   seenVersion = Infinity,
 ) =>
   actOnRequest(services, requester, id, (request, now) => {
-    if (request.requesterId !== requester.id) throw new Refusal('forbidden', 'This is not your request.');
+    requireRequester(request, requester);
     if (request.status === 'cancelled') return null;
-    if (!isStillToCome(request, now)) throw coverRefusal('request_closed');
+    requireStillToCome(request, now);
     if (request.status === 'covered' && seenVersion < request.version) {
       throw new Refusal('outdated', 'The class is covered, and has changed since that version.');
     }
     return cancellation(now);
   });
 
-/** A withdrawal sent again changes nothing, even once someone else, or its sender, has claimed the class. */
-export const withdrawFromRequest = (
+/** A substitute's way out of a cover. Sent again it changes nothing, even once the class is claimed anew. */
+const leaving =
+  (decide: (request: RequestRow, now: Date) => Move | null) =>
+  (services: Services, substitute: CallerProfile, id: string, seenVersion = Infinity) =>
+    actOnRequest(services, substitute, id, async (request, now, tx) => {
+      const holdsIt = request.substituteId === substitute.id;
+      const withdrawnAt = await withdrawalVersion(tx, id, substitute.id);
+      if (withdrawnAt !== undefined && (!holdsIt || seenVersion < withdrawnAt)) return null;
+      if (!holdsIt) throw new Refusal('forbidden', 'You do not cover this class.');
+      requireStillToCome(request, now);
+      if (seenVersion < request.termsVersion)
+        throw new Refusal('outdated', 'You have accepted new terms since.');
+      return decide(request, now);
+    });
+
+export const withdrawFromRequest = leaving((request, now) => {
+  if (canWithdraw(request, now)) return WITHDRAWAL;
+  throw new Refusal('too_late_to_withdraw', `The class starts within ${LIMITS.withdrawalHours} hours.`);
+});
+
+export const askRelease = leaving((request, now) =>
+  request.releaseAskedAt ? null : { change: { releaseAskedAt: now }, toRequester: { kind: 'release_asked' } },
+);
+
+/** `releaseAskedAt` stays until the next claim, which is how a repeated call is recognised. */
+export const reopenRequest = (
   services: Services,
-  substitute: CallerProfile,
+  requester: CallerProfile,
   id: string,
   seenVersion = Infinity,
 ) =>
-  actOnRequest(services, substitute, id, async (request, now, tx) => {
-    const holdsIt = request.substituteId === substitute.id;
-    const withdrawnAt = await withdrawalVersion(tx, id, substitute.id);
-    if (withdrawnAt !== undefined && (!holdsIt || seenVersion < withdrawnAt)) return null;
-    if (!holdsIt) throw new Refusal('forbidden', 'You do not cover this class.');
-    if (!isStillToCome(request, now)) throw coverRefusal('request_closed');
-    if (!canWithdraw(request, now)) {
-      throw new Refusal('too_late_to_withdraw', `The class starts within ${LIMITS.withdrawalHours} hours.`);
-    }
-    return WITHDRAWAL;
+  actOnRequest(services, requester, id, (request, now) => {
+    requireRequester(request, requester);
+    if (!request.releaseAskedAt) throw new Refusal('forbidden', 'No substitute has asked to be released.');
+    requireStillToCome(request, now);
+    if (request.status === 'open') return null;
+    if (seenVersion < request.version)
+      throw new Refusal('outdated', 'The class has changed since that version.');
+    return { change: REOPENED, toSubstitute: { kind: 'released' }, handedBack: true };
   });
 
 /** Before an account is deleted: its classes to come are cancelled or handed back, however soon they start. */

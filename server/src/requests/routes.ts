@@ -4,11 +4,12 @@ import { serve, type Routes } from '../http/routes';
 import { browseRequests } from './browse';
 import { claimRequest } from './claim';
 import { markRequestSeen, showRequest } from './detail';
+import { editRequest } from './edit';
 import { cancelOpenRequests, listMyBatches } from './myBatches';
 import { coverListOf, LISTS } from './listsRepository';
 import { listMyRequests } from './myRequests';
 import { postBatch, postRequest } from './post';
-import { cancelRequest, withdrawFromRequest } from './release';
+import { askRelease, cancelRequest, reopenRequest, withdrawFromRequest } from './release';
 
 export const requestRoutes: Routes = (app, { services }, done) => {
   serve(app, API.browseRequests, ({ caller, query }) =>
@@ -43,12 +44,24 @@ export const requestRoutes: Routes = (app, { services }, done) => {
     markRequestSeen(services, requireProfile(caller), params.id),
   );
 
+  serve(app, API.editRequest, ({ caller, params, query, body }) =>
+    editRequest(services, requireProfile(caller), params.id, body, query.version),
+  );
+
   serve(app, API.claimRequest, ({ caller, params, query }) =>
     claimRequest(services, requireProfile(caller), params.id, query.version),
   );
 
   serve(app, API.withdrawFromRequest, ({ caller, params, query }) =>
     withdrawFromRequest(services, requireProfile(caller), params.id, query.version),
+  );
+
+  serve(app, API.askRelease, ({ caller, params, query }) =>
+    askRelease(services, requireProfile(caller), params.id, query.version),
+  );
+
+  serve(app, API.reopenRequest, ({ caller, params, query }) =>
+    reopenRequest(services, requireProfile(caller), params.id, query.version),
   );
 
   serve(app, API.cancelRequest, ({ caller, params, query }) =>
