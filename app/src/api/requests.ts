@@ -1,9 +1,12 @@
 import {
   API,
+  COVER_PERIODS,
+  REQUEST_SEGMENTS,
   type Card,
   type CoverPeriod,
   type NewRequest,
   type RequestDetail,
+  type RequestEdit,
   type RequestSegment,
 } from '@releve/core';
 import { queryOptions, useMutation } from '@tanstack/react-query';
@@ -18,6 +21,17 @@ export const myRequestsQuery = (segment: RequestSegment) =>
   requests.pages(API.listMyRequests, { query: { segment } });
 
 export const myCoversQuery = (when: CoverPeriod) => requests.pages(API.listMyCovers, { query: { when } });
+
+export const ownListQueries = () => [
+  ...COVER_PERIODS.map((when) => myCoversQuery(when)),
+  ...REQUEST_SEGMENTS.map(myRequestsQuery),
+];
+
+/** One's own lists hold whole details, so a class opens offline even if it was never opened before. */
+export const listedDetailsOf = (id: string) =>
+  ownListQueries()
+    .flatMap(({ queryKey }) => queryClient.getQueryData(queryKey)?.pages ?? [])
+    .flatMap(({ items }) => items.filter((request) => request.id === id));
 
 const detailKey = (id: string) => requests.query(API.readRequest, { params: { id } }).queryKey;
 
@@ -62,14 +76,26 @@ export async function postRequest(body: NewRequest) {
   return posted;
 }
 
-const ACTIONS = { claim: API.claimRequest, withdraw: API.withdrawFromRequest, cancel: API.cancelRequest };
+/** Refused as `outdated` if the request has changed since `seen`, which is then read again. */
+export const editRequest = (seen: Card, body: RequestEdit) =>
+  callApi(API.editRequest, { params: { id: seen.id }, query: { version: seen.version }, body })
+    .then(rememberDetail)
+    .finally(refreshMeAndRequests);
+
+const ACTIONS = {
+  claim: API.claimRequest,
+  withdraw: API.withdrawFromRequest,
+  askRelease: API.askRelease,
+  reopen: API.reopenRequest,
+  cancel: API.cancelRequest,
+};
 export type RequestAction = keyof typeof ACTIONS;
 
 /** Whatever the answer, or the lack of one, the request and the account are then read again. */
-export const useRequestAction = ({ id, version }: Card, action: RequestAction) =>
+export const useRequestAction = (action: RequestAction) =>
   useMutation({
     // The version lets the server refuse a decision that was taken before a later change.
-    mutationFn: () => callApi(ACTIONS[action], { params: { id }, query: { version } }),
+    mutationFn: ({ id, version }: Card) => callApi(ACTIONS[action], { params: { id }, query: { version } }),
     onSuccess: rememberDetail,
     onSettled: refreshMeAndRequests,
   });

@@ -7,7 +7,7 @@ import {
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/query-persist-client-core';
-import type { DehydratedState, Query, QueryKey } from '@tanstack/react-query';
+import { hashKey, type DehydratedState, type Query, type QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { accountStorage } from '@/stores/accountStorage';
 import { ACCOUNT_KEY_PREFIX } from '@/stores/session';
@@ -15,6 +15,7 @@ import { bestEffort, parseStored } from '@/stores/stored';
 import { refusalCodeOf } from './failure';
 import { setMe } from './me';
 import { queryClient } from './queryClient';
+import { myCoversQuery } from './requests';
 import { SUBJECTS } from './subject';
 
 /** Far below the 2 MB that Android can read back from one key, and quick to write at each change. */
@@ -46,11 +47,17 @@ const withQueries = (client: PersistedClient, queries: StoredQuery[]): Persisted
   clientState: { mutations: [], queries },
 });
 
-/** Keeps the newest queries that there is room for. */
+const UPCOMING_COVERS = hashKey(myCoversQuery('upcoming').queryKey);
+const isEssential = ({ queryKey, queryHash }: StoredQuery) =>
+  routeOf(queryKey) === API.readMe || queryHash === UPCOMING_COVERS;
+
+/** Keeps the account and the covers to come, then the newest queries that there is room for. */
 function serialize(client: PersistedClient) {
   let room = MAX_STORED_CHARACTERS;
-  const newestFirst = client.clientState.queries.sort((a, b) => ageOf(a) - ageOf(b));
-  const kept = newestFirst.filter((query) => {
+  const ranked = client.clientState.queries.sort(
+    (a, b) => Number(isEssential(b)) - Number(isEssential(a)) || ageOf(a) - ageOf(b),
+  );
+  const kept = ranked.filter((query) => {
     const size = JSON.stringify(query).length;
     if (size > room) return false;
     room -= size;

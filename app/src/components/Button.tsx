@@ -10,7 +10,7 @@ interface Props {
   label: string;
   onPress: () => void;
   icon?: IconName;
-  tone?: 'accent' | 'danger';
+  tone?: 'accent' | 'danger' | 'muted';
   kind?: 'outlined' | 'text';
   /** A link leaves for another app. */
   role?: 'link';

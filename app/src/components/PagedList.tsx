@@ -11,10 +11,13 @@ import { Failure } from './Failure';
 import { Loading } from './Loading';
 import { OfflineBanner } from './OfflineBanner';
 import { useBottomClearance } from './Screen';
+import { SectionTitle } from './SectionTitle';
 
 interface Props<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   Row: ComponentType<{ item: Item }>;
+  /** Rows that follow each other under one title form a section. */
+  sectionTitleOf?: (item: Item) => string;
   header?: ReactNode;
   empty: ReactElement;
 }
@@ -25,7 +28,13 @@ function Cell<Item>({ Row, item }: Pick<Props<Item>, 'Row'> & { item: Item }) {
 }
 
 /** One of the API's lists, which loads more as it is scrolled and keeps its rows when a fetch fails. */
-export function PagedList<Item extends { id: string }>({ query, Row, header, empty }: Props<Item>) {
+export function PagedList<Item extends { id: string }>({
+  query,
+  Row,
+  sectionTitleOf,
+  header,
+  empty,
+}: Props<Item>) {
   const { t } = useTranslation();
   const isOnline = useOnline();
   const [isPulled, setIsPulled] = useState(false);
@@ -43,17 +52,29 @@ export function PagedList<Item extends { id: string }>({ query, Row, header, emp
   const placeholder =
     error && !query.isFetching ? <Failure error={error} onRetry={query.refetch} /> : <Loading />;
 
+  function renderItem({ item, index }: { item: Item; index: number }) {
+    const previous = data?.[index - 1];
+    const title = sectionTitleOf?.(item);
+    const opensSection = title !== undefined && (!previous || title !== sectionTitleOf?.(previous));
+    return (
+      <View style={styles.stack}>
+        {opensSection && <SectionTitle title={title} />}
+        <Cell Row={Row} item={item} />
+      </View>
+    );
+  }
+
   return (
     <FlatList
       tabIndex={0}
       data={data}
-      renderItem={({ item }) => <Cell Row={Row} item={item} />}
+      renderItem={renderItem}
       onEndReached={() => setLengthAtEnd(data?.length)}
       refreshing={isPulled}
       onRefresh={refresh}
       contentContainerStyle={[styles.content, { paddingBottom: useBottomClearance() }]}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <View style={styles.stack}>
           {header}
           {data && <OfflineBanner />}
           {query.isRefetchError && isOnline && failureRetriedBy(refresh)}
@@ -73,5 +94,5 @@ export function PagedList<Item extends { id: string }>({ query, Row, header, emp
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.md, padding: space.lg },
-  header: { gap: space.md },
+  stack: { gap: space.md },
 });

@@ -1,29 +1,42 @@
 import { StyleSheet, View } from 'react-native';
-import { corners, space, usePalette, type Tone } from '@/theme';
+import { space, usePalette, type Tone } from '@/theme';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
 import { Text } from './Text';
 
-export function ColouredPill({ label, colour, ground }: { label: string; colour: string; ground: string }) {
+const ICON_OF_TONE: Partial<Record<Tone, IconName>> = { success: 'check', warning: 'clock', danger: 'close' };
+
+/** A status: square, outlined and marked, whereas a discipline is round and filled. */
+export function Pill({
+  label,
+  tone = 'accent',
+  icon = ICON_OF_TONE[tone],
+}: {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}) {
   return (
-    <View style={[styles.pill, { backgroundColor: ground }]}>
-      <Text variant="label" style={[styles.label, { color: colour }]}>
+    <View style={[styles.pill, { borderColor: usePalette()[tone] }]}>
+      {icon && <Icon name={icon} size={12} ink={tone} weight="bold" />}
+      <Text variant="label" ink={tone} style={styles.label}>
         {label}
       </Text>
     </View>
   );
 }
 
-export function Pill({ label, tone = 'accent' }: { label: string; tone?: Tone }) {
-  const palette = usePalette();
-  return <ColouredPill label={label} colour={palette[tone]} ground={palette.tints[tone]} />;
-}
-
 const styles = StyleSheet.create({
   pill: {
     alignSelf: 'flex-start',
     flexShrink: 1,
-    paddingHorizontal: 10,
-    paddingVertical: space.xs,
-    borderRadius: corners.panel,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderWidth: 1,
+    borderRadius: space.xs,
   },
-  label: { fontSize: 12, lineHeight: 16 },
+  label: { flexShrink: 1, fontSize: 12, lineHeight: 16 },
 });

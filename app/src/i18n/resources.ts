@@ -6,6 +6,7 @@ import * as browse from './strings/browse';
 import * as certifications from './strings/certifications';
 import * as common from './strings/common';
 import * as earnings from './strings/earnings';
+import * as edit from './strings/edit';
 import * as errors from './strings/errors';
 import * as failures from './strings/failures';
 import * as fields from './strings/fields';
@@ -19,6 +20,7 @@ import * as profile from './strings/profile';
 import * as request from './strings/request';
 import * as review from './strings/review';
 import * as settings from './strings/settings';
+import * as share from './strings/share';
 import * as tabs from './strings/tabs';
 import * as timetable from './strings/timetable';
 import * as uploads from './strings/uploads';
@@ -32,6 +34,7 @@ export const stringsIn = (locale: Locale) => ({
   certifications: certifications[locale],
   common: common[locale],
   earnings: earnings[locale],
+  edit: edit[locale],
   errors: errors[locale],
   failures: failures[locale],
   fields: fields[locale],
@@ -45,6 +48,7 @@ export const stringsIn = (locale: Locale) => ({
   request: request[locale],
   review: review[locale],
   settings: settings[locale],
+  share: share[locale],
   tabs: tabs[locale],
   timetable: timetable[locale],
   uploads: uploads[locale],

@@ -11,6 +11,7 @@ import { EarningsScreen } from '@/screens/Earnings/EarningsScreen';
 import { NotificationsScreen } from '@/screens/Notifications/NotificationsScreen';
 import { ProfileEditScreen } from '@/screens/Profile/ProfileEditScreen';
 import { RequestScreen } from '@/screens/Request/RequestScreen';
+import { RequestEditScreen } from '@/screens/RequestEdit/RequestEditScreen';
 import { ReviewDocumentScreen } from '@/screens/Review/ReviewDocumentScreen';
 import { ReviewQueueScreen } from '@/screens/Review/ReviewQueueScreen';
 import { CreditsScreen } from '@/screens/Settings/CreditsScreen';
@@ -43,6 +44,7 @@ export function AccountStack() {
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Request" component={RequestScreen} />
+      <Stack.Screen name="RequestEdit" component={RequestEditScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { useMe } from '@/api/me';
+import { keepRequestsForOffline } from '@/api/offlineRequests';
 import { BrowseScreen } from '@/screens/Browse/BrowseScreen';
 import { MyCoversScreen } from '@/screens/MyRequests/MyCoversScreen';
 import { MyRequestsScreen } from '@/screens/MyRequests/MyRequestsScreen';
@@ -13,6 +15,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs() {
   const hasProfile = useMe().profile !== null;
+  useEffect(() => (hasProfile ? keepRequestsForOffline() : undefined), [hasProfile]);
   return (
     <Tab.Navigator
       initialRouteName={hasProfile ? undefined : 'Settings'}

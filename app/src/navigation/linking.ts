@@ -34,6 +34,7 @@ export const linking: LinkingOptions<StackRoutes> = {
         },
       },
       Request: requestPagePath(':id').slice(APP_PATH.length),
+      RequestEdit: 'class/:id/edit',
       Notifications: 'notifications',
       Earnings: 'earnings',
       ProfileEdit: 'profile',

@@ -16,6 +16,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Request: { id: string };
+  RequestEdit: { id: string };
   Notifications: undefined;
   Earnings: undefined;
   ProfileEdit: undefined;

@@ -95,6 +95,7 @@ const PRESENTATIONS: ByKind<Locale, Presentation> = {
     icon: 'clock',
     tone: 'warning',
     title: t('notificationText.titles.still_open'),
+    body: `${requestLine(request, locale)}. ${t('notificationText.stillOpen')}`,
   }),
   certification_reviewed({ certification }, locale) {
     const discipline = DISCIPLINE_NAMES[locale][certification.discipline];

@@ -2,13 +2,21 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { IconAction } from '@/components/IconAction';
 import type { IconName } from '@/components/icons';
 import { Text } from '@/components/Text';
 import { space } from '@/theme';
 import { openLink } from '@/utils/openLink';
 
+interface Props {
+  url: string;
+  label: string;
+  icon: IconName;
+}
+
 /** Opens another app, and says so when the device has none for the job. */
-export function LinkButton({ url, label, icon }: { url: string; label: string; icon: IconName }) {
+export function LinkButton({ url, label, icon }: Props) {
   const { t } = useTranslation();
   const opening = useMutation({ mutationFn: () => openLink(url) });
   return (
@@ -20,6 +28,26 @@ export function LinkButton({ url, label, icon }: { url: string; label: string; i
         </Text>
       )}
     </View>
+  );
+}
+
+/** The same, where there is room for an icon alone. */
+export function LinkIcon({ url, label, icon }: Props) {
+  const { t } = useTranslation();
+  const opening = useMutation({ mutationFn: () => openLink(url) });
+  return (
+    <>
+      <IconAction icon={icon} label={label} onPress={opening.mutate} />
+      {opening.isError && (
+        <Dialog
+          visible
+          title={label}
+          message={t('request.cannotOpen')}
+          cancelLabel={t('common.close')}
+          onDismiss={opening.reset}
+        />
+      )}
+    </>
   );
 }
 

@@ -1,20 +1,35 @@
+import { endOf } from '@releve/core';
 import { useTranslation } from 'react-i18next';
+import type { IconName } from '@/components/icons';
 import { Pill } from '@/components/Pill';
 import { useClock } from '@/stores/clock';
 import type { Tone } from '@/theme';
-import { shownStatusOf, type KnownRequest, type ShownStatus } from './shownStatus';
+import { isReleaseAsked, shownStatusOf, type KnownRequest } from './shownStatus';
 
-const TONES: Record<ShownStatus, Tone> = {
-  open: 'accent',
-  covered: 'success',
-  myCover: 'success',
-  cancelled: 'danger',
-  expired: 'warning',
+function pillOf(request: KnownRequest, now: Date) {
+  if (isReleaseAsked(request, now)) return 'releaseAsked';
+  const shownStatus = shownStatusOf(request, now);
+  return shownStatus === 'myCover' && endOf(request) <= now ? 'taught' : shownStatus;
+}
+
+const LOOKS: Record<ReturnType<typeof pillOf>, { tone: Tone; icon?: IconName }> = {
+  open: { tone: 'accent', icon: 'clock' },
+  covered: { tone: 'success' },
+  myCover: { tone: 'success' },
+  taught: { tone: 'neutral', icon: 'check' },
+  releaseAsked: { tone: 'warning', icon: 'warning' },
+  cancelled: { tone: 'danger' },
+  expired: { tone: 'warning', icon: 'blocked' },
 };
+const TAKEN = { tone: 'neutral', icon: 'person' } as const;
 
 export function StatusPill({ request }: { request: KnownRequest }) {
   const { t } = useTranslation();
-  const shownStatus = useClock(({ now }) => shownStatusOf(request, now));
-  const tone = shownStatus === 'covered' && !request.mine ? 'neutral' : TONES[shownStatus];
-  return <Pill tone={tone} label={t(`request.status.${shownStatus}`)} />;
+  const pill = useClock(({ now }) => pillOf(request, now));
+  return (
+    <Pill
+      {...(pill === 'covered' && !request.mine ? TAKEN : LOOKS[pill])}
+      label={t(`request.status.${pill}`)}
+    />
+  );
 }

@@ -3,54 +3,69 @@ import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refusalCodeOf } from '@/api/failure';
-import { detailQuery, useRequestAction } from '@/api/requests';
+import { detailQuery, useRequestAction, type RequestAction } from '@/api/requests';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { FailureBanner } from '@/components/FailureBanner';
-import { Text } from '@/components/Text';
+import { MainButton } from '@/components/MainButton';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useNow } from '@/stores/clock';
 import { outcomeOf } from './outcome';
-import { shownStatusOf } from './shownStatus';
+import { canChange, isReleaseAsked, shownStatusOf } from './shownStatus';
 
 interface Question {
-  action: 'cancel' | 'withdraw';
+  action: Exclude<RequestAction, 'claim'>;
   /** The request as it was when the button was tapped. */
   asked: RequestDetail;
 }
 
 const AskContext = createContext<(question: Question) => void>(() => {
-  throw new Error('CancelAction and WithdrawAction need an UndoDialogHost around them.');
+  throw new Error('This action needs an UndoDialogHost around it.');
 });
-
-const canCancel = (request: RequestDetail, now: Date) =>
-  request.mine && ['open', 'covered'].includes(request.status) && !hasStarted(request, now);
 
 const isCoverToCome = (request: RequestDetail, now: Date) =>
   shownStatusOf(request, now) === 'myCover' && !hasStarted(request, now);
+
+const STILL_APPLIES: Record<Question['action'], (request: RequestDetail, now: Date) => boolean> = {
+  cancel: canChange,
+  withdraw: isCoverToCome,
+  askRelease: (request, now) => isCoverToCome(request, now) && !isReleaseAsked(request, now),
+  reopen: isReleaseAsked,
+};
 
 function UndoButton(question: Question) {
   const { t } = useTranslation();
   const ask = use(AskContext);
   return (
-    <Button tone="danger" label={t(`request.${question.action}.action`)} onPress={() => ask(question)} />
+    <Button
+      kind="text"
+      tone="muted"
+      label={t(`request.${question.action}.action`)}
+      onPress={() => ask(question)}
+    />
   );
 }
 
 export function CancelAction({ request }: { request: RequestDetail }) {
-  return canCancel(request, useNow()) && <UndoButton action="cancel" asked={request} />;
+  return canChange(request, useNow()) && <UndoButton action="cancel" asked={request} />;
 }
 
 export function WithdrawAction({ request }: { request: RequestDetail }) {
-  const { t } = useTranslation();
   const now = useNow();
   if (!isCoverToCome(request, now)) return null;
   if (canWithdraw(request, now)) return <UndoButton action="withdraw" asked={request} />;
+  return !isReleaseAsked(request, now) && <UndoButton action="askRelease" asked={request} />;
+}
+
+export function ReopenAction({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  const ask = use(AskContext);
   return (
-    <Text variant="small" ink="muted">
-      {t('request.withdraw.tooLate', { name: request.requester?.firstName })}
-    </Text>
+    <MainButton
+      label={t('request.reopen.action')}
+      onPress={() => ask({ action: 'reopen', asked: request })}
+    />
   );
 }
 
@@ -60,18 +75,17 @@ function UndoDialog({ action, asked, onClose }: Question & { onClose: () => void
   const now = useNow();
   const { data: fetched } = useQuery(detailQuery(asked.id));
   const request = fetched && fetched.version > asked.version ? fetched : asked;
-  const undoing = useRequestAction(request, action);
-  const name = request.substitute?.firstName;
+  const undoing = useRequestAction(action);
+  const name = (request.mine ? request.substitute : request.requester)?.firstName;
   const cover = request.substitute ? 'covered' : 'open';
 
   function whyNoLonger() {
     if (undoing.isPending) return undefined;
-    if (!canCancel(request, now) && !isCoverToCome(request, now))
+    if (!STILL_APPLIES[action](request, now))
       return hasStarted(request, now)
         ? t('request.outcome.started')
         : outcomeOf(request, shownStatusOf(request, now), now).title;
-    if (action === 'withdraw' && !canWithdraw(request, now))
-      return t('request.withdraw.tooLate', { name: request.requester?.firstName });
+    if (action === 'withdraw' && !canWithdraw(request, now)) return t('request.withdraw.tooLate', { name });
   }
 
   const reason = whyNoLonger();
@@ -81,12 +95,13 @@ function UndoDialog({ action, asked, onClose }: Question & { onClose: () => void
 
   const isFailureExplained = reason ?? (change && refusalCodeOf(undoing.error) === 'outdated');
   const question = {
-    message: action === 'cancel' ? t(`request.cancel.${cover}`, { name }) : t('request.withdraw.message'),
+    message:
+      action === 'cancel' ? t(`request.cancel.${cover}`, { name }) : t(`request.${action}.message`, { name }),
     confirm: {
       label: t(`request.${action}.confirm`),
-      tone: 'danger',
+      tone: action === 'reopen' ? 'accent' : 'danger',
       busy: undoing.isPending,
-      onPress: () => undoing.mutate(undefined, { onSuccess: onClose }),
+      onPress: () => undoing.mutate(request, { onSuccess: onClose }),
     },
     cancelLabel: t(`request.${action}.keep`),
   } as const;

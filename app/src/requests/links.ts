@@ -2,7 +2,7 @@ import type { RequestDetail } from '@releve/core';
 import { isAppleDevice } from './isAppleDevice';
 
 /** An address kept as typed may name its town in any spelling, or only by postcode. */
-export const fullAddress = ({ venueAddress, city }: RequestDetail) =>
+export const fullAddress = ({ venueAddress, city }: Pick<RequestDetail, 'venueAddress' | 'city'>) =>
   /\b\d{5}\b/.test(venueAddress) || venueAddress.toLowerCase().includes(city.toLowerCase())
     ? venueAddress
     : `${venueAddress}, ${city}`;

@@ -2,7 +2,7 @@ import { endOf } from '@releve/core';
 import { t } from 'i18next';
 import type { IconName } from '@/components/icons';
 import type { Tone } from '@/theme';
-import { isDetailed, type KnownRequest, type ShownStatus } from './shownStatus';
+import { isDetailed, isReleaseAsked, type KnownRequest, type ShownStatus } from './shownStatus';
 
 export interface Outcome {
   tone: Tone;
@@ -22,13 +22,23 @@ export function outcomeOf(request: KnownRequest, shownStatus: ShownStatus, now: 
       hint: shownStatus === 'covered' ? t('request.outcome.handedBackHint') : undefined,
     };
   }
+  if (isReleaseAsked(request, now)) {
+    const side = request.mine ? 'requester' : 'substitute';
+    const name = (request.mine ? detail?.substitute : detail?.requester)?.firstName;
+    return {
+      tone: 'warning',
+      icon: 'warning',
+      title: t(`request.outcome.releaseAsked.${side}`, { name }),
+      hint: t(`request.outcome.releaseAsked.${side}Hint`, { name }),
+    };
+  }
   switch (shownStatus) {
     case 'open':
       return {
         tone: 'accent',
         icon: 'clock',
         title: t('request.outcome.waiting'),
-        hint: t('request.outcome.waitingHint'),
+        hint: request.mine ? t('request.outcome.waitingHint') : undefined,
       };
     case 'myCover':
       return endOf(request) <= now

@@ -1,4 +1,4 @@
-import { hasStarted, type Card, type RequestDetail } from '@releve/core';
+import { hasStarted, isStillToCome, type Card, type RequestDetail } from '@releve/core';
 
 /** A class as far as it is known: offline, or before its detail arrives, only its card is. */
 export type KnownRequest = Card | RequestDetail;
@@ -12,3 +12,10 @@ export function shownStatusOf(request: KnownRequest, now: Date): ShownStatus {
   if (!isDetailed(request) || request.status === 'open') return hasStarted(request, now) ? 'expired' : 'open';
   return request.status === 'covered' && request.myCover ? 'myCover' : request.status;
 }
+
+/** The substitute has asked to be released, and the requester can still agree. */
+export const isReleaseAsked = (request: KnownRequest, now: Date) =>
+  isDetailed(request) && request.releaseAskedAt !== null && !hasStarted(request, now);
+
+/** The viewer can edit or cancel it. */
+export const canChange = (request: RequestDetail, now: Date) => request.mine && isStillToCome(request, now);

@@ -19,6 +19,7 @@ export const en = {
     rejected: 'Certification rejected',
     unknown: 'News from Relève',
   },
+  stillOpen: 'Raise the pay, or share it.',
   unknown: 'Update the app to read it.',
   approved: 'You can now cover {{discipline}} classes.',
   expiring: 'Your {{discipline}} certification ends on {{day}}. Add the new one to keep covering.',
@@ -45,6 +46,7 @@ export const fr: typeof en = {
     rejected: 'Certification refusée',
     unknown: 'Du nouveau sur Relève',
   },
+  stillOpen: 'Augmentez le tarif ou partagez-le.',
   unknown: 'Mettez l’application à jour pour en savoir plus.',
   approved: 'Vous pouvez maintenant assurer des remplacements en {{discipline}}.',
   expiring:

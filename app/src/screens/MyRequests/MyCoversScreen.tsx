@@ -9,22 +9,20 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Segments } from '@/components/Segments';
 import type { TabProps } from '@/navigation/routes';
-import { OtherParty } from '@/requests/OtherParty';
-import { RequestCard } from '@/requests/RequestCard';
-import { StatusPill } from '@/requests/StatusPill';
 import { UndoDialogHost, WithdrawAction } from '@/requests/UndoActions';
-import { useOwnRequests } from './useOwnRequests';
+import { OwnRequestCard } from './OwnRequestCard';
+import { useDayTitle, useOwnRequests } from './useOwnRequests';
 
 const CoverRow = ({ item: request }: { item: RequestDetail }) => (
-  <RequestCard card={request} status={<StatusPill request={request} />}>
-    <OtherParty request={request} />
+  <OwnRequestCard request={request}>
     <WithdrawAction request={request} />
-  </RequestCard>
+  </OwnRequestCard>
 );
 
 export function MyCoversScreen({ navigation }: TabProps<'MyCovers'>) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<CoverPeriod>('upcoming');
+  const dayTitleOf = useDayTitle();
   const query = useOwnRequests(myCoversQuery(period));
   return (
     <Screen
@@ -40,6 +38,7 @@ export function MyCoversScreen({ navigation }: TabProps<'MyCovers'>) {
       <UndoDialogHost>
         <PagedList
           query={query}
+          sectionTitleOf={dayTitleOf}
           Row={CoverRow}
           header={
             <Segments

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { REQUEST_SEGMENTS, type RequestDetail } from '@releve/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { myRequestsQuery } from '@/api/requests';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
@@ -9,38 +8,42 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Segments } from '@/components/Segments';
 import type { TabProps } from '@/navigation/routes';
-import { OtherParty } from '@/requests/OtherParty';
-import { RequestCard } from '@/requests/RequestCard';
-import { SeenCount } from '@/requests/SeenCount';
-import { StatusPill } from '@/requests/StatusPill';
+import { canChange } from '@/requests/shownStatus';
 import { CancelAction, UndoDialogHost } from '@/requests/UndoActions';
-import { space } from '@/theme';
+import { useClock } from '@/stores/clock';
 import { Absences } from './Absences';
 import { PostedBanner } from './PostedBanner';
-import { useOwnRequests } from './useOwnRequests';
+import { OwnRequestCard } from './OwnRequestCard';
+import { useDayTitle, useOwnRequests } from './useOwnRequests';
 
 function RequestRow({ item: request }: { item: RequestDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation<TabProps<'MyRequests'>['navigation']>();
+  const isChangeable = useClock(({ now }) => canChange(request, now));
   return (
-    <RequestCard card={request} status={<StatusPill request={request} />}>
-      {request.substitute && <OtherParty request={request} />}
-      <SeenCount request={request} />
-      <View style={styles.actions}>
-        <CancelAction request={request} />
+    <OwnRequestCard request={request}>
+      {isChangeable ? (
+        <Button
+          kind="text"
+          label={t('edit.action')}
+          onPress={() => navigation.navigate('RequestEdit', { id: request.id })}
+        />
+      ) : (
         <Button
           kind="text"
           label={t('myRequests.postAgain')}
           onPress={() => navigation.navigate('Post', { repeatId: request.id })}
         />
-      </View>
-    </RequestCard>
+      )}
+      <CancelAction request={request} />
+    </OwnRequestCard>
   );
 }
 
 export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) {
   const { t } = useTranslation();
   const { segment = 'open', postedId, alsoPostedId, postedCount } = route.params ?? {};
+  const dayTitleOf = useDayTitle();
   const query = useOwnRequests(myRequestsQuery(segment));
   const forgetPost = () => navigation.setParams({ postedId: undefined, alsoPostedId: undefined });
 
@@ -51,6 +54,7 @@ export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) 
           // After a post the list opens at its top, where the confirmation is.
           key={postedId}
           query={query}
+          sectionTitleOf={dayTitleOf}
           Row={RequestRow}
           header={
             <>
@@ -89,7 +93,3 @@ export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) 
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
-});

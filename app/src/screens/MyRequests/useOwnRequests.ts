@@ -1,8 +1,9 @@
-import { endOf, epochMs, MINUTE_MS } from '@releve/core';
+import { dayIn, endOf, epochMs, MINUTE_MS, type RequestDetail } from '@releve/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useMe } from '@/api/me';
 import type { myRequestsQuery } from '@/api/requests';
+import { useDayName } from '@/requests/useDayName';
 import { useClock } from '@/stores/clock';
 
 /** A phone's clock may run ahead of the server's, which would then still list the class as upcoming. */
@@ -24,4 +25,9 @@ export function useOwnRequests(options: ReturnType<typeof myRequestsQuery>) {
   useEffect(() => useClock.subscribe(({ now }) => onTick(now)), []);
 
   return query;
+}
+
+export function useDayTitle() {
+  const dayName = useDayName();
+  return ({ startsAt, timeZone }: RequestDetail) => dayName(dayIn(startsAt, timeZone));
 }

@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import { canWithdraw, startsWithinSlots, type Discipline } from '@releve/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
 import { Banner } from '@/components/Banner';
+import { Dialog } from '@/components/Dialog';
 import { IconNote } from '@/components/IconNote';
 import { MainButton } from '@/components/MainButton';
 import type { StackRoutes } from '@/navigation/routes';
 import { blockerText, claimBlockerFor, type ClaimBlocker } from '@/requests/claimBlocker';
 import { isDetailed, type KnownRequest } from '@/requests/shownStatus';
+import { TermChanges } from '@/requests/TermChanges';
 import { useUsualClassText } from '@/requests/useUsualClassText';
 import { useNow } from '@/stores/clock';
 import { useOnline } from '@/stores/connection';
@@ -50,6 +53,24 @@ function ClaimBlockerBanner({ blocker, discipline }: { blocker: ClaimBlocker; di
   return <Banner tone="warning" message={blockerText(blocker, discipline, locale)} action={remedy()} />;
 }
 
+function NewTermsDialog({ before, after, claim }: NonNullable<Claim['question']> & { claim: Claim }) {
+  const { t } = useTranslation();
+  // What is accepted is what the dialog opened on. The server refuses it if the terms change again.
+  const [offered] = useState(after);
+  return (
+    <Dialog
+      visible
+      title={t('request.newTerms.title')}
+      message={t('request.newTerms.message')}
+      confirm={{ label: t('request.newTerms.accept'), onPress: () => claim.accept(offered) }}
+      cancelLabel={t('request.newTerms.decline')}
+      onDismiss={() => claim.decline(offered)}
+    >
+      <TermChanges before={before} after={offered} />
+    </Dialog>
+  );
+}
+
 /** The cover button of someone else's open class, under whatever should be known before tapping it. */
 export function ClaimPanel({ request, claim }: { request: KnownRequest; claim: Claim }) {
   const { t } = useTranslation();
@@ -69,6 +90,7 @@ export function ClaimPanel({ request, claim }: { request: KnownRequest; claim: C
     if (failure) return <Banner tone="danger" message={t(`errors.${failure}`)} />;
     return (
       <>
+        {claim.hasUnseenTerms && <IconNote icon="edit" ink="warning" text={t('request.newTerms.note')} />}
         {isDetailed(request) && request.handedBack && (
           <IconNote icon="info" ink="muted" text={t('request.outcome.handedBack')} />
         )}
@@ -90,8 +112,11 @@ export function ClaimPanel({ request, claim }: { request: KnownRequest; claim: C
         label={t('request.claim.action')}
         busy={claim.isSending}
         disabled={blocker !== null || !online}
-        onPress={claim.send}
+        onPress={claim.tap}
       />
+      {claim.question && (
+        <NewTermsDialog key={claim.question.before.version} {...claim.question} claim={claim} />
+      )}
     </>
   );
 }

@@ -1,22 +1,27 @@
+import { isStillToCome } from '@releve/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { fadeInAt } from '@/animations/entering';
+import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { LinkButton } from '@/requests/LinkButton';
 import { directionsUrl } from '@/requests/links';
 import { outcomeOf, type Outcome } from '@/requests/outcome';
-import { isDetailed, shownStatusOf, type KnownRequest } from '@/requests/shownStatus';
-import { CancelAction } from '@/requests/UndoActions';
+import { isDetailed, isReleaseAsked, shownStatusOf, type KnownRequest } from '@/requests/shownStatus';
+import { ReopenAction } from '@/requests/UndoActions';
 import { useNow } from '@/stores/clock';
-import { corners, space, usePalette } from '@/theme';
+import { corners, space, TOUCH_TARGET, usePalette } from '@/theme';
 import { BackToList } from './BackToList';
 import { ClaimPanel } from './ClaimPanel';
+import { RaisePayAction } from './RaisePayAction';
+import { ShareAction } from './ShareAction';
 import { useClaim } from './useClaim';
 
-function OutcomePanel({ tone, icon, title, hint }: Outcome) {
+function OutcomeLine({ tone, icon, title }: Outcome) {
   const { tints } = usePalette();
   useAnnouncement(title);
   return (
@@ -25,14 +30,21 @@ function OutcomePanel({ tone, icon, title, hint }: Outcome) {
       entering={fadeInAt(0)}
       style={[styles.panel, { backgroundColor: tints[tone] }]}
     >
-      <Icon name={icon} size={36} ink={tone} weight="duotone" />
-      <View style={styles.words}>
-        <Text variant="heading" ink={tone}>
-          {title}
-        </Text>
-        {hint !== undefined && <Text variant="small">{hint}</Text>}
-      </View>
+      <Icon name={icon} size={22} ink={tone} weight="duotone" />
+      <Text variant="subheading" ink={tone} style={styles.words}>
+        {title}
+      </Text>
     </Animated.View>
+  );
+}
+
+/** Side by side if they fit, so that the footer is no taller than the cover button that it replaces. */
+function Pair({ first, second }: { first: ReactNode; second: ReactNode }) {
+  return (
+    <View style={styles.pair}>
+      <View style={styles.half}>{first}</View>
+      {second !== null && <View style={styles.half}>{second}</View>}
+    </View>
   );
 }
 
@@ -43,34 +55,40 @@ export function PinnedActions({ request, readAt }: { request: KnownRequest; read
   const claim = useClaim(request, readAt);
   const shownStatus = claim.failure === 'already_covered' ? 'covered' : shownStatusOf(request, now);
 
+  if (shownStatus === 'open' && !request.mine) return <ClaimPanel request={request} claim={claim} />;
+
+  if (shownStatus === 'open' && isDetailed(request))
+    return (
+      <Pair
+        first={<RaisePayAction request={request} />}
+        second={<ShareAction request={request} Control={Button} />}
+      />
+    );
+
   function nextStep() {
     if (!request.mine && shownStatus !== 'myCover') return <BackToList />;
     if (!isDetailed(request)) return null;
-    if (request.mine) return <CancelAction request={request} />;
-    return <LinkButton icon="directions" label={t('request.directions')} url={directionsUrl(request)} />;
+    if (!request.mine)
+      return <LinkButton icon="directions" label={t('request.directions')} url={directionsUrl(request)} />;
+    if (isReleaseAsked(request, now)) return <ReopenAction request={request} />;
+    return isStillToCome(request, now) ? <ShareAction request={request} Control={Button} /> : null;
   }
 
-  return (
-    <>
-      {shownStatus === 'open' && !request.mine ? (
-        <ClaimPanel request={request} claim={claim} />
-      ) : (
-        <>
-          <OutcomePanel {...outcomeOf(request, shownStatus, now)} />
-          {nextStep()}
-        </>
-      )}
-    </>
-  );
+  return <Pair first={<OutcomeLine {...outcomeOf(request, shownStatus, now)} />} second={nextStep()} />;
 }
 
 const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  half: { flexGrow: 1, flexShrink: 1 },
   panel: {
+    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    borderRadius: corners.panel,
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: corners.control,
   },
-  words: { flex: 1 },
+  words: { flexShrink: 1 },
 });

@@ -1,18 +1,17 @@
-import type { RequestDetail } from '@releve/core';
-import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { endOf, type RequestDetail } from '@releve/core';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { failureText, refusalCodeOf } from '@/api/failure';
+import { View } from 'react-native';
+import { failureText } from '@/api/failure';
 import { markRequestSeen } from '@/api/notifications';
-import { detailQuery } from '@/api/requests';
-import { useBrowseList } from '@/browse/listStore';
-import { RETRY_MS } from '@/browse/listSync';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
-import { DisciplinePill } from '@/components/DisciplinePill';
 import { EmptyView } from '@/components/EmptyView';
 import { Failure } from '@/components/Failure';
+import { IconAction } from '@/components/IconAction';
+import { IconNote } from '@/components/IconNote';
+import type { IconName } from '@/components/icons';
 import { Loading } from '@/components/Loading';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -22,39 +21,40 @@ import type { StackProps } from '@/navigation/routes';
 import { LinkButton } from '@/requests/LinkButton';
 import { directionsUrl } from '@/requests/links';
 import { hasOtherParty, OtherParty } from '@/requests/OtherParty';
-import { isDetailed, shownStatusOf, type KnownRequest } from '@/requests/shownStatus';
-import { StatusPill } from '@/requests/StatusPill';
-import { UndoDialogHost, WithdrawAction } from '@/requests/UndoActions';
+import { canChange, isDetailed, shownStatusOf } from '@/requests/shownStatus';
+import { CancelAction, UndoDialogHost, WithdrawAction } from '@/requests/UndoActions';
+import { isUnknownRequest, useKnownRequest } from '@/requests/useKnownRequest';
 import { useNow } from '@/stores/clock';
 import { useOnline } from '@/stores/connection';
 import { space, usePalette } from '@/theme';
 import { BackToList } from './BackToList';
 import { PinnedActions } from './PinnedActions';
-import { RequestFacts } from './RequestFacts';
+import { RequestMenu } from './RequestMenu';
+import { ShareAction } from './ShareAction';
+import { TermsCard } from './TermsCard';
 
-/** The link is old or mistyped. */
-const isUnknownRequest = (error: unknown) => ['not_found', 'invalid'].includes(refusalCodeOf(error) ?? '');
-
-/** A class's detail, kept current, with its card from the list standing in until the detail arrives. */
-function useKnownRequest(id: string) {
-  const [card] = useState(() => useBrowseList.getState().list.known.find((listed) => listed.id === id));
-  const query = useQuery({
-    ...detailQuery(id),
-    refetchInterval: ({ state: { error } }) => (error && !isUnknownRequest(error) ? RETRY_MS : false),
-  });
-  return { request: query.data ?? card, query };
+function HeaderActions({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const edit = () => navigation.navigate('RequestEdit', { id: request.id });
+  return (
+    <>
+      {canChange(request, now) && <IconAction icon="edit" label={t('edit.action')} onPress={edit} />}
+      {!request.mine && shownStatusOf(request, now) === 'open' && (
+        <ShareAction request={request} Control={IconAction} />
+      )}
+      <RequestMenu request={request} />
+    </>
+  );
 }
 
-function TitleCard({ request }: { request: KnownRequest }) {
+function Notes({ icon, label, text }: { icon: IconName; label: string; text: string | null }) {
+  if (text === null) return null;
   return (
-    <Card edge={usePalette().disciplines[request.discipline]}>
-      <Text role="heading" variant="title">
-        {request.venueName}
-      </Text>
-      <View style={styles.pills}>
-        <DisciplinePill discipline={request.discipline} />
-        <StatusPill request={request} />
-      </View>
+    <Card>
+      <IconNote icon={icon} ink="muted" text={label} />
+      <Text selectable>{text}</Text>
     </Card>
   );
 }
@@ -62,25 +62,19 @@ function TitleCard({ request }: { request: KnownRequest }) {
 function RequestDetails({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const now = useNow();
-  const party = hasOtherParty(request) && (
-    <Card>
-      <OtherParty request={request} />
-    </Card>
-  );
-  // The other party goes first once their contact details are known.
+  // A copy stored on the phone outlasts the class.
+  const mayReadPrivateNotes = request.mine || now < endOf(request);
   return (
     <>
-      {request.contact && party}
-      <RequestFacts request={request} />
-      {request.notes !== null && (
+      {mayReadPrivateNotes && (
+        <Notes icon="password" label={t('request.facts.privateNotes')} text={request.privateNotes} />
+      )}
+      <Notes icon="document" label={t('request.facts.notes')} text={request.notes} />
+      {hasOtherParty(request) && (
         <Card>
-          <Text variant="small" ink="muted">
-            {t('request.facts.notes')}
-          </Text>
-          <Text selectable>{request.notes}</Text>
+          <OtherParty request={request} />
         </Card>
       )}
-      {!request.contact && party}
       <VenueMap point={request} label={request.venueName} />
       {shownStatusOf(request, now) === 'open' && (
         <View>
@@ -88,6 +82,7 @@ function RequestDetails({ request }: { request: RequestDetail }) {
         </View>
       )}
       <WithdrawAction request={request} />
+      <CancelAction request={request} />
     </>
   );
 }
@@ -118,6 +113,7 @@ function RequestPage({ id }: { id: string }) {
   return (
     <ScrollScreen
       title={t('request.title')}
+      actions={isDetailed(request) && <HeaderActions request={request} />}
       footer={<PinnedActions request={request} readAt={query.dataUpdatedAt} />}
     >
       <OfflineBanner />
@@ -128,9 +124,9 @@ function RequestPage({ id }: { id: string }) {
           action={{ label: t('common.retry'), onPress: retry }}
         />
       )}
-      <TitleCard request={request} />
-      {isDetailed(request) ? <RequestDetails request={request} /> : <RequestFacts request={request} />}
-      {online && query.isPending && <Loading />}
+      <TermsCard request={request} />
+      {isDetailed(request) && <RequestDetails request={request} />}
+      {online && query.isPending && !isDetailed(request) && <Loading />}
     </ScrollScreen>
   );
 }
@@ -143,5 +139,3 @@ export function RequestScreen({ route }: StackProps<'Request'>) {
     </UndoDialogHost>
   );
 }
-
-const styles = StyleSheet.create({ pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

@@ -1,35 +1,49 @@
-import { COVER_BLOCKS, type CoverBlock } from '@releve/core';
+import { COVER_BLOCKS, hasNewTerms } from '@releve/core';
 import { useRef, useState } from 'react';
 import { refusalCodeOf } from '@/api/failure';
 import { detailReadAt, useRequestAction } from '@/api/requests';
 import { isDetailed, type KnownRequest } from '@/requests/shownStatus';
 
+const REFUSALS = [...COVER_BLOCKS, 'outdated'] as const;
+type ClaimRefusal = (typeof REFUSALS)[number];
+
 /** Why a claim failed. With no answer it is `unknown` until the request is fetched again. */
-export type ClaimFailure = CoverBlock | 'unknown' | 'notReceived';
+export type ClaimFailure = ClaimRefusal | 'unknown' | 'notReceived';
 
 interface FailedTap {
-  refusal: CoverBlock | undefined;
+  refusal: ClaimRefusal | undefined;
   version: number;
   lastReadAt: number;
 }
 
-/** Sends a claim and tracks its failure. Success is never assumed: it is read from the request's detail. */
+/**
+ * Sends a claim and tracks its failure. Success is never assumed: it is read from the request's detail.
+ * Terms that change on screen may do so just before the tap, so they are put to the reader first.
+ */
 export function useClaim(request: KnownRequest, readAt: number) {
-  const action = useRequestAction(request, 'claim');
+  const action = useRequestAction('claim');
   const [failed, setFailed] = useState<FailedTap | null>(null);
+  const [seen, setSeen] = useState(request);
+  const [wantsIt, setWantsIt] = useState(false);
   // `isPending` turns true only at the next render, which a second press can beat.
   const isInFlight = useRef(false);
 
-  function send() {
+  const change = isDetailed(request) ? { before: { ...request, ...seen }, after: request } : null;
+  const newTerms = change && hasNewTerms(change.before, change.after) ? change : null;
+  if (!newTerms && seen !== request) setSeen(request);
+
+  function send(accepted: KnownRequest) {
     if (isInFlight.current) return;
     isInFlight.current = true;
+    setSeen(accepted);
     setFailed(null);
-    action.mutate(undefined, {
+    action.mutate(accepted, {
       onSettled: () => (isInFlight.current = false),
+      onSuccess: () => setWantsIt(false),
       onError: (error) =>
         setFailed({
-          refusal: COVER_BLOCKS.find((code) => code === refusalCodeOf(error)),
-          version: request.version,
+          refusal: REFUSALS.find((code) => code === refusalCodeOf(error)),
+          version: accepted.version,
           lastReadAt: detailReadAt(request.id),
         }),
     });
@@ -44,7 +58,22 @@ export function useClaim(request: KnownRequest, readAt: number) {
     return isDetailed(request) ? request.coverBlock : failed.refusal;
   }
 
-  return { send, isSending: action.isPending, failure: failure() };
+  return {
+    tap: () => {
+      setWantsIt(true);
+      if (!newTerms) send(request);
+    },
+    isSending: action.isPending,
+    failure: failure(),
+    hasUnseenTerms: newTerms !== null,
+    /** The new terms that stopped a tap, until they are accepted or declined. */
+    question: wantsIt && !action.isPending ? newTerms : null,
+    accept: send,
+    decline: (declined: KnownRequest) => {
+      setSeen(declined);
+      setWantsIt(false);
+    },
+  };
 }
 
 export type Claim = ReturnType<typeof useClaim>;

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { hoursText, payText, type RequestDetail } from '@releve/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { DisciplinePill } from '@/components/DisciplinePill';
+import { Text } from '@/components/Text';
+import { hasOtherParty, OtherPartyLine } from '@/requests/OtherParty';
+import { SeenCount } from '@/requests/SeenCount';
+import { StatusPill } from '@/requests/StatusPill';
+import { useLocale } from '@/stores/language';
+import { space, usePalette } from '@/theme';
+
+/** One of one's requests or covers, under its day's title. `children` are its quiet actions. */
+export function OwnRequestCard({ request, children }: { request: RequestDetail; children: ReactNode }) {
+  const locale = useLocale();
+  const navigation = useNavigation();
+  return (
+    <Card style={styles.frame}>
+      <Card
+        testID="class-card"
+        edge={usePalette().disciplines[request.discipline]}
+        onPress={() => navigation.navigate('Request', { id: request.id })}
+        style={styles.summary}
+      >
+        <View style={styles.ends}>
+          <Text variant="heading">{hoursText(request, locale)}</Text>
+          <Text variant="heading">{payText(request.payCents, locale)}</Text>
+        </View>
+        <Text variant="small">{request.venueName}</Text>
+        {request.title !== null && (
+          <Text variant="small" ink="muted">
+            {request.title}
+          </Text>
+        )}
+        <View style={styles.pills}>
+          <DisciplinePill discipline={request.discipline} />
+          <StatusPill request={request} />
+          <Text variant="caption" ink="muted">
+            {request.city}
+          </Text>
+        </View>
+        <SeenCount request={request} />
+      </Card>
+      <View style={styles.below}>
+        {hasOtherParty(request) && (
+          <View style={styles.party}>
+            <OtherPartyLine request={request} />
+          </View>
+        )}
+        <View style={styles.actions}>{children}</View>
+      </View>
+    </Card>
+  );
+}
+
+const wrapping = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' } as const;
+
+const styles = StyleSheet.create({
+  frame: { padding: 0, gap: 0 },
+  summary: { gap: 2, paddingTop: space.md, paddingBottom: space.xs, borderWidth: 0 },
+  ends: { ...wrapping, justifyContent: 'space-between', columnGap: space.md },
+  pills: { ...wrapping, gap: space.sm, paddingTop: space.xs },
+  below: { ...wrapping, justifyContent: 'flex-end', paddingHorizontal: space.xs },
+  party: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 230,
+    paddingLeft: space.xl - space.xs,
+    paddingVertical: space.xs,
+  },
+  actions: { ...wrapping, flexShrink: 1, justifyContent: 'flex-end' },
+});

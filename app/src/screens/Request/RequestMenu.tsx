@@ -1,0 +1,52 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { RequestDetail } from '@releve/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconAction } from '@/components/IconAction';
+import type { IconName } from '@/components/icons';
+import { LinkRow, RowGroup } from '@/components/Rows';
+import { Sheet } from '@/components/Sheet';
+
+interface MenuItem {
+  icon: IconName;
+  label: string;
+  applies: boolean;
+  onPress: () => void;
+}
+
+/** The actions that are seldom needed, behind one icon in the header. */
+export function RequestMenu({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isOpen, setOpen] = useState(false);
+
+  const everyItem: MenuItem[] = [
+    {
+      icon: 'post',
+      label: t('myRequests.postAgain'),
+      applies: request.mine,
+      onPress: () =>
+        navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Post', params: { repeatId: request.id } })),
+    },
+  ];
+  const items = everyItem.filter(({ applies }) => applies);
+  if (items.length === 0) return null;
+
+  function choose({ onPress }: MenuItem) {
+    setOpen(false);
+    onPress();
+  }
+
+  return (
+    <>
+      <IconAction icon="more" ink="muted" label={t('request.more')} onPress={() => setOpen(true)} />
+      <Sheet visible={isOpen} title={t('request.more')} onDismiss={() => setOpen(false)}>
+        <RowGroup>
+          {items.map((item) => (
+            <LinkRow key={item.label} icon={item.icon} label={item.label} onPress={() => choose(item)} />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { RequestDetail } from '@releve/core';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { Dialog } from '@/components/Dialog';
+import { EmptyView } from '@/components/EmptyView';
+import { Failure } from '@/components/Failure';
+import { FormExit } from '@/components/form/FormExit';
+import { SubmitBar } from '@/components/form/SubmitBar';
+import { Loading } from '@/components/Loading';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import type { StackProps } from '@/navigation/routes';
+import { PostFields } from '@/posting/PostFields';
+import { canChange, isDetailed } from '@/requests/shownStatus';
+import { TermChanges } from '@/requests/TermChanges';
+import { useKnownRequest } from '@/requests/useKnownRequest';
+import { useNow } from '@/stores/clock';
+import { fullName } from '@/utils/fullName';
+import { useEditing } from './useEditing';
+
+function EditForm({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  const isEditable = canChange(request, useNow());
+  const { form, submission, reopening, confirm, dismissReopening } = useEditing(request);
+  const timeZone = form.getValues('address.place')?.timeZone ?? request.timeZone;
+  const name = reopening?.seen.substitute && fullName(reopening.seen.substitute);
+  return (
+    <ScrollScreen
+      title={t('edit.title')}
+      footer={
+        isEditable ? (
+          <SubmitBar label={t('edit.submit')} submission={submission} />
+        ) : (
+          <Banner tone="warning" message={t('edit.closed')} />
+        )
+      }
+    >
+      {isEditable && request.substitute && (
+        <Banner tone="accent" message={t('edit.covered', { name: request.substitute.firstName })} />
+      )}
+      <PostFields control={form.control} />
+      {reopening && (
+        <Dialog
+          visible
+          title={t('edit.reopening.title', { name })}
+          message={t('edit.reopening.message', { name })}
+          confirm={{
+            label: t('edit.reopening.confirm'),
+            tone: 'danger',
+            busy: submission.isSaving,
+            onPress: () => confirm(reopening),
+          }}
+          cancelLabel={t('edit.reopening.keep')}
+          onDismiss={dismissReopening}
+        >
+          <TermChanges before={reopening.seen} after={{ ...reopening.edit, id: request.id, timeZone }} />
+        </Dialog>
+      )}
+      <FormExit submission={submission} />
+    </ScrollScreen>
+  );
+}
+
+export function RequestEditScreen({ route }: StackProps<'RequestEdit'>) {
+  const { t } = useTranslation();
+  const { request, query } = useKnownRequest(route.params.id);
+  if (request?.mine && isDetailed(request)) return <EditForm key={request.id} request={request} />;
+
+  function placeholder() {
+    if (request && !request.mine) return <EmptyView icon="blocked" title={t('edit.notYours')} />;
+    return query.error ? <Failure error={query.error} onRetry={query.refetch} /> : <Loading />;
+  }
+  return <ScrollScreen title={t('edit.title')}>{placeholder()}</ScrollScreen>;
+}
