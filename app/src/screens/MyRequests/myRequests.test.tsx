@@ -39,8 +39,8 @@ describe('My requests', () => {
     serve({ covered: [covered] });
     await renderScreen(MyRequestsScreen);
     await press('Covered', 'radio');
-    for (const text of [AWKWARD_TEXT, 'Sample B', 'HIIT', 'Call', 'E-mail', 'Cancel request'])
-      await sees(text);
+    for (const text of [AWKWARD_TEXT, 'Sample B', /Yoga, HIIT/, 'Cancel request']) await sees(text);
+    for (const name of ['Call', 'E-mail']) expect(screen.getByRole('button', { name })).toBeTruthy();
   });
 
   it('labels a class that nobody took, which can be posted again', async () => {
@@ -159,8 +159,8 @@ describe('My covers', () => {
   it('gives the requester’s contact when it is too late to withdraw', async () => {
     serve({ upcoming: [{ ...cover, startsAt: inHours(5) }] });
     await renderScreen(MyCoversScreen);
-    await sees(/too late to withdraw/);
-    await sees('Call');
+    await sees('Ask to be released');
+    expect(screen.getByRole('button', { name: 'Call' })).toBeTruthy();
     expect(screen.queryByText('Withdraw')).toBeNull();
   });
 
@@ -213,6 +213,7 @@ describe('My covers', () => {
     serve({ past: [{ ...cover, startsAt: inHours(-30) }] });
     await renderScreen(MyCoversScreen, { locale: 'fr' });
     await press('Passés', 'radio');
+    await sees('Vous avez remplacé');
     await sees('35,50 €');
   });
 });

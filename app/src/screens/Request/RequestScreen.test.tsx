@@ -1,6 +1,7 @@
 import { requestSummarySchema } from '@releve/core';
 import { act, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { Share } from 'react-native';
 import { navigationRef } from '@/utils/navigationRef';
 import { refusal, server, unreachable } from '../../../test/fakeServer';
 import { stageLiveTests } from '../../../test/liveStage';
@@ -96,7 +97,8 @@ describe('the two parties', () => {
     expect(screen.queryByText(COVER)).toBeNull();
     server.on(DETAIL, { ...LOST, mine: true, substitute, contact: { ...contact, phone: null } });
     await say({ type: 'me.changed' });
-    for (const text of ['Sample B', 'Aqua', 'E-mail']) expect(screen.getByText(text)).toBeTruthy();
+    for (const text of ['Sample B', 'Certified in Yoga, Aqua', 'E-mail'])
+      expect(screen.getByText(text)).toBeTruthy();
     expect(screen.queryByText('Call')).toBeNull();
 
     server.on('POST /requests/request-1/cancel', unreachable());
@@ -125,7 +127,7 @@ describe('the two parties', () => {
   test('withdrawal counts real hours across a clock change', async () => {
     jest.setSystemTime(new Date('2027-03-27T20:30:00+01:00'));
     await open({ ...WON, startsAt: '2027-03-28T09:00:00+02:00' });
-    expect(screen.getByText(/too late to withdraw.*contact Requester/)).toBeTruthy();
+    expect(screen.getByText('Ask to be released')).toBeTruthy();
     expect(screen.queryByRole('button', { name: 'Withdraw' })).toBeNull();
   });
 
@@ -139,4 +141,29 @@ describe('the two parties', () => {
     expect(jest.mocked(openURL).mock.lastCall[0]).toMatch(/=4%20rue%20A%20%26%20B%2C%20Saint-Denis$/);
     expect(screen.getByText(/No app on this device/)).toBeTruthy();
   });
+});
+
+test('a stored cover stops showing its private notes once the class has ended', async () => {
+  await open({ ...WON, startsAt: '2027-06-14T07:00:00Z', privateNotes: 'Door 4821' });
+  expect(screen.getByText('You covered')).toBeTruthy();
+  expect(screen.queryByText('Door 4821')).toBeNull();
+});
+
+test.each([
+  [
+    'Share',
+    OPEN,
+    /^Cover needed: Yoga · Sample studio · .*18:00–19:00 · Paris · €35\nhttp.*\/app\/class\/request-1$/,
+  ],
+  [
+    'Tell the club',
+    { ...LOST, substitute },
+    /^Sample B will cover my class: Yoga · Sample studio · .*18:00–19:00\.$/,
+  ],
+])('"%s" hands the system a line without the private notes', async (label, request, line) => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await open({ ...request, mine: true, privateNotes: 'Door 4821' });
+  await tap(label);
+  expect(share).toHaveBeenLastCalledWith({ message: expect.stringMatching(line) });
+  expect(screen.queryByText(/Select this text/)).toBeNull();
 });

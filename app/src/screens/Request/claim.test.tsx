@@ -102,6 +102,50 @@ test('a refusal that the app did not foresee is shown until its cause is gone', 
   expect(screen.queryByText(/overlaps another/)).toBeNull();
 });
 
+describe('a class that changes under the reader', () => {
+  const paying = (payCents, version) => ({ ...OPEN, payCents, version });
+  const ACCEPT = 'Cover it on these terms';
+  const claimedVersions = () => server.calls(CLAIM).map(({ params }) => params.version);
+  const changeTo = (say, detail) => {
+    server.on(DETAIL, detail);
+    return say(posted(detail));
+  };
+
+  test('a claim refused for a lower pay shows that pay, and can be made again', async () => {
+    await open(paying(4000, 1));
+    onClaim(paying(2000, 2), refusal('outdated'));
+    await tap(COVER);
+    expect(screen.getByText('instead of €40')).toBeTruthy();
+    expect(screen.queryByText(CONFIRMED)).toBeNull();
+
+    onClaim({ ...WON, payCents: 2000, version: 3 });
+    await tap(ACCEPT);
+    expect(screen.getByText(CONFIRMED)).toBeTruthy();
+    expect(claimedVersions()).toEqual([1, 2]);
+  });
+
+  test('terms that arrive just before a tap, or during the question, are never taken as seen', async () => {
+    const { say } = await open(paying(4000, 1));
+    await changeTo(say, paying(2000, 2));
+    await tap(COVER);
+    expect(claimedVersions()).toEqual([]);
+
+    await changeTo(say, paying(1000, 3));
+    server.on(CLAIM, refusal('outdated'));
+    await tap(ACCEPT);
+    expect(claimedVersions()).toEqual([2]);
+    expect(screen.getByText('instead of €20')).toBeTruthy();
+  });
+
+  test('new notes and a higher pay need no question', async () => {
+    const { say } = await open(paying(4000, 1));
+    await changeTo(say, { ...paying(4500, 2), notes: 'Room 2' });
+    onClaim({ ...WON, payCents: 4500, version: 3 });
+    await tap(COVER);
+    expect(screen.getByText(CONFIRMED)).toBeTruthy();
+  });
+});
+
 test('an older reading does not undo a win', async () => {
   await open(OPEN);
   onClaim(OPEN, WON);
