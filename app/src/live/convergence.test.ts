@@ -22,6 +22,7 @@ jest.mock('@/browse/listSync', () => {
 const NOW = Date.parse('2027-06-14T06:00:00Z');
 const PAGE_SIZE = 2;
 const REQUESTS = 7;
+const DISTANCES = [800, 5000, 5001, 29_000, 90_000];
 
 const pick = <Item>(items: Item[], choice: number) => items[choice % items.length];
 
@@ -100,6 +101,15 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
       if (distanceM <= watchedKm * 1000) inFlight.push({ type: 'request.new', request: row.card });
       else if (wasWatched) inFlight.push({ type: 'request.removed', id, version });
     },
+    moveVenue(choice: number) {
+      const row = pick(rows, choice);
+      if (!row.open) return;
+      const wasWatched = row.card.distanceM <= watchedKm * 1000;
+      row.card = { ...row.card, distanceM: pick(DISTANCES, choice), version: row.card.version + 1 };
+      const { id, version, distanceM } = row.card;
+      if (distanceM <= watchedKm * 1000) inFlight.push({ type: 'request.new', request: row.card });
+      else if (wasWatched) inFlight.push({ type: 'request.removed', id, version });
+    },
     serverHears() {
       const message = replayer.sent.shift();
       if (!message) return;
@@ -174,6 +184,7 @@ type StepName = keyof ReturnType<typeof createWorld>['steps'];
 const STEP_WEIGHTS: Record<StepName, number> = {
   toggleRequest: 10,
   editRequest: 4,
+  moveVenue: 4,
   serverHears: 6,
   serverReads: 6,
   answerArrives: 5,
@@ -199,7 +210,7 @@ const anyStep = fc.tuple(
 
 const anyRequest = fc.record({
   discipline: fc.constantFrom('yoga', 'hiit', 'aqua'),
-  distanceM: fc.constantFrom(800, 5000, 5001, 29_000, 90_000),
+  distanceM: fc.constantFrom(...DISTANCES),
   startsAt: fc.nat(2).map((days) => new Date(NOW + days * DAY_MS + 6 * HOUR_MS).toISOString()),
 });
 

@@ -31,6 +31,11 @@ export function routeMessage(message: ServerMessage) {
       listSync.apply({ type: 'closed', id: message.id, version: message.version - 1 });
       refreshDetail(message.id);
       break;
+    case 'request.removed':
+      // It is still open at this version, which a wider radius must be able to list.
+      listSync.apply({ type: 'closed', id: message.id, version: message.version - 1 });
+      refreshDetail(message.id);
+      break;
     case 'notification.new':
       deliverLocally(message.notification);
       void refreshNotifications();
