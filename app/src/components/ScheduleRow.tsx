@@ -1,5 +1,5 @@
 import { DISCIPLINE_NAMES, payText, type Card } from '@releve/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '@/stores/language';
 import { corners, space, themedStyles, TOUCH_TARGET, usePalette, type Ink } from '@/theme';
@@ -40,6 +40,8 @@ export function ScheduleRow({ item, when, distance, note, ticked, onPress, actio
   const styles = useStyles();
   const locale = useLocale();
   const colour = usePalette().disciplines[item.discipline];
+  // The action lies over the row's corner, so that the lines beneath it have the whole width.
+  const [actionWidth, setActionWidth] = useState(TOUCH_TARGET);
   const isDisabled = ticked !== undefined && !onPress;
   const ink = isDisabled ? 'muted' : 'text';
   const pay = (
@@ -48,7 +50,7 @@ export function ScheduleRow({ item, when, distance, note, ticked, onPress, actio
     </Text>
   );
   return (
-    <View style={styles.row}>
+    <View>
       <Lead ticked={ticked} onPress={onPress}>
         {ticked !== undefined && (
           <View style={[styles.box, ticked && styles.tickedBox, isDisabled && styles.disabledBox]}>
@@ -57,12 +59,17 @@ export function ScheduleRow({ item, when, distance, note, ticked, onPress, actio
         )}
         <View style={[styles.edge, { backgroundColor: colour }]} />
         <View style={styles.words}>
-          <Text variant="subheading" ink={ink}>
-            {when}
-          </Text>
-          <Text variant="small" ink={ink}>
-            {[DISCIPLINE_NAMES[locale][item.discipline], item.title].filter(Boolean).join(' · ')}
-          </Text>
+          <View style={[styles.heading, action && { paddingRight: actionWidth }]}>
+            <View style={styles.words}>
+              <Text variant="subheading" ink={ink}>
+                {when}
+              </Text>
+              <Text variant="small" ink={ink}>
+                {[DISCIPLINE_NAMES[locale][item.discipline], item.title].filter(Boolean).join(' · ')}
+              </Text>
+            </View>
+            {!action && pay}
+          </View>
           <Text variant="small" ink="muted">
             {[item.venueName, distance].filter(Boolean).join(' · ')}
           </Text>
@@ -72,21 +79,21 @@ export function ScheduleRow({ item, when, distance, note, ticked, onPress, actio
             </Text>
           )}
         </View>
-        {!action && pay}
       </Lead>
       {action && (
-        <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
-          {pay}
-          <Icon name={action.icon} size={14} ink="accent" weight="bold" />
-        </Touchable>
+        <View style={styles.corner} onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}>
+          <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
+            {pay}
+            <Icon name={action.icon} size={14} ink="accent" weight="bold" />
+          </Touchable>
+        </View>
       )}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  lead: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: space.md },
+  lead: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: space.md },
   box: {
     width: 24,
     height: 24,
@@ -100,12 +107,13 @@ const useStyles = themedStyles((palette) => ({
   disabledBox: { borderWidth: 0, backgroundColor: palette.tints.neutral },
   edge: { alignSelf: 'stretch', width: space.xs, marginVertical: 2, borderRadius: corners.round },
   words: { flex: 1 },
+  heading: { flexDirection: 'row', gap: space.sm },
+  corner: { position: 'absolute', top: space.sm, right: space.sm },
   action: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    marginRight: space.md,
     paddingHorizontal: 10,
     borderRadius: corners.control,
     backgroundColor: palette.tints.accent,

@@ -161,7 +161,7 @@ export function PostFields<Parsed>({ control, venues, weekdays }: Props<Parsed>)
         </View>
       </Section>
 
-      <Section title={t('post.forSubstitute')}>
+      <Section title={t('post.details')}>
         <CountedField control={control} name="notes" />
         <ExtraFields control={control} />
       </Section>

@@ -140,6 +140,7 @@ it.each([
 });
 
 it('cannot post offline, and can again when the server is back', async () => {
+  server.on('GET /me/timetable', unreachable());
   setOnline(false);
   await renderScreen(PostScreen);
   expect(screen.getByText(post.offline)).toBeOnTheScreen();

@@ -1,0 +1,126 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { en as away } from '@/i18n/strings/away';
+import { refusal, server, timedOut } from '../../../test/fakeServer';
+import { fill, press, sees } from '../../../test/gestures';
+import { pickDay } from '../../../test/pickers';
+import { renderScreen } from '../../../test/render';
+import { sampleDetail, sampleMe, sampleProfile } from '../../../test/samples';
+import { postedCommitment, sampleEntry, serveTimetable, setNow } from '../../../test/timetable';
+import { AwayScreen } from './AwayScreen';
+
+const BATCH = 'POST /requests/batch';
+const MONDAYS = ['2027-03-22T17:00:00.000Z', '2027-03-29T16:00:00.000Z', '2027-04-05T16:00:00.000Z'];
+
+const batches = () => server.calls(BATCH).map(({ body }) => body);
+const lastStarts = () =>
+  batches()
+    .at(-1)
+    .requests.map(({ startsAt }) => startsAt);
+const accepted = ({ body }) => ({ items: body.requests.map((post) => sampleDetail(post)) });
+const havingPosted = (...starts) =>
+  sampleMe({ commitments: starts.map((startsAt) => postedCommitment({ startsAt })) });
+
+let currentRoute;
+async function beAway(from, to, options?) {
+  ({ currentRoute } = await renderScreen(AwayScreen, options));
+  await press(away.dates, 'radio');
+  await pickDay(away.from, from);
+  await pickDay(away.to, to);
+}
+
+async function post(label) {
+  await press(label);
+  await waitFor(() => expect(currentRoute().name).toBe('Tabs'));
+}
+
+beforeEach(() => {
+  // Monday, 17:50 in Paris.
+  setNow('2027-03-15T16:50:00Z');
+  serveTimetable(sampleEntry());
+  server.on(BATCH, accepted);
+});
+
+it('posts each class at its wall time across a clock change, with its own pay', async () => {
+  await beAway('2027-03-22', '2027-04-05');
+  await press(/change the pay.*29 Mar/);
+  await fill('Pay (€)', '42,50');
+  await fireEventAsync(screen.getByLabelText('Pay (€)'), 'submitEditing');
+  await sees('€42.50');
+  await post('Post 3 classes');
+
+  expect(lastStarts()).toEqual(MONDAYS);
+  expect(batches()[0].requests.map(({ payCents }) => payCents)).toEqual([3500, 4250, 3500]);
+  expect(currentRoute().params).toMatchObject({ screen: 'MyRequests', params: { postedCount: 3 } });
+});
+
+it('lists a time that does not exist with the reason, and posts the ticked others', async () => {
+  serveTimetable(sampleEntry({ weekday: 0, startMin: 150 }));
+  await beAway('2027-03-21', '2027-04-11');
+  expect(screen.getByRole('checkbox', { name: /does not exist/, checked: false })).toBeDisabled();
+  await fireEventAsync.press(screen.getAllByRole('checkbox').at(-1));
+  await post('Post 2 classes');
+  expect(lastStarts()).toEqual(['2027-03-21T01:30:00.000Z', '2027-04-04T00:30:00.000Z']);
+});
+
+it('leaves unticked a class in ten minutes, and those past day 90', async () => {
+  await beAway('2027-06-07', '2099-01-01');
+  await sees(away.hindrances.starts_too_late);
+  await sees('Post 1 class');
+  await press('Today', 'radio');
+  await sees(away.hindrances.starts_too_soon);
+  expect(screen.getByRole('button', { name: away.nothingTicked })).toBeDisabled();
+});
+
+it("goes by Réunion's day and time, whatever the phone's", async () => {
+  setNow('2027-03-21T21:00:00Z');
+  serveTimetable(sampleEntry({ timeZone: 'Indian/Reunion', city: 'Saint-Denis' }));
+  ({ currentRoute } = await renderScreen(AwayScreen));
+  await sees('18:00–19:00');
+  await post('Post 1 class');
+  expect(lastStarts()).toEqual(['2027-03-22T14:00:00.000Z']);
+});
+
+it('sends the very same batch after a lost answer', async () => {
+  server.on(BATCH, timedOut());
+  await beAway('2027-03-22', '2027-04-05');
+  await press('Post 3 classes');
+  await sees(away.unconfirmed);
+  server.on(BATCH, accepted);
+  await post('Post 3 classes');
+  expect(batches()[1]).toEqual(batches()[0]);
+});
+
+it('shows what is already posted, and leaves out what turns out to be', async () => {
+  await beAway('2027-03-22', '2027-04-05', { me: havingPosted(MONDAYS[0]) });
+  await sees(away.hindrances.posted);
+  server.on(BATCH, () => {
+    server.on('GET /me', havingPosted(MONDAYS[0], MONDAYS[1]));
+    server.on(BATCH, accepted);
+    return refusal('id_in_use');
+  });
+  await post('Post 2 classes');
+  expect(lastStarts()).toEqual([MONDAYS[2]]);
+  expect(batches()[1].id).not.toBe(batches()[0].id);
+});
+
+it('names the class that the server refuses', async () => {
+  server.on(BATCH, refusal('invalid', { 'requests.1.startsAt': 'starts_too_late' }));
+  await beAway('2027-03-22', '2027-04-05');
+  await press('Post 3 classes');
+  await sees(/Sample studio · Mon,? 29 Mar[^]*within 90 days/);
+});
+
+it('ticks no more than an unverified author may post', async () => {
+  await beAway('2027-03-22', '2027-06-07', {
+    me: sampleMe({ profile: sampleProfile({ verificationStatus: 'pending' }) }),
+  });
+  await sees(/Until your profile is verified/);
+  await sees('Post 10 classes');
+});
+
+it('leads to the timetable when there is none', async () => {
+  serveTimetable();
+  ({ currentRoute } = await renderScreen(AwayScreen));
+  await press(away.fillTimetable);
+  expect(currentRoute().name).toBe('Timetable');
+});
