@@ -21,6 +21,10 @@ it("serves the samples, and leaves the operator's data and mail settings alone",
   expect(new Set(past.map(({ startsAt }) => startsAt.slice(0, 7))).size).toBeGreaterThan(3);
   expect(new Set(past.map(({ paidAt }) => paidAt === null)).size).toBe(2);
 
+  const absent = await signIn('a@example.org');
+  expect((await absent.get('/me/timetable')).body.items).toHaveLength(9);
+  expect((await absent.get('/me/batches')).body.items).toMatchObject([{ classCount: 9, coveredCount: 3 }]);
+
   const inLyon = await signIn('pending@example.org');
   const [nearLyon] = (await inLyon.get('/requests')).body.items;
   expect((await inLyon.get(`/requests/${nearLyon.id}`)).body.coverBlock).toBe('not_verified');
