@@ -20,6 +20,15 @@ export async function markRequestSeen(id: string) {
   if (currentMe()?.unreadCount) await refreshNotifications();
 }
 
+/** A mailed link opens a batch without a tap on its alert. */
+export async function markBatchAlertsRead(batchId: string) {
+  const { items } = await callApi(API.listNotifications, { query: { limit: LIMITS.pageSize.max } });
+  const unread = items.filter(
+    (item) => item.readAt === null && 'batchId' in item && item.batchId === batchId,
+  );
+  if (unread.length > 0) await markNotificationsRead(unread.map(({ id }) => id));
+}
+
 /** Goes back in time until that many unread ones are found, since they may lie beyond the pages on show. */
 async function sendAllRead(unreadCount: number, cursor?: string) {
   const query = { cursor, limit: LIMITS.pageSize.max };

@@ -16,7 +16,7 @@ type Hindrance = 'posted' | 'time_does_not_exist' | 'starts_too_soon' | 'starts_
 
 /** A weekly class on one day, with the post that it would make or the reason why it makes none. */
 export type PlannedPost = Occurrence & { key: string } & (
-    { post: CheckedPost; hindrance?: never } | { post?: never; hindrance: Hindrance }
+    { post: CheckedPost; hindrance?: never } | { post?: never; hindrance: Hindrance; posted?: Commitment }
   );
 
 export type ReadyPost = Extract<PlannedPost, { post: CheckedPost }>;
@@ -33,8 +33,9 @@ export function planPosts(
     const planned = { ...occurrence, key: `${id} ${occurrence.day}` };
     if (!occurrence.startsAt) return { ...planned, hindrance: 'time_does_not_exist' };
     const post = { ...fields, startsAt: occurrence.startsAt.toISOString() };
-    const hindrance = findDuplicate(post, commitments) ? 'posted' : startFault(post.startsAt, now);
-    return hindrance ? { ...planned, hindrance } : { ...planned, post };
+    const posted = findDuplicate(post, commitments);
+    const hindrance = posted ? 'posted' : startFault(post.startsAt, now);
+    return hindrance ? { ...planned, hindrance, posted } : { ...planned, post };
   });
 }
 

@@ -6,10 +6,11 @@ import { dateLabel } from '@/utils/timeText';
 import { capitalised } from '@/utils/requestText';
 
 /** Names a day as a list's heading does: Today, Tomorrow, or its date. */
-export function useDayName() {
+export function useDayName(todayAtVenue?: Day) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const today = useToday();
+  const todayAtBase = useToday();
+  const today = todayAtVenue ?? todayAtBase;
   const named = { [today]: t('common.today'), [shiftDay(today, 1)]: t('common.tomorrow') };
   return (day: Day) => named[day] ?? capitalised(dateLabel(`${day}T12:00:00Z`, 'UTC', locale, 'long'));
 }

@@ -6,6 +6,7 @@ import { outcomeOf } from '../../test/client';
 import { notificationsOf } from '../../test/notifications';
 import { northOfParis } from '../../test/people';
 import { idsOf } from '../../test/requests';
+import { heardSoFar, socketOf } from '../../test/socket';
 
 const app = useTestApp();
 let author;
@@ -42,6 +43,13 @@ describe('posting a batch', () => {
       { batchId: batch.id, classCount: 27, requestId: ids[1] },
     ]);
     expect(await notificationsOf(swimmer, 'new_nearby')).toMatchObject([{ classCount: 1 }]);
+  });
+
+  it('sends every card live, and has its author refetch once', async () => {
+    const live = await socketOf(app.url, author);
+    await post(batchOf(2));
+    const heard = await heardSoFar(app, live, author);
+    expect(heard.map(({ type }) => type)).toEqual(['request.new', 'request.new', 'me.changed']);
   });
 
   it('is still answered once its first class has started', async () => {

@@ -35,6 +35,8 @@ export const en = {
   offline: 'You are offline, so you cannot post yet.',
   unconfirmed:
     'The server did not answer, so the classes may have been posted. Post them again: none will appear twice.',
+  postedEarlier:
+    'Some of these classes were already posted, with a different pay. You can change it in My requests.',
   nothingPosted: 'Nothing was posted',
   dailyLimit: `An account can post ${postsPerDay.unverified} classes in 24 hours, or ${postsPerDay.verified} once it is verified. Untick some, or post them later.`,
   posted: '{{count}} classes posted',
@@ -88,6 +90,8 @@ export const fr: typeof en = {
   offline: 'Vous êtes hors ligne\u00a0: impossible de publier pour le moment.',
   unconfirmed:
     'Le serveur n’a pas répondu\u00a0: les cours ont peut-être été publiés. Publiez-les de nouveau, aucun ne sera en double.',
+  postedEarlier:
+    'Certains de ces cours étaient déjà publiés, à un autre tarif. Vous pouvez le modifier dans Mes demandes.',
   nothingPosted: 'Rien n’a été publié',
   dailyLimit: `Un compte peut publier ${postsPerDay.unverified} cours en 24 heures, ou ${postsPerDay.verified} une fois vérifié. Décochez-en, ou publiez-les plus tard.`,
   posted: '{{count}} cours publiés',

@@ -2,11 +2,9 @@ import { dayIn, LIMITS, payText, type TimetableEntry } from '@releve/core';
 import { SystemZone } from 'luxon';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { failureOf } from '@/api/failure';
+import { refusalCodeOf } from '@/api/failure';
 import { Banner } from '@/components/Banner';
-import { DayList } from '@/components/DayList';
 import { EmptyView } from '@/components/EmptyView';
-import { FailureBanner } from '@/components/FailureBanner';
 import { FormExit } from '@/components/form/FormExit';
 import { IconNote } from '@/components/IconNote';
 import { MainButton } from '@/components/MainButton';
@@ -14,33 +12,15 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScheduleRow } from '@/components/ScheduleRow';
 import { Screen, type ScreenProps } from '@/components/Screen';
 import { plannedHoursText, plannedLine, type PlannedPost, type ReadyPost } from '@/posting/plannedPosts';
+import { DayList } from '@/requests/DayList';
 import { useNow } from '@/stores/clock';
 import { useOnline } from '@/stores/connection';
 import { useLocale } from '@/stores/language';
 import { PayDialog } from './PayDialog';
 import { PeriodPicker, type Period } from './PeriodPicker';
-import { useBatchPosting, type BatchPosting } from './useBatchPosting';
+import { PostingFailure } from './PostingFailure';
+import { useBatchPosting } from './useBatchPosting';
 import { useChecklist } from './useChecklist';
-
-function PostingFailure({ error, sent }: Pick<BatchPosting, 'error' | 'sent'>) {
-  const { t } = useTranslation();
-  const locale = useLocale();
-  const failure = failureOf(error);
-  if (failure.kind !== 'refused')
-    return sent.length > 0 ? (
-      <Banner tone="warning" message={t('away.unconfirmed')} />
-    ) : (
-      <FailureBanner error={error} />
-    );
-  if (failure.code === 'rate_limited')
-    return <Banner tone="danger" title={t('away.nothingPosted')} message={t('away.dailyLimit')} />;
-
-  const [field, code] = Object.entries(failure.fields ?? {})[0] ?? [];
-  const row = sent[Number(field?.split('.')[1])];
-  if (!row || !code) return <FailureBanner error={error} />;
-  const message = `${plannedLine(row, locale)}\n${t(`fields.${code}`)}`;
-  return <Banner tone="danger" title={t('away.nothingPosted')} message={message} />;
-}
 
 interface Props extends Pick<ScreenProps, 'title' | 'actions'> {
   timetable: TimetableEntry[];
@@ -70,12 +50,22 @@ export function Checklist({ timetable, onDone, ...frame }: Props) {
   const phoneZone = SystemZone.instance.name;
   const elsewhere = rows.find(({ entry }) => entry.timeZone !== phoneZone)?.entry;
 
+  const failure = posting.error && <PostingFailure error={posting.error} sent={posting.sent} />;
+
   function renderRow(row: PlannedPost) {
     const when = plannedHoursText(row, locale);
     if (!row.post) {
       const ink = row.hindrance === 'posted' ? 'success' : 'warning';
       const text = t(`away.hindrances.${row.hindrance}`);
-      return <ScheduleRow key={row.key} item={row.entry} when={when} ticked={false} note={{ text, ink }} />;
+      return (
+        <ScheduleRow
+          key={row.key}
+          item={{ ...row.entry, ...row.posted }}
+          when={when}
+          ticked={false}
+          note={{ text, ink }}
+        />
+      );
     }
     const isTicked = ticked.includes(row);
     return (
@@ -102,11 +92,13 @@ export function Checklist({ timetable, onDone, ...frame }: Props) {
       {...frame}
       footer={
         isAllPosted ? (
-          <MainButton label={t('away.seeRequests')} onPress={() => onDone([])} />
+          <>
+            {refusalCodeOf(posting.error) === 'outdated' && failure}
+            <MainButton label={t('away.seeRequests')} onPress={() => onDone([])} />
+          </>
         ) : (
           <>
-            {posting.error && <PostingFailure error={posting.error} sent={posting.sent} />}
-            {!posting.error && <OfflineBanner message={t('away.offline')} />}
+            {failure ?? <OfflineBanner message={t('away.offline')} />}
             {ticked.length > limit && (
               <IconNote
                 icon="warning"

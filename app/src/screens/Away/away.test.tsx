@@ -103,6 +103,18 @@ it('shows what is already posted, and leaves out what turns out to be', async ()
   expect(batches()[1].id).not.toBe(batches()[0].id);
 });
 
+it('does not pass off as posted a pay that the posted class lacks', async () => {
+  await beAway('2027-03-22', '2027-03-22');
+  server.on(
+    'GET /me',
+    sampleMe({ commitments: [postedCommitment({ startsAt: MONDAYS[0], payCents: 2000 })] }),
+  );
+  await press('Post 1 class');
+  await sees(away.postedEarlier);
+  await sees('€20');
+  expect(batches()).toEqual([]);
+});
+
 it('names the class that the server refuses', async () => {
   server.on(BATCH, refusal('invalid', { 'requests.1.startsAt': 'starts_too_late' }));
   await beAway('2027-03-22', '2027-04-05');

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { postBatch } from '@/api/batches';
-import { refusalCodeOf } from '@/api/failure';
+import { ApiError, refusalCodeOf } from '@/api/failure';
 import { loadMe } from '@/api/me';
 import type { ReadyPost } from '@/posting/plannedPosts';
 import { findDuplicate } from '@/posting/postForm';
@@ -20,8 +20,14 @@ export function useBatchPosting() {
   async function postMissing(chosen: ReadyPost[]) {
     // Another device, or an attempt whose answer was lost, may have posted some.
     const { commitments } = await loadMe();
-    const earlier = chosen.flatMap(({ post }) => findDuplicate(post, commitments) ?? []);
-    const missing = chosen.filter(({ post }) => !findDuplicate(post, commitments));
+    const earlier = [];
+    const missing = [];
+    for (const row of chosen) {
+      const duplicate = findDuplicate(row.post, commitments);
+      if (!duplicate) missing.push(row);
+      else if (duplicate.payCents === row.post.payCents) earlier.push(duplicate);
+      else throw new ApiError({ kind: 'refused', code: 'outdated' });
+    }
     const posted = missing.length > 0 ? (await sending.mutateAsync(missing)).items : [];
     return [...posted, ...earlier].map(({ id }) => id);
   }

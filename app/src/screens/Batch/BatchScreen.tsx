@@ -1,14 +1,13 @@
 import { hoursText, payText, type Card } from '@releve/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { batchCardsQuery } from '@/api/batches';
-import { useToday } from '@/api/me';
+import { markBatchAlertsRead } from '@/api/notifications';
 import { refreshMeAndRequests } from '@/api/requests';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { DayList } from '@/components/DayList';
 import { EmptyView } from '@/components/EmptyView';
 import { Failure } from '@/components/Failure';
 import { Loading } from '@/components/Loading';
@@ -18,6 +17,7 @@ import { ScheduleRow } from '@/components/ScheduleRow';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { StackProps } from '@/navigation/routes';
+import { DayList } from '@/requests/DayList';
 import { useOnline } from '@/stores/connection';
 import { useLocale } from '@/stores/language';
 import { space } from '@/theme';
@@ -42,7 +42,6 @@ function useTicks(coverable: Card[]) {
 function Batch({ navigation, route }: StackProps<'Batch'>) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const today = useToday();
   const isOnline = useOnline();
   const { data, error, isFetching, refetch } = useQuery(batchCardsQuery(route.params.id));
   const offers = useOffers(data?.items);
@@ -57,6 +56,9 @@ function Batch({ navigation, route }: StackProps<'Batch'>) {
       refreshMeAndRequests();
     },
   });
+
+  // Left unread when offline, an alert only stays counted on the bell.
+  useEffect(() => void markBatchAlertsRead(route.params.id).catch(() => undefined), [route.params.id]);
 
   if (results) {
     return (
@@ -103,7 +105,6 @@ function Batch({ navigation, route }: StackProps<'Batch'>) {
     >
       <DayList
         items={offers}
-        today={today}
         renderRow={({ card, canCover, note }) => (
           <ScheduleRow
             key={card.id}

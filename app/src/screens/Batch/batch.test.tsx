@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { en as batch } from '@/i18n/strings/batch';
 import { routeMessage } from '@/live/routeMessage';
 import { refusal, server, timedOut } from '../../../test/fakeServer';
 import { press, sees } from '../../../test/gestures';
 import { renderScreen } from '../../../test/render';
-import { lastPage, sampleCard, sampleDetail } from '../../../test/samples';
+import { lastPage, sampleCard, sampleDetail, sampleNotification } from '../../../test/samples';
 import { sampleEntry, serveTimetable, setNow } from '../../../test/timetable';
 import { BatchScreen } from './BatchScreen';
 
@@ -60,4 +60,13 @@ it('stops at a lost answer, and takes up from there', async () => {
   await press('Try again');
   await sees("You're confirmed for 3 classes");
   expect([A, B, C].map((card) => server.calls(claimOf(card)).length)).toEqual([1, 2, 1]);
+});
+
+it("reads the batch's alert, and no other", async () => {
+  const id = '00000000-0000-4000-8000-000000000001';
+  server.on('GET /me/notifications', lastPage(sampleNotification(), sampleNotification({ id, batchId })));
+  await open();
+  await waitFor(() =>
+    expect(server.calls('POST /me/notifications/read')).toMatchObject([{ body: { ids: [id] } }]),
+  );
 });

@@ -72,7 +72,6 @@ export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) 
                   postedId={postedId}
                   alsoPostedId={alsoPostedId}
                   postedCount={postedCount}
-
                   onDismiss={forgetPost}
                 />
               )}

@@ -88,6 +88,7 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
           }}
         />
       )}
+      <Shortcuts />
       {source ? (
         <Banner
           tone="accent"
@@ -97,10 +98,7 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
           action={{ label: t('post.pickAnother'), onPress: () => setSource(undefined) }}
         />
       ) : (
-        <>
-          <Shortcuts />
-          <NextClasses onPick={isDirty ? setOffered : fillFrom} />
-        </>
+        <NextClasses onPick={isDirty ? setOffered : fillFrom} />
       )}
       <PostFields control={form.control} />
       {offered && (

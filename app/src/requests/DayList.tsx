@@ -1,17 +1,17 @@
-import { dayText, shiftDay, type Day } from '@releve/core';
+import type { Day } from '@releve/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useLocale } from '@/stores/language';
+import { RowGroup } from '@/components/Rows';
+import { SectionTitle } from '@/components/SectionTitle';
 import { space } from '@/theme';
-import { capitalised } from '@/utils/requestText';
-import { RowGroup } from './Rows';
-import { SectionTitle } from './SectionTitle';
+import { useDayName } from './useDayName';
 
 interface Props<Item> {
   /** In order of their days. */
   items: readonly Item[];
-  today: Day;
+  /** Defaults to the day at one's base. */
+  today?: Day;
   /** Returns a row with its key. */
   renderRow: (item: Item) => ReactElement;
   header: ReactNode;
@@ -21,8 +21,7 @@ interface Props<Item> {
 /** Classes in one group of rows for each day. */
 export function DayList<Item extends { day: Day }>({ items, today, renderRow, header, empty }: Props<Item>) {
   const { t } = useTranslation();
-  const locale = useLocale();
-  const named = { [today]: t('common.today'), [shiftDay(today, 1)]: t('common.tomorrow') };
+  const dayName = useDayName(today);
   return (
     <FlatList
       tabIndex={0}
@@ -33,7 +32,7 @@ export function DayList<Item extends { day: Day }>({ items, today, renderRow, he
         return (
           <View style={styles.stack}>
             <SectionTitle
-              title={named[day] ?? capitalised(dayText(day, locale, 'long'))}
+              title={dayName(day)}
               aside={t('timetable.classes', { count: rows.length })}
             />
             <RowGroup>{rows}</RowGroup>
