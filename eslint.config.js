@@ -40,6 +40,7 @@ const SERVER_ORDER = [
   'reminders',
   'delivery',
   'me',
+  'privacy',
   'realtime',
   'api',
   'housekeeping.ts',

@@ -1,10 +1,11 @@
-import { API, type PasswordChange } from '@releve/core';
+import { API, MINUTE_MS, type PasswordChange } from '@releve/core';
 import { create } from 'zustand';
 import { endSession, useSession } from '@/stores/session';
-import { callApi, isUnauthenticated } from './client';
+import { callApi, download, isUnauthenticated } from './client';
 import { ApiError, failureOf } from './failure';
 import { refreshMe } from './me';
 import { callToLeave } from './session';
+import { defineSubject } from './subject';
 
 /** A recent code stands in for the current password, so it is what someone who gave none is asked for. */
 function preferFreshCode(error: unknown): never {
@@ -33,3 +34,7 @@ export async function deleteAccount() {
   }
   endSession();
 }
+
+export const operatorQuery = defineSubject('operator').query(API.readOperator, {});
+
+export const downloadMyData = () => download(API.exportAccount, 'arraybuffer', { timeout: MINUTE_MS });

@@ -43,3 +43,5 @@ export type CodeVerification = z.infer<typeof codeVerificationSchema>;
 export type PasswordSignIn = z.infer<typeof passwordSignInSchema>;
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 export type Tokens = z.infer<typeof tokensSchema>;
+
+export const ACCOUNT_EXPORT_FILE_NAME = 'releve.json';

@@ -5,6 +5,7 @@ import { EARNINGS_ROUTES } from './earnings';
 import { ME_ROUTES } from './me';
 import { NOTIFICATION_ROUTES } from './notifications';
 import { PLACE_ROUTES } from './places';
+import { PRIVACY_ROUTES } from './privacy';
 import { REQUEST_ROUTES } from './requests';
 import { SERVICE_ROUTES } from './service';
 import { TIMETABLE_ROUTES } from './timetable';
@@ -18,6 +19,7 @@ export const API = {
   ...ME_ROUTES,
   ...NOTIFICATION_ROUTES,
   ...PLACE_ROUTES,
+  ...PRIVACY_ROUTES,
   ...REQUEST_ROUTES,
   ...SERVICE_ROUTES,
   ...TIMETABLE_ROUTES,

@@ -31,6 +31,10 @@ const LIMITS_BY_KIND: Record<AttemptKind, { max: number; withinMs: number; anyNe
   ],
 };
 
+export const ATTEMPTS_KEPT_MS = Math.max(
+  ...Object.values(LIMITS_BY_KIND).flatMap((limits) => limits.map(({ withinMs }) => withinMs)),
+);
+
 /** Where a call comes from. One IPv6 subscriber holds a whole /64, which therefore counts as one. */
 export function networkOf(ip: string) {
   if (!ipaddr.isValid(ip)) return 'unknown';

@@ -17,7 +17,7 @@ import {
 
 const ACCESS_MS = 15 * MINUTE_MS;
 const ACCESS_TOKENS_PER_SESSION = 300;
-const IDLE_SESSION_MS = 60 * DAY_MS;
+export const IDLE_SESSION_MS = 60 * DAY_MS;
 
 const after = (now: Date, ms: number) => new Date(now.getTime() + ms);
 

@@ -6,6 +6,7 @@ import { geoRoutes } from '../geo/routes';
 import type { Routes } from '../http/routes';
 import { erasureRoutes, meRoutes } from '../me/routes';
 import { notificationRoutes } from '../notifications/routes';
+import { privacyRoutes } from '../privacy/routes';
 import { requestRoutes } from '../requests/routes';
 import { timetableRoutes } from '../timetable/routes';
 import { healthRoutes } from './health';
@@ -16,6 +17,7 @@ export const SUBJECTS: Routes[] = [
   signInRoutes,
   accountRoutes,
   erasureRoutes,
+  privacyRoutes,
   meRoutes,
   certificationRoutes,
   fileRoutes,

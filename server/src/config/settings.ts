@@ -16,6 +16,8 @@ export interface Settings {
   databaseUrl?: string;
   smtp?: { url: string; from: string };
   publicUrl?: string;
+  operatorName?: string;
+  operatorEmail?: string;
   iosAppId?: string;
   androidApp?: { id: string; fingerprints: string[] };
   reviewerEmails: string[];
@@ -25,6 +27,8 @@ export interface Settings {
 }
 
 const isEmail = (text: string | undefined) => emailSchema.safeParse(text).success;
+
+const senderIn = (mailFrom = '') => addressparser(mailFrom, { flatten: true }).at(0);
 
 const PRIVATE_NETWORKS = ['loopback', 'uniquelocal'];
 
@@ -72,11 +76,10 @@ const environmentSchema = z.object({
   ).optional(),
   MAIL_FROM: z
     .string()
-    .refine(
-      (text) => isEmail(addressparser(text, { flatten: true })[0]?.address),
-      'must look like "Relève <releve@example.org>"',
-    )
+    .refine((text) => isEmail(senderIn(text)?.address), 'must look like "Relève <releve@example.org>"')
     .optional(),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_EMAIL: z.string().refine(isEmail, 'must be an e-mail address').optional(),
   PUBLIC_URL: urlWith(/^https?:\/\/[^/?#@]+\/?$/, 'https://releve.example.org, with no path')
     .transform((text) => new URL(text).origin)
     .optional(),
@@ -146,6 +149,7 @@ function usableTls(cert: Buffer, key: Buffer) {
 /** Reads the settings from environment variables. A blank one counts as unset. */
 export function readSettings(variables: NodeJS.ProcessEnv): Settings {
   const env = parseEnvironment(variables);
+  const sender = senderIn(env.MAIL_FROM);
   return {
     host: env.HOST,
     port: env.PORT,
@@ -153,6 +157,8 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     databaseUrl: env.DATABASE_URL,
     smtp: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : undefined,
     publicUrl: env.PUBLIC_URL,
+    operatorName: env.OPERATOR_NAME ?? (sender?.name === '' ? undefined : sender?.name),
+    operatorEmail: env.OPERATOR_EMAIL ?? sender?.address,
     iosAppId: env.IOS_APP_ID,
     androidApp:
       env.ANDROID_APP_ID && env.ANDROID_CERT_SHA256

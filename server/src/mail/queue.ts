@@ -8,7 +8,7 @@ const PRIORITIES = ['code', 'news', 'alert'] as const;
 export type Priority = (typeof PRIORITIES)[number];
 export const rankOf = (priority: Priority) => PRIORITIES.indexOf(priority);
 
-const KEPT_MS = 3 * DAY_MS;
+export const MAIL_KEPT_MS = 3 * DAY_MS;
 
 export interface OutgoingMail {
   to: string;
@@ -22,7 +22,7 @@ export interface OutgoingMail {
 export const queueMail = (tx: DbClient, mails: OutgoingMail[], now: Date) =>
   insertMails(
     tx,
-    mails.map(({ priority, expiresAt = new Date(now.getTime() + KEPT_MS), ...mail }) => ({
+    mails.map(({ priority, expiresAt = new Date(now.getTime() + MAIL_KEPT_MS), ...mail }) => ({
       ...mail,
       rank: rankOf(priority),
       dueAt: now,

@@ -3,8 +3,8 @@ import { inBatches } from '../database/batches';
 import type { Services } from '../services';
 import { alertedRequestsEndedBy, deleteAlertsNaming, deleteOthersUntil } from './keepingRepository';
 
-const ALERTS_KEPT_MS = 7 * DAY_MS;
-const OTHERS_KEPT_MS = 365 * DAY_MS;
+export const ALERTS_KEPT_MS = 7 * DAY_MS;
+export const OTHERS_KEPT_MS = 365 * DAY_MS;
 
 /** Alerts go a week after their class, and other notifications after a year. */
 export async function forgetOldNotifications({ database, now }: Services) {

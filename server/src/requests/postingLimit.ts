@@ -8,6 +8,8 @@ import { digestOf } from '../secrets';
 import type { Services } from '../services';
 import { deletePostsUntil, emailOf, insertPosts, nthLatestPostAt } from './postingLimitRepository';
 
+export const POSTS_COUNTED_MS = DAY_MS;
+
 /** Counts posts against their author's mailbox, or refuses them all. A new account there starts from the same count. */
 export async function countPosts(tx: DbClient, author: ProfileRow, count: number, now: Date) {
   const limit = LIMITS.postsPerDay[author.verificationStatus === 'verified' ? 'verified' : 'unverified'];
@@ -17,11 +19,11 @@ export async function countPosts(tx: DbClient, author: ProfileRow, count: number
   const mailboxDigest = digestOf(mailboxOf(await emailOf(tx, author.accountId)));
   await lockAttempts(tx, mailboxDigest);
   const inTheWay = await nthLatestPostAt(tx, mailboxDigest, limit - count + 1);
-  const waitMs = inTheWay ? inTheWay.getTime() + DAY_MS - now.getTime() : 0;
+  const waitMs = inTheWay ? inTheWay.getTime() + POSTS_COUNTED_MS - now.getTime() : 0;
   if (waitMs > 0)
     throw new Refusal('rate_limited', message, { retryAfterSeconds: Math.ceil(waitMs / SECOND_MS) });
   await insertPosts(tx, mailboxDigest, count, now);
 }
 
 export const forgetOldPosts = ({ database, now }: Services) =>
-  deletePostsUntil(database.db, new Date(now().getTime() - DAY_MS));
+  deletePostsUntil(database.db, new Date(now().getTime() - POSTS_COUNTED_MS));

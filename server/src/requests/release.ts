@@ -7,7 +7,7 @@ import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { coverRefusal } from './coverBlock';
 import { actOnRequest, cancellation, moveRequest, REOPENED, WITHDRAWAL, type Move } from './move';
-import { eraseNotesOf, lockRequestsInvolving, withdrawalVersion } from './repository';
+import { eraseTextsOf, lockRequestsInvolving, withdrawalVersion } from './repository';
 
 export function requireStillToCome(request: RequestRow, now: Date) {
   if (!isStillToCome(request, now)) throw coverRefusal('request_closed');
@@ -81,5 +81,5 @@ export async function releaseRequestsOf(tx: DbClient, profileId: string, now: Da
   for (const request of involved.filter((request) => isStillToCome(request, now))) {
     await moveRequest(tx, request, request.requesterId === profileId ? cancellation(now) : WITHDRAWAL, now);
   }
-  await eraseNotesOf(tx, profileId);
+  await eraseTextsOf(tx, profileId);
 }

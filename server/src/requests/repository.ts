@@ -120,14 +120,20 @@ export const withdrawalVersion = async (db: DbClient, id: string, profileId: str
 export const countHandBacks = async (db: DbClient, id: string, profileId: string) =>
   (await selectWithdrawal(db).execute({ id, profileId })).at(0)?.times ?? 0;
 
-export async function eraseNotesOf(tx: DbClient, profileId: string) {
+/** Erases the free text of a requester's classes, in which they may have named themselves. */
+export async function eraseTextsOf(tx: DbClient, profileId: string) {
+  const posted = tx.select({ id: requests.id }).from(requests).where(eq(requests.requesterId, profileId));
+  await tx
+    .update(requestRevisions)
+    .set({ card: sql`jsonb_set(${requestRevisions.card}, '{title}', 'null')` })
+    .where(inArray(requestRevisions.requestId, posted));
   await tx
     .update(requests)
-    .set({ notes: null, privateNotes: null, version: nextVersion })
+    .set({ title: null, notes: null, privateNotes: null, version: nextVersion })
     .where(
       and(
         eq(requests.requesterId, profileId),
-        or(isNotNull(requests.notes), isNotNull(requests.privateNotes)),
+        or(isNotNull(requests.title), isNotNull(requests.notes), isNotNull(requests.privateNotes)),
       ),
     );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DeleteAccountRow } from '@/account/DeleteAccountRow';
+import { PrivacyRows } from '@/account/PrivacyRows';
 import { useMe } from '@/api/me';
 import { signOut } from '@/api/session';
 import { LanguagePicker } from '@/components/LanguagePicker';
@@ -60,6 +61,9 @@ export function SettingsTab({ navigation }: TabProps<'Settings'>) {
       <LanguagePicker />
 
       {profile && <AlertSwitches profile={profile} />}
+
+      <SectionTitle title={t('settings.yourData')} />
+      <PrivacyRows />
 
       <SectionTitle title={t('settings.account')} />
       <RowGroup>

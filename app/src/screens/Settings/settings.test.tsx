@@ -1,4 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { openURL } from 'expo-linking';
+import { shareAsync } from 'expo-sharing';
 import { useSession } from '@/stores/session';
 import { refusal, server, unreachable } from '../../../test/fakeServer';
 import { AWKWARD_TEXT, fill, press, sees } from '../../../test/gestures';
@@ -21,6 +24,29 @@ describe('Settings', () => {
     const { currentRoute } = await renderScreen(SettingsTab);
     await press(row);
     expect(currentRoute().name).toBe(route);
+  });
+
+  it("names the operator, and opens the privacy page in the app's language", async () => {
+    server.on('GET /operator', { name: AWKWARD_TEXT, email: 'data@example.org' });
+    await renderScreen(SettingsTab, { locale: 'fr' });
+    await sees(`Service exploité par ${AWKWARD_TEXT}`);
+    await press('Confidentialité');
+    await waitFor(() =>
+      expect(openURL).toHaveBeenLastCalledWith(expect.stringMatching(/^http.*\/privacy\?lang=fr$/)),
+    );
+    await press('data@example.org');
+    await waitFor(() => expect(openURL).toHaveBeenLastCalledWith('mailto:data@example.org'));
+  });
+
+  it('hands my data to the share sheet, or says why not', async () => {
+    server.on('GET /account/export', refusal('internal'));
+    await renderScreen(SettingsTab);
+    await press('Download my data');
+    await sees(/went wrong/);
+    server.on('GET /account/export', Uint8Array.from(Buffer.from('{"covers":[]}')).buffer);
+    await press('Download my data');
+    await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+    expect(await new File(shareAsync.mock.calls[0][0]).text()).toBe('{"covers":[]}');
   });
 
   it('shows an instructor their name and status, and no review queue', async () => {

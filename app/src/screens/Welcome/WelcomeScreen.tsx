@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { PrivacyLink } from '@/account/PrivacyRows';
 import { useDeletionOutcome } from '@/api/account';
 import { Banner } from '@/components/Banner';
 import { LanguagePicker } from '@/components/LanguagePicker';
@@ -66,6 +67,7 @@ export function WelcomeScreen() {
         <View style={styles.language}>
           <LanguagePicker />
         </View>
+        <PrivacyLink />
       </View>
     </KeyboardAwareScrollView>
   );

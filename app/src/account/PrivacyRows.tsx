@@ -1,0 +1,74 @@
+import { ACCOUNT_EXPORT_FILE_NAME, API } from '@releve/core';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { downloadMyData, operatorQuery } from '@/api/account';
+import { serverUrl } from '@/api/serverUrl';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { FailureBanner } from '@/components/FailureBanner';
+import { LinkRow, RowGroup } from '@/components/Rows';
+import { useLocale } from '@/stores/language';
+import { shareFile } from '@/uploads/shareFile';
+import { openLink } from '@/utils/openLink';
+
+function useOutsideLinks() {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { mutate: open, isError } = useMutation({ mutationFn: (url: string) => openLink(url) });
+  return {
+    open,
+    openPrivacyPage: () => open(`${new URL(serverUrl).origin}${API.readPrivacyPage.path}?lang=${locale}`),
+    failure: isError && <Banner tone="danger" message={t('request.cannotOpen')} />,
+  };
+}
+
+export function PrivacyLink() {
+  const { t } = useTranslation();
+  const { openPrivacyPage, failure } = useOutsideLinks();
+  return (
+    <>
+      <Button kind="text" role="link" label={t('settings.privacy')} onPress={openPrivacyPage} />
+      {failure}
+    </>
+  );
+}
+
+/** The privacy page, one's own data as a file, and whom to write to. */
+export function PrivacyRows() {
+  const { t } = useTranslation();
+  const { open, openPrivacyPage, failure } = useOutsideLinks();
+  const { name, email } = useQuery(operatorQuery).data ?? {};
+  const download = useMutation({
+    mutationFn: async () => shareFile(await downloadMyData(), ACCOUNT_EXPORT_FILE_NAME, 'application/json'),
+  });
+  return (
+    <>
+      <RowGroup>
+        <LinkRow
+          icon="privacy"
+          label={t('settings.privacy')}
+          detail={name ? t('settings.runBy', { name }) : undefined}
+          onPress={openPrivacyPage}
+        />
+        {email && (
+          <LinkRow
+            icon="mail"
+            label={t('settings.writeToUs')}
+            detail={email}
+            onPress={() => open(`mailto:${email}`)}
+          />
+        )}
+        <LinkRow
+          icon="download"
+          label={t('settings.download')}
+          detail={download.isPending ? t('settings.downloading') : undefined}
+          onPress={() => {
+            if (!download.isPending) download.mutate();
+          }}
+        />
+      </RowGroup>
+      <FailureBanner error={download.error} />
+      {failure}
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { DbClient } from '../database/database';
+import { accounts, sessions, signInAttempts, signInCodes } from '../database/tables/accounts';
+import { certifications } from '../database/tables/certifications';
+import { files } from '../database/tables/files';
+import { queuedMails } from '../database/tables/mail';
+import { alertCounts, notifications } from '../database/tables/notifications';
+import { availabilitySlots, profiles } from '../database/tables/profiles';
+import {
+  fetchedVersions,
+  recentPosts,
+  requestRevisions,
+  requests,
+  requestViews,
+  withdrawals,
+} from '../database/tables/requests';
+import { timetableEntries } from '../database/tables/timetable';
+
+/** What a row can know a person by. */
+export interface Identity {
+  accountId: string;
+  profileId: string | undefined;
+  email: string;
+  mailboxDigest: string;
+}
+
+export interface Section {
+  table: PgTable;
+  key: keyof Identity;
+  where: (value: string) => SQL;
+  columns: Record<string, PgColumn>;
+}
+
+/** The rows of `table` whose `owner` is the person's `key`. Only the columns named leave the database. */
+function section<Table extends PgTable>(
+  table: Table,
+  [owner, key]: [PgColumn | Section['where'], keyof Identity],
+  names: (keyof Table['_']['columns'])[],
+): Section {
+  return {
+    table,
+    key,
+    where: typeof owner === 'function' ? owner : (value) => eq(owner, value),
+    columns: Object.fromEntries(
+      Object.entries(getTableColumns(table)).filter(([name]) => names.includes(name)),
+    ),
+  };
+}
+
+const VENUE = ['venueName', 'venueAddress', 'city', 'lat', 'lng', 'precision', 'timeZone'] as const;
+const OFFER = ['id', 'discipline', 'title', ...VENUE, 'durationMin', 'payCents', 'notes'] as const;
+const REQUEST = [
+  ...OFFER,
+  'currency',
+  'startsAt',
+  'status',
+  'coveredAt',
+  'releaseAskedAt',
+  'cancelledAt',
+] as const;
+
+const revisesRequestOf = (profileId: string) =>
+  sql`${requestRevisions.requestId} in (select id from requests where requester_id = ${profileId})`;
+
+/** A person's export, list by list. `personalData.test.ts` fails on a column that is neither here nor withheld. */
+// prettier-ignore
+export const SECTIONS: Record<string, Section> = {
+  account: section(accounts, [accounts.id, 'accountId'], ['id', 'email', 'createdAt']),
+  profile: section(profiles, [profiles.id, 'profileId'], [
+    'id', 'firstName', 'lastName', 'phone', 'photoId', 'disciplines', 'baseLabel', 'baseLat', 'baseLng', 'radiusKm',
+    'available', 'verificationStatus', 'locale', 'alertBanners', 'alertEmails', 'createdAt',
+  ]),
+  slots: section(availabilitySlots, [availabilitySlots.profileId, 'profileId'], ['weekday', 'startMin', 'endMin']),
+  timetable: section(timetableEntries, [timetableEntries.profileId, 'profileId'], [
+    ...OFFER, 'privateNotes', 'weekday', 'startMin',
+  ]),
+  certifications: section(certifications, [certifications.profileId, 'profileId'], [
+    'id', 'discipline', 'number', 'issuer', 'expiresOn', 'fileId', 'status', 'rejectReason', 'reviewedAt', 'createdAt',
+  ]),
+  reviews: section(certifications, [certifications.reviewedBy, 'accountId'], ['id', 'status', 'reviewedAt']),
+  files: section(files, [files.ownerId, 'accountId'], ['id', 'purpose', 'mediaType', 'createdAt']),
+  requests: section(requests, [requests.requesterId, 'profileId'], [...REQUEST, 'privateNotes', 'batchId', 'createdAt']),
+  requestRevisions: section(requestRevisions, [revisesRequestOf, 'profileId'], ['requestId', 'lastVersion', 'card']),
+  covers: section(requests, [requests.substituteId, 'profileId'], [...REQUEST, 'paidAt']),
+  withdrawals: section(withdrawals, [withdrawals.profileId, 'profileId'], ['requestId', 'version', 'times']),
+  requestViews: section(requestViews, [requestViews.profileId, 'profileId'], ['requestId', 'alertRound']),
+  fetchedVersions: section(fetchedVersions, [fetchedVersions.profileId, 'profileId'], ['requestId', 'version']),
+  recentPosts: section(recentPosts, [recentPosts.mailboxDigest, 'mailboxDigest'], ['postedAt']),
+  notifications: section(notifications, [notifications.profileId, 'profileId'], [
+    'id', 'kind', 'requestId', 'otherRequestIds', 'certificationId', 'facts', 'distanceM', 'classCount', 'readAt',
+    'createdAt',
+  ]),
+  alertCounts: section(alertCounts, [alertCounts.profileId, 'profileId'], ['day', 'sent']),
+  queuedMails: section(queuedMails, [queuedMails.to, 'email'], ['to', 'attempts', 'dueAt', 'expiresAt']),
+  sessions: section(sessions, [sessions.accountId, 'accountId'], ['openedWith', 'createdAt', 'expiresAt']),
+  signInCodes: section(signInCodes, [signInCodes.email, 'email'], ['email', 'tries', 'triesFromElsewhere', 'expiresAt']),
+  signInAttempts: section(signInAttempts, [signInAttempts.email, 'email'], ['email', 'kind', 'madeAt']),
+};
+
+export async function rowsOfSection(
+  db: DbClient,
+  { table, key, where, columns }: Section,
+  identity: Identity,
+) {
+  const value = identity[key];
+  return value === undefined ? [] : db.select(columns).from(table).where(where(value));
+}
