@@ -37,6 +37,7 @@ const SERVER_ORDER = [
   'earnings',
   'timetable',
   'certifications',
+  'staff',
   'reminders',
   'delivery',
   'me',

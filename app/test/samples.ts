@@ -93,6 +93,7 @@ export const sampleDetail = (overrides: Partial<RequestDetail> = {}): RequestDet
   createdAt: CREATED_AT,
   coveredAt: null,
   cancelledAt: null,
+  removed: false,
   requester: { firstName: 'Requester', photoUrl: null },
   coverBlock: null,
   seenCount: null,

@@ -11,6 +11,7 @@ export * from './api/places';
 export * from './api/profiles';
 export * from './api/requests';
 export * from './api/socket';
+export * from './api/staff';
 export * from './api/timetable';
 export * from './disciplines';
 export * from './display';

@@ -22,6 +22,8 @@ export const LIMITS = {
   alertReserve: { alerts: 5, withinHours: 24 },
   handBacksPerRequest: 2,
   postsPerDay: { verified: 200, unverified: 10 },
+  reports: { perDay: 10, open: 20, keptDays: 365 },
+  figureWeeks: 12,
   jsonBytes: 64 * 1024,
   socketMessageBytes: 4 * 1024,
   socketMessagesPerMinute: 100,

@@ -14,10 +14,14 @@ export interface Caller {
   sessionId: string;
   email: string;
   role: Role;
+  suspended: boolean;
   tokenExpiresAt: Date;
   /** Null until the profile is set up. */
   profile: CallerProfile | null;
 }
+
+export const accountSuspended = () =>
+  new Refusal('suspended', 'This account is suspended. GET /me says why.');
 
 export function requireProfile(caller: Caller): CallerProfile {
   if (!caller.profile) throw new Refusal('profile_required', 'Set up your profile first.');

@@ -13,6 +13,7 @@ import {
 import { expireStartedRequests } from './requests/expiry';
 import { forgetOldPosts } from './requests/postingLimit';
 import type { Services } from './services';
+import { forgetOldReports } from './staff/reports';
 
 interface Job {
   name: string;
@@ -28,6 +29,7 @@ export const JOBS: Job[] = [
   { name: 'certification reminders', everyMs: HOUR_MS, run: remindOfExpiries },
   { name: 'second rounds', everyMs: MINUTE_MS / 2, run: queueSecondRounds },
   { name: 'old notifications', everyMs: HOUR_MS, run: forgetOldNotifications },
+  { name: 'old reports', everyMs: HOUR_MS, run: forgetOldReports },
   { name: 'old post counts', everyMs: HOUR_MS, run: forgetOldPosts },
   { name: 'old alert counts', everyMs: HOUR_MS, run: forgetOldCounts },
   { name: 'notification mail', everyMs: SECOND_MS, run: mailNotifications },

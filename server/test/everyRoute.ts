@@ -46,9 +46,16 @@ export async function stageEveryRoute(app: TestApp) {
   const { id, ...edit } = app.newRequest({ privateNotes: 'Door code of the requester' });
   await app.postRequest(requester, { id, ...edit });
   await substitute.post(`/requests/${id}/claim`);
-  await app.postRequest(requester, { discipline: 'aqua' });
+  const removable = await app.postRequest(requester, { discipline: 'aqua' });
   const pending = await app.certify(requester, { status: 'pending', number: 'Number of the requester' });
   const [notification] = (await requester.get('/me/notifications')).body.items;
+  const reviewer = await app.reviewer();
+  const withReason = { json: { reason: 'A reason' } };
+  const suspended = await personOf('suspended', 6);
+  await reviewer.post(`/review/members/${suspended.profileId}/suspend`, withReason.json);
+  const revocable = await app.certify(suspended);
+  await substitute.post(`/requests/${id}/report`, withReason.json);
+  const [report] = (await reviewer.get('/review/reports')).body.items;
 
   const email = 'visitor@example.org';
   const page = { limit: 30 };
@@ -100,6 +107,16 @@ export async function stageEveryRoute(app: TestApp) {
     'GET /review/certifications': { query: page },
     'POST /review/certifications/:id/approve': { id: pending.id },
     'POST /review/certifications/:id/reject': { id: pending.id, json: { reason: 'Unreadable' } },
+    'POST /requests/:id/report': { id, ...withReason },
+    'GET /review/reports': { query: page },
+    'POST /review/reports/:id/close': { id: report.id },
+    'GET /review/members': { query: { ...page, q: 'example' } },
+    'GET /review/members/:id': { id: requester.profileId },
+    'POST /review/members/:id/restore': { id: suspended.profileId, ...withReason },
+    'POST /review/members/:id/suspend': { id: suspended.profileId, ...withReason },
+    'POST /review/certifications/:id/revoke': { id: revocable.id, ...withReason },
+    'POST /review/requests/:id/remove': { id: removable.id, ...withReason },
+    'GET /review/figures': {},
     'GET /files/:id': { id: pending.fileId },
     'GET /geo/suggest': { query: { q: 'Lyon' } },
     'GET /geo/resolve': { query: { address: 'Lyon' } },
@@ -111,7 +128,8 @@ export async function stageEveryRoute(app: TestApp) {
     requester,
     substitute,
     stranger,
-    reviewer: await app.reviewer(),
+    suspended,
+    reviewer,
     notificationId: notification.id,
     calls,
   };

@@ -1,11 +1,5 @@
 import { z } from 'zod';
-import {
-  commaSeparatedDisciplinesSchema,
-  daySchema,
-  disciplineSchema,
-  lineSchema,
-  paragraphSchema,
-} from './fields';
+import { commaSeparatedDisciplinesSchema, daySchema, disciplineSchema, lineSchema } from './fields';
 
 export const CERTIFICATION_STATUSES = ['pending', 'approved', 'rejected'] as const;
 export type CertificationStatus = (typeof CERTIFICATION_STATUSES)[number];
@@ -40,5 +34,3 @@ export const pendingCertificationSchema = certificationSchema.extend({
   applicant: z.object({ firstName: z.string(), lastName: z.string() }),
 });
 export type PendingCertification = z.infer<typeof pendingCertificationSchema>;
-
-export const rejectionSchema = z.object({ reason: paragraphSchema.min(1, 'required') });

@@ -7,6 +7,8 @@ export const ERROR_STATUS = {
   invalid_credentials: 401,
   forbidden: 403,
   profile_required: 403,
+  suspended: 403,
+  too_many_reports: 403,
   fresh_code_required: 403,
   too_many_documents: 403,
   timetable_full: 403,

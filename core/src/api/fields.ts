@@ -50,6 +50,8 @@ export const paragraphSchema = z
   .refine((text) => !UNPRINTABLE.test(text.replace(/[\n\t]/g, '')), 'forbidden_character')
   .refine((text) => characterCount(text) <= LIMITS.notesLength, 'too_long');
 
+export const reasonSchema = z.object({ reason: paragraphSchema.min(1, 'required') });
+
 export const integerSchema = ({ min, max }: { min: number; max: number }, code: FieldCode = 'out_of_range') =>
   z.int(orRequired()).min(min, code).max(max, code);
 

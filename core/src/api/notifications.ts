@@ -51,6 +51,11 @@ export const notificationSchema = z.discriminatedUnion('kind', [
   aboutRequest.extend({ kind: z.literal('release_asked') }),
   aboutRequest.extend({ kind: z.literal('released') }),
   aboutRequest.extend({ kind: z.literal('still_open') }),
+  aboutRequest.extend({ kind: z.literal('unassigned') }),
+  aboutRequest.extend({ kind: z.literal('removed'), reason: z.string() }),
+  aboutAccount.extend({ kind: z.literal('suspended'), reason: z.string() }),
+  aboutAccount.extend({ kind: z.literal('restored'), reason: z.string() }),
+  aboutCertification.extend({ kind: z.literal('certification_revoked') }),
   aboutCertification.extend({ kind: z.literal('certification_reviewed') }),
   aboutCertification.extend({ kind: z.literal('certification_expiring') }),
 ]);

@@ -93,6 +93,8 @@ export const meSchema = z.object({
   role: roleSchema,
   hasPassword: z.boolean(),
   profile: profileSchema.nullable(),
+  /** The reason is null when the suspension comes from another account of the same mailbox. */
+  suspension: z.object({ since: z.string(), reason: z.string().nullable() }).nullable().default(null),
   certifications: z.array(certificationSchema),
   slots: z.array(slotSchema),
   commitments: z.array(commitmentSchema),

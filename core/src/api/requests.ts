@@ -28,6 +28,7 @@ export const COVER_BLOCKS = [
   'own_request',
   'already_covered',
   'request_closed',
+  'suspended',
   'withdrew_twice',
   'not_verified',
   'not_certified',
@@ -75,6 +76,8 @@ export const requestDetailSchema = cardSchema.extend({
   createdAt: z.string(),
   coveredAt: z.string().nullable(),
   cancelledAt: z.string().nullable(),
+  /** Staff have erased its text. */
+  removed: z.boolean().default(false),
   /** Null once the requester has deleted their account. */
   requester: z.object({ firstName: z.string(), photoUrl: z.string().nullable() }).nullable(),
   coverBlock: z.enum(COVER_BLOCKS).nullable(),

@@ -39,12 +39,19 @@ export const ACCOUNT_ROUTES = {
     summary: 'Get a new access token',
     body: refreshSchema,
   },
-  signOut: { method: 'POST', path: '/auth/signout', summary: 'End this session', access: 'account' },
+  signOut: {
+    method: 'POST',
+    path: '/auth/signout',
+    summary: 'End this session',
+    access: 'account',
+    whileSuspended: true,
+  },
   changePassword: {
     method: 'PUT',
     path: '/account/password',
     summary: 'Set the password, and end other sessions',
     access: 'account',
+    whileSuspended: true,
     body: passwordChangeSchema,
   },
   deleteAccount: {
@@ -52,5 +59,6 @@ export const ACCOUNT_ROUTES = {
     path: '/account',
     summary: 'Delete the account and its personal data',
     access: 'account',
+    whileSuspended: true,
   },
 } satisfies RouteTable;

@@ -3,9 +3,8 @@ import {
   certificationSchema,
   certificationUploadSchema,
   pendingCertificationSchema,
-  rejectionSchema,
 } from '../api/certifications';
-import { idParamsSchema } from '../api/fields';
+import { idParamsSchema, reasonSchema } from '../api/fields';
 import { pageQuerySchema, pageSchema } from '../api/lists';
 import type { RouteTable } from './route';
 
@@ -43,6 +42,6 @@ export const CERTIFICATION_ROUTES = {
     ...decision,
     path: '/review/certifications/:id/reject',
     summary: 'Reject a certification',
-    body: rejectionSchema,
+    body: reasonSchema,
   },
 } satisfies RouteTable;

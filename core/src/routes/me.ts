@@ -5,7 +5,14 @@ import type { RouteTable } from './route';
 const savesMe = { method: 'PUT', response: meSchema } as const;
 
 export const ME_ROUTES = {
-  readMe: { method: 'GET', path: '/me', summary: 'My account', access: 'account', response: meSchema },
+  readMe: {
+    method: 'GET',
+    path: '/me',
+    summary: 'My account',
+    access: 'account',
+    whileSuspended: true,
+    response: meSchema,
+  },
   saveProfile: {
     ...savesMe,
     path: '/me/profile',
@@ -23,6 +30,7 @@ export const ME_ROUTES = {
     ...savesMe,
     path: '/me/preferences',
     summary: 'Change my language or alerts',
+    whileSuspended: true,
     body: preferencesSchema,
   },
   savePhoto: { ...savesMe, path: '/me/photo', summary: 'Replace my photo', body: z.object({}), upload: true },

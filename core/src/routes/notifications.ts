@@ -11,6 +11,7 @@ export const NOTIFICATION_ROUTES = {
     method: 'GET',
     path: '/me/notifications',
     summary: 'My notifications, newest first',
+    whileSuspended: true,
     query: pageQuerySchema,
     response: pageSchema(receivedNotificationSchema),
   },
@@ -18,12 +19,14 @@ export const NOTIFICATION_ROUTES = {
     method: 'POST',
     path: '/me/notifications/read',
     summary: 'Mark notifications as read',
+    whileSuspended: true,
     body: readNotificationsSchema,
   },
   markAllNotificationsRead: {
     method: 'POST',
     path: '/me/notifications/read-all',
     summary: 'Mark all my notifications as read',
+    whileSuspended: true,
     query: readAllQuerySchema,
   },
 } satisfies RouteTable;

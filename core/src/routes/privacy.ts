@@ -23,6 +23,7 @@ export const PRIVACY_ROUTES = {
     path: '/account/export',
     summary: 'Everything that is held about me',
     access: 'account',
+    whileSuspended: true,
     produces: ['application/json'],
   },
 } satisfies RouteTable;

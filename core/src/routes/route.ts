@@ -7,6 +7,8 @@ export interface Route {
   summary: string;
   /** Who may call it. The default is `profile`: a signed-in account that has one. */
   access?: 'anyone' | 'account' | 'profile' | 'reviewer';
+  /** A suspended account may call it too. Any other route answers it 403 `suspended`. */
+  whileSuspended?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

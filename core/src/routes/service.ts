@@ -15,6 +15,7 @@ export const SERVICE_ROUTES = {
     path: '/files/:id',
     summary: 'A photo or a document',
     access: 'account',
+    whileSuspended: true,
     params: idParamsSchema,
     produces: ['image/jpeg', 'application/pdf'],
   },

@@ -8,6 +8,7 @@ import { PLACE_ROUTES } from './places';
 import { PRIVACY_ROUTES } from './privacy';
 import { REQUEST_ROUTES } from './requests';
 import { SERVICE_ROUTES } from './service';
+import { STAFF_ROUTES } from './staff';
 import { TIMETABLE_ROUTES } from './timetable';
 
 /** Every route of the API, by name. */
@@ -22,5 +23,6 @@ export const API = {
   ...PRIVACY_ROUTES,
   ...REQUEST_ROUTES,
   ...SERVICE_ROUTES,
+  ...STAFF_ROUTES,
   ...TIMETABLE_ROUTES,
 };

@@ -20,6 +20,8 @@ type Credential = Pick<Certification, 'discipline' | 'status' | 'expiresOn'>;
 export interface Claimant {
   verificationStatus: VerificationStatus;
   available: boolean;
+  /** The app shows no class to someone who is. */
+  suspended?: boolean;
   certifications: readonly Credential[];
   commitments: readonly TimeSpan[];
 }
@@ -51,6 +53,7 @@ export function requestBlockFor(request: RequestToCover, now: Date): CoverBlock 
 export function coverBlockFor(request: RequestToCover, claimant: Claimant, now: Date): CoverBlock | null {
   const requestBlock = requestBlockFor(request, now);
   if (requestBlock || request.status === 'covered') return requestBlock;
+  if (claimant.suspended) return 'suspended';
   if ((request.timesHandedBack ?? 0) >= LIMITS.handBacksPerRequest) return 'withdrew_twice';
   if (claimant.verificationStatus !== 'verified') return 'not_verified';
   if (!isCertifiedFor(request, claimant.certifications)) return 'not_certified';

@@ -10,10 +10,12 @@ export const signedOut = () => new Refusal('unauthenticated', 'Sign in, or refre
 export async function authenticate(services: Services, token: string | undefined): Promise<Caller> {
   const holder = token && (await findTokenHolder(services.database.db, digestOf(token)));
   if (!holder || holder.tokenExpiresAt <= services.now()) throw signedOut();
-  const { profile, ...account } = holder;
+  const { profile, suspendedAt, ...account } = holder;
+  const suspended = suspendedAt !== null;
   return {
     ...account,
-    role: services.reviewerEmails.has(account.email) ? 'reviewer' : 'instructor',
+    suspended,
+    role: services.reviewerEmails.has(account.email) && !suspended ? 'reviewer' : 'instructor',
     profile: profile && {
       id: profile.id,
       base: { lat: profile.lat, lng: profile.lng },

@@ -11,6 +11,7 @@ const selectTokenHolder = preparedQuery('token_holder', (db) =>
       sessionId: accessTokens.sessionId,
       email: accounts.email,
       tokenExpiresAt: accessTokens.expiresAt,
+      suspendedAt: profiles.suspendedAt,
       profile: { id: profiles.id, lat: profiles.baseLat, lng: profiles.baseLng, radiusKm: profiles.radiusKm },
     })
     .from(accessTokens)

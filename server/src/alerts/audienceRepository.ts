@@ -46,6 +46,7 @@ const holdsOverlapAs = (party: SQL, now: Date) => sql`exists (
 /** Who is alerted: all that must hold of a profile `p` and a request `r`. Whatever refuses a claim belongs here. */
 const conditionsAt = (now: Date) => [
   sql`p.id <> r.requester_id and p.available and p.verification_status = 'verified'`,
+  sql`p.suspended_at is null`,
   sql`distance_m <= p.radius_km * 1000`,
   sql`r.discipline = any(p.disciplines)`,
   sql`exists (

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { authenticate } from '../accounts/authenticate';
-import { requireProfile } from '../caller';
+import { accountSuspended, requireProfile } from '../caller';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 
@@ -10,11 +10,12 @@ const BEARER = /^Bearer +(\S+)$/i;
 export function guardRoutes(api: FastifyInstance, services: Services) {
   api.decorateRequest('caller');
   api.addHook('onRequest', async (request) => {
-    const { access = 'profile' } = request.routeOptions.config;
+    const { access = 'profile', whileSuspended } = request.routeOptions.config;
     if (access === 'anyone') return;
 
     const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
     const caller = await authenticate(services, token);
+    if (caller.suspended && !whileSuspended) throw accountSuspended();
     if (access === 'profile') requireProfile(caller);
     if (access === 'reviewer' && caller.role !== 'reviewer') {
       throw new Refusal('forbidden', 'Only reviewers may do this.');

@@ -8,6 +8,7 @@ import { erasureRoutes, meRoutes } from '../me/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { privacyRoutes } from '../privacy/routes';
 import { requestRoutes } from '../requests/routes';
+import { staffRoutes } from '../staff/routes';
 import { timetableRoutes } from '../timetable/routes';
 import { healthRoutes } from './health';
 
@@ -20,6 +21,7 @@ export const SUBJECTS: Routes[] = [
   privacyRoutes,
   meRoutes,
   certificationRoutes,
+  staffRoutes,
   fileRoutes,
   geoRoutes,
   requestRoutes,

@@ -7,6 +7,7 @@ import type { Services } from '../services';
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Route['access'];
+    whileSuspended?: Route['whileSuspended'];
   }
   interface FastifyRequest {
     /** Set before validation on every route whose access is not `anyone`. */
@@ -45,13 +46,13 @@ export function serve<R extends Route>(
   route: R,
   handler: (request: RequestOf<R>, reply: FastifyReply) => Promise<AnswerOf<R>>,
 ) {
-  const { method, path, summary, access, params, query, body, upload } = route;
+  const { method, path, summary, access, whileSuspended, params, query, body, upload } = route;
   const statuses = route.statuses ?? [route.response || route.produces ? 200 : 204];
   app.route({
     method,
     url: path,
     bodyLimit: route.bodyBytes,
-    config: { access },
+    config: { access, whileSuspended },
     // Fastify warns of a part that is present but undefined.
     schema: {
       summary,

@@ -22,7 +22,10 @@ const profileOf = ({ accountId, photoId, ...row }: ProfileRow, role: Role): Prof
 export async function readMe({ database, now }: Services, { accountId, email, role }: Caller): Promise<Me> {
   const { db } = database;
   const { hasPassword, profile } = await accountWithProfile(db, accountId);
-  const account = { userId: accountId, email, role, hasPassword };
+  const suspension = profile?.suspendedAt
+    ? { since: profile.suspendedAt.toISOString(), reason: profile.suspensionReason }
+    : null;
+  const account = { userId: accountId, email, role, hasPassword, suspension };
   if (!profile) {
     return { ...account, profile: null, certifications: [], slots: [], commitments: [], unreadCount: 0 };
   }

@@ -4,9 +4,17 @@ import type { DbClient } from '../database/database';
 import { publish } from '../events/events';
 import { preparePhoto } from '../files/content';
 import { deleteFile, insertFile } from '../files/repository';
-import { insertProfile, lockProfile, replaceSlots, updateProfile } from '../profiles/repository';
+import {
+  accountWithProfile,
+  insertProfile,
+  lockProfile,
+  replaceSlots,
+  updateProfile,
+} from '../profiles/repository';
 import { mergeSlots } from '../profiles/slots';
 import type { Services } from '../services';
+import { reportNameChange } from '../staff/reports';
+import { inheritsSuspension } from '../staff/suspension';
 import { readMe } from './me';
 
 /** Makes a change, tells the account's other devices, and answers with the account as it now is. */
@@ -22,14 +30,21 @@ async function changeMe(
   return readMe(services, caller);
 }
 
+/** False if a copy of the same call created it first. */
+async function createProfile(tx: DbClient, { accountId, email }: Caller, edit: ProfileEdit, now: Date) {
+  const suspendedAt = (await inheritsSuspension(tx, email)) ? now : null;
+  const id = await insertProfile(tx, { ...edit, accountId, suspendedAt, createdAt: now });
+  if (id) await replaceSlots(tx, id, WHOLE_WEEK);
+  return id !== undefined;
+}
+
 export const saveProfile = (services: Services, caller: Caller, edit: ProfileEdit) =>
   changeMe(services, caller, async (tx) => {
-    const newId = await insertProfile(tx, {
-      ...edit,
-      accountId: caller.accountId,
-      createdAt: services.now(),
-    });
-    await (newId ? replaceSlots(tx, newId, WHOLE_WEEK) : updateProfile(tx, caller.accountId, edit));
+    const now = services.now();
+    if (!caller.profile && (await createProfile(tx, caller, edit, now))) return;
+    const { profile } = await accountWithProfile(tx, caller.accountId);
+    if (profile) await reportNameChange(tx, await lockProfile(tx, profile.id), edit, now);
+    await updateProfile(tx, caller.accountId, edit);
   });
 
 export const saveAvailability = (services: Services, caller: Caller, { available, slots }: Availability) =>

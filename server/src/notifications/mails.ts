@@ -67,6 +67,11 @@ const accountMail = ({ locale, publicUrl }: Addressee, { [locale]: words }: Word
     button: { label: OPEN_APP[locale], url: publicUrl + APP_PATH },
   });
 
+const giving = (reason: string, { en, fr }: Wording): Wording => ({
+  en: { ...en, lead: `${en.lead}\n\nReason: ${reason}` },
+  fr: { ...fr, lead: `${fr.lead}\n\nMotif\u00a0: ${reason}` },
+});
+
 const MAILS: ByKind<Addressee, Message | null> = {
   // A person's alerts share one mail: see `alertsMail`.
   new_nearby: () => null,
@@ -163,6 +168,67 @@ const MAILS: ByKind<Addressee, Message | null> = {
         lead: 'Votre désistement est accepté. Vous n’avez plus à assurer ce cours.',
       },
     }),
+  unassigned: ({ request }, to) =>
+    requestMail(request, to, {
+      en: {
+        subject: 'Cover taken back',
+        lead: 'After a decision by our staff, you no longer cover this class. You are no longer expected.',
+      },
+      fr: {
+        subject: 'Remplacement retiré',
+        lead: 'À la suite d’une décision de notre équipe, vous n’assurez plus ce cours. Inutile de vous déplacer.',
+      },
+    }),
+  removed: ({ request, reason }, to) =>
+    requestMail(
+      request,
+      to,
+      giving(reason, {
+        en: { subject: 'Your class was removed', lead: 'Our staff have removed this class.' },
+        fr: { subject: 'Votre cours a été retiré', lead: 'Notre équipe a retiré ce cours.' },
+      }),
+    ),
+  suspended: ({ reason }, to) =>
+    accountMail(
+      to,
+      giving(reason, {
+        en: {
+          subject: 'Your account is suspended',
+          lead: 'Our staff have suspended your account. Your classes to come are cancelled and your covers handed back. You can still sign in to download your data or delete your account.',
+        },
+        fr: {
+          subject: 'Votre compte est suspendu',
+          lead: 'Notre équipe a suspendu votre compte. Vos demandes à venir sont annulées et vos remplacements retirés. Vous pouvez encore vous connecter pour télécharger vos données ou supprimer votre compte.',
+        },
+      }),
+    ),
+  restored: ({ reason }, to) =>
+    accountMail(
+      to,
+      giving(reason, {
+        en: { subject: 'Your account is restored', lead: 'You can post and cover classes again.' },
+        fr: {
+          subject: 'Votre compte est rétabli',
+          lead: 'Vous pouvez de nouveau publier des cours et faire des remplacements.',
+        },
+      }),
+    ),
+  certification_revoked({ certification }, to) {
+    const discipline = DISCIPLINE_NAMES[to.locale][certification.discipline];
+    return accountMail(
+      to,
+      giving(certification.rejectReason ?? '', {
+        en: {
+          subject: `${discipline} certification revoked`,
+          lead: 'Our staff have revoked your certification. You can send another document from Settings.',
+        },
+        fr: {
+          subject: `Certification ${discipline} révoquée`,
+          lead: 'Notre équipe a révoqué votre certification. Vous pouvez envoyer un autre document depuis les réglages.',
+        },
+      }),
+    );
+  },
   still_open: ({ request }, to) =>
     requestMail(request, to, {
       en: {

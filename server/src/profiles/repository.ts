@@ -33,6 +33,7 @@ const selectEligibility = preparedQuery('eligibility', (db) =>
     .select({
       verificationStatus: profiles.verificationStatus,
       available: profiles.available,
+      suspended: sql<boolean>`${profiles.suspendedAt} is not null`,
       certification: {
         discipline: certifications.discipline,
         status: certifications.status,
@@ -51,8 +52,8 @@ const selectEligibility = preparedQuery('eligibility', (db) =>
 export async function eligibilityOf(db: DbClient, id: string): Promise<Eligibility> {
   const rows = await selectEligibility(db).execute({ id });
   if (!rows[0]) throw accountGone();
-  const { verificationStatus, available } = rows[0];
-  return { verificationStatus, available, certifications: rows.flatMap((row) => row.certification ?? []) };
+  const { certification, ...profile } = rows[0];
+  return { ...profile, certifications: rows.flatMap((row) => row.certification ?? []) };
 }
 
 export async function localeOf(db: DbClient, id: string) {

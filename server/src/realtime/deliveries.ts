@@ -37,8 +37,8 @@ function requestMessage({ status, card }: RequestChanged): (distanceM: number, m
 function requestDelivery(event: RequestChanged): Delivery {
   const messageFor = requestMessage(event);
   const removal = encode({ type: 'request.removed', id: event.card.id, version: event.card.version });
-  return (subscriber, { profile }) => {
-    if (!profile) return;
+  return (subscriber, { profile, suspended }) => {
+    if (!profile || suspended) return;
     const mine = profile.id === event.requesterId;
     const isParty = mine || profile.id === event.substituteId;
     const distanceM = metresBetween(profile.base, event.venue);

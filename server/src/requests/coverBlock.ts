@@ -10,6 +10,7 @@ const EXPLANATIONS: Record<CoverBlock, string> = {
   own_request: 'This is your own request.',
   already_covered: 'Someone else covers this class.',
   request_closed: 'This class is cancelled or has started.',
+  suspended: 'This account is suspended.',
   withdrew_twice: 'You have handed this class back twice.',
   not_verified: 'Your profile is not verified.',
   not_certified:

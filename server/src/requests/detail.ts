@@ -73,6 +73,7 @@ async function describe(
     createdAt: request.createdAt.toISOString(),
     coveredAt: request.coveredAt?.toISOString() ?? null,
     cancelledAt: request.cancelledAt?.toISOString() ?? null,
+    removed: request.removedAt !== null,
     coverBlock: await readCoverBlock(db, request, caller.id, now),
   };
 }

@@ -44,6 +44,9 @@ export const REOPENED: Move['change'] = { status: 'open', substituteId: null, co
 
 export const WITHDRAWAL: Move = { change: REOPENED, toRequester: { kind: 'withdrawn' }, handedBack: true };
 
+/** Staff take a cover back. The requester learns no more than of a withdrawal. */
+export const UNASSIGNMENT: Move = { ...WITHDRAWAL, handedBack: false, toSubstitute: { kind: 'unassigned' } };
+
 /** Writes a move of a locked request, publishes it and records what must follow. The caller has allowed it. */
 export async function moveRequest(tx: DbClient, before: RequestRow, move: Move, now: Date) {
   const request: RequestRow = { ...before, ...move.change, version: before.version + 1 };

@@ -1,6 +1,6 @@
 import { dayIn, endOf, startFault, type NewBatch, type NewRequest, type RequestDetail } from '@releve/core';
 import { queueRound } from '../alerts/jobRepository';
-import type { CallerProfile } from '../caller';
+import { accountSuspended, type CallerProfile } from '../caller';
 import type { RequestRow } from '../database/tables/requests';
 import { publishAll, requestChanged } from '../events/events';
 import { timeZoneAt } from '../geo/timeZone';
@@ -69,6 +69,7 @@ async function postAll(services: Services, author: CallerProfile, posting: Posti
   const forms = storedFormsOf(posts);
   const { created, rows } = await services.database.transaction(async (tx) => {
     const profile = await lockProfile(tx, author.id);
+    if (profile.suspendedAt) throw accountSuspended();
     const earlier = await findPosted(
       tx,
       posts.map(({ id }) => id),

@@ -74,12 +74,24 @@ export const reopenRequest = (
     return { change: REOPENED, toSubstitute: { kind: 'released' }, handedBack: true };
   });
 
+/** Moves the classes to come that someone has posted or covers. Their profile is already locked. */
+export async function moveRequestsToCome(
+  tx: DbClient,
+  profileId: string,
+  now: Date,
+  decide: (request: RequestRow) => Move | null,
+) {
+  for (const request of await lockRequestsInvolving(tx, profileId)) {
+    const move = isStillToCome(request, now) && decide(request);
+    if (move) await moveRequest(tx, request, move, now);
+  }
+}
+
 /** Before an account is deleted: its classes to come are cancelled or handed back, however soon they start. */
 export async function releaseRequestsOf(tx: DbClient, profileId: string, now: Date) {
   await lockProfile(tx, profileId);
-  const involved = await lockRequestsInvolving(tx, profileId);
-  for (const request of involved.filter((request) => isStillToCome(request, now))) {
-    await moveRequest(tx, request, request.requesterId === profileId ? cancellation(now) : WITHDRAWAL, now);
-  }
+  await moveRequestsToCome(tx, profileId, now, ({ requesterId }) =>
+    requesterId === profileId ? cancellation(now) : WITHDRAWAL,
+  );
   await eraseTextsOf(tx, profileId);
 }

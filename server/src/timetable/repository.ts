@@ -1,5 +1,5 @@
 import type { TimetableEntry } from '@releve/core';
-import { and, desc, eq, getTableColumns } from 'drizzle-orm';
+import { and, desc, eq, isNull, getTableColumns } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { requests } from '../database/tables/requests';
 import { timetableEntries } from '../database/tables/timetable';
@@ -28,6 +28,6 @@ export const latestPostsOf = (db: DbClient, profileId: string, count: number) =>
   db
     .select()
     .from(requests)
-    .where(eq(requests.requesterId, profileId))
+    .where(and(eq(requests.requesterId, profileId), isNull(requests.removedAt)))
     .orderBy(desc(requests.createdAt))
     .limit(count);

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { rejectionSchema, type PendingCertification } from '@releve/core';
+import { reasonSchema, type PendingCertification } from '@releve/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -28,7 +28,7 @@ export function ReviewActions({ pending, canApprove, onReviewed }: Props) {
     onReviewed();
   };
   const approval = useMutation({ mutationFn: () => approveCertification(pending.id).then(finish) });
-  const form = useForm({ resolver: zodResolver(rejectionSchema), defaultValues: { reason: '' } });
+  const form = useForm({ resolver: zodResolver(reasonSchema), defaultValues: { reason: '' } });
   const rejection = useSubmission(form, ({ reason }) => rejectCertification(pending.id, reason).then(finish));
 
   return (

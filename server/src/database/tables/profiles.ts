@@ -25,6 +25,8 @@ export const profiles = pgTable(
     radiusKm: smallint().notNull(),
     available: boolean().notNull().default(true),
     verificationStatus: text({ enum: VERIFICATION_STATUSES }).notNull().default('none'),
+    suspendedAt: instant(),
+    suspensionReason: text(),
     locale: text({ enum: LOCALES }).notNull(),
     alertBanners: boolean().notNull().default(true),
     alertEmails: boolean().notNull().default(true),
@@ -35,6 +37,7 @@ export const profiles = pgTable(
   },
   (table) => [
     index('profiles_by_photo').on(table.photoId),
+    index('profiles_by_age').on(table.createdAt, table.id),
     index('profiles_to_alert')
       .using('gist', RADIUS_BOX)
       .where(sql`${table.available} and ${table.verificationStatus} = 'verified'`),

@@ -63,6 +63,8 @@ export const requests = pgTable(
     /** The substitute's private mark. It goes when they do. */
     paidAt: instant(),
     cancelledAt: instant(),
+    /** When staff erased its text. */
+    removedAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [
