@@ -16,7 +16,7 @@ import {
 import { instant, isOneOf, randomId } from '../columns';
 import { ofProfile, profiles } from './profiles';
 
-/** The overlap constraint and Browse's indexes are beyond Drizzle's schema: see the second migration. */
+/** The overlap constraint and Browse's indexes are beyond Drizzle's schema: see the migrations. */
 export const requests = pgTable(
   'requests',
   {
