@@ -122,7 +122,7 @@ const fr: typeof en = (kept) => ({
         ],
         requests: [
           'Cours publiés ou assurés',
-          'Les coachs connectés voient le lieu, l’horaire, le tarif, le titre et les notes d’un cours. Les notes privées sont réservées à son auteur, et au coach remplaçant jusqu’à la fin du cours. Les désistements sont enregistrés.',
+          'Les coachs connectés voient le lieu, l’horaire, le tarif, le titre et les notes d’un cours. Les consignes privées sont réservées à son auteur, et au coach remplaçant jusqu’à la fin du cours. Les désistements sont enregistrés.',
         ],
         paid: ['Revenus', 'Vos totaux et ce que vous cochez comme payé ne sont montrés qu’à vous.'],
         views: ['Cours consultés', 'Leur auteur sait combien de coachs les ont ouverts, jamais lesquels.'],
