@@ -33,16 +33,18 @@ export async function queueSlices(
   if (rows.length > 0) await tx.insert(alertJobs).values(rows);
 }
 
+const ORDERS = { nearest: [alertJobs.slice, alertJobs.id], oldest: [alertJobs.id] };
+
 /**
  * The job is gone if `tx` commits, and back if it does not. Processes take turns, so that a slice sees every
- * alert written before it. All rounds' nearest slices come first, so a large round holds up no other.
+ * alert written before it.
  */
-export async function takeNextJob(tx: DbClient) {
+export async function takeNextJob(tx: DbClient, first: keyof typeof ORDERS) {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtext('releve alerts'))`);
   const next = tx
     .select({ id: alertJobs.id })
     .from(alertJobs)
-    .orderBy(alertJobs.failures, alertJobs.slice, alertJobs.id)
+    .orderBy(alertJobs.failures, ...ORDERS[first])
     .limit(1);
   return (await tx.delete(alertJobs).where(eq(alertJobs.id, next)).returning()).at(0);
 }

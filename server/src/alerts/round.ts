@@ -104,19 +104,25 @@ async function send(tx: DbClient, group: Group) {
   );
 }
 
-/** Slices a new round, or alerts the people of one slice. Each step judges by the rows as they are now. */
+/** Returns the nearest slice of a new round, and queues the others. */
+async function sliceRound(tx: DbClient, job: AlertJob, offers: Offer[]) {
+  const candidates = (await candidatesFor(tx, offers)).filter((id) => id !== job.exceptId);
+  const size = Math.max(MIN_PEOPLE_PER_SLICE, Math.floor(PAIRS_PER_SLICE / offers.length));
+  const [nearest = [], ...others] = chunksOf(candidates, size);
+  await queueSlices(tx, job, others);
+  return nearest;
+}
+
+/** Alerts the people of one slice, judging by the rows as they are now. */
 export async function runJob(tx: DbClient, job: AlertJob, now: Date) {
   const offers = await offersOf(tx, job, now);
   if (offers.length === 0) return;
-  if (!job.profileIds) {
-    const candidates = (await candidatesFor(tx, offers)).filter((id) => id !== job.exceptId);
-    const size = Math.max(MIN_PEOPLE_PER_SLICE, Math.floor(PAIRS_PER_SLICE / offers.length));
-    return queueSlices(tx, job, chunksOf(candidates, size));
-  }
+  const profileIds = job.profileIds ?? (await sliceRound(tx, job, offers));
+  if (profileIds.length === 0) return;
 
   const groups = offers.map((request) => emptyGroupFor(request, now));
-  const matches = await matchesAmong(tx, job.profileIds, offers, now);
-  fillGroups(groups, job.cause, matches, await earlierAlerts(tx, job.profileIds, offers));
+  const matches = await matchesAmong(tx, profileIds, offers, now);
+  fillGroups(groups, job.cause, matches, await earlierAlerts(tx, profileIds, offers));
   for (const group of groups) await send(tx, group);
 }
 

@@ -11,12 +11,15 @@ const LOOK_EVERY_MS = 2 * SECOND_MS;
 /** Runs alert jobs, a transaction each, until none is left or `stop` is aborted. */
 export async function sendAlerts({ database, now }: Pick<Services, 'database' | 'now'>, stop?: AbortSignal) {
   let job: AlertJob | undefined;
+  let turn = 0;
   do {
+    // By turns, so that a large round holds up no new one, and a stream of new ones starves none.
+    const first = turn++ % 2 === 0 ? 'nearest' : 'oldest';
     // The embedded engine answers without yielding: this gives callers their turn, the post's author first.
     await setImmediate();
     try {
       await database.transaction(async (tx) => {
-        job = await takeNextJob(tx);
+        job = await takeNextJob(tx, first);
         if (job) await runJob(tx, job, now());
       });
     } catch (error) {

@@ -13,7 +13,7 @@ export async function listNotifications(
   const rows = await notificationsOf(
     database.db,
     requireProfile(caller).id,
-    positionOf(cursor)?.rank,
+    positionOf(cursor, Infinity)?.rank,
     limit + 1,
   );
   const page = pageOf(rows, limit, ({ notification }) => ({

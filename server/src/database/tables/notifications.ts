@@ -80,7 +80,7 @@ export const alertCounts = pgTable(
   (table) => [primaryKey({ columns: [table.profileId, table.day] })],
 );
 
-/** What remains to do of the rounds of alerts. A round starts as one row, which is replaced by its slices. */
+/** What remains to do of the rounds of alerts. A round starts as one row, which adds one for each further slice. */
 export const alertJobs = pgTable(
   'alert_jobs',
   {
@@ -89,8 +89,9 @@ export const alertJobs = pgTable(
     requestIds: uuid().array().notNull(),
     /** The substitute whom a reopening removed. */
     exceptId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
-    /** From 1, nearest first. 0 until the round is sliced. */
+    /** From 0, nearest first. */
     slice: integer().notNull().default(0),
+    /** Null for the first slice, which finds the round's people. */
     profileIds: uuid().array(),
     failures: integer().notNull().default(0),
   },
