@@ -158,7 +158,7 @@ export const fr: typeof en = {
     privateNotes: 'Consignes privées',
   },
   postedBy: 'Publié par',
-  coveredBy: 'Remplacement assuré par',
+  coveredBy: 'Assuré par',
   toldOfCancellation: 'Annulation signalée à',
   certifiedIn: 'Certifications\u00a0: {{disciplines}}',
   missing: 'Ce cours est introuvable',

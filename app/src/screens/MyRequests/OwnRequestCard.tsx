@@ -16,10 +16,9 @@ export function OwnRequestCard({ request, children }: { request: RequestDetail; 
   const locale = useLocale();
   const navigation = useNavigation();
   return (
-    <Card style={styles.frame}>
+    <Card edge={usePalette().disciplines[request.discipline]} style={styles.frame}>
       <Card
         testID="class-card"
-        edge={usePalette().disciplines[request.discipline]}
         onPress={() => navigation.navigate('Request', { id: request.id })}
         style={styles.summary}
       >
@@ -27,20 +26,15 @@ export function OwnRequestCard({ request, children }: { request: RequestDetail; 
           <Text variant="heading">{hoursText(request, locale)}</Text>
           <Text variant="heading">{payText(request.payCents, locale)}</Text>
         </View>
-        <Text variant="small">{request.venueName}</Text>
-        {request.title !== null && (
-          <Text variant="small" ink="muted">
-            {request.title}
-          </Text>
-        )}
+        <Text variant="small" ink="muted">
+          <Text variant="small">{request.venueName}</Text> ·{' '}
+          {[request.city, request.title].filter(Boolean).join(' · ')}
+        </Text>
         <View style={styles.pills}>
           <DisciplinePill discipline={request.discipline} />
           <StatusPill request={request} />
-          <Text variant="caption" ink="muted">
-            {request.city}
-          </Text>
+          <SeenCount request={request} />
         </View>
-        <SeenCount request={request} />
       </Card>
       <View style={styles.below}>
         {hasOtherParty(request) && (
@@ -57,8 +51,15 @@ export function OwnRequestCard({ request, children }: { request: RequestDetail; 
 const wrapping = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' } as const;
 
 const styles = StyleSheet.create({
-  frame: { padding: 0, gap: 0 },
-  summary: { gap: 2, paddingTop: space.md, paddingBottom: space.xs, borderWidth: 0 },
+  frame: { padding: 0, paddingLeft: 0, gap: 0 },
+  summary: {
+    gap: 2,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+    paddingLeft: space.xl,
+    borderWidth: 0,
+    backgroundColor: 'transparent',
+  },
   ends: { ...wrapping, justifyContent: 'space-between', columnGap: space.md },
   pills: { ...wrapping, gap: space.sm, paddingTop: space.xs },
   below: { ...wrapping, justifyContent: 'flex-end', paddingHorizontal: space.xs },
