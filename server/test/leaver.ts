@@ -3,10 +3,12 @@ import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { certifications } from '../src/database/tables/certifications';
 import { fetchedVersions } from '../src/database/tables/requests';
+import { reports, staffActions, suspendedMailboxes } from '../src/database/tables/staff';
+import { digestOf } from '../src/secrets';
 import type { TestApp } from './app';
 import { applyMove } from './requests';
 import { PASSWORD, visitorOf } from './signIn';
-import { sampleEntry } from './people';
+import { sampleEntry, type Person } from './people';
 import { formWith, plainPicture } from './uploads';
 
 const PERSONAL = {
@@ -20,6 +22,28 @@ const PERSONAL = {
 
 const TYPED = { title: 'LeaverTitle', notes: 'Ring LeaverNotes', privateNotes: 'LeaverDoorCode' };
 const DOCUMENT = { number: 'LeaverNumber', issuer: 'LeaverIssuer' };
+
+const REASONS = { reported: 'LeaverReport', suspended: 'LeaverSuspension' };
+
+/** Written as rows, since the leaver is neither staff nor to be shut out. */
+async function addStaffRows({ database: { db }, clock }: TestApp, leaver: Person, other: Person) {
+  const common = { reason: 'A reason', createdAt: clock.now() };
+  await db.insert(reports).values([
+    { ...common, kind: 'name_change', reportedId: leaver.profileId, reason: `Former → ${PERSONAL.lastName}` },
+    {
+      ...common,
+      kind: 'name_change',
+      reportedId: other.profileId,
+      closedBy: leaver.userId,
+      closedAt: clock.now(),
+    },
+  ]);
+  await db.insert(staffActions).values([
+    { ...common, kind: 'suspend', profileId: leaver.profileId, reason: REASONS.suspended },
+    { ...common, kind: 'restore', profileId: other.profileId, reviewerId: leaver.userId },
+  ]);
+  await db.insert(suspendedMailboxes).values({ mailboxDigest: digestOf(leaver.email) });
+}
 
 /** Somebody with a row in every table that can hold one of theirs, and the `traces` that they leave there. */
 export async function busyLeaver(app: TestApp) {
@@ -52,6 +76,9 @@ export async function busyLeaver(app: TestApp) {
     .set({ reviewedBy: leaver.userId })
     .where(eq(certifications.profileId, other.profileId));
   await applyMove(app, toCome.open, { change: { payCents: 5000 } });
+  await leaver.post(`/requests/${past.posted}/report`, { reason: REASONS.reported });
+  await other.post(`/requests/${toCome.open}/report`, { reason: `${PERSONAL.firstName} was rude` });
+  await addStaffRows(app, leaver, other);
 
   const photo = formWith(await plainPicture(8, 8).jpeg().toBuffer());
   expect((await leaver.put('/me/photo', photo)).status).toBe(200);
@@ -60,6 +87,6 @@ export async function busyLeaver(app: TestApp) {
   await visitorOf(app).signIn(leaver.email, 'wrong');
   await visitorOf(app).requestCode(leaver.email);
   await app.housekeep();
-  const typed = Object.values({ ...PERSONAL, ...TYPED, ...DOCUMENT }).map(String);
+  const typed = Object.values({ ...PERSONAL, ...TYPED, ...REASONS, ...DOCUMENT }).map(String);
   return { leaver, other, past, toCome, traces: [...typed, leaver.userId, leaver.profileId] };
 }

@@ -20,6 +20,7 @@ function periodsIn(locale: Locale): Periods {
     notifications: days(OTHERS_KEPT_MS),
     mail: days(MAIL_KEPT_MS),
     posts: days(POSTS_COUNTED_MS),
+    reports: amountOf('day', LIMITS.reports.keptDays),
   };
 }
 

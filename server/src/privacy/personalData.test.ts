@@ -39,6 +39,8 @@ const WITHHELD = {
     'ends_at',
   ],
   notifications: ['position', 'request_version', 'alert_round', 'alerted_on', 'mail_due_at'],
+  reports: ['position', 'reporter_id', 'reported_id', 'request_text', 'closed_by'],
+  staff_actions: ['position', 'reviewer_id'],
   queued_mails: ['content', 'rank', 'position'],
 };
 
@@ -46,7 +48,7 @@ const WITHHELD = {
 const KEYS = ['id', 'user_id', 'owner_id', 'profile_id', 'mailbox_digest'];
 
 /** The lists of an export that outlive the account. The privacy page must say so of each. */
-const OUTLIVING = ['recentPosts'];
+const OUTLIVING = ['recentPosts', 'suspendedMailboxes'];
 
 const app = useTestApp();
 

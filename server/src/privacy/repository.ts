@@ -15,6 +15,7 @@ import {
   requestViews,
   withdrawals,
 } from '../database/tables/requests';
+import { reports, staffActions, suspendedMailboxes } from '../database/tables/staff';
 import { timetableEntries } from '../database/tables/timetable';
 
 /** What a row can know a person by. */
@@ -63,6 +64,10 @@ const REQUEST = [
 const revisesRequestOf = (profileId: string) =>
   sql`${requestRevisions.requestId} in (select id from requests where requester_id = ${profileId})`;
 
+/** Any other report on a person is withheld from them, since its words or its class would give its author away. */
+const isNameChangeOf = (profileId: string) =>
+  sql`${reports.reportedId} = ${profileId} and ${reports.kind} = 'name_change'`;
+
 /** A person's export, list by list. `personalData.test.ts` fails on a column that is neither here nor withheld. */
 // prettier-ignore
 export const SECTIONS: Record<string, Section> = {
@@ -91,6 +96,14 @@ export const SECTIONS: Record<string, Section> = {
     'id', 'kind', 'requestId', 'otherRequestIds', 'certificationId', 'facts', 'distanceM', 'classCount', 'readAt',
     'createdAt',
   ]),
+  reports: section(reports, [reports.reporterId, 'profileId'], ['kind', 'requestId', 'reason', 'createdAt', 'closedAt']),
+  nameChanges: section(reports, [isNameChangeOf, 'profileId'], ['reason', 'createdAt', 'closedAt']),
+  staffActions: section(staffActions, [staffActions.profileId, 'profileId'], [
+    'kind', 'requestId', 'discipline', 'reason', 'createdAt',
+  ]),
+  suspendedMailboxes: section(suspendedMailboxes, [suspendedMailboxes.mailboxDigest, 'mailboxDigest'], ['mailboxDigest']),
+  actionsAsReviewer: section(staffActions, [staffActions.reviewerId, 'accountId'], ['kind', 'createdAt']),
+  reportsClosed: section(reports, [reports.closedBy, 'accountId'], ['id', 'closedAt']),
   alertCounts: section(alertCounts, [alertCounts.profileId, 'profileId'], ['day', 'sent']),
   queuedMails: section(queuedMails, [queuedMails.to, 'email'], ['to', 'attempts', 'dueAt', 'expiresAt']),
   sessions: section(sessions, [sessions.accountId, 'accountId'], ['openedWith', 'createdAt', 'expiresAt']),

@@ -1,7 +1,7 @@
 // The privacy page says only what the code does. A period comes from the constant that enforces it.
 
 export type Periods = Record<
-  'code' | 'attempts' | 'session' | 'alerts' | 'notifications' | 'mail' | 'posts',
+  'code' | 'attempts' | 'session' | 'alerts' | 'notifications' | 'mail' | 'posts' | 'reports',
   string
 >;
 
@@ -20,11 +20,11 @@ const en = (kept: Periods) => ({
       items: {
         name: [
           'Name and photo',
-          'Signed-in instructors see your first name and photo on the classes you post. When you cover a class, the person who posted it sees your full name, photo and certified disciplines. Staff see your full name. A picture is stored without its metadata, such as where it was taken.',
+          'Signed-in instructors see your first name and photo on the classes you post. When you cover a class, the person who posted it sees your full name, photo and certified disciplines. Staff see your full name and photo. A picture is stored without its metadata, such as where it was taken.',
         ],
         contact: [
           'E-mail address and phone number',
-          'Once a class is covered, its two instructors see each other’s, unless it is cancelled or handed back. Your password, if you set one, is stored only as a hash.',
+          'Once a class is covered, its two instructors see each other’s, unless it is cancelled or handed back. Staff see your e-mail address. Your password, if you set one, is stored only as a hash.',
         ],
         base: [
           'Home base, radius, availability and timetable',
@@ -36,7 +36,11 @@ const en = (kept: Periods) => ({
         ],
         requests: [
           'Classes you post or cover',
-          'Signed-in instructors see a class’s venue, time, pay, title and notes. Private notes are for its author, and for its substitute until it ends. Withdrawals are recorded.',
+          'Signed-in instructors see a class’s venue, time, pay, title and notes. Private notes are for its author, and for its substitute until it ends. Staff see how many classes you have posted, covered and withdrawn from.',
+        ],
+        staffActions: [
+          'Decisions by staff',
+          'When staff revoke a certification, remove a class, or suspend or restore your account, you and they see the reason and the date.',
         ],
         paid: ['Earnings', 'Only you see your totals and what you tick as paid.'],
         views: ['Classes you open', 'Their author learns how many instructors opened them, never who.'],
@@ -48,6 +52,10 @@ const en = (kept: Periods) => ({
         notifications: [
           'Notifications',
           `Shown to you alone. An alert is deleted ${kept.alerts} after its last class, and any other notification after ${kept.notifications}.`,
+        ],
+        reports: [
+          'Reports',
+          `Staff see who sent a report, its reason and the class. The person reported sees none of it. If you change your name once verified, staff get both names as a report. A report is deleted ${kept.reports} after it is closed, or with either person’s account.`,
         ],
         signIn: [
           'Signing in',
@@ -84,7 +92,7 @@ const en = (kept: Periods) => ({
         ],
         erase: [
           'Delete account',
-          `This erases your account, profile, documents, timetable and notifications at once. Classes stay in other instructors’ history with their venue, time and pay, but without your name, contact details, titles or notes. The times of your latest posts stay for ${kept.posts} under a digest of your e-mail address, so that the limit on posting holds. Mail already sent stays with its recipients.`,
+          `This erases your account, profile, documents, timetable and notifications at once. Classes stay in other instructors’ history with their venue, time and pay, but without your name, contact details, titles or notes. The times of your latest posts stay for ${kept.posts} under a digest of your e-mail address, so that the limit on posting holds. If you are suspended, such a digest stays until staff lift the suspension, so that it applies to a new account. Mail already sent stays with its recipients.`,
         ],
       },
     },
@@ -106,11 +114,11 @@ const fr: typeof en = (kept) => ({
       items: {
         name: [
           'Nom et photo',
-          'Les coachs connectés voient votre prénom et votre photo sur les cours que vous publiez. Quand vous assurez un remplacement, la personne qui l’a publié voit votre nom complet, votre photo et vos disciplines certifiées. L’équipe voit votre nom complet. Une image est enregistrée sans ses métadonnées, comme le lieu de la prise de vue.',
+          'Les coachs connectés voient votre prénom et votre photo sur les cours que vous publiez. Quand vous assurez un remplacement, la personne qui l’a publié voit votre nom complet, votre photo et vos disciplines certifiées. L’équipe voit votre nom complet et votre photo. Une image est enregistrée sans ses métadonnées, comme le lieu de la prise de vue.',
         ],
         contact: [
           'Adresse e-mail et téléphone',
-          'Une fois un remplacement pourvu, chacun des deux coachs voit ceux de l’autre, sauf annulation ou désistement. Si vous avez un mot de passe, seule son empreinte est enregistrée.',
+          'Une fois un remplacement pourvu, chacun des deux coachs voit ceux de l’autre, sauf annulation ou désistement. L’équipe voit votre adresse e-mail. Si vous avez un mot de passe, seule son empreinte est enregistrée.',
         ],
         base: [
           'Adresse de départ, rayon, disponibilités et planning',
@@ -122,7 +130,11 @@ const fr: typeof en = (kept) => ({
         ],
         requests: [
           'Cours publiés ou assurés',
-          'Les coachs connectés voient le lieu, l’horaire, le tarif, le titre et les notes d’un cours. Les consignes privées sont réservées à son auteur, et au coach remplaçant jusqu’à la fin du cours. Les désistements sont enregistrés.',
+          'Les coachs connectés voient le lieu, l’horaire, le tarif, le titre et les notes d’un cours. Les consignes privées sont réservées à son auteur, et au coach remplaçant jusqu’à la fin du cours. L’équipe voit le nombre de vos publications, remplacements et désistements.',
+        ],
+        staffActions: [
+          'Décisions de l’équipe',
+          'Quand l’équipe révoque une certification, retire un cours, suspend ou rétablit votre compte, elle et vous en voyez le motif et la date.',
         ],
         paid: ['Revenus', 'Vos totaux et ce que vous cochez comme payé ne sont montrés qu’à vous.'],
         views: ['Cours consultés', 'Leur auteur sait combien de coachs les ont ouverts, jamais lesquels.'],
@@ -134,6 +146,10 @@ const fr: typeof en = (kept) => ({
         notifications: [
           'Notifications',
           `Elles ne sont montrées qu’à vous. Une alerte est supprimée ${kept.alerts} après son dernier cours, et toute autre notification après ${kept.notifications}.`,
+        ],
+        reports: [
+          'Signalements',
+          `L’équipe voit l’auteur d’un signalement, son motif et le cours. La personne signalée n’en voit rien. Si vous changez de nom une fois votre profil vérifié, les deux noms sont signalés à l’équipe. Un signalement est supprimé ${kept.reports} après son classement, ou avec le compte de l’une des deux personnes.`,
         ],
         signIn: [
           'Connexion',
@@ -170,7 +186,7 @@ const fr: typeof en = (kept) => ({
         ],
         erase: [
           'Supprimer le compte',
-          `Votre compte, votre profil, vos justificatifs, votre planning et vos notifications sont effacés aussitôt. Les cours restent dans l’historique des autres coachs avec leur lieu, leur horaire et leur tarif, mais sans votre nom, vos coordonnées, vos titres ni vos notes. L’heure de vos dernières publications reste ${kept.posts} sous une empreinte de votre adresse e-mail, pour faire respecter la limite de publication. Les e-mails déjà envoyés restent chez leurs destinataires.`,
+          `Votre compte, votre profil, vos justificatifs, votre planning et vos notifications sont effacés aussitôt. Les cours restent dans l’historique des autres coachs avec leur lieu, leur horaire et leur tarif, mais sans votre nom, vos coordonnées, vos titres ni vos notes. L’heure de vos dernières publications reste ${kept.posts} sous une empreinte de votre adresse e-mail, pour faire respecter la limite de publication. En cas de suspension, une telle empreinte reste jusqu’à sa levée par l’équipe, pour qu’elle s’applique à un nouveau compte. Les e-mails déjà envoyés restent chez leurs destinataires.`,
         ],
       },
     },

@@ -1,0 +1,60 @@
+import { expect, it } from 'vitest';
+import { useTestApp } from '../../test/app';
+import { idsOf } from '../../test/requests';
+import { several } from '../../test/several';
+
+const app = useTestApp();
+
+it('finds members as their names are typed, and reads no character as a pattern', async () => {
+  const reviewer = await app.reviewer();
+  await app.instructor({ firstName: 'Élève-Témoin', lastName: 'D’Été', email: 'first@example.org' });
+  await app.instructor({ firstName: '100%', lastName: 'Back\\slash', email: 'second_one@example.org' });
+  const expected = {
+    'eleve temoin': ['first'],
+    "  D'ETE  élève ": ['first'],
+    ['Été'.normalize('NFD')]: ['first'],
+    'FIRST@EXAMPLE': ['first'],
+    '%': ['second_one'],
+    _: ['second_one'],
+    '\\': ['second_one'],
+    '.*': [],
+    "' or 1=1 --": [],
+    '': ['first', 'second_one'],
+  };
+  for (const [text, names] of Object.entries(expected)) {
+    const { items } = (await reviewer.get(`/review/members?q=${encodeURIComponent(text)}`)).body;
+    expect(items.map(({ email }) => email.split('@')[0]).sort(), text).toEqual(names);
+  }
+});
+
+it('pages through every member once', async () => {
+  const reviewer = await app.reviewer();
+  const members = await several(3, () => app.instructor());
+  const first = (await reviewer.get('/review/members?limit=2')).body;
+  const second = (await reviewer.get(`/review/members?cursor=${first.nextCursor}`)).body;
+  expect(idsOf([...first.items, ...second.items]).sort()).toEqual(
+    members.map(({ profileId }) => profileId).sort(),
+  );
+});
+
+it("counts a member's posts, covers and withdrawals, but not what staff took back", async () => {
+  const [reviewer, author, member] = [await app.reviewer(), await app.instructor(), await app.verified()];
+  const { id } = await app.postRequest(author);
+  for (const action of ['claim', 'withdraw', 'claim']) await member.post(`/requests/${id}/${action}`);
+  const read = async ({ profileId }) => (await reviewer.get(`/review/members/${profileId}`)).body;
+
+  expect(await read(author)).toMatchObject({
+    postCount: 1,
+    coverCount: 0,
+    withdrawalCount: 0,
+    certifications: [],
+  });
+  expect(await read(member)).toMatchObject({
+    postCount: 0,
+    coverCount: 1,
+    withdrawalCount: 1,
+    certifications: [{ discipline: 'yoga' }],
+  });
+  await reviewer.post(`/review/members/${member.profileId}/suspend`, { reason: 'A reason' });
+  expect(await read(member)).toMatchObject({ coverCount: 0, withdrawalCount: 1 });
+});
