@@ -20,7 +20,7 @@ const PERSONAL = {
   baseLat: 48.861234,
 };
 
-const TYPED = { title: 'LeaverTitle', notes: 'Ring LeaverNotes', privateNotes: 'LeaverDoorCode' };
+const TYPED = { title: 'A title of their own', notes: 'Ring LeaverNotes', privateNotes: 'LeaverDoorCode' };
 const DOCUMENT = { number: 'LeaverNumber', issuer: 'LeaverIssuer' };
 
 const REASONS = { reported: 'LeaverReport', suspended: 'LeaverSuspension' };

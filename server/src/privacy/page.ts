@@ -24,8 +24,7 @@ function periodsIn(locale: Locale): Periods {
   };
 }
 
-const panel = ([subject, text]: string[]) =>
-  html`<p class="panel"><strong>${subject}</strong><br />${text}</p>`;
+const paragraph = ([subject, text]: string[]) => html`<p><strong>${subject}</strong><br />${text}</p>`;
 
 export function privacyPage(locale: Locale, { name, email }: Services['operator']): HtmlDocument {
   const words = WORDING[locale](periodsIn(locale));
@@ -40,7 +39,7 @@ export function privacyPage(locale: Locale, { name, email }: Services['operator'
       ${Object.values(words.sections).map(
         ({ heading, items }) =>
           html`<h2>${heading}</h2>
-            ${Object.values<string[]>(items).map(panel)}`,
+            ${Object.values<string[]>(items).map(paragraph)}`,
       )}`,
     footer: html`<a href="?lang=${other}" lang="${other}">${words.otherLanguage}</a>`,
   };

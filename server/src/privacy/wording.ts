@@ -85,7 +85,7 @@ const en = (kept: Periods) => ({
     control: {
       heading: 'What you can do in Settings',
       items: {
-        correct: ['Correct', 'Edit your profile, and turn alerts off.'],
+        correct: ['Correct', 'Edit your profile, and turn off alerts’ banners and e-mails.'],
         download: [
           'Download my data',
           'One file of what is held about you. It lists your photo and documents without their content.',
@@ -179,7 +179,7 @@ const fr: typeof en = (kept) => ({
     control: {
       heading: 'Ce que vous pouvez faire dans les réglages',
       items: {
-        correct: ['Corriger', 'Modifiez votre profil et désactivez les alertes.'],
+        correct: ['Corriger', 'Modifiez votre profil et coupez les bannières et les e-mails d’alerte.'],
         download: [
           'Télécharger mes données',
           'Un fichier de ce qui est conservé à votre sujet. Il liste votre photo et vos justificatifs, sans leur contenu.',

@@ -8,6 +8,9 @@ import { useLocale } from '@/stores/language';
 import { corners, DARK, space, TOUCH_TARGET, usePalette, type TextVariant } from '@/theme';
 import { capitalised } from '@/utils/requestText';
 
+/** Any larger, and an amount in the thousands would not fit a small phone. */
+const MAX_FIGURE_SCALE = 1.2;
+
 function Amount({ label, cents, variant }: { label: string; cents?: number; variant: TextVariant }) {
   const { t } = useTranslation();
   const locale = useLocale();
@@ -19,7 +22,12 @@ function Amount({ label, cents, variant }: { label: string; cents?: number; vari
       aria-label={t('earnings.figure', { label, amount })}
       style={variant !== 'figure' && styles.half}
     >
-      <Text variant={variant} ink="onFill" style={styles.centred}>
+      <Text
+        variant={variant}
+        maxFontSizeMultiplier={variant === 'figure' ? MAX_FIGURE_SCALE : undefined}
+        ink="onFill"
+        style={styles.centred}
+      >
         {amount}
       </Text>
       <Text variant="small" ink="onFill" style={[styles.centred, styles.soft]}>
