@@ -1,4 +1,5 @@
-import { INTL_TAGS, type Locale } from './locales';
+import type { Discipline } from './disciplines';
+import { DISCIPLINE_NAMES, INTL_TAGS, type Locale } from './locales';
 import { endOf, type Instant, type Month, type TimeSpan } from './time';
 
 /** Building an `Intl` formatter costs far more than using one, and a list formats hundreds of cards. */
@@ -36,6 +37,9 @@ type DateLength = keyof typeof DATE_STYLES;
 
 export const payText = (cents: number, locale: Locale) =>
   (cents % 100 === 0 ? wholeEuros : eurosAndCents)(locale).format(cents / 100);
+
+export const disciplinesText = (disciplines: readonly Discipline[], locale: Locale) =>
+  disciplines.map((discipline) => DISCIPLINE_NAMES[locale][discipline]).join(', ');
 
 export function distanceText(metres: number, locale: Locale): string {
   const kilometres = metres / 1000;

@@ -1,6 +1,7 @@
 export * from './api/accounts';
 export * from './api/batches';
 export * from './api/certifications';
+export * from './api/documents';
 export * from './api/earnings';
 export * from './api/errors';
 export * from './api/fields';

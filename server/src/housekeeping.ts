@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@releve/core';
 import { forgetOldCounts } from './alerts/round';
+import { mailReviewers } from './certifications/queue';
 import { dropExpiredMail } from './delivery/send';
 import { forgetOldSignIns } from './accounts/expiry';
 import { forgetOldNotifications } from './notifications/keeping';
@@ -27,6 +28,7 @@ export const JOBS: Job[] = [
   { name: 'cover reminders', everyMs: MINUTE_MS / 2, run: remindOfCovers },
   { name: 'expired requests', everyMs: MINUTE_MS, run: expireStartedRequests },
   { name: 'certification reminders', everyMs: HOUR_MS, run: remindOfExpiries },
+  { name: 'review mail', everyMs: MINUTE_MS / 6, run: mailReviewers },
   { name: 'second rounds', everyMs: MINUTE_MS / 2, run: queueSecondRounds },
   { name: 'old notifications', everyMs: HOUR_MS, run: forgetOldNotifications },
   { name: 'old reports', everyMs: HOUR_MS, run: forgetOldReports },

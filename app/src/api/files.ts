@@ -3,11 +3,11 @@ import { queryOptions, skipToken } from '@tanstack/react-query';
 import { download } from './client';
 import { transferTimeout } from './upload';
 
-const paramsOf = (fileUrl: string) => ({ id: fileUrl.slice(fileUrl.lastIndexOf('/') + 1) });
+export const fileIdOf = (fileUrl: string) => fileUrl.slice(fileUrl.lastIndexOf('/') + 1);
 
 /** Files need the bearer header, which an image cannot send on the web. */
 async function readAsDataUrl(fileUrl: string): Promise<string> {
-  const file = await download(API.readFile, 'blob', { params: paramsOf(fileUrl) });
+  const file = await download(API.readFile, 'blob', { params: { id: fileIdOf(fileUrl) } });
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result as string);
@@ -28,7 +28,7 @@ export const photoQuery = (photoUrl: string | null) =>
 
 export const downloadDocument = (fileUrl: string, signal: AbortSignal) =>
   download(API.readFile, 'arraybuffer', {
-    params: paramsOf(fileUrl),
+    params: { id: fileIdOf(fileUrl) },
     timeout: transferTimeout(LIMITS.fileBytes),
     signal,
   });

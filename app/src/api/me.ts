@@ -2,6 +2,7 @@ import { API, dayIn, type Availability, type Me, type Preferences, type ProfileE
 import { queryOptions, useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useNow } from '@/stores/clock';
+import { setAccountLanguage } from '@/stores/language';
 import { setUserId } from '@/stores/session';
 import { callApi } from './client';
 import { queryClient } from './queryClient';
@@ -37,6 +38,8 @@ export function onMeChange(listener: (me: Me | undefined, before: Me | undefined
     if (me !== before) listener(me, before);
   });
 }
+
+onMeChange((me) => setAccountLanguage(me?.profile?.locale ?? null));
 
 /** Reads a part of the account without fetching it, and redraws only when that part changes. */
 export const useFromMe = <Part>(select: (me: Me | undefined) => Part) =>
@@ -82,6 +85,8 @@ export const savePreferences = (body: Preferences) => adoptSavedMe(callApi(API.s
 
 export const savePhoto = (photo: Upload, onProgress: ProgressListener) =>
   adoptSavedMe(callApi(API.savePhoto, { body: {}, ...attach(photo, onProgress) }));
+
+export const deletePhoto = () => adoptSavedMe(callApi(API.deletePhoto, {}));
 
 /** The API replaces availability whole, so changes take turns, each starting from what the server then holds. */
 export const useAvailabilityChange = <Input>(

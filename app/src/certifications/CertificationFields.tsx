@@ -13,6 +13,7 @@ export function CertificationFields({ control }: Pick<ReturnType<typeof useCerti
   const today = useToday();
   return (
     <>
+      <Text variant="small">{t('certifications.form.whatToSend')}</Text>
       <Text variant="small" ink="muted">
         {t('certifications.form.intro')}
       </Text>
@@ -23,6 +24,7 @@ export function CertificationFields({ control }: Pick<ReturnType<typeof useCerti
         control={control}
         name="number"
         label={t('certifications.form.number')}
+        hint={t('certifications.form.numberHint')}
         autoCorrect={false}
       />
       <TextField
@@ -32,7 +34,14 @@ export function CertificationFields({ control }: Pick<ReturnType<typeof useCerti
         hint={t('certifications.form.issuerHint')}
       />
       <Field control={control} name="expiresOn">
-        {(input) => <DayInput label={t('certifications.form.expiresOn')} min={today} {...input} />}
+        {(input) => (
+          <DayInput
+            label={t('certifications.form.expiresOn')}
+            hint={t('certifications.form.expiresOnHint')}
+            min={today}
+            {...input}
+          />
+        )}
       </Field>
       <Field control={control} name="file">
         {(input) => <DocumentInput label={t('certifications.form.document')} {...input} />}

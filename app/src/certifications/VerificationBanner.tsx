@@ -1,13 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useMe } from '@/api/me';
 import { Banner } from '@/components/Banner';
+import { newestFirst } from './newestFirst';
 import { useVerification } from './useVerification';
+import { useWaitText } from './useWaitText';
+
+function PendingBanner({ sentAt }: { sentAt: string }) {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      tone="warning"
+      icon="clock"
+      title={t('certifications.verification.pending')}
+      message={`${useWaitText(sentAt)} ${t('certifications.banner.pending')}`}
+    />
+  );
+}
 
 /** What keeps an instructor from being verified, and the way on from there. */
 export function VerificationBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { status, toReplace } = useVerification();
+  const oldestPending = newestFirst(useMe().certifications).findLast((held) => held.status === 'pending');
   const upload = () => navigation.navigate('CertificationNew', toReplace && { replacedId: toReplace.id });
 
   switch (status) {
@@ -21,14 +37,7 @@ export function VerificationBanner() {
         />
       );
     case 'pending':
-      return (
-        <Banner
-          tone="warning"
-          icon="clock"
-          title={t('certifications.verification.pending')}
-          message={t('certifications.banner.pending')}
-        />
-      );
+      return oldestPending && <PendingBanner sentAt={oldestPending.createdAt} />;
     case 'rejected':
       return (
         <Banner

@@ -21,14 +21,14 @@ const certificationFormSchema = (today: Day) =>
   });
 
 export function useCertificationForm(known: Partial<CertificationUpload>) {
-  const { disciplines = [], number = '', issuer = '', expiresOn = '' } = known;
+  const { disciplines = [], number = '', issuer = '', expiresOn = '', replaces } = known;
   const form = useForm({
     resolver: zodResolver(certificationFormSchema(useToday())),
     mode: 'onTouched',
     defaultValues: { disciplines, number, issuer, expiresOn, file: null },
   });
   const submission = useSubmission(form, ({ file, ...details }, onProgress) =>
-    submitCertification(details, file, onProgress),
+    submitCertification({ ...details, replaces }, file, onProgress),
   );
   return { control: form.control, submission };
 }

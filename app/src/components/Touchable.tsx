@@ -5,7 +5,14 @@ import { singleTap } from './DoubleTapShield';
 
 interface Props extends Pick<
   PressableProps,
-  'role' | 'testID' | 'aria-label' | 'aria-checked' | 'aria-selected' | 'aria-busy' | 'aria-valuetext'
+  | 'role'
+  | 'testID'
+  | 'accessibilityHint'
+  | 'aria-label'
+  | 'aria-checked'
+  | 'aria-selected'
+  | 'aria-busy'
+  | 'aria-valuetext'
 > {
   onPress: () => void;
   disabled?: boolean;

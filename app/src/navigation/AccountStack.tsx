@@ -7,6 +7,7 @@ import { AwayScreen } from '@/screens/Away/AwayScreen';
 import { BatchScreen } from '@/screens/Batch/BatchScreen';
 import { CertificationNewScreen } from '@/screens/Certifications/CertificationNewScreen';
 import { CertificationsScreen } from '@/screens/Certifications/CertificationsScreen';
+import { DocumentScreen } from '@/screens/Certifications/DocumentScreen';
 import { EarningsScreen } from '@/screens/Earnings/EarningsScreen';
 import { NotificationsScreen } from '@/screens/Notifications/NotificationsScreen';
 import { ProfileEditScreen } from '@/screens/Profile/ProfileEditScreen';
@@ -50,6 +51,7 @@ export function AccountStack() {
       <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
       <Stack.Screen name="Certifications" component={CertificationsScreen} />
       <Stack.Screen name="CertificationNew" component={CertificationNewScreen} />
+      <Stack.Screen name="Document" component={DocumentScreen} />
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="Timetable" component={TimetableScreen} />
       <Stack.Screen name="TimetableEntry" component={TimetableEntryScreen} />

@@ -4,6 +4,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useReviewCount } from '@/api/certifications';
+import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 import type { IconName } from '@/components/icons';
 import { Text } from '@/components/Text';
@@ -30,6 +32,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const styles = useStyles();
   const { isDark, ground } = usePalette();
   const reportLayout = use(TabBarLayoutCallbackContext);
+  const reviewCount = useReviewCount();
   const current = state.routes[state.index];
 
   const open = (name: string) => {
@@ -54,16 +57,19 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
           {TABS.map(({ name, icon }) => {
             const isOpen = name === current?.name;
             const ink = isOpen ? 'accent' : 'neutral';
+            const count = name === 'Settings' ? reviewCount : 0;
             return (
               <Touchable
                 key={name}
                 role={TAB_ROLE}
                 aria-selected={isOpen}
+                accessibilityHint={count > 0 ? t('review.count', { number: count }) : undefined}
                 onPress={() => open(name)}
                 style={styles.tab}
               >
                 <View style={[styles.pill, isOpen && styles.litPill]}>
                   <Icon name={icon} size={22} ink={ink} weight={isOpen ? 'duotone' : 'regular'} />
+                  <CountBadge count={count} />
                 </View>
                 <Text variant="caption" ink={ink} numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
                   {t(`tabs.${name}`)}

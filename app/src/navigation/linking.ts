@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { APP_PATH, batchPagePath, REQUEST_SEGMENTS, requestPagePath } from '@releve/core';
+import { APP_PATH, batchPagePath, REQUEST_SEGMENTS, requestPagePath, REVIEW_PAGE_PATH } from '@releve/core';
 import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 import { serverUrl } from '@/api/serverUrl';
@@ -40,6 +40,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       ProfileEdit: 'profile',
       Certifications: 'certifications',
       CertificationNew: 'certifications/new',
+      Document: 'certifications/document/:id',
       Availability: 'availability',
       Timetable: 'timetable',
       TimetableEntry: 'timetable/class',
@@ -47,7 +48,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Batch: batchPagePath(':id').slice(APP_PATH.length),
       Password: 'password',
       Credits: 'credits',
-      ReviewQueue: 'review',
+      ReviewQueue: REVIEW_PAGE_PATH.slice(APP_PATH.length),
       ReviewDocument: 'review/:id',
     },
   },
@@ -56,7 +57,10 @@ export const linking: LinkingOptions<StackRoutes> = {
 // A mailed link may meet a session that has ended, and must outlast the sign-in that follows.
 // Any other page was the previous account's.
 onSignOut(() => {
-  if (!navigationRef.isReady() || ['Request', 'Batch'].includes(navigationRef.getCurrentRoute()?.name ?? ''))
+  if (
+    !navigationRef.isReady() ||
+    ['Request', 'Batch', 'ReviewQueue'].includes(navigationRef.getCurrentRoute()?.name ?? '')
+  )
     return;
   latestLink = null;
   forgetLink();

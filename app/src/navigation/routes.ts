@@ -23,6 +23,7 @@ export type StackRoutes = {
   Certifications: undefined;
   /** `replacedId` names a certification to renew or send again, from which to fill the form. */
   CertificationNew: { replacedId: string } | undefined;
+  Document: { id: string };
   Availability: undefined;
   Timetable: undefined;
   TimetableEntry: { id?: string } | undefined;

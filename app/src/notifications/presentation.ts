@@ -2,8 +2,10 @@ import {
   applyByKind,
   dayText,
   DISCIPLINE_NAMES,
+  disciplinesText,
   notificationSchema,
   payText,
+  reviewedDisciplines,
   type ByKind,
   type Locale,
   type ReceivedNotification,
@@ -131,16 +133,17 @@ const PRESENTATIONS: ByKind<Locale, Presentation> = {
     title: t('notificationText.titles.still_open'),
     body: `${requestLine(request, locale)}. ${t('notificationText.stillOpen')}`,
   }),
-  certification_reviewed({ certification }, locale) {
-    const discipline = DISCIPLINE_NAMES[locale][certification.discipline];
-    const approved = certification.status === 'approved';
+  certification_reviewed(notification, locale) {
+    const disciplines = reviewedDisciplines(notification);
+    const approved = disciplinesText(disciplines.approved, locale);
+    const rejected = disciplinesText(disciplines.rejected, locale);
+    const outcome = !rejected ? 'approved' : approved ? 'partlyApproved' : 'rejected';
+    const reason = notification.certification.rejectReason;
     return {
       icon: 'certificate',
       tone: 'accent',
-      title: t(approved ? 'notificationText.titles.approved' : 'notificationText.titles.rejected'),
-      body: approved
-        ? t('notificationText.approved', { discipline })
-        : [discipline, certification.rejectReason].join(' · '),
+      title: t(`notificationText.titles.${outcome}`),
+      body: t(`notificationText.${outcome}`, { approved, rejected, reason }),
       link: { name: 'Certifications' },
     };
   },

@@ -15,7 +15,28 @@ const deviceLocale = (): Locale =>
     .map(({ languageCode }) => localeSchema.safeParse(languageCode).data)
     .find(Boolean) ?? 'en';
 
-export const useLanguage = create(() => ({ locale: deviceLocale(), isChoiceUnsent: false }));
+interface Sources {
+  /** Picked by the user on this device. */
+  chosen: Locale | null;
+  ofAccount: Locale | null;
+}
+
+export const useLanguage = create<Sources & { locale: Locale; isChoiceUnsent: boolean }>(() => ({
+  locale: deviceLocale(),
+  chosen: null,
+  ofAccount: null,
+  isChoiceUnsent: false,
+}));
+
+const updateSources = (change: Partial<Sources>) =>
+  useLanguage.setState((state) => {
+    const { chosen, ofAccount } = { ...state, ...change };
+    return { chosen, ofAccount, locale: chosen ?? ofAccount ?? deviceLocale() };
+  });
+
+export function setAccountLanguage(ofAccount: Locale | null) {
+  if (ofAccount !== useLanguage.getState().ofAccount) updateSources({ ofAccount });
+}
 
 export const useLocale = () => useLanguage((language) => language.locale);
 export const currentLocale = () => useLanguage.getState().locale;
@@ -28,7 +49,7 @@ function setChoiceUnsent(isChoiceUnsent: boolean) {
 }
 
 export function chooseLanguage(locale: Locale) {
-  useLanguage.setState({ locale });
+  updateSources({ chosen: locale });
   void bestEffort(AsyncStorage.setItem(LANGUAGE_KEY, JSON.stringify(locale)));
   setChoiceUnsent(true);
 }
@@ -45,5 +66,6 @@ export async function restoreLanguage() {
     parseStored(AsyncStorage.getItem(LANGUAGE_KEY), localeSchema),
     parseStored(AsyncStorage.getItem(UNSENT_KEY), z.boolean()),
   ]);
-  useLanguage.setState({ locale: chosen ?? deviceLocale(), isChoiceUnsent: Boolean(chosen && isUnsent) });
+  updateSources({ chosen });
+  useLanguage.setState({ isChoiceUnsent: Boolean(chosen && isUnsent) });
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { commaSeparatedDisciplinesSchema, daySchema, disciplineSchema, lineSchema } from './fields';
+import { commaSeparatedDisciplinesSchema, daySchema, disciplineSchema, idSchema, lineSchema } from './fields';
 
 export const CERTIFICATION_STATUSES = ['pending', 'approved', 'rejected'] as const;
 export type CertificationStatus = (typeof CERTIFICATION_STATUSES)[number];
@@ -27,6 +27,8 @@ export const certificationUploadSchema = z.object({
   number: lineSchema(),
   issuer: lineSchema(),
   expiresOn: daySchema,
+  /** A document of one's own, whose pending and rejected certifications are deleted. */
+  replaces: idSchema.optional(),
 });
 export type CertificationUpload = z.infer<typeof certificationUploadSchema>;
 

@@ -11,6 +11,7 @@ export const ERROR_STATUS = {
   too_many_reports: 403,
   fresh_code_required: 403,
   too_many_documents: 403,
+  in_use: 403,
   timetable_full: 403,
   certification_expired: 403,
   own_request: 403,

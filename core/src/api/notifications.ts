@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { certificationSchema } from './certifications';
-import { idSchema, instantSchema, orRequired } from './fields';
+import { disciplineSchema, idSchema, instantSchema, orRequired } from './fields';
 import { requestDetailSchema, requestSummarySchema } from './requests';
 
 const aboutAccount = z.object({
@@ -56,12 +56,24 @@ export const notificationSchema = z.discriminatedUnion('kind', [
   aboutAccount.extend({ kind: z.literal('suspended'), reason: z.string() }),
   aboutAccount.extend({ kind: z.literal('restored'), reason: z.string() }),
   aboutCertification.extend({ kind: z.literal('certification_revoked') }),
-  aboutCertification.extend({ kind: z.literal('certification_reviewed') }),
+  aboutCertification.extend({
+    kind: z.literal('certification_reviewed'),
+    /** All that the verdict decided, `certification` included. Absent from those that 0.1 wrote. */
+    disciplines: z
+      .object({ approved: z.array(disciplineSchema), rejected: z.array(disciplineSchema) })
+      .optional(),
+  }),
   aboutCertification.extend({ kind: z.literal('certification_expiring') }),
 ]);
 export type Notification = z.infer<typeof notificationSchema>;
 export type NotificationKind = Notification['kind'];
 export type NotificationOf<Kind extends NotificationKind> = Extract<Notification, { kind: Kind }>;
+
+export const reviewedDisciplines = ({
+  disciplines,
+  certification,
+}: NotificationOf<'certification_reviewed'>) =>
+  disciplines ?? { approved: [], rejected: [], [certification.status]: [certification.discipline] };
 
 /** A function for each kind. A table of this type stops compiling when a kind is added. */
 export type ByKind<Context, Result> = {

@@ -34,4 +34,5 @@ export const ME_ROUTES = {
     body: preferencesSchema,
   },
   savePhoto: { ...savesMe, path: '/me/photo', summary: 'Replace my photo', body: z.object({}), upload: true },
+  deletePhoto: { method: 'DELETE', path: '/me/photo', summary: 'Remove my photo', response: meSchema },
 } satisfies RouteTable;

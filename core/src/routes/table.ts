@@ -1,6 +1,7 @@
 import { ACCOUNT_ROUTES } from './accounts';
 import { BATCH_ROUTES } from './batches';
 import { CERTIFICATION_ROUTES } from './certifications';
+import { DOCUMENT_ROUTES } from './documents';
 import { EARNINGS_ROUTES } from './earnings';
 import { ME_ROUTES } from './me';
 import { NOTIFICATION_ROUTES } from './notifications';
@@ -16,6 +17,7 @@ export const API = {
   ...ACCOUNT_ROUTES,
   ...BATCH_ROUTES,
   ...CERTIFICATION_ROUTES,
+  ...DOCUMENT_ROUTES,
   ...EARNINGS_ROUTES,
   ...ME_ROUTES,
   ...NOTIFICATION_ROUTES,

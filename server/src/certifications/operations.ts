@@ -7,7 +7,7 @@ import { timeZoneAt } from '../geo/timeZone';
 import { lockProfile } from '../profiles/repository';
 import { invalidField, Refusal } from '../refusal';
 import type { Services } from '../services';
-import { findSameUpload, insertCertifications } from './repository';
+import { certificationsOf, deleteCertifications, findSameUpload, insertCertifications } from './repository';
 import { settleVerification } from './verification';
 import { certificationOf } from './view';
 
@@ -39,6 +39,15 @@ export async function uploadCertification(
     const profile = await lockProfile(tx, callerProfile.id);
     const earlier = await findSameUpload(tx, profile.id, upload, document.content);
     const missing = disciplines.filter((discipline) => !earlier.some((row) => row.discipline === discipline));
+    // What was approved stays: its holder keeps covering while the new document waits.
+    const replaced = (await certificationsOf(tx, profile.id)).filter(
+      ({ id, fileId, status }) =>
+        fileId === upload.replaces && status !== 'approved' && !earlier.some((row) => row.id === id),
+    );
+    if (replaced.length > 0) {
+      await deleteCertifications(tx, replaced);
+      await settleVerification(tx, profile);
+    }
     if (missing.length === 0) return earlier.map(certificationOf);
 
     const fileId = earlier[0]?.fileId ?? (await storeDocument(tx, caller.accountId, document, createdAt));

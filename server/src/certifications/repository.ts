@@ -1,10 +1,9 @@
 import type { CertificationStatus, CertificationUpload } from '@releve/core';
-import { and, desc, eq, getTableColumns, inArray, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, ne, notExists } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { certifications, type CertificationRow } from '../database/tables/certifications';
 import { files } from '../database/tables/files';
 import { profiles } from '../database/tables/profiles';
-import type { Position } from '../paging';
 
 export type FiledCertification = CertificationRow & { mediaType: string };
 type Review = Pick<CertificationRow, 'status' | 'rejectReason' | 'reviewedBy' | 'reviewedAt'>;
@@ -24,6 +23,12 @@ export async function findCertification(db: DbClient, id: string): Promise<Filed
   const [certification] = await selectFiled(db).where(eq(certifications.id, id));
   return certification;
 }
+
+/** With `fileId`, only those of that document. */
+export const findCertifications = (db: DbClient, ids: string[], fileId?: string) =>
+  selectFiled(db)
+    .where(and(inArray(certifications.id, ids), fileId ? eq(certifications.fileId, fileId) : undefined))
+    .orderBy(certifications.discipline);
 
 /** The rows that this very upload has already made, unless they were rejected. */
 export const findSameUpload = (
@@ -74,26 +79,15 @@ export async function recordReview(tx: DbClient, id: string, review: Review): Pr
   await tx.update(certifications).set(review).where(eq(certifications.id, id));
 }
 
-interface QueueSlice {
-  exceptAccountId: string;
-  after: Position | undefined;
-  count: number;
-}
+export const existsCertification = async (db: DbClient, key: 'id' | 'fileId', id: string) =>
+  (await db.$count(certifications, eq(certifications[key], id))) > 0;
 
-/** Oldest first. */
-export const pendingCertifications = (db: DbClient, { exceptAccountId, after, count }: QueueSlice) =>
-  db
-    .select({ ...filedColumns, applicant: { firstName: profiles.firstName, lastName: profiles.lastName } })
-    .from(certifications)
-    .innerJoin(files, withItsFile)
-    .innerJoin(profiles, eq(profiles.id, certifications.profileId))
-    .where(
-      and(
-        eq(certifications.status, 'pending'),
-        ne(profiles.accountId, exceptAccountId),
-        after &&
-          sql`(${certifications.createdAt}, ${certifications.id}) > (${after.at.toISOString()}::timestamptz, ${after.id}::uuid)`,
-      ),
-    )
-    .orderBy(certifications.createdAt, certifications.id)
-    .limit(count);
+/** A document goes with its last certification. */
+export async function deleteCertifications(tx: DbClient, rows: CertificationRow[]): Promise<void> {
+  const ids = rows.map(({ id }) => id);
+  const fileIds = rows.map(({ fileId }) => fileId);
+  await tx.delete(certifications).where(inArray(certifications.id, ids));
+  await tx
+    .delete(files)
+    .where(and(inArray(files.id, fileIds), notExists(tx.select().from(certifications).where(withItsFile))));
+}

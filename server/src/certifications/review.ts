@@ -1,68 +1,88 @@
-import {
-  dayIn,
-  type Certification,
-  type Page,
-  type PageQuery,
-  type PendingCertification,
-} from '@releve/core';
+import { dayIn, type Certification, type Verdict } from '@releve/core';
 import type { Caller } from '../caller';
+import type { DbClient } from '../database/database';
+import type { CertificationRow } from '../database/tables/certifications';
 import { timeZoneAt } from '../geo/timeZone';
 import { notify } from '../notifications/notify';
-import { pageOf, positionOf } from '../paging';
 import { tickDiscipline } from '../profiles/repository';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { findCertification, lockApplicant, pendingCertifications, recordReview } from './repository';
+import { findCertifications, lockApplicant, recordReview } from './repository';
 import { settleVerification } from './verification';
 import { certificationOf } from './view';
 
-type Verdict = { status: 'approved'; rejectReason: null } | { status: 'rejected'; rejectReason: string };
+const notFound = () => new Refusal('not_found', 'No such certification.');
 
-/** A reviewer's own certifications wait in the others' queues. */
-export async function reviewQueue(
-  { database }: Services,
-  reviewer: Caller,
-  { cursor, limit }: PageQuery,
-): Promise<Page<PendingCertification>> {
-  const rows = await pendingCertifications(database.db, {
-    exceptAccountId: reviewer.accountId,
-    after: positionOf(cursor),
-    count: limit + 1,
-  });
-  const { items, nextCursor } = pageOf(rows, limit, ({ createdAt, id }) => ({ at: createdAt, id }));
-  return { items: items.map((row) => ({ ...certificationOf(row), applicant: row.applicant })), nextCursor };
+/** One notification, and so one mail, for all that a verdict has decided. */
+async function tellApplicant(tx: DbClient, decided: CertificationRow[], now: Date) {
+  const approved = decided.filter(({ status }) => status === 'approved');
+  const rejected = decided.filter(({ status }) => status === 'rejected');
+  // A rejected one carries the reason.
+  const certification = rejected[0] ?? approved[0];
+  if (!certification) return;
+  const disciplines = {
+    approved: approved.map(({ discipline }) => discipline),
+    rejected: rejected.map(({ discipline }) => discipline),
+  };
+  await notify(
+    tx,
+    certification.profileId,
+    { kind: 'certification_reviewed', certification, disciplines },
+    now,
+  );
 }
 
-/** The first verdict stands. The same one again is a retry, and changes nothing. */
-const decide = ({ database, now }: Services, reviewer: Caller, id: string, verdict: Verdict) =>
-  database.transaction(async (tx): Promise<Certification> => {
-    const applicant = await lockApplicant(tx, id);
-    const current = await findCertification(tx, id);
-    if (!applicant || !current) throw new Refusal('not_found', 'No such certification.');
+/** All or nothing. The first verdict on a certification stands: the same one again is a retry, and changes nothing. */
+export const giveVerdict = (
+  services: Services,
+  reviewer: Caller,
+  { approve, reject, reason }: Verdict,
+  documentId?: string,
+) =>
+  services.database.transaction(async (tx): Promise<Certification[]> => {
+    const ids = [...new Set([...approve, ...reject])];
+    const applicant = ids[0] && (await lockApplicant(tx, ids[0]));
+    const named = await findCertifications(tx, ids, documentId);
+    if (!applicant || named.length < ids.length) throw notFound();
     if (applicant.accountId === reviewer.accountId) {
       throw new Refusal('forbidden', 'Nobody reviews their own certification.');
     }
-    if (current.status === verdict.status && current.rejectReason === verdict.rejectReason) {
-      return certificationOf(current);
-    }
-    if (current.status !== 'pending') {
-      throw new Refusal('already_reviewed', `This certification has already been ${current.status}.`);
-    }
-    if (verdict.status === 'approved' && current.expiresOn < dayIn(now(), timeZoneAt(applicant.base))) {
-      throw new Refusal('certification_expired', `This certification expired on ${current.expiresOn}.`);
+
+    const now = services.now();
+    const decided = [];
+    for (const current of named) {
+      const isApproved = approve.includes(current.id);
+      const review = {
+        status: isApproved ? 'approved' : 'rejected',
+        rejectReason: isApproved ? null : (reason ?? null),
+        reviewedBy: reviewer.accountId,
+        reviewedAt: now,
+      } as const;
+      if (current.status === review.status && current.rejectReason === review.rejectReason) continue;
+      if (current.status !== 'pending') {
+        throw new Refusal('already_reviewed', `This certification has already been ${current.status}.`);
+      }
+      if (isApproved && current.expiresOn < dayIn(now, timeZoneAt(applicant.base))) {
+        throw new Refusal('certification_expired', `This certification expired on ${current.expiresOn}.`);
+      }
+      await recordReview(tx, current.id, review);
+      if (isApproved) await tickDiscipline(tx, applicant.id, current.discipline);
+      decided.push({ ...current, ...review });
     }
 
-    const review = { ...verdict, reviewedBy: reviewer.accountId, reviewedAt: now() };
-    const certification = { ...current, ...review };
-    await recordReview(tx, id, review);
-    if (verdict.status === 'approved') await tickDiscipline(tx, applicant.id, current.discipline);
-    await settleVerification(tx, applicant);
-    await notify(tx, applicant.id, { kind: 'certification_reviewed', certification }, review.reviewedAt);
-    return certificationOf(certification);
+    if (decided.length > 0) await settleVerification(tx, applicant);
+    await tellApplicant(tx, decided, now);
+    return (await findCertifications(tx, ids)).map(certificationOf);
   });
 
+async function giveVerdictOnOne(services: Services, reviewer: Caller, verdict: Verdict) {
+  const [certification] = await giveVerdict(services, reviewer, verdict);
+  if (!certification) throw notFound();
+  return certification;
+}
+
 export const approveCertification = (services: Services, reviewer: Caller, id: string) =>
-  decide(services, reviewer, id, { status: 'approved', rejectReason: null });
+  giveVerdictOnOne(services, reviewer, { approve: [id], reject: [] });
 
 export const rejectCertification = (services: Services, reviewer: Caller, id: string, reason: string) =>
-  decide(services, reviewer, id, { status: 'rejected', rejectReason: reason });
+  giveVerdictOnOne(services, reviewer, { approve: [], reject: [id], reason });

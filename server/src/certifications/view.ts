@@ -3,10 +3,17 @@ import { PDF } from '../files/content';
 import { fileUrlOf } from '../files/fileUrl';
 import type { FiledCertification } from './repository';
 
-export const certificationOf = ({ fileId, mediaType, ...row }: FiledCertification): Certification => ({
+export const storedFileOf = (fileId: string, mediaType: string) =>
+  ({ fileUrl: fileUrlOf(fileId), fileType: mediaType === PDF ? 'pdf' : 'image' }) as const;
+
+export const certificationOf = ({
+  fileId,
+  mediaType,
+  announced,
+  ...row
+}: FiledCertification): Certification => ({
   ...row,
-  fileUrl: fileUrlOf(fileId),
-  fileType: mediaType === PDF ? 'pdf' : 'image',
+  ...storedFileOf(fileId, mediaType),
   reviewedAt: row.reviewedAt?.toISOString() ?? null,
   createdAt: row.createdAt.toISOString(),
 });

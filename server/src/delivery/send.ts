@@ -1,5 +1,5 @@
 import { hasStarted, MINUTE_MS, SECOND_MS } from '@releve/core';
-import type { MailContent, QueuedMailRow } from '../database/tables/mail';
+import type { QueuedMailRow } from '../database/tables/mail';
 import { rankOf, type Priority } from '../mail/queue';
 import { deleteExpiredMails, deleteMail, leaseNextMail, postponeMail } from '../mail/repository';
 import { MailRefused, type Message } from '../mailers/mailer';
@@ -9,6 +9,7 @@ import type { Services } from '../services';
 import { alertsMail } from './alertsMail';
 import { confirmationMail } from './confirmationMail';
 import { notificationToMail } from './repository';
+import { reviewQueueMail } from './reviewQueueMail';
 
 /** How long a mail is hidden from other senders. If its sender dies, another takes it after this. */
 const LEASE_MS = 2 * MINUTE_MS;
@@ -30,12 +31,14 @@ async function newsMail({ database, now, publicUrl }: Services, id: string) {
 }
 
 /** Null when there is no longer anything to say. */
-async function write(services: Services, content: MailContent): Promise<Message | null> {
+async function write(services: Services, { to, content }: QueuedMailRow): Promise<Message | null> {
   switch (content.type) {
     case 'text':
       return { subject: content.subject, text: content.text };
     case 'notification':
       return newsMail(services, content.id);
+    case 'review_queue':
+      return reviewQueueMail(services, to);
     case 'alerts':
       return alertsMail(services, content);
     case 'confirmation':
@@ -71,7 +74,7 @@ async function send(services: Services, mail: QueuedMailRow) {
   const { database, log, now } = services;
   const { id, attempts } = mail;
   try {
-    const message = await write(services, mail.content);
+    const message = await write(services, mail);
     if (message) await sendUnderLease(services, mail, message);
   } catch (err) {
     if (!(err instanceof MailRefused) || attempts < err.maxAttempts) {

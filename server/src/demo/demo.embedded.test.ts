@@ -30,6 +30,8 @@ it("serves the samples, and leaves the operator's data and mail settings alone",
   expect((await inLyon.get(`/requests/${nearLyon.id}`)).body.coverBlock).toBe('not_verified');
 
   const reviewer = await signIn('reviewer@example.org');
-  expect((await reviewer.get('/review/certifications')).body.items).toHaveLength(2);
+  expect((await reviewer.get('/review/documents')).body.items).toMatchObject([
+    { certifications: { length: 4 } },
+  ]);
   expect(readdirSync(demo.dataDir)).toEqual([]);
 });

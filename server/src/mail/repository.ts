@@ -1,7 +1,7 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
-import { queuedMails } from '../database/tables/mail';
+import { queuedMails, type MailContent } from '../database/tables/mail';
 
 export const MAIL_CHANNEL = 'releve_mail';
 
@@ -45,6 +45,10 @@ export async function deleteMail(db: DbClient, id: string) {
 
 export async function deleteMailsTo(db: DbClient, email: string) {
   await db.delete(queuedMails).where(eq(queuedMails.to, email));
+}
+
+export async function deleteMailsOfType(db: DbClient, type: MailContent['type']) {
+  await db.delete(queuedMails).where(sql`${queuedMails.content} ->> 'type' = ${type}`);
 }
 
 /** Returns how many mails were given up. */

@@ -73,3 +73,9 @@ export async function savePhoto(services: Services, caller: Caller, upload: Buff
     if (replacedId) await deleteFile(tx, replacedId);
   });
 }
+
+export const deletePhoto = (services: Services, caller: Caller) =>
+  changeMe(services, caller, async (tx) => {
+    const { photoId } = await lockProfile(tx, requireProfile(caller).id);
+    if (photoId) await deleteFile(tx, photoId);
+  });

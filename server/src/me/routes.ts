@@ -3,7 +3,7 @@ import { acceptUploads, withFile } from '../files/upload';
 import { serve, type Routes } from '../http/routes';
 import { deleteAccount } from './erasure';
 import { readMe } from './me';
-import { saveAvailability, savePhoto, savePreferences, saveProfile } from './operations';
+import { deletePhoto, saveAvailability, savePhoto, savePreferences, saveProfile } from './operations';
 
 export const meRoutes: Routes = (app, { services }, done) => {
   acceptUploads(app);
@@ -19,6 +19,8 @@ export const meRoutes: Routes = (app, { services }, done) => {
   serve(app, withFile(API.savePhoto), ({ caller, body }) =>
     body.file.inTurn((file) => savePhoto(services, caller, file)),
   );
+
+  serve(app, API.deletePhoto, ({ caller }) => deletePhoto(services, caller));
 
   done();
 };

@@ -5,10 +5,12 @@ import {
   dateText,
   dayText,
   DISCIPLINE_NAMES,
+  disciplinesText,
   hoursText,
   LIMITS,
   payText,
   requestPagePath,
+  reviewedDisciplines,
   type ByKind,
   type Locale,
   type Notification,
@@ -240,28 +242,42 @@ const MAILS: ByKind<Addressee, Message | null> = {
         lead: 'Votre cours commence bientôt et personne ne l’a encore pris.',
       },
     }),
-  certification_reviewed({ certification }, to) {
-    const discipline = DISCIPLINE_NAMES[to.locale][certification.discipline];
-    if (certification.status === 'approved') {
+  certification_reviewed(notification, to) {
+    const disciplines = reviewedDisciplines(notification);
+    const approved = disciplinesText(disciplines.approved, to.locale);
+    const rejected = disciplinesText(disciplines.rejected, to.locale);
+    const reason = notification.certification.rejectReason ?? '';
+    if (!rejected) {
       return accountMail(to, {
         en: {
-          subject: `${discipline} certification approved`,
-          lead: 'Your certification is approved. You can now cover classes in this discipline.',
+          subject: `${approved} certification approved`,
+          lead: `Your certification is approved. You can now cover classes in: ${approved}.`,
         },
         fr: {
-          subject: `Certification ${discipline} validée`,
-          lead: 'Votre certification est validée. Vous pouvez assurer des remplacements dans cette discipline.',
+          subject: `Certification ${approved} validée`,
+          lead: `Votre certification est validée. Vous pouvez assurer des remplacements en\u00a0: ${approved}.`,
         },
       });
     }
-    const reason = certification.rejectReason ?? '';
+    if (approved) {
+      return accountMail(to, {
+        en: {
+          subject: 'Certification partly approved',
+          lead: `You can now cover classes in: ${approved}.\n\nRejected: ${rejected}. You can send another document from Settings.\n\nReason: ${reason}`,
+        },
+        fr: {
+          subject: 'Certification validée en partie',
+          lead: `Vous pouvez assurer des remplacements en\u00a0: ${approved}.\n\nRefusée pour\u00a0: ${rejected}. Vous pouvez envoyer un autre document depuis les réglages.\n\nMotif\u00a0: ${reason}`,
+        },
+      });
+    }
     return accountMail(to, {
       en: {
-        subject: `${discipline} certification rejected`,
+        subject: `${rejected} certification rejected`,
         lead: `Your certification was rejected. You can send another document from Settings.\n\nReason: ${reason}`,
       },
       fr: {
-        subject: `Certification ${discipline} refusée`,
+        subject: `Certification ${rejected} refusée`,
         lead: `Votre certification a été refusée. Vous pouvez envoyer un autre document depuis les réglages.\n\nMotif\u00a0: ${reason}`,
       },
     });

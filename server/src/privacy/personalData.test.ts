@@ -14,6 +14,7 @@ import { SECTIONS } from './repository';
 const NOT_EXPORTED = {
   streets: 'public data',
   access_tokens: 'secrets, which go with their session',
+  review_mailing: 'one date, about nobody',
   alert_jobs: 'work in hand, gone within moments',
 };
 
@@ -24,7 +25,7 @@ const WITHHELD = {
   sign_in_codes: ['code_hash', 'network'],
   sign_in_attempts: ['network'],
   profiles: ['push_token', 'unsubscribe_token'],
-  certifications: ['reviewed_by'],
+  certifications: ['reviewed_by', 'announced'],
   files: ['content'],
   requests: [
     'requester_id',

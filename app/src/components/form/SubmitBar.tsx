@@ -19,7 +19,7 @@ export function CheckFields() {
   );
 }
 
-function UploadProgress({ share }: { share: number }) {
+export function UploadProgress({ share }: { share: number }) {
   const { t } = useTranslation();
   return (
     <View style={{ gap: space.xs }}>

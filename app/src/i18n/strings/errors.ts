@@ -12,7 +12,8 @@ export const en: Record<ErrorCode, string> = {
   profile_required: 'Create your profile first.',
   fresh_code_required: 'Enter your current password, or sign in again with a code.',
   timetable_full: `A timetable holds ${LIMITS.timetableEntries} classes at most. Remove some to make room.`,
-  too_many_documents: `Your account has reached its limit of ${LIMITS.documentsPerAccount} documents, and they cannot be removed to make room. Your approved certifications remain valid until they expire.`,
+  too_many_documents: `Your account has reached its limit of ${LIMITS.documentsPerAccount} documents. Delete one in Certifications to make room.`,
+  in_use: 'One of your covers rests on this document. You can delete it once that class is over.',
   certification_expired:
     'This certification expired while it was waiting. Reject it so that its holder can send a valid one.',
   own_request: 'This is your own request.',
@@ -48,7 +49,9 @@ export const fr: typeof en = {
   profile_required: 'Créez d’abord votre profil.',
   fresh_code_required: 'Saisissez votre mot de passe actuel, ou reconnectez-vous avec un code.',
   timetable_full: `Un planning compte ${LIMITS.timetableEntries} cours au plus. Retirez-en pour faire de la place.`,
-  too_many_documents: `Votre compte a atteint sa limite de ${LIMITS.documentsPerAccount} justificatifs, et il n’est pas possible d’en retirer. Vos certifications validées restent valables jusqu’à leur expiration.`,
+  too_many_documents: `Votre compte a atteint sa limite de ${LIMITS.documentsPerAccount} justificatifs. Supprimez-en un dans Certifications pour faire de la place.`,
+  in_use:
+    'Un de vos remplacements repose sur ce justificatif. Vous pourrez le supprimer une fois le cours terminé.',
   certification_expired:
     'Cette certification a expiré pendant l’attente. Refusez-la pour que le coach en envoie une valide.',
   own_request: 'C’est votre propre demande.',

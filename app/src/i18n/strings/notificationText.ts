@@ -21,12 +21,15 @@ export const en = {
     still_open: 'Your class is not covered yet',
     certification_expiring: 'Certification expiring soon',
     approved: 'Certification approved',
+    partlyApproved: 'Certification partly approved',
     rejected: 'Certification rejected',
     unknown: 'News from Relève',
   },
   stillOpen: 'Raise the pay, or share it.',
   unknown: 'Update the app to read it.',
-  approved: 'You can now cover {{discipline}} classes.',
+  approved: 'You can now cover {{approved}} classes.',
+  partlyApproved: 'Approved: {{approved}}. Rejected: {{rejected}} · {{reason}}',
+  rejected: '{{rejected}} · {{reason}}',
   expiring: 'Your {{discipline}} certification ends on {{day}}. Add the new one to keep covering.',
 };
 
@@ -53,12 +56,15 @@ export const fr: typeof en = {
     still_open: 'Toujours personne pour votre cours',
     certification_expiring: 'Votre certification expire bientôt',
     approved: 'Certification validée',
+    partlyApproved: 'Certification validée en partie',
     rejected: 'Certification refusée',
     unknown: 'Du nouveau sur Relève',
   },
   stillOpen: 'Augmentez le tarif ou partagez-le.',
   unknown: 'Mettez l’application à jour pour en savoir plus.',
-  approved: 'Vous pouvez maintenant assurer des remplacements en {{discipline}}.',
+  approved: 'Vous pouvez maintenant assurer des remplacements en {{approved}}.',
+  partlyApproved: 'Validée\u00a0: {{approved}}. Refusée\u00a0: {{rejected}} · {{reason}}',
+  rejected: '{{rejected}} · {{reason}}',
   expiring:
     'Votre certification {{discipline}} expire le {{day}}. Ajoutez la nouvelle pour continuer à remplacer.',
 };

@@ -1,5 +1,6 @@
 import type { Certification } from '@releve/core';
 import { useTranslation } from 'react-i18next';
+import { fileIdOf } from '@/api/files';
 import { useMe } from '@/api/me';
 import { CertificationFields } from '@/certifications/CertificationFields';
 import { useCertificationForm } from '@/certifications/useCertificationForm';
@@ -8,18 +9,14 @@ import { SubmitBar } from '@/components/form/SubmitBar';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackProps } from '@/navigation/routes';
 
-/** A renewal has a new expiry date, whereas a rejected certification usually needs only a better document. */
-const carriedOver = (
-  { fileUrl, number, issuer, expiresOn, status }: Certification,
-  all: Certification[],
-) => ({
-  disciplines: all
-    .filter((other) => other.fileUrl === fileUrl && [status, 'pending'].includes(other.status))
-    .map(({ discipline }) => discipline),
-  number,
-  issuer,
-  expiresOn: status === 'rejected' ? expiresOn : undefined,
-});
+/** A renewal has a new expiry date, and leaves the approved document in force. Any other takes the old one's place. */
+function carriedOver({ fileUrl, number, issuer, expiresOn, status }: Certification, all: Certification[]) {
+  const isRenewal = status === 'approved';
+  const disciplines = all
+    .filter((other) => other.fileUrl === fileUrl && other.status !== (isRenewal ? 'rejected' : 'approved'))
+    .map(({ discipline }) => discipline);
+  return { disciplines, number, issuer, ...(!isRenewal && { expiresOn, replaces: fileIdOf(fileUrl) }) };
+}
 
 export function CertificationNewScreen({ route }: StackProps<'CertificationNew'>) {
   const { t } = useTranslation();

@@ -1,20 +1,20 @@
-import type { Certification } from '@releve/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
-import { newestFirst } from '@/certifications/newestFirst';
 import { EmptyView } from '@/components/EmptyView';
 import { MainButton } from '@/components/MainButton';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackProps } from '@/navigation/routes';
-import { CertificationCard } from './CertificationCard';
-
-const replaces = (later: Certification, earlier: Certification) =>
-  later.discipline === earlier.discipline && (later.status !== 'rejected' || earlier.status === 'rejected');
+import { DocumentCard } from './DocumentCard';
+import { DeleteDialog, ReplaceDialog } from './DocumentDialogs';
+import { ownDocuments, type OwnDocument } from './ownDocuments';
 
 export function CertificationsScreen({ navigation }: StackProps<'Certifications'>) {
   const { t } = useTranslation();
-  const certifications = newestFirst(useMe().certifications);
+  const documents = ownDocuments(useMe().certifications);
+  const [toReplace, setToReplace] = useState<OwnDocument | null>(null);
+  const [toDelete, setToDelete] = useState<OwnDocument | null>(null);
   return (
     <ScrollScreen
       title={t('certifications.title')}
@@ -23,20 +23,23 @@ export function CertificationsScreen({ navigation }: StackProps<'Certifications'
       }
     >
       <OfflineBanner />
-      {certifications.length === 0 && (
+      {documents.length === 0 && (
         <EmptyView
           icon="certificate"
           title={t('certifications.empty')}
           message={t('certifications.emptyHint')}
         />
       )}
-      {certifications.map((certification, index) => (
-        <CertificationCard
-          key={certification.id}
-          certification={certification}
-          isReplaced={certifications.slice(0, index).some((later) => replaces(later, certification))}
+      {documents.map((document) => (
+        <DocumentCard
+          key={document.id}
+          document={document}
+          onReplace={() => setToReplace(document)}
+          onDelete={() => setToDelete(document)}
         />
       ))}
+      {toReplace && <ReplaceDialog document={toReplace} onClose={() => setToReplace(null)} />}
+      {toDelete && <DeleteDialog document={toDelete} onClose={() => setToDelete(null)} />}
     </ScrollScreen>
   );
 }

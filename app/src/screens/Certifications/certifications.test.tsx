@@ -2,7 +2,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { Settings } from 'luxon';
 import { VerificationBanner } from '@/certifications/VerificationBanner';
 import { useClock } from '@/stores/clock';
-import { refusal, server } from '../../../test/fakeServer';
+import { refusal, server, unreachable } from '../../../test/fakeServer';
 import { offerDocument } from '../../../test/files';
 import { AWKWARD_TEXT, press, sees } from '../../../test/gestures';
 import { pickDay } from '../../../test/pickers';
@@ -17,7 +17,10 @@ const rejected = sampleCertification({ id: 'rejected', status: 'rejected', rejec
 const holding = (certifications, verificationStatus = 'verified') =>
   sampleMe({ certifications, profile: sampleProfile({ verificationStatus }) });
 
-beforeEach(() => useClock.setState({ now: JUNE_30_AT_0030_IN_PARIS }));
+beforeEach(() => {
+  useClock.setState({ now: JUNE_30_AT_0030_IN_PARIS });
+  server.on('GET /me/documents/wait', { usualMinutes: 300 });
+});
 afterEach(() => Object.assign(Settings, { now: Date.now, defaultZone: 'system' }));
 
 describe('the list', () => {
@@ -30,7 +33,12 @@ describe('the list', () => {
 
   it('holds a certification valid through its last day at the base', async () => {
     const lastDay = sampleCertification({ expiresOn: '2027-06-30' });
-    const dayAfter = sampleCertification({ id: 'old', discipline: 'hiit', expiresOn: '2027-06-29' });
+    const dayAfter = sampleCertification({
+      id: 'old',
+      fileUrl: '/files/old',
+      discipline: 'hiit',
+      expiresOn: '2027-06-29',
+    });
     await renderScreen(CertificationsScreen, { me: holding([lastDay, dayAfter]) });
     const [first, second] = screen.getAllByTestId('certification');
     expect(first).toHaveTextContent(/Approved.*Valid until 30 June 2027/);
@@ -40,16 +48,51 @@ describe('the list', () => {
   it('shows a rejection’s reason as text, and offers to send another document', async () => {
     const { currentRoute } = await renderScreen(CertificationsScreen, { me: holding([rejected]) });
     await sees(`Reason: ${AWKWARD_TEXT}`);
-    await press('Send a new document');
+    await press('Replace');
+    await press('Change the details too');
     expect(currentRoute()).toMatchObject({ name: 'CertificationNew', params: { replacedId: 'rejected' } });
   });
 
   it('offers nothing on one that has been sent again', async () => {
-    const again = sampleCertification({ status: 'pending', createdAt: '2027-02-01T09:00:00.000Z' });
+    const again = sampleCertification({
+      status: 'pending',
+      fileUrl: '/files/again',
+      createdAt: '2027-02-01T09:00:00.000Z',
+    });
     await renderScreen(CertificationsScreen, { me: holding([rejected, again]) });
     const [newest, older] = screen.getAllByTestId('certification');
     expect(newest).toHaveTextContent(/Pending review/);
-    expect(within(older).queryByRole('button')).toBeNull();
+    expect(within(older).queryByText('Replace')).toBeNull();
+  });
+
+  it('replaces what is not approved of a document, through a refused file and a lost connection', async () => {
+    const route = 'POST /me/certifications';
+    await renderScreen(CertificationsScreen, {
+      me: holding([rejected, sampleCertification({ discipline: 'hiit' })]),
+    });
+    expect(screen.getByTestId('certification')).toHaveTextContent(/HIITApproved.*YogaRejected/);
+    await press('Replace');
+    for (const [answer, text] of [
+      [refusal('unsupported_file', { file: 'file_locked' }), /needs a password/],
+      [unreachable(), /^Try again$/],
+    ] as const) {
+      server.on(route, answer);
+      offerDocument();
+      await press('Choose a file');
+      await sees(text);
+    }
+    server.on(route, { items: [] });
+    await press('Try again');
+    await waitFor(() => expect(screen.queryByText('Replace the document')).toBeNull());
+    expect(partsOf(server.calls(route)[2])).toMatchObject({ disciplines: 'yoga', replaces: 'document-1' });
+  });
+
+  it('says why a document that a cover rests on cannot be deleted', async () => {
+    server.on('DELETE /me/documents/document-1', refusal('in_use'));
+    await renderScreen(CertificationsScreen);
+    await press('Delete the document');
+    await press('Yes, delete');
+    await sees(/One of your covers rests on this document/);
   });
 });
 
@@ -112,19 +155,23 @@ describe('the form', () => {
     await sees('30 June 2029');
   });
 
-  it('tells a full account that no room can be made, and what still holds', async () => {
+  it('tells a full account how to make room', async () => {
     server.on('POST /me/certifications', refusal('too_many_documents'));
     await renew();
     await pickDay('Expiry date', '2029-06-30');
     await press('Submit for review');
-    await sees(/limit of 30 documents.*cannot be removed.*remain valid/);
+    await sees(/limit of 30 documents.*Delete one/);
   });
 });
 
 describe('the banner', () => {
   it.each([
     ['none', [], 'Add a certification'],
-    ['pending', [sampleCertification({ status: 'pending' })], 'Pending review'],
+    [
+      'pending',
+      [sampleCertification({ status: 'pending', createdAt: '2027-06-29T22:10:00.000Z' })],
+      /Sent 20 min ago. Lately, reviews have taken about 5 h./,
+    ],
     ['rejected', [rejected], `Reason: ${AWKWARD_TEXT}`],
   ])('explains the status %s', async (status, certifications, text) => {
     await renderScreen(VerificationBanner, { me: holding(certifications, status) });

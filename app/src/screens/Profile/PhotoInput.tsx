@@ -9,6 +9,7 @@ import { InputFrame, type InputProps } from '@/components/form/InputFrame';
 import { corners, space } from '@/theme';
 import { pickPhoto } from '@/uploads/pickers';
 import { usePicking } from '@/uploads/usePicking';
+import { RemovePhotoButton } from './RemovePhotoButton';
 
 const SIZE = 64;
 
@@ -36,6 +37,7 @@ export function PhotoInput({ value, onChange, error, ...frame }: InputProps<Uplo
               onPress={() => pick(pickPhoto)}
             />
           )}
+          {!value && profile?.photoUrl && <RemovePhotoButton />}
         </View>
       </View>
     </InputFrame>

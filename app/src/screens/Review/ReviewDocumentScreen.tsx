@@ -1,12 +1,12 @@
-import { dayText, type PendingCertification } from '@releve/core';
+import { dayText, DISCIPLINE_NAMES, type PendingDocument } from '@releve/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { reviewQueueQuery } from '@/api/certifications';
-import { useMe } from '@/api/me';
 import { useMorePages } from '@/api/useMorePages';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { DisciplinePill } from '@/components/DisciplinePill';
+import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyView } from '@/components/EmptyView';
 import { Failure } from '@/components/Failure';
 import { Loading } from '@/components/Loading';
@@ -14,37 +14,62 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { FactRow, RowGroup } from '@/components/Rows';
 import { Screen } from '@/components/Screen';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { Text } from '@/components/Text';
 import type { StackProps } from '@/navigation/routes';
+import { LinkButton } from '@/requests/LinkButton';
 import { useLocale } from '@/stores/language';
 import { DocumentView, useDocument } from '@/uploads/DocumentView';
 import { fullName } from '@/utils/fullName';
 import { ReviewActions } from './ReviewActions';
 
-function Application({ pending, onReviewed }: { pending: PendingCertification; onReviewed: () => void }) {
+/** The ministry of sport's public search of cartes professionnelles. */
+const REGISTER_URL = 'https://recherche-educateur.sports.gouv.fr/';
+
+function Application({ pending, onReviewed }: { pending: PendingDocument; onReviewed: () => void }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const file = useDocument(pending);
-  const isOwn = useMe().profile?.id === pending.profileId;
+  const pendingIds = pending.certifications.map(({ id }) => id);
+  // A discipline that is added while the screen is open arrives unticked.
+  const [ticks, setTicks] = useState(pendingIds);
+  const tickedIds = pendingIds.filter((id) => ticks.includes(id));
+  const toggle = (tapped: string) =>
+    setTicks(pendingIds.filter((id) => ticks.includes(id) !== (id === tapped)));
   return (
     <ScrollScreen
       title={fullName(pending.applicant)}
       footer={
-        isOwn ? (
-          <Banner tone="neutral" message={t('review.own')} />
-        ) : (
-          <ReviewActions pending={pending} canApprove={file.uri !== undefined} onReviewed={onReviewed} />
-        )
+        <ReviewActions
+          document={pending}
+          tickedIds={tickedIds}
+          isDocumentShown={file.uri !== undefined}
+          onReviewed={onReviewed}
+        />
       }
     >
       <OfflineBanner />
+      <Text variant="small" ink="muted">
+        {t('review.ticksHint')}
+      </Text>
+      <ChipRow>
+        {pending.certifications.map(({ id, discipline }) => (
+          <Chip
+            key={id}
+            icon={tickedIds.includes(id) ? 'ticked' : 'unticked'}
+            label={DISCIPLINE_NAMES[locale][discipline]}
+            selected={tickedIds.includes(id)}
+            onPress={() => toggle(id)}
+          />
+        ))}
+      </ChipRow>
       <RowGroup>
-        <FactRow label={t('review.discipline')}>
-          <DisciplinePill discipline={pending.discipline} />
-        </FactRow>
         <FactRow label={t('review.number')}>{pending.number}</FactRow>
         <FactRow label={t('certifications.form.issuer')}>{pending.issuer}</FactRow>
         <FactRow label={t('review.expiry')}>{dayText(pending.expiresOn, locale, 'withYear')}</FactRow>
       </RowGroup>
+      <View>
+        <LinkButton icon="verified" label={t('review.register')} url={REGISTER_URL} />
+      </View>
       <DocumentView {...file} />
     </ScrollScreen>
   );
@@ -60,7 +85,7 @@ export function ReviewDocumentScreen({ navigation, route }: StackProps<'ReviewDo
     if (navigation.isFocused()) navigation.popTo('ReviewQueue');
   };
 
-  // Opened by its address, the certification may lie beyond the first page of the queue.
+  // Opened by its address, the document may lie beyond the first page of the queue.
   useMorePages(query, !pending);
 
   if (pending) return <Application key={pending.id} pending={pending} onReviewed={backToQueue} />;

@@ -1,34 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PendingCertification } from '@releve/core';
+import type { PendingDocument } from '@releve/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { reviewQueueQuery } from '@/api/certifications';
+import { useAgeText } from '@/certifications/useWaitText';
 import { Card } from '@/components/Card';
+import { ChipRow } from '@/components/Chip';
 import { DisciplinePill } from '@/components/DisciplinePill';
 import { EmptyView } from '@/components/EmptyView';
+import { IconNote } from '@/components/IconNote';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useLocale } from '@/stores/language';
 import { usePalette } from '@/theme';
 import { fullName } from '@/utils/fullName';
-import { receivedText } from '@/utils/timeText';
 
-function PendingRow({ item }: { item: PendingCertification }) {
-  const { id, applicant, discipline, issuer, createdAt } = item;
-  const locale = useLocale();
+function PendingRow({ item }: { item: PendingDocument }) {
+  const { id, applicant, certifications, issuer, createdAt } = item;
   const palette = usePalette();
   const navigation = useNavigation();
   return (
     <Card
-      edge={palette.disciplines[discipline]}
+      edge={palette.disciplines[certifications[0]?.discipline ?? 'other']}
       onPress={() => navigation.navigate('ReviewDocument', { id })}
     >
       <Text variant="subheading">{fullName(applicant)}</Text>
-      <DisciplinePill discipline={discipline} />
-      <Text variant="small" ink="muted">
-        {`${issuer}\n${receivedText(createdAt, locale)}`}
-      </Text>
+      <ChipRow>
+        {certifications.map(({ discipline }) => (
+          <DisciplinePill key={discipline} discipline={discipline} />
+        ))}
+      </ChipRow>
+      <Text variant="small">{issuer}</Text>
+      <IconNote icon="clock" ink="muted" text={useAgeText(createdAt)} />
     </Card>
   );
 }

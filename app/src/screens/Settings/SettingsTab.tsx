@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DeleteAccountRow } from '@/account/DeleteAccountRow';
 import { PrivacyRows } from '@/account/PrivacyRows';
+import { useReviewCount } from '@/api/certifications';
 import { useMe } from '@/api/me';
 import { signOut } from '@/api/session';
 import { LanguagePicker } from '@/components/LanguagePicker';
@@ -15,6 +16,7 @@ import { IdentityCard } from './IdentityCard';
 export function SettingsTab({ navigation }: TabProps<'Settings'>) {
   const { t } = useTranslation();
   const { profile, role, hasPassword } = useMe();
+  const reviewCount = useReviewCount();
   return (
     <ScrollScreen title={t('tabs.Settings')}>
       <OfflineBanner />
@@ -25,6 +27,7 @@ export function SettingsTab({ navigation }: TabProps<'Settings'>) {
           <LinkRow
             icon="verified"
             label={t('review.title')}
+            detail={reviewCount > 0 ? t('review.count', { number: reviewCount }) : undefined}
             onPress={() => navigation.navigate('ReviewQueue')}
           />
         )}

@@ -1,6 +1,6 @@
 import { CERTIFICATION_STATUSES, DISCIPLINES } from '@releve/core';
 import { sql } from 'drizzle-orm';
-import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../columns';
 import { accounts } from './accounts';
 import { files } from './files';
@@ -24,6 +24,8 @@ export const certifications = pgTable(
     rejectReason: text(),
     reviewedBy: uuid().references(() => accounts.id, { onDelete: 'set null' }),
     reviewedAt: instant(),
+    /** Reviewers have been mailed since it arrived. */
+    announced: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -33,9 +35,18 @@ export const certifications = pgTable(
     index('certifications_by_expiry')
       .on(table.expiresOn)
       .where(sql`${table.status} = 'approved'`),
+    index('certifications_by_approval')
+      .on(table.reviewedAt)
+      .where(sql`${table.status} = 'approved'`),
     index('certifications_pending')
       .on(table.createdAt, table.id)
       .where(sql`${table.status} = 'pending'`),
   ],
 );
 export type CertificationRow = typeof certifications.$inferSelect;
+
+/** One row: when reviewers were last told that documents wait. */
+export const reviewMailing = pgTable('review_mailing', {
+  id: smallint().primaryKey().default(1),
+  mailedAt: instant().notNull(),
+});

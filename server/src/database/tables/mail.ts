@@ -5,6 +5,7 @@ import { instant, randomId } from '../columns';
 export type MailContent =
   | { type: 'text'; subject: string; text: string }
   | { type: 'notification'; id: string }
+  | { type: 'review_queue' }
   /** An alert that has come back since has a later position, and a mail of its own. */
   | { type: 'alerts'; ids: string[]; lastPosition: number }
   /** `version` is the one that the claim gave the request. */
