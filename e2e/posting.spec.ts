@@ -100,7 +100,11 @@ for (const colorScheme of ['light', 'dark'] as const) {
     openAs,
   }) => {
     const viewport = { width: 320, height: 640 };
-    const page = await openAs(await service.verified(), { locale: 'fr-FR', colorScheme, viewport });
+    const page = await openAs(await service.verified({ locale: 'fr' }), {
+      locale: 'fr-FR',
+      colorScheme,
+      viewport,
+    });
     await openTab(page, 'Publier');
     await field(page, 'Adresse de la salle').fill('st etienne');
     await expect(button(page, 'Saint-Étienne (42)')).toBeVisible();

@@ -22,7 +22,7 @@ notifyManager.setNotifyFunction((notify) => void act(notify));
 beforeEach(async () => {
   endSession();
   setOnline(true);
-  useLanguage.setState({ locale: 'en' });
+  useLanguage.setState({ locale: 'en', chosen: null });
   server.reset();
   await AsyncStorage.clear();
 });

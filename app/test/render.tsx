@@ -65,7 +65,7 @@ function Stage({ component, params }) {
 
 /** Shows one screen to a signed-in account. Every other route is blank, and going back leads to `Previous`. */
 export async function renderScreen(component, { me = sampleMe(), params = undefined, locale = 'en' } = {}) {
-  useLanguage.setState({ locale });
+  useLanguage.setState({ locale, chosen: locale });
   signInAs(me);
   await renderAsync(<Stage component={component} params={params} />, { wrapper: Providers });
   return { currentRoute: () => navigationRef.getCurrentRoute() };

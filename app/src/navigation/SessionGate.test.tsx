@@ -124,12 +124,26 @@ describe('a French account on an English device', () => {
     await untilOn({ name: 'Settings' });
   });
 
-  it('stays French, even through an edit of the profile', async () => {
+  it('sees French screens and stays French, even through an edit of the profile', async () => {
     server.on('PUT /me/profile', unreachable());
-    await press('Edit profile');
-    await press('Save');
+    await press('Modifier le profil');
+    await press('Enregistrer');
 
     await waitFor(() => expect(server.calls('PUT /me/profile')).toMatchObject([{ body: { locale: 'fr' } }]));
+    expect(server.calls('PUT /me/preferences')).toEqual([]);
+  });
+
+  it('leaves the device’s language to whoever comes next', async () => {
+    await act(async () => signOut());
+    await untilWelcome();
+    expect(useLanguage.getState().locale).toBe('en');
+  });
+
+  it('sees the language that was picked there with 0.1', async () => {
+    await screen.unmountAsync();
+    await AsyncStorage.setItem('language', '"en"');
+    await launch();
+    await screen.findByText('Edit profile');
     expect(server.calls('PUT /me/preferences')).toEqual([]);
   });
 
