@@ -7,15 +7,17 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/api/queryClient';
-import { PHONE_WIDTH, themedStyles, usePalette } from '@/theme';
+import { DESK_WIDTH, PHONE_WIDTH, themedStyles, usePalette } from '@/theme';
 import { paperThemeOf } from '@/theme/libraryThemes';
 import { DoubleTapShield } from './DoubleTapShield';
+import { useDeskScreenCount } from './useDeskWidth';
 
 /** What every screen expects around it, in a column of a phone's width. */
 export function Providers({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const palette = usePalette();
   const paperTheme = useMemo(() => paperThemeOf(palette), [palette]);
+  const maxWidth = useDeskScreenCount((count) => (count > 0 ? DESK_WIDTH : PHONE_WIDTH));
   return (
     <GestureHandlerRootView style={styles.window}>
       <SafeAreaProvider>
@@ -23,7 +25,7 @@ export function Providers({ children }: { children: ReactNode }) {
           <QueryClientProvider client={queryClient}>
             <ThemeProvider theme={paperTheme}>
               <StatusBar />
-              <View role="main" style={styles.column}>
+              <View role="main" style={[styles.column, { maxWidth }]}>
                 {children}
               </View>
               <DoubleTapShield />
@@ -41,7 +43,6 @@ const useStyles = themedStyles((palette) => ({
     flex: 1,
     alignSelf: 'center',
     width: '100%',
-    maxWidth: PHONE_WIDTH,
     overflow: 'hidden',
     backgroundColor: palette.ground,
   },

@@ -21,6 +21,7 @@ import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimp
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
+import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
@@ -43,6 +44,7 @@ import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { TrendUpIcon } from 'phosphor-react-native/src/icons/TrendUp';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
@@ -77,6 +79,7 @@ export const ICONS = {
   info: InfoIcon,
   language: TranslateIcon,
   mail: EnvelopeSimpleIcon,
+  members: UsersIcon,
   more: DotsThreeVerticalIcon,
   offline: WifiSlashIcon,
   password: LockKeyIcon,
@@ -86,6 +89,7 @@ export const ICONS = {
   previous: CaretLeftIcon,
   privacy: ShieldCheckIcon,
   raise: TrendUpIcon,
+  report: FlagIcon,
   requests: MegaphoneIcon,
   settings: GearSixIcon,
   share: ShareNetworkIcon,

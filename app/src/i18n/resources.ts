@@ -10,6 +10,7 @@ import * as edit from './strings/edit';
 import * as errors from './strings/errors';
 import * as failures from './strings/failures';
 import * as fields from './strings/fields';
+import * as figures from './strings/figures';
 import * as inputs from './strings/inputs';
 import * as myRequests from './strings/myRequests';
 import * as notifications from './strings/notifications';
@@ -17,10 +18,13 @@ import * as notificationText from './strings/notificationText';
 import * as password from './strings/password';
 import * as post from './strings/post';
 import * as profile from './strings/profile';
+import * as report from './strings/report';
 import * as request from './strings/request';
 import * as review from './strings/review';
 import * as settings from './strings/settings';
 import * as share from './strings/share';
+import * as staff from './strings/staff';
+import * as suspension from './strings/suspension';
 import * as tabs from './strings/tabs';
 import * as timetable from './strings/timetable';
 import * as uploads from './strings/uploads';
@@ -38,6 +42,7 @@ export const stringsIn = (locale: Locale) => ({
   errors: errors[locale],
   failures: failures[locale],
   fields: fields[locale],
+  figures: figures[locale],
   inputs: inputs[locale],
   myRequests: myRequests[locale],
   notifications: notifications[locale],
@@ -45,10 +50,13 @@ export const stringsIn = (locale: Locale) => ({
   password: password[locale],
   post: post[locale],
   profile: profile[locale],
+  report: report[locale],
   request: request[locale],
   review: review[locale],
   settings: settings[locale],
   share: share[locale],
+  staff: staff[locale],
+  suspension: suspension[locale],
   tabs: tabs[locale],
   timetable: timetable[locale],
   uploads: uploads[locale],

@@ -3,6 +3,7 @@ import { refreshBatchOf } from '@/api/batches';
 import { refreshReviewQueue } from '@/api/certifications';
 import { refreshNotifications } from '@/api/notifications';
 import { refreshDetail, refreshMeAndRequests } from '@/api/requests';
+import { refreshReportsAndMembers } from '@/api/staff';
 import { listSync } from '@/browse/listStore';
 import { deliverLocally } from '@/notifications/localChannel';
 
@@ -44,6 +45,7 @@ export function routeMessage(message: ServerMessage) {
       refreshMeAndRequests();
       break;
     case 'review.changed':
+      refreshReportsAndMembers();
       refreshReviewQueue();
       break;
     case 'heartbeat':

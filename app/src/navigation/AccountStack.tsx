@@ -17,6 +17,10 @@ import { ReviewDocumentScreen } from '@/screens/Review/ReviewDocumentScreen';
 import { ReviewQueueScreen } from '@/screens/Review/ReviewQueueScreen';
 import { CreditsScreen } from '@/screens/Settings/CreditsScreen';
 import { PasswordScreen } from '@/screens/Settings/PasswordScreen';
+import { FiguresScreen } from '@/screens/Staff/FiguresScreen';
+import { MemberScreen } from '@/screens/Staff/MemberScreen';
+import { MembersScreen } from '@/screens/Staff/MembersScreen';
+import { ReportsScreen } from '@/screens/Staff/ReportsScreen';
 import { TimetableEntryScreen } from '@/screens/Timetable/TimetableEntryScreen';
 import { TimetableScreen } from '@/screens/Timetable/TimetableScreen';
 import { HIDDEN_SCREEN_STYLE } from './hiddenScreenStyle';
@@ -59,6 +63,10 @@ export function AccountStack() {
       <Stack.Screen name="Batch" component={BatchScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen name="Reports" component={ReportsScreen} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="Member" component={MemberScreen} />
+      <Stack.Screen name="Figures" component={FiguresScreen} />
       <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
       <Stack.Screen name="ReviewDocument" component={ReviewDocumentScreen} />
     </Stack.Navigator>

@@ -6,6 +6,7 @@ import { getLocales } from 'expo-localization';
 import { setItemAsync } from 'expo-secure-store';
 import { signOut } from '@/api/session';
 import { en as profile } from '@/i18n/strings/profile';
+import { en as settings } from '@/i18n/strings/settings';
 import { useLanguage } from '@/stores/language';
 import { setTokens } from '@/stores/session';
 import { navigationRef } from '@/utils/navigationRef';
@@ -159,4 +160,17 @@ describe('a French account on an English device', () => {
     await waitFor(() => expect(server.calls('PUT /me/preferences')[1]?.body).toEqual({ locale: 'en' }));
     await waitFor(() => expect(useLanguage.getState().isChoiceUnsent).toBe(false));
   });
+});
+
+it('tells a suspended account why, in place of the app, and lets it leave', async () => {
+  await storeSession(sampleMe({ suspension: { since: '2027-03-01T09:00:00Z', reason: 'Three no-shows' } }));
+  server.on('GET /operator', { name: 'Sample', email: 'operator@example.org' });
+  server.on('DELETE /account', undefined);
+  await launch();
+
+  expect(await screen.findByText('Three no-shows')).toBeOnTheScreen();
+  expect(screen.queryByRole('tab')).toBeNull();
+  await press(settings.deletion.action);
+  await press(settings.deletion.confirm);
+  await untilWelcome();
 });

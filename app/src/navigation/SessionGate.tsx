@@ -10,6 +10,7 @@ import { Failure } from '@/components/Failure';
 import { Loading } from '@/components/Loading';
 import { Screen } from '@/components/Screen';
 import { ProfileSetupScreen } from '@/screens/Profile/ProfileSetupScreen';
+import { SuspendedScreen } from '@/screens/Suspended/SuspendedScreen';
 import { WelcomeScreen } from '@/screens/Welcome/WelcomeScreen';
 import { useOnline } from '@/stores/connection';
 import { markLanguageSent, useLanguage } from '@/stores/language';
@@ -54,10 +55,11 @@ function Account() {
 }
 
 function KnownAccount() {
-  const { profile, role } = useMe();
+  const { profile, role, suspension } = useMe();
   // The profile exists before setup's last step (documents), so only setup can say when it is done.
   const [isSettingUp, setSettingUp] = useState(profile === null && role === 'instructor');
   useMailLanguage();
+  if (suspension) return <SuspendedScreen {...suspension} />;
   return isSettingUp ? <ProfileSetupScreen onDone={() => setSettingUp(false)} /> : <SignedIn />;
 }
 

@@ -31,6 +31,10 @@ export type StackRoutes = {
   Batch: { id: string };
   Password: undefined;
   Credits: undefined;
+  Reports: undefined;
+  Members: undefined;
+  Member: { id: string };
+  Figures: undefined;
   ReviewQueue: undefined;
   ReviewDocument: { id: string };
 };

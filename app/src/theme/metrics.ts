@@ -7,3 +7,5 @@ export const CONTROL_HEIGHT = 48;
 
 /** On a wide window the app keeps to a column of this width. */
 export const PHONE_WIDTH = 480;
+/** The column's width on the staff's screens. */
+export const DESK_WIDTH = 840;

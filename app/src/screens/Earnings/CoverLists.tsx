@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { coversOfMonthQuery, unpaidCoversQuery } from '@/api/earnings';
 import { Button } from '@/components/Button';
 import { IconNote } from '@/components/IconNote';
+import { LoadFailure } from '@/components/LoadFailure';
 import { Loading } from '@/components/Loading';
 import { LinkRow, RowGroup } from '@/components/Rows';
 import { useScrollTo } from '@/components/ScrollTargets';
 import { SectionTitle } from '@/components/SectionTitle';
 import { space } from '@/theme';
 import { CoverRow } from './CoverRow';
-import { LoadFailure } from './LoadFailure';
 
 interface RowsProps {
   query: UseInfiniteQueryResult<RequestDetail[]>;

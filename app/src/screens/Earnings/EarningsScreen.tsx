@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, type View } from 'react-native';
 import { refreshEarnings } from '@/api/earnings';
 import { useToday } from '@/api/me';
+import { LoadFailure } from '@/components/LoadFailure';
 import { Loading } from '@/components/Loading';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { EarlierUnpaid, EarlierUnpaidLink, MonthCovers } from './CoverLists';
-import { LoadFailure } from './LoadFailure';
 import { MonthCard } from './MonthCard';
 import { TwelveMonthsCard, useTwelveMonths } from './TwelveMonthsCard';
 

@@ -6,6 +6,7 @@ import { IconAction } from '@/components/IconAction';
 import type { IconName } from '@/components/icons';
 import { LinkRow, RowGroup } from '@/components/Rows';
 import { Sheet } from '@/components/Sheet';
+import { canReport, ReportDialog, reportLabel } from './ReportDialog';
 
 interface MenuItem {
   icon: IconName;
@@ -19,6 +20,7 @@ export function RequestMenu({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
+  const [isReporting, setReporting] = useState(false);
 
   const everyItem: MenuItem[] = [
     {
@@ -27,6 +29,12 @@ export function RequestMenu({ request }: { request: RequestDetail }) {
       applies: request.mine,
       onPress: () =>
         navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Post', params: { repeatId: request.id } })),
+    },
+    {
+      icon: 'report',
+      label: reportLabel(request),
+      applies: canReport(request),
+      onPress: () => setReporting(true),
     },
   ];
   const items = everyItem.filter(({ applies }) => applies);
@@ -47,6 +55,7 @@ export function RequestMenu({ request }: { request: RequestDetail }) {
           ))}
         </RowGroup>
       </Sheet>
+      <ReportDialog request={request} visible={isReporting} onClose={() => setReporting(false)} />
     </>
   );
 }

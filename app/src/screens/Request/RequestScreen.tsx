@@ -124,6 +124,9 @@ function RequestPage({ id }: { id: string }) {
           action={{ label: t('common.retry'), onPress: retry }}
         />
       )}
+      {isDetailed(request) && request.removed && (
+        <Banner tone="warning" icon="blocked" message={t('report.removed')} />
+      )}
       <TermsCard request={request} />
       {isDetailed(request) && <RequestDetails request={request} />}
       {online && query.isPending && !isDetailed(request) && <Loading />}

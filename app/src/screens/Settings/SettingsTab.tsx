@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DeleteAccountRow } from '@/account/DeleteAccountRow';
 import { PrivacyRows } from '@/account/PrivacyRows';
-import { useReviewCount } from '@/api/certifications';
 import { useMe } from '@/api/me';
 import { signOut } from '@/api/session';
 import { LanguagePicker } from '@/components/LanguagePicker';
@@ -12,25 +11,17 @@ import { SectionTitle } from '@/components/SectionTitle';
 import type { TabProps } from '@/navigation/routes';
 import { AlertSwitches } from './AlertSwitches';
 import { IdentityCard } from './IdentityCard';
+import { StaffRows } from './StaffRows';
 
 export function SettingsTab({ navigation }: TabProps<'Settings'>) {
   const { t } = useTranslation();
   const { profile, role, hasPassword } = useMe();
-  const reviewCount = useReviewCount();
   return (
     <ScrollScreen title={t('tabs.Settings')}>
       <OfflineBanner />
       <IdentityCard />
 
       <RowGroup>
-        {role === 'reviewer' && (
-          <LinkRow
-            icon="verified"
-            label={t('review.title')}
-            detail={reviewCount > 0 ? t('review.count', { number: reviewCount }) : undefined}
-            onPress={() => navigation.navigate('ReviewQueue')}
-          />
-        )}
         <LinkRow
           icon="person"
           label={t(profile ? 'profile.editTitle' : 'common.createProfile')}
@@ -59,6 +50,8 @@ export function SettingsTab({ navigation }: TabProps<'Settings'>) {
           />
         )}
       </RowGroup>
+
+      {role === 'reviewer' && <StaffRows />}
 
       <SectionTitle title={t('common.language')} />
       <LanguagePicker />

@@ -1,0 +1,50 @@
+import type { Member } from '@releve/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Pill } from '@/components/Pill';
+import { Text } from '@/components/Text';
+import { space } from '@/theme';
+import { fullName } from '@/utils/fullName';
+
+const TONES = {
+  none: 'neutral',
+  pending: 'warning',
+  verified: 'success',
+  rejected: 'neutral',
+  suspended: 'danger',
+} as const;
+
+export function MemberIdentity({ member }: { member: Member & { photoUrl?: string | null } }) {
+  const { t } = useTranslation();
+  const standing = member.suspended ? 'suspended' : member.verificationStatus;
+  return (
+    <View style={styles.row}>
+      <Avatar name={member.firstName} photoUrl={member.photoUrl ?? null} />
+      <View style={styles.words}>
+        <View style={styles.heading}>
+          <Text variant="subheading" style={styles.name}>
+            {fullName(member)}
+          </Text>
+          <Pill tone={TONES[standing]} label={t(`staff.members.standings.${standing}`)} />
+        </View>
+        <Text variant="small" ink="muted">
+          {member.email}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, gap: 2 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  name: { flexShrink: 1 },
+});

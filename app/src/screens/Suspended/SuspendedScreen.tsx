@@ -1,0 +1,48 @@
+import { SECOND_MS, type Me } from '@releve/core';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { DeleteAccountRow } from '@/account/DeleteAccountRow';
+import { PrivacyRows } from '@/account/PrivacyRows';
+import { meQuery } from '@/api/me';
+import { signOut } from '@/api/session';
+import { Card } from '@/components/Card';
+import { IconNote } from '@/components/IconNote';
+import { LanguagePicker } from '@/components/LanguagePicker';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { LinkRow, RowGroup } from '@/components/Rows';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { Text } from '@/components/Text';
+import { useLocale } from '@/stores/language';
+import { usePalette } from '@/theme';
+import { receivedText } from '@/utils/timeText';
+
+/** No socket is open here to announce that the account is restored. */
+const CHECK_EVERY_MS = 30 * SECOND_MS;
+
+/** Stands in for the whole app. */
+export function SuspendedScreen({ since, reason }: NonNullable<Me['suspension']>) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  useQuery({ ...meQuery, refetchInterval: CHECK_EVERY_MS });
+  return (
+    <ScrollScreen title={t('suspension.title')}>
+      <OfflineBanner />
+      <Card edge={usePalette().danger}>
+        <IconNote icon="blocked" ink="danger" text={t('suspension.reason')} />
+        <Text selectable>{reason ?? t('suspension.inherited')}</Text>
+        <Text variant="caption" ink="muted">
+          {receivedText(since, locale)}
+        </Text>
+      </Card>
+      <Text variant="small" ink="muted">
+        {t('suspension.effects')}
+      </Text>
+      <PrivacyRows />
+      <RowGroup>
+        <LinkRow icon="signOut" label={t('common.signOut')} onPress={signOut} />
+        <DeleteAccountRow />
+      </RowGroup>
+      <LanguagePicker />
+    </ScrollScreen>
+  );
+}
