@@ -5,7 +5,6 @@ import { expectLegible } from './support/legibility';
 import { bodyOf } from './support/service';
 
 const VENUE = 'Sample studio';
-const COVERED_REQUESTS = { path: '/app/requests?segment=covered' };
 
 const test = base.extend<{ requester; substitute }>({
   requester: async ({ service }, use) =>

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@releve/core';
-import { InfiniteQueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver, noop } from '@tanstack/react-query';
 import { queryClient } from './queryClient';
 import { myCoversQuery, myRequestsQuery, ownListQueries } from './requests';
 
@@ -14,10 +14,10 @@ export function keepRequestsForOffline() {
       if (hasNextPage && !isFetching && !isError) void covers.fetchNextPage();
     }),
     ...[myRequestsQuery('open'), myRequestsQuery('covered')].map((list) =>
-      new InfiniteQueryObserver(queryClient, list).subscribe(() => undefined),
+      new InfiniteQueryObserver(queryClient, list).subscribe(noop),
     ),
   ];
   for (const list of ownListQueries())
-    void queryClient.prefetchInfiniteQuery({ ...list, staleTime: DAY_MS, pages: 1 });
+    queryClient.infiniteQuery({ ...list, staleTime: DAY_MS, pages: 1 }).catch(noop);
   return () => stops.forEach((stop) => stop());
 }

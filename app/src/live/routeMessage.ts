@@ -31,11 +31,7 @@ export function routeMessage(message: ServerMessage) {
       // Only its earlier versions are gone. This one is open elsewhere, where a wider radius will find it.
       listSync.apply({ type: 'closed', id: message.id, version: message.version - 1 });
       refreshDetail(message.id);
-      break;
-    case 'request.removed':
-      // It is still open at this version, which a wider radius must be able to list.
-      listSync.apply({ type: 'closed', id: message.id, version: message.version - 1 });
-      refreshDetail(message.id);
+      refreshBatchOf(message);
       break;
     case 'notification.new':
       deliverLocally(message.notification);

@@ -26,7 +26,6 @@ import { CancelAction, UndoDialogHost, WithdrawAction } from '@/requests/UndoAct
 import { isUnknownRequest, useKnownRequest } from '@/requests/useKnownRequest';
 import { useNow } from '@/stores/clock';
 import { useOnline } from '@/stores/connection';
-import { space, usePalette } from '@/theme';
 import { BackToList } from './BackToList';
 import { PinnedActions } from './PinnedActions';
 import { RequestMenu } from './RequestMenu';
