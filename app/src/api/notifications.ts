@@ -1,6 +1,7 @@
 import { API, LIMITS } from '@releve/core';
 import { callApi } from './client';
 import { currentMe, refreshMe } from './me';
+import { queryClient } from './queryClient';
 import { defineSubject } from './subject';
 
 const notifications = defineSubject('notifications');
@@ -10,9 +11,16 @@ export const notificationsQuery = notifications.pages(API.listNotifications, { q
 /** The bell's count comes with the account. */
 export const refreshNotifications = () => Promise.all([refreshMe(), notifications.refresh()]);
 
-const sendRead = (ids: string[]) => callApi(API.markNotificationsRead, { body: { ids } });
+const listed = () =>
+  queryClient.getQueryData(notificationsQuery.queryKey)?.pages.flatMap(({ items }) => items) ?? [];
 
-export const markNotificationsRead = (ids: string[]) => sendRead(ids).then(refreshNotifications);
+/** Fetches the list again if it shows this request, whose status has changed. */
+export function refreshNotificationsAbout(id: string) {
+  if (listed().some(({ requestId }) => requestId === id)) void notifications.refresh();
+}
+
+export const markNotificationsRead = (ids: string[]) =>
+  callApi(API.markNotificationsRead, { body: { ids } }).then(refreshNotifications);
 
 /** Opening a class reads one's notifications about it, and counts towards its author's "Seen by". */
 export async function markRequestSeen(id: string) {
@@ -29,15 +37,9 @@ export async function markBatchAlertsRead(batchId: string) {
   if (unread.length > 0) await markNotificationsRead(unread.map(({ id }) => id));
 }
 
-/** Goes back in time until that many unread ones are found, since they may lie beyond the pages on show. */
-async function sendAllRead(unreadCount: number, cursor?: string) {
-  const query = { cursor, limit: LIMITS.pageSize.max };
-  const { items, nextCursor } = await callApi(API.listNotifications, { query });
-  const ids = items.filter(({ readAt }) => readAt === null).map(({ id }) => id);
-  if (ids.length > 0) await sendRead(ids);
-  if (nextCursor !== null && ids.length < unreadCount)
-    await sendAllRead(unreadCount - ids.length, nextCursor);
+/** Up to the newest one on show: what has arrived since stays unread. */
+export function markAllNotificationsRead() {
+  const times = listed().map(({ createdAt }) => createdAt);
+  const query = { until: times.sort().pop() };
+  return callApi(API.markAllNotificationsRead, { query }).finally(refreshNotifications);
 }
-
-export const markEveryNotificationRead = (unreadCount: number) =>
-  sendAllRead(unreadCount).finally(refreshNotifications);

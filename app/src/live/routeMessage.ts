@@ -1,14 +1,14 @@
 import type { ServerMessage } from '@releve/core';
 import { refreshBatchOf } from '@/api/batches';
 import { refreshReviewQueue } from '@/api/certifications';
-import { refreshNotifications } from '@/api/notifications';
+import { refreshNotifications, refreshNotificationsAbout } from '@/api/notifications';
 import { refreshDetail, refreshMeAndRequests } from '@/api/requests';
 import { refreshReportsAndMembers } from '@/api/staff';
 import { listSync } from '@/browse/listStore';
 import { deliverLocally } from '@/notifications/localChannel';
 
 /**
- * A request event costs a call only when that class's detail is open. One's own classes are refetched on
+ * A request event costs a call only when an open screen shows that class. One's own classes are refetched on
  * `me.changed`, which the server sends to both parties.
  */
 export function routeMessage(message: ServerMessage) {
@@ -20,12 +20,14 @@ export function routeMessage(message: ServerMessage) {
       listSync.apply({ type: 'opened', card: message.request });
       refreshDetail(message.request.id);
       refreshBatchOf(message.request);
+      refreshNotificationsAbout(message.request.id);
       break;
     case 'request.covered':
     case 'request.cancelled':
       listSync.apply({ type: 'closed', id: message.id, version: message.version });
       refreshDetail(message.id);
       refreshBatchOf(message);
+      refreshNotificationsAbout(message.id);
       break;
     case 'request.removed':
       // Only its earlier versions are gone. This one is open elsewhere, where a wider radius will find it.

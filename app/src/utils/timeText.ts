@@ -1,4 +1,13 @@
-import { clockText, dateText, DAY_MS, epochMs, type Instant, type Locale } from '@releve/core';
+import {
+  clockText,
+  dateText,
+  DAY_MS,
+  epochMs,
+  HOUR_MS,
+  MINUTE_MS,
+  type Instant,
+  type Locale,
+} from '@releve/core';
 import { t } from 'i18next';
 import { DateTime, Duration } from 'luxon';
 
@@ -17,6 +26,15 @@ export function receivedText(instant: Instant, locale: Locale) {
     day: dateLabel(instant, zoneName, locale, 'short'),
     time: clockText(instant, zoneName, locale),
   });
+}
+
+/** "5 min ago", or the date after a day. Hermes has no `Intl.RelativeTimeFormat`. */
+export function agoText(instant: Instant, now: Date, locale: Locale) {
+  const ms = now.getTime() - epochMs(instant);
+  if (ms < MINUTE_MS) return t('notifications.ago.now');
+  if (ms < HOUR_MS) return t('notifications.ago.minutes', { minutes: Math.floor(ms / MINUTE_MS) });
+  if (ms < DAY_MS) return t('notifications.ago.hours', { hours: Math.floor(ms / HOUR_MS) });
+  return receivedText(instant, locale);
 }
 
 /** A minute of the day as a clock shows it: 1110 is "18:30". */

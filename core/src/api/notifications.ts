@@ -37,6 +37,8 @@ export const notificationSchema = z.discriminatedUnion('kind', [
     batchId: z.string().nullable(),
     /** How many classes of the batch suit the reader. `request` is the soonest. */
     classCount: z.number(),
+    /** How many of them are open now. Absent on the socket, where they all are. */
+    openCount: z.number().optional(),
   }),
   aboutRequest.extend({ kind: z.literal('cover_reminder') }),
   aboutRequest.extend({ kind: z.literal('covered') }),

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@releve/core';
 import { describe, expect, it, vi } from 'vitest';
 import { useTestApp } from '../../test/app';
@@ -61,6 +62,24 @@ describe('a new class', () => {
     expect(await mailsAfter(HOUR_MS, reader)).toEqual([]);
   });
 
+  it('of a batch shares one mail, which counts those still open and links to their list', async () => {
+    const [author, reader] = [await app.verified(), await app.verified()];
+    const id = randomUUID();
+    const requests = [30, 40, 50].map((hours) => app.newRequest({ startsAt: inHours(hours) }));
+    await author.post('/requests/batch', { id, requests });
+    await app.sendAlerts();
+    await author.post(`/requests/${requests[0].id}/cancel`);
+
+    const mails = await mailsAfter(MINUTE_MS, reader);
+    expect(mails).toMatchObject([{ subject: '2 classes to cover near you' }]);
+    expect(appLinksIn(mails[0])).toEqual([
+      linkTo(requests[1].id),
+      linkTo(requests[2].id),
+      `https://releve.example.org/app/batch/${id}`,
+    ]);
+    expect(await notificationsOf(reader, 'new_nearby')).toMatchObject([{ classCount: 3, openCount: 2 }]);
+  });
+
   it('goes to the nearest first, and to nobody more once it is covered', async () => {
     const at = (km: number) =>
       app.verified({ baseLat: northOfParis(km * 1000).lat, email: `${km}@example.org` });
@@ -93,6 +112,7 @@ describe('a new class', () => {
       async ({ reader }) =>
         reader.post('/me/notifications/read', { ids: [(await notificationsOf(reader, 'new_nearby'))[0].id] }),
     ],
+    ['its reader has opened it', ({ reader, id }) => reader.post(`/requests/${id}/seen`)],
     ['it is covered', async ({ id }) => (await app.verified()).post(`/requests/${id}/claim`)],
     ['it is cancelled', ({ author, id }) => author.post(`/requests/${id}/cancel`)],
     ['it has started', async () => app.clock.set(inHours(24))],

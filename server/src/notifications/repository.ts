@@ -12,6 +12,9 @@ export const NOTIFICATION_ROWS = {
     select card from request_revisions
     where request_id = notifications.request_id and last_version >= notifications.request_version
     order by last_version limit 1)`,
+  openCount: sql<number>`(
+    select count(*)::int from requests named
+    where named.id = any(notifications.other_request_ids || notifications.request_id) and named.status = 'open')`,
 };
 
 const unreadOf = (profileId: string) =>

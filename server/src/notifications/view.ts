@@ -8,17 +8,19 @@ interface NotificationRows {
   request: RequestRow | null;
   /** Set if the class has been edited since. */
   formerCard: CommonCard | null;
+  openCount?: number;
 }
 
 /** The schema keeps the fields that belong to the row's kind. */
 export const notificationOf = (
-  { notification, request, formerCard }: NotificationRows,
+  { notification, request, formerCard, openCount }: NotificationRows,
   now: Date,
 ): Notification =>
   notificationSchema.parse({
     ...notification,
     request: request && { ...commonCardOf(request), ...formerCard, status: statusAt(request, now) },
     batchId: request?.batchId,
+    openCount,
     certification: null,
     ...notification.facts,
     readAt: notification.readAt?.toISOString() ?? null,

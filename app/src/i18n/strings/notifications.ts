@@ -4,6 +4,8 @@ export const en = {
   emptyHint: 'New classes nearby and news of your own will appear here.',
   readAll: 'Mark all as read',
   unread: 'Unread',
+  gone: { covered: 'Covered', cancelled: 'Cancelled', expired: 'Past', noneLeft: 'None left' },
+  ago: { now: 'Just now', minutes: '{{minutes}} min ago', hours: '{{hours}} h ago' },
   received: 'Received {{day}} at {{time}}',
   denied: 'Notifications are turned off on this phone. Turn them on to hear of new classes at once.',
   enable: 'Turn on notifications',
@@ -15,6 +17,8 @@ export const fr: typeof en = {
   emptyHint: 'Les nouveaux remplacements près de chez vous et le suivi de vos cours s’afficheront ici.',
   readAll: 'Tout marquer comme lu',
   unread: 'Non lue',
+  gone: { covered: 'Pourvu', cancelled: 'Annulé', expired: 'Passé', noneLeft: 'Plus aucun' },
+  ago: { now: 'À l’instant', minutes: 'Il y a {{minutes}}\u00a0min', hours: 'Il y a {{hours}}\u00a0h' },
   received: 'Reçue le {{day}} à {{time}}',
   denied:
     'Les notifications sont désactivées sur ce téléphone. Activez-les pour voir les remplacements dès leur publication.',

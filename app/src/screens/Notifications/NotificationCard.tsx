@@ -1,4 +1,15 @@
-import type { ReceivedNotification } from '@releve/core';
+import {
+  clockText,
+  DISCIPLINE_NAMES,
+  hasStarted,
+  notificationSchema,
+  payText,
+  type Locale,
+  type Notification,
+  type ReceivedNotification,
+  type RequestSummary,
+} from '@releve/core';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -7,28 +18,79 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { openNotification } from '@/notifications/openNotification';
 import { presentationOf } from '@/notifications/presentation';
+import { useClock } from '@/stores/clock';
 import { useLocale } from '@/stores/language';
 import { corners, space, usePalette } from '@/theme';
-import { receivedText } from '@/utils/timeText';
+import { awayText } from '@/utils/requestText';
+import { agoText, dateLabel } from '@/utils/timeText';
 
+/** "Covered" would only repeat what these say. */
+const ABOUT_A_COVER: Notification['kind'][] = ['covered', 'cover_reminder', 'changed', 'release_asked'];
+
+/** What has become of the class since the notification, if it is gone. */
+function fateOf(notification: Notification | undefined, now: Date) {
+  if (!notification?.request) return null;
+  const { kind, request } = notification;
+  if (kind === 'new_nearby' && notification.classCount > 1)
+    return notification.openCount === 0 ? 'noneLeft' : null;
+  if (request.status === 'open') return hasStarted(request, now) ? 'expired' : null;
+  const isSaid = request.status === 'covered' ? ABOUT_A_COVER.includes(kind) : request.status === kind;
+  return isSaid ? null : request.status;
+}
+
+const headingOf = ({ discipline, startsAt, timeZone }: RequestSummary, locale: Locale) =>
+  `${DISCIPLINE_NAMES[locale][discipline]} · ${dateLabel(startsAt, timeZone, locale, 'short')}, ${clockText(startsAt, timeZone, locale)}`;
+
+/** A line about a class leads with the class, since many lines share their title. */
 export function NotificationCard({ item: notification }: { item: ReceivedNotification }) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { tints } = usePalette();
-  const { icon, tone, title, body, link } = presentationOf(notification, locale);
+  const palette = usePalette();
+  const known = useMemo(() => notificationSchema.safeParse(notification).data, [notification]);
+  const fate = useClock(({ now }) => fateOf(known, now));
+  const ago = useClock(({ now }) => agoText(notification.createdAt, now, locale));
+
+  const { id, request, readAt } = notification;
+  const { icon, title, body, link, ...presentation } = presentationOf(notification, locale);
+  const offer = known?.kind === 'new_nearby' ? known : undefined;
+  const tone = fate ? 'neutral' : presentation.tone;
+  const details = [request?.venueName ?? body];
+  if (offer) {
+    const { precision, payCents } = offer.request;
+    details.push(awayText({ distanceM: offer.distanceM, precision }, locale), payText(payCents, locale));
+  }
+
   return (
-    <Card testID="notice" onPress={() => openNotification({ id: notification.id, link })} style={styles.card}>
-      <View style={[styles.emblem, { backgroundColor: tints[tone] }]}>
+    <Card
+      testID="notice"
+      onPress={() => openNotification({ id, link })}
+      style={[styles.card, readAt === null && { borderColor: palette.accent }]}
+    >
+      <View style={[styles.emblem, { backgroundColor: palette.tints[tone] }]}>
         <Icon name={icon} ink={tone} weight="duotone" />
       </View>
       <View style={styles.words}>
-        <Text variant="subheading">{title}</Text>
-        <Text variant="small">{body}</Text>
-        <View style={styles.footnote}>
-          <Text variant="small" ink="muted">
-            {receivedText(notification.createdAt, locale)}
+        <Text variant="subheading" ink={fate ? 'muted' : 'text'}>
+          {request ? headingOf(request, locale) : title}
+        </Text>
+        {request && offer?.classCount !== 1 && (
+          <Text variant="label" ink={tone}>
+            {title}
           </Text>
-          {notification.readAt === null && <Pill label={t('notifications.unread')} />}
+        )}
+        <Text variant="small" ink={fate ? 'muted' : 'text'}>
+          {details.join(' · ')}
+        </Text>
+        <View style={styles.footnote}>
+          <Text variant="small" ink="muted" style={styles.ago}>
+            {ago}
+          </Text>
+          {fate && <Pill tone="neutral" label={t(`notifications.gone.${fate}`)} />}
+          {readAt === null && (
+            <Text variant="label" ink="accent">
+              {t('notifications.unread')}
+            </Text>
+          )}
         </View>
       </View>
     </Card>
@@ -36,8 +98,9 @@ export function NotificationCard({ item: notification }: { item: ReceivedNotific
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingVertical: space.md },
   emblem: { padding: space.sm, borderRadius: corners.control },
   words: { flex: 1, gap: space.xs },
-  footnote: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  footnote: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  ago: { flexGrow: 1 },
 });

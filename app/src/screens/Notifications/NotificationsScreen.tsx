@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
-import { markEveryNotificationRead, notificationsQuery } from '@/api/notifications';
+import { markAllNotificationsRead, notificationsQuery } from '@/api/notifications';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
 import { FailureBanner } from '@/components/FailureBanner';
@@ -15,7 +15,7 @@ export function NotificationsScreen() {
   const { t } = useTranslation();
   const { profile, unreadCount } = useMe();
   const query = useInfiniteQuery({ ...notificationsQuery, enabled: profile !== null });
-  const reading = useMutation({ mutationFn: markEveryNotificationRead });
+  const reading = useMutation({ mutationFn: markAllNotificationsRead });
   const empty = (
     <EmptyView icon="bell" title={t('notifications.empty')} message={t('notifications.emptyHint')} />
   );
@@ -32,10 +32,11 @@ export function NotificationsScreen() {
             <FailureBanner error={reading.error} />
             {unreadCount > 0 && (
               <Button
+                kind="text"
                 icon="check"
                 label={t('notifications.readAll')}
                 busy={reading.isPending}
-                onPress={() => reading.mutate(unreadCount)}
+                onPress={() => reading.mutate()}
               />
             )}
           </>

@@ -52,19 +52,37 @@ it('shows a kind that only a newer server knows as a plain line, which opens its
   await waitFor(() => expect(idsMarked()).toEqual(['n1']));
 });
 
-it('marks all as read, beyond the page on show and no further than needed', async () => {
-  const pages = {
-    first: { items: [notification('n4'), notification('n3', { readAt: SENT_AT })], nextCursor: 'second' },
-    second: { items: [notification('n2')], nextCursor: 'third' },
-    third: lastPage(notification('n1', { readAt: SENT_AT })),
+it('leads with the class, and says which ones are gone', async () => {
+  const withStatus = (id, status, overrides = {}) => {
+    const sample = sampleNotification({ id, ...overrides });
+    return { ...sample, request: { ...sample.request, status } };
   };
-  server.on('GET /me/notifications', ({ params }) => pages[params.cursor ?? 'first']);
-  await renderScreen(NotificationsScreen, { me: sampleMe({ unreadCount: 2 }) });
+  const batch = { batchId: 'batch-1', classCount: 3 };
+  const lines = [
+    [withStatus('n1', 'open'), /^Yoga · .*\d\d:\d\d[^·]+ · 1.2\skm · €35(?!.*(Covered|Past))/],
+    [withStatus('n2', 'covered'), /Covered/],
+    [withStatus('n3', 'cancelled'), /Cancelled/],
+    [sampleNotification({ id: 'n4' }, { startsAt: '2020-01-01T10:00:00.000Z' }), /Past/],
+    [withStatus('n5', 'covered', { ...batch, openCount: 2 }), /3 new classes(?!.*(Covered|None left))/],
+    [withStatus('n6', 'covered', { ...batch, openCount: 0 }), /None left/],
+    [withStatus('n7', 'covered', { kind: 'withdrawn' }), /^Yoga.*Your substitute withdrew.*Covered/],
+    [withStatus('n8', 'covered', { kind: 'covered' }), /Your class is covered(?!.*Covered)/],
+  ];
+  server.on('GET /me/notifications', lastPage(...lines.map(([line]) => line)));
+  await renderScreen(NotificationsScreen);
+  const cards = await screen.findAllByTestId('notice');
+  lines.forEach(([, text], index) => expect(cards[index]).toHaveTextContent(text));
+});
+
+it('marks all as read in one call, up to the newest on show', async () => {
+  server.on('GET /me/notifications', lastPage(notification('n1')));
+  server.on('POST /me/notifications/read-all', undefined);
+  await renderScreen(NotificationsScreen, { me: sampleMe({ unreadCount: 500 }) });
+  await sees('Unread');
   server.on('GET /me', sampleMe());
   await press('Mark all as read');
   await waitFor(() => expect(screen.queryByText('Mark all as read')).toBeNull());
-  expect(idsMarked()).toEqual(['n4', 'n2']);
-  expect(server.calls('GET /me/notifications').map(({ params }) => params.cursor)).not.toContain('third');
+  expect(server.calls('POST /me/notifications/read-all')).toMatchObject([{ params: { until: SENT_AT } }]);
 });
 
 it('suggests turning on notifications that were denied', async () => {
