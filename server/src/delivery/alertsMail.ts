@@ -68,23 +68,26 @@ function letterOf(offers: [Offer, ...Offer[]], publicUrl: string) {
   };
 }
 
-/** One person's alerts, less the classes that would no longer alert them. Null if none is left. */
-export async function alertsMail(
-  { database, now, publicUrl }: Services,
-  alerts: MailContent & { type: 'alerts' },
-) {
-  const open = await offersToMail(database.db, alerts, now());
-  const reader = open[0]?.reader;
-  if (!reader) return null;
+/**
+ * Checks several people's alerts in two queries. Returns what writes one person's mail: it leaves out the classes
+ * that would no longer alert them, and is null if none is left.
+ */
+export async function alertsWriter({ database, now, publicUrl }: Services, ids: string[]) {
+  const open = await offersToMail(database.db, ids, now());
+  const requests = [...new Map(open.map(({ request }) => [request.id, request])).values()];
+  const readerIds = open.map(({ reader }) => reader.id);
+  const matches = open.length > 0 ? await matchesAmong(database.db, readerIds, requests, now()) : [];
 
-  const byId = new Map(open.map((offer) => [offer.request.id, offer]));
-  const requests = [...byId.values()].map(({ request }) => request);
-  const matches = await matchesAmong(database.db, [reader.id], requests, now());
-  const [first, ...others] = matches.flatMap(({ requestId, distanceM }) => {
-    const offer = byId.get(requestId);
-    return offer ? { ...offer, distanceM } : [];
-  });
-  if (!first) return null;
-  const unsubscribeUrl = publicUrl() + unsubscribePath(reader.unsubscribeToken);
-  return layOut({ ...letterOf([first, ...others], publicUrl()), unsubscribeUrl });
+  return (content: MailContent & { type: 'alerts' }) => {
+    const own = open.filter(
+      ({ alert }) => content.ids.includes(alert.id) && alert.position <= content.lastPosition,
+    );
+    const [first, ...others] = matches.flatMap(({ profileId, requestId, distanceM }) => {
+      const offer = own.find(({ reader, request }) => reader.id === profileId && request.id === requestId);
+      return offer ? { ...offer, distanceM } : [];
+    });
+    if (!first) return null;
+    const unsubscribeUrl = publicUrl() + unsubscribePath(first.reader.unsubscribeToken);
+    return layOut({ ...letterOf([first, ...others], publicUrl()), unsubscribeUrl });
+  };
 }

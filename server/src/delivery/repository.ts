@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
@@ -12,6 +12,7 @@ const authors = alias(profiles, 'authors');
 const selectOffers = preparedQuery('offers_to_mail', (db) =>
   db
     .select({
+      alert: { id: notifications.id, position: notifications.position },
       request: requests,
       authorStatus: authors.verificationStatus,
       reader: { id: profiles.id, locale: profiles.locale, unsubscribeToken: profiles.unsubscribeToken },
@@ -26,7 +27,6 @@ const selectOffers = preparedQuery('offers_to_mail', (db) =>
     .where(
       and(
         sql`${notifications.id} = any((select ${sql.placeholder('ids')}::uuid[])::uuid[])`,
-        lte(notifications.position, sql.placeholder('lastPosition')),
         isNull(notifications.readAt),
         profiles.alertEmails.getSQL(),
         eq(requests.status, 'open'),
@@ -36,8 +36,8 @@ const selectOffers = preparedQuery('offers_to_mail', (db) =>
 );
 
 /** The open classes of those alerts that are unread, if their reader wants such mail. */
-export const offersToMail = (db: DbClient, alerts: { ids: string[]; lastPosition: number }, now: Date) =>
-  selectOffers(db).execute({ ...alerts, now: now.toISOString() });
+export const offersToMail = (db: DbClient, ids: string[], now: Date) =>
+  selectOffers(db).execute({ ids, now: now.toISOString() });
 export type OfferToMail = Awaited<ReturnType<typeof offersToMail>>[number];
 
 const selectNotification = preparedQuery('notification_to_mail', (db) =>

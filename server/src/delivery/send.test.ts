@@ -160,7 +160,7 @@ describe('through an SMTP server', () => {
     const received = await smtpServer(port, undefined, async () => (isCode() ? undefined : never()));
     await queue(...alerts(200));
     const stop = await startMailDelivery(servicesUsing(port));
-    await until(() => received.length === 10);
+    await until(() => received.length === 14);
 
     await queue(mail('code', { priority: 'code' }));
     await until(isCode);

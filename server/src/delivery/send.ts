@@ -1,12 +1,12 @@
 import { hasStarted, MINUTE_MS, SECOND_MS } from '@releve/core';
 import type { QueuedMailRow } from '../database/tables/mail';
 import { rankOf, type Priority } from '../mail/queue';
-import { deleteExpiredMails, deleteMail, leaseNextMail, postponeMail } from '../mail/repository';
+import { deleteExpiredMails, deleteMail, leaseMails, postponeMail } from '../mail/repository';
 import { MailRefused, type Message } from '../mailers/mailer';
 import { notificationMail } from '../notifications/mails';
 import { notificationOf } from '../notifications/view';
 import type { Services } from '../services';
-import { alertsMail } from './alertsMail';
+import { alertsWriter } from './alertsMail';
 import { confirmationMail } from './confirmationMail';
 import { notificationToMail } from './repository';
 import { reviewQueueMail } from './reviewQueueMail';
@@ -30,20 +30,27 @@ async function newsMail({ database, now, publicUrl }: Services, id: string) {
   return notificationMail(notificationOf(rows, now()), { locale, publicUrl: publicUrl() });
 }
 
-/** Null when there is no longer anything to say. */
-async function write(services: Services, { to, content }: QueuedMailRow): Promise<Message | null> {
-  switch (content.type) {
-    case 'text':
-      return { subject: content.subject, text: content.text };
-    case 'notification':
-      return newsMail(services, content.id);
-    case 'review_queue':
-      return reviewQueueMail(services, to);
-    case 'alerts':
-      return alertsMail(services, content);
-    case 'confirmation':
-      return confirmationMail(services, content);
-  }
+/** Gives null when there is no longer anything to say. */
+type Writer = (mail: QueuedMailRow) => Promise<Message | null>;
+
+function writerFor(services: Services, mails: QueuedMailRow[]): Writer {
+  const alertIds = mails.flatMap(({ content }) => (content.type === 'alerts' ? content.ids : []));
+  let alerts: ReturnType<typeof alertsWriter> | undefined;
+  return async ({ to, content }) => {
+    switch (content.type) {
+      case 'text':
+        return { subject: content.subject, text: content.text };
+      case 'notification':
+        return newsMail(services, content.id);
+      case 'review_queue':
+        return reviewQueueMail(services, to);
+      case 'confirmation':
+        return confirmationMail(services, content);
+      case 'alerts':
+        alerts ??= alertsWriter(services, alertIds);
+        return (await alerts)(content);
+    }
+  };
 }
 
 /** Renews the mail's lease for as long as the mail server takes. */
@@ -70,11 +77,11 @@ async function sendUnderLease(
   }
 }
 
-async function send(services: Services, mail: QueuedMailRow) {
+async function send(services: Services, mail: QueuedMailRow, write: Writer) {
   const { database, log, now } = services;
   const { id, attempts } = mail;
   try {
-    const message = await write(services, mail);
+    const message = await write(mail);
     if (message) await sendUnderLease(services, mail, message);
   } catch (err) {
     if (!(err instanceof MailRefused) || attempts < err.maxAttempts) {
@@ -87,17 +94,24 @@ async function send(services: Services, mail: QueuedMailRow) {
   await deleteMail(database.db, id);
 }
 
-/** Tries the most urgent mail that is due. Returns false when there is none. */
-export async function sendNextMail(
-  services: Services,
-  { lowest = 'alert', onFound }: { lowest?: Priority; onFound?: () => void } = {},
-) {
+/** Starts the most urgent mails that are due, down to the priority `lowest`. Returns the sends under way. */
+export async function startSends(services: Services, lowest: Priority, count: number) {
   const now = services.now();
-  const mail = await leaseNextMail(services.database.db, rankOf(lowest), now, leaseEnd(now));
-  if (!mail) return false;
-  onFound?.();
-  await send(services, mail);
-  return true;
+  const mails = await leaseMails(
+    services.database.db,
+    { lastRank: rankOf(lowest), count },
+    now,
+    leaseEnd(now),
+  );
+  const write = writerFor(services, mails);
+  return mails.map((mail) => send(services, mail, write));
+}
+
+/** Tries the most urgent mail that is due. Returns false when there is none. */
+export async function sendNextMail(services: Services) {
+  const sends = await startSends(services, 'alert', 1);
+  await Promise.all(sends);
+  return sends.length > 0;
 }
 
 export async function dropExpiredMail({ database, log, now }: Services) {

@@ -22,18 +22,25 @@ const lease = preparedQuery('lease_mail', (db) => {
     .from(queuedMails)
     .where(and(lte(rank, sql.placeholder('lastRank')), lte(dueAt, now), gt(expiresAt, now)))
     .orderBy(rank, dueAt, position)
-    .limit(1)
+    .limit(sql.placeholder('count'))
     .for('update', { skipLocked: true });
   return db
     .update(queuedMails)
     .set({ dueAt: sql`${sql.placeholder('until')}::timestamptz`, attempts: sql`${attempts} + 1` })
-    .where(eq(id, next))
+    .where(sql`${id} = any(array${next})`)
     .returning();
 });
 
-/** Takes the most urgent mail that is due, and hides it from other senders until `until`. */
-export const leaseNextMail = async (db: DbClient, lastRank: number, now: Date, until: Date) =>
-  (await lease(db).execute({ lastRank, now: now.toISOString(), until: until.toISOString() })).at(0);
+/** Takes the most urgent mails that are due, and hides them from other senders until `until`. */
+export async function leaseMails(
+  db: DbClient,
+  wanted: { lastRank: number; count: number },
+  now: Date,
+  until: Date,
+) {
+  const mails = await lease(db).execute({ ...wanted, now: now.toISOString(), until: until.toISOString() });
+  return mails.sort((a, b) => a.rank - b.rank || a.position - b.position);
+}
 
 export async function postponeMail(db: DbClient, id: string, dueAt: Date) {
   await db.update(queuedMails).set({ dueAt }).where(eq(queuedMails.id, id));

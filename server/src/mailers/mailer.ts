@@ -19,7 +19,7 @@ export interface Mailer {
 
 /** A mailer that needs no mail server. */
 export const localMailer = (deliver: (mail: Mail) => unknown): Mailer => ({
-  connections: 4,
+  connections: 8,
   send: async (mail) => void (await deliver(mail)),
   close: () => undefined,
 });

@@ -3,7 +3,7 @@ import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 import { MailRefused, type Mailer } from './mailer';
 
-const connectionsSchema = z.coerce.number().int().positive().catch(12);
+const connectionsSchema = z.coerce.number().int().positive().catch(16);
 
 const permanentRefusalSchema = z.object({
   command: z.enum(['RCPT TO', 'DATA']),

@@ -75,7 +75,7 @@ const giving = (reason: string, { en, fr }: Wording): Wording => ({
 });
 
 const MAILS: ByKind<Addressee, Message | null> = {
-  // A person's alerts share one mail: see `alertsMail`.
+  // A person's alerts share one mail: see `alertsWriter`.
   new_nearby: () => null,
   cover_reminder: ({ request }, to) =>
     requestMail(request, to, {
