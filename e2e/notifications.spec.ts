@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { button, shown } from './support/journeys';
+import { shown } from './support/journeys';
 import { bodyOf, parisTime } from './support/service';
 
 test('notifications say which classes are gone, and read offline after a restart', async ({

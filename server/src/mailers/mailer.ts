@@ -20,7 +20,9 @@ export interface Mailer {
 /** A mailer that needs no mail server. */
 export const localMailer = (deliver: (mail: Mail) => unknown): Mailer => ({
   connections: 8,
-  send: async (mail) => void (await deliver(mail)),
+  async send(mail) {
+    await deliver(mail);
+  },
   close: () => undefined,
 });
 
