@@ -32,6 +32,7 @@ const SERVER_ORDER = [
   'geo',
   'profiles',
   'notifications',
+  'blocks',
   'alerts',
   'requests',
   'earnings',

@@ -56,6 +56,7 @@ export const sampleMe = (overrides: Partial<Me> = {}): Me => ({
   certifications: [sampleCertification()],
   slots: [...WHOLE_WEEK],
   commitments: [],
+  handedBackTwice: [],
   unreadCount: 0,
   ...overrides,
 });

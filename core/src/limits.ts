@@ -21,6 +21,7 @@ export const LIMITS = {
   /** The last of a day's alerts are kept for classes this near, from verified authors. */
   alertReserve: { alerts: 5, withinHours: 24 },
   handBacksPerRequest: 2,
+  blocks: { atOnce: 100, perDay: 20 },
   postsPerDay: { verified: 200, unverified: 10 },
   reports: { perDay: 10, open: 20, keptDays: 365 },
   figureWeeks: 12,

@@ -22,3 +22,5 @@ export function invalidFields(fields: Record<string, FieldCode>) {
 }
 
 export const invalidField = (field: string, code: FieldCode) => invalidFields({ [field]: code });
+
+export const noSuchRequest = () => new Refusal('not_found', 'There is no such request.');

@@ -69,6 +69,8 @@ export async function busyLeaver(app: TestApp) {
   await leaver.put(`/me/timetable/${past.posted}`, sampleEntry(TYPED));
   const seen = await post(other, 60);
   await leaver.post(`/requests/${seen}/seen`);
+  await leaver.post(`/requests/${await post(await app.verified(), 70)}/block`);
+  await (await app.verified()).post(`/requests/${toCome.open}/block`);
   const { db } = app.database;
   await db.insert(fetchedVersions).values({ profileId: leaver.profileId, requestId: seen, version: 1 });
   await db

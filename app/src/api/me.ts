@@ -1,4 +1,12 @@
-import { API, dayIn, type Availability, type Me, type Preferences, type ProfileEdit } from '@releve/core';
+import {
+  API,
+  dayIn,
+  type Availability,
+  type Claimant,
+  type Me,
+  type Preferences,
+  type ProfileEdit,
+} from '@releve/core';
 import { queryOptions, useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useNow } from '@/stores/clock';
@@ -50,6 +58,15 @@ export function useMe(): Me {
   if (!me) throw new Error('useMe is for screens that are shown once signed in.');
   return me;
 }
+
+/** The account as the cover rules see it. */
+export const claimantOf = ({ profile, certifications, commitments, handedBackTwice }: Me): Claimant => ({
+  verificationStatus: profile?.verificationStatus ?? 'none',
+  available: profile?.available ?? false,
+  certifications,
+  commitments,
+  handedBackTwice,
+});
 
 /** The day at the instructor's base, whatever zone the phone is in. */
 export const useToday = () => dayIn(useNow(), useMe().profile?.timeZone ?? 'UTC');

@@ -1,5 +1,5 @@
 import {
-  coverBlockFor,
+  cardBlockFor,
   dayText,
   DISCIPLINE_NAMES,
   findOverlap,
@@ -13,6 +13,7 @@ import {
   type VerificationStatus,
 } from '@releve/core';
 import { t } from 'i18next';
+import { claimantOf } from '@/api/me';
 import { requestLine } from '@/utils/requestText';
 
 /** What keeps this instructor from someone else's open class, precisely enough to say how to lift it. */
@@ -46,16 +47,15 @@ function uncertifiedBlocker(card: Card, { certifications }: Me): ClaimBlocker {
 }
 
 export function claimBlockerFor(card: Card | RequestDetail, me: Me, now: Date): ClaimBlocker | null {
-  // Only the server counts withdrawals.
+  // A detail can be a moment ahead of the account.
   if ('coverBlock' in card && card.coverBlock === 'withdrew_twice') return { kind: 'withdrewTwice' };
-  const { verificationStatus, available } = me.profile ?? { verificationStatus: 'none', available: false };
   // The account can be a moment ahead of the card, and a class just won does not overlap itself.
   const commitments = me.commitments.filter(({ id }) => id !== card.id);
-  const claimant = { verificationStatus, available, certifications: me.certifications, commitments };
+  const claimant = { ...claimantOf(me), commitments };
 
-  switch (coverBlockFor({ ...card, status: 'open', myCover: false }, claimant, now)) {
+  switch (cardBlockFor(card, claimant, now)) {
     case 'not_verified':
-      return unverifiedBlocker(verificationStatus);
+      return unverifiedBlocker(claimant.verificationStatus);
     case 'not_certified':
       return uncertifiedBlocker(card, me);
     case 'unavailable':

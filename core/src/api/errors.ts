@@ -13,6 +13,7 @@ export const ERROR_STATUS = {
   too_many_documents: 403,
   in_use: 403,
   timetable_full: 403,
+  too_many_blocks: 403,
   certification_expired: 403,
   own_request: 403,
   not_verified: 403,

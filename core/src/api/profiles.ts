@@ -98,6 +98,8 @@ export const meSchema = z.object({
   certifications: z.array(certificationSchema),
   slots: z.array(slotSchema),
   commitments: z.array(commitmentSchema),
+  /** The ids of the requests to come that one can no longer claim. */
+  handedBackTwice: z.array(z.string()).default([]),
   unreadCount: z.number(),
 });
 export type Me = z.infer<typeof meSchema>;

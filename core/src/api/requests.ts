@@ -136,6 +136,12 @@ export const browseQuerySchema = pageQuerySchema
     from: daySchema.optional(),
     to: daySchema.optional(),
     batchId: idSchema.optional(),
+    minPayCents: queryInteger(payCentsSchema).optional(),
+    /** Only the requests whose `coverBlock` is null. */
+    coverable: z
+      .enum(['true', 'false'])
+      .transform((text) => text === 'true')
+      .optional(),
   })
   .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'ends_before_start' });
 export type BrowseQuery = z.infer<typeof browseQuerySchema>;

@@ -1,5 +1,6 @@
 import { ACCOUNT_ROUTES } from './accounts';
 import { BATCH_ROUTES } from './batches';
+import { BLOCK_ROUTES } from './blocks';
 import { CERTIFICATION_ROUTES } from './certifications';
 import { DOCUMENT_ROUTES } from './documents';
 import { EARNINGS_ROUTES } from './earnings';
@@ -16,6 +17,7 @@ import { TIMETABLE_ROUTES } from './timetable';
 export const API = {
   ...ACCOUNT_ROUTES,
   ...BATCH_ROUTES,
+  ...BLOCK_ROUTES,
   ...CERTIFICATION_ROUTES,
   ...DOCUMENT_ROUTES,
   ...EARNINGS_ROUTES,

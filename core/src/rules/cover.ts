@@ -6,13 +6,12 @@ import { LIMITS } from '../limits';
 import { dayIn, epochMs, hasStarted, HOUR_MS, spansOverlap, type TimeSpan } from '../time';
 
 export interface RequestToCover extends TimeSpan {
+  id: string;
   status: RequestStatus;
   discipline: Discipline;
   timeZone: string;
   mine: boolean;
   myCover: boolean;
-  /** By this person. A card does not say. */
-  timesHandedBack?: number;
 }
 
 type Credential = Pick<Certification, 'discipline' | 'status' | 'expiresOn'>;
@@ -24,6 +23,8 @@ export interface Claimant {
   suspended?: boolean;
   certifications: readonly Credential[];
   commitments: readonly TimeSpan[];
+  /** The ids of requests. */
+  handedBackTwice: readonly string[];
 }
 
 /** A certification holds through the whole of its last day, at the venue. */
@@ -35,7 +36,9 @@ export function isCertifiedFor(
     ({ discipline, status, expiresOn }) =>
       discipline === request.discipline &&
       status === 'approved' &&
-      expiresOn >= dayIn(request.startsAt, request.timeZone),
+      // Zone arithmetic is slow, and no zone is a whole day ahead of UTC.
+      (epochMs(request.startsAt) <= epochMs(expiresOn) ||
+        expiresOn >= dayIn(request.startsAt, request.timeZone)),
   );
 }
 
@@ -54,12 +57,19 @@ export function coverBlockFor(request: RequestToCover, claimant: Claimant, now: 
   const requestBlock = requestBlockFor(request, now);
   if (requestBlock || request.status === 'covered') return requestBlock;
   if (claimant.suspended) return 'suspended';
-  if ((request.timesHandedBack ?? 0) >= LIMITS.handBacksPerRequest) return 'withdrew_twice';
+  if (claimant.handedBackTwice.includes(request.id)) return 'withdrew_twice';
   if (claimant.verificationStatus !== 'verified') return 'not_verified';
   if (!isCertifiedFor(request, claimant.certifications)) return 'not_certified';
   if (!claimant.available) return 'unavailable';
   return findOverlap(request, claimant.commitments) ? 'overlap' : null;
 }
+
+/** The same for a card, which is always of an open request. */
+export const cardBlockFor = (
+  card: Omit<RequestToCover, 'status' | 'myCover'>,
+  claimant: Claimant,
+  now: Date,
+) => coverBlockFor({ ...card, status: 'open', myCover: false }, claimant, now);
 
 /** Only such a class can be edited, cancelled or handed back. */
 export const isStillToCome = (request: Pick<RequestToCover, 'status' | 'startsAt'>, now: Date) =>

@@ -16,7 +16,13 @@ const request = {
   mine: false,
   myCover: false,
 };
-const claimant = { verificationStatus: 'verified', available: true, certifications: [yoga], commitments: [] };
+const claimant = {
+  verificationStatus: 'verified',
+  available: true,
+  certifications: [yoga],
+  commitments: [],
+  handedBackTwice: [],
+};
 
 const blockOf = (requestChanges, claimantChanges = {}) =>
   coverBlockFor({ ...request, ...requestChanges }, { ...claimant, ...claimantChanges }, now);

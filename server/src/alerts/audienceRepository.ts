@@ -1,5 +1,6 @@
 import { LIMITS, weekPositionIn } from '@releve/core';
 import { sql, type SQL } from 'drizzle-orm';
+import { blockedWith } from '../blocks/repository';
 import { rowsOf, type DbClient } from '../database/database';
 import { metresFrom } from '../database/distance';
 import { radiusBoxContains } from '../database/radiusBox';
@@ -49,6 +50,7 @@ const conditionsAt = (now: Date) => [
   sql`p.suspended_at is null`,
   sql`distance_m <= p.radius_km * 1000`,
   sql`r.discipline = any(p.disciplines)`,
+  sql`p.id <> all(r.blocked_ids)`,
   sql`exists (
     select from certifications c
     where c.profile_id = p.id and c.discipline = r.discipline and c.status = 'approved'
@@ -75,7 +77,8 @@ export async function matchesAmong(tx: DbClient, profileIds: string[], requests:
     tx,
     sql`
       with r as materialized (
-        select * from json_to_recordset(${JSON.stringify(starts)}::text::json)
+        select *, array(${blockedWith(sql`requester_id`)}) as blocked_ids
+        from json_to_recordset(${JSON.stringify(starts)}::text::json)
           as start(id uuid, weekday int, "minuteOfDay" int)
         join requests using (id)
         limit ${requests.length} -- tells the planner how few they are

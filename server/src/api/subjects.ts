@@ -1,4 +1,5 @@
 import { accountRoutes, signInRoutes } from '../accounts/routes';
+import { blockRoutes } from '../blocks/routes';
 import { certificationRoutes } from '../certifications/routes';
 import { earningsRoutes } from '../earnings/routes';
 import { fileRoutes } from '../files/routes';
@@ -25,6 +26,7 @@ export const SUBJECTS: Routes[] = [
   fileRoutes,
   geoRoutes,
   requestRoutes,
+  blockRoutes,
   earningsRoutes,
   timetableRoutes,
   notificationRoutes,

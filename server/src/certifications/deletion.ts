@@ -2,7 +2,7 @@ import { isCertifiedFor } from '@releve/core';
 import { requireProfile, type Caller } from '../caller';
 import { lockProfile } from '../profiles/repository';
 import { Refusal } from '../refusal';
-import { commitmentsOf } from '../requests/listsRepository';
+import { commitmentsOf } from '../requests/claimantRepository';
 import type { Services } from '../services';
 import { certificationsOf, deleteCertifications, existsCertification } from './repository';
 import { settleVerification } from './verification';

@@ -19,6 +19,13 @@ export interface RequestChanged {
   moreFollow?: boolean;
 }
 
+/** A block, or its end, takes an open request out of one person's list or puts it back. */
+export interface VisibilityChanged {
+  type: 'request.hidden' | 'request.shown';
+  profileId: string;
+  request: RequestChanged;
+}
+
 /** Some alerts that name one request. */
 export interface AlertsSent {
   type: 'alerts.sent';
@@ -32,7 +39,9 @@ export const RECIPIENTS_PER_EVENT = 60;
 /** What processes tell each other. As JSON, an event must stay under PostgreSQL's 8,000 bytes. */
 export type LiveEvent =
   | RequestChanged
+  | VisibilityChanged
   | AlertsSent
+  | { type: 'block.changed'; profileIds: [string, string]; blocked: boolean }
   | { type: 'notification.sent'; notification: Notification }
   | { type: 'account.changed'; userId: string }
   | { type: 'sessions.ended'; userId: string }

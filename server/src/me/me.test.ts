@@ -30,6 +30,7 @@ describe('the profile', () => {
       certifications: [],
       slots: [],
       commitments: [],
+      handedBackTwice: [],
       unreadCount: 0,
     });
     expect(outcomeOf(await person.put('/me/preferences', { locale: 'fr' }))).toBe('403 profile_required');

@@ -7,7 +7,7 @@ import { photoUrlOf } from '../files/fileUrl';
 import { timeZoneAt } from '../geo/timeZone';
 import { countUnread } from '../notifications/repository';
 import { accountWithProfile, slotsOf } from '../profiles/repository';
-import { commitmentsOf } from '../requests/listsRepository';
+import { commitmentsOf, handedBackTwiceBy } from '../requests/claimantRepository';
 import type { Services } from '../services';
 
 const profileOf = ({ accountId, photoId, ...row }: ProfileRow, role: Role): Profile => ({
@@ -27,12 +27,21 @@ export async function readMe({ database, now }: Services, { accountId, email, ro
     : null;
   const account = { userId: accountId, email, role, hasPassword, suspension };
   if (!profile) {
-    return { ...account, profile: null, certifications: [], slots: [], commitments: [], unreadCount: 0 };
+    return {
+      ...account,
+      profile: null,
+      certifications: [],
+      slots: [],
+      commitments: [],
+      handedBackTwice: [],
+      unreadCount: 0,
+    };
   }
-  const [certifications, slots, commitments, unreadCount] = await Promise.all([
+  const [certifications, slots, commitments, handedBackTwice, unreadCount] = await Promise.all([
     certificationsOf(db, profile.id),
     slotsOf(db, profile.id),
     commitmentsOf(db, profile.id, now()),
+    handedBackTwiceBy(db, profile.id, now()),
     countUnread(db, profile.id),
   ]);
   return {
@@ -41,6 +50,7 @@ export async function readMe({ database, now }: Services, { accountId, email, ro
     certifications: certifications.map(certificationOf),
     slots,
     commitments,
+    handedBackTwice,
     unreadCount,
   };
 }

@@ -27,6 +27,7 @@ const WITHHELD = {
   profiles: ['push_token', 'unsubscribe_token'],
   certifications: ['reviewed_by', 'announced'],
   files: ['content'],
+  blocks: ['blocker_id', 'blocked_id'],
   requests: [
     'requester_id',
     'substitute_id',

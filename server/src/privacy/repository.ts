@@ -2,6 +2,7 @@ import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { DbClient } from '../database/database';
 import { accounts, sessions, signInAttempts, signInCodes } from '../database/tables/accounts';
+import { blockCounts, blocks } from '../database/tables/blocks';
 import { certifications } from '../database/tables/certifications';
 import { files } from '../database/tables/files';
 import { queuedMails } from '../database/tables/mail';
@@ -91,6 +92,8 @@ export const SECTIONS: Record<string, Section> = {
   withdrawals: section(withdrawals, [withdrawals.profileId, 'profileId'], ['requestId', 'version', 'times']),
   requestViews: section(requestViews, [requestViews.profileId, 'profileId'], ['requestId', 'alertRound']),
   fetchedVersions: section(fetchedVersions, [fetchedVersions.profileId, 'profileId'], ['requestId', 'version']),
+  blocks: section(blocks, [blocks.blockerId, 'profileId'], ['id', 'createdAt']),
+  blockCounts: section(blockCounts, [blockCounts.profileId, 'profileId'], ['day', 'made']),
   recentPosts: section(recentPosts, [recentPosts.mailboxDigest, 'mailboxDigest'], ['postedAt']),
   notifications: section(notifications, [notifications.profileId, 'profileId'], [
     'id', 'kind', 'requestId', 'otherRequestIds', 'certificationId', 'facts', 'distanceM', 'classCount', 'readAt',

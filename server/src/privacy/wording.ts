@@ -42,6 +42,10 @@ const en = (kept: Periods) => ({
           'Decisions by staff',
           'When staff revoke a certification, remove a class, or suspend or restore your account, you and they see the reason and the date.',
         ],
+        blocks: [
+          'People you block',
+          'Only you see the list, and they are not told. The number of blocks that you last made in a day is kept, to limit them.',
+        ],
         paid: ['Earnings', 'Only you see your totals and what you tick as paid.'],
         views: ['Classes you open', 'Their author learns how many instructors opened them, never who.'],
       },
@@ -135,6 +139,10 @@ const fr: typeof en = (kept) => ({
         staffActions: [
           'Décisions de l’équipe',
           'Quand l’équipe révoque une certification, retire un cours, suspend ou rétablit votre compte, elle et vous en voyez le motif et la date.',
+        ],
+        blocks: [
+          'Personnes bloquées',
+          'La liste n’est montrée qu’à vous, et elles ne sont pas prévenues. Le nombre de vos derniers blocages en une journée est conservé, pour les limiter.',
         ],
         paid: ['Revenus', 'Vos totaux et ce que vous cochez comme payé ne sont montrés qu’à vous.'],
         views: ['Cours consultés', 'Leur auteur sait combien de coachs les ont ouverts, jamais lesquels.'],

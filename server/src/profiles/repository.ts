@@ -1,4 +1,4 @@
-import type { Claimant, Discipline, Slot } from '@releve/core';
+import type { Discipline, Slot } from '@releve/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
@@ -8,9 +8,8 @@ import { availabilitySlots, profiles, type ProfileRow } from '../database/tables
 import { Refusal } from '../refusal';
 
 type NewProfile = typeof profiles.$inferInsert;
-type Eligibility = Omit<Claimant, 'commitments'>;
 
-const accountGone = () => new Refusal('unauthenticated', 'This account has been deleted.');
+export const accountGone = () => new Refusal('unauthenticated', 'This account has been deleted.');
 
 const hasId = eq(profiles.id, sql.placeholder('id'));
 
@@ -26,34 +25,6 @@ export async function lockProfile(tx: DbClient, id: string): Promise<ProfileRow>
   const [profile] = await selectLocked(tx).execute({ id });
   if (!profile) throw accountGone();
   return profile;
-}
-
-const selectEligibility = preparedQuery('eligibility', (db) =>
-  db
-    .select({
-      verificationStatus: profiles.verificationStatus,
-      available: profiles.available,
-      suspended: sql<boolean>`${profiles.suspendedAt} is not null`,
-      certification: {
-        discipline: certifications.discipline,
-        status: certifications.status,
-        expiresOn: certifications.expiresOn,
-      },
-    })
-    .from(profiles)
-    .leftJoin(
-      certifications,
-      and(eq(certifications.profileId, profiles.id), eq(certifications.status, 'approved')),
-    )
-    .where(hasId),
-);
-
-/** What the cover rules need to know of a person, apart from their commitments. */
-export async function eligibilityOf(db: DbClient, id: string): Promise<Eligibility> {
-  const rows = await selectEligibility(db).execute({ id });
-  if (!rows[0]) throw accountGone();
-  const { certification, ...profile } = rows[0];
-  return { ...profile, certifications: rows.flatMap((row) => row.certification ?? []) };
 }
 
 export async function localeOf(db: DbClient, id: string) {

@@ -8,6 +8,7 @@ import {
 } from '@releve/core';
 import type { WebSocket } from '@fastify/websocket';
 import { authenticate } from '../accounts/authenticate';
+import { idsBlockedWith } from '../blocks/repository';
 import type { Caller } from '../caller';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -39,6 +40,7 @@ function parseMessage(text: string): ClientMessage | undefined {
  */
 export class Connection implements Subscriber {
   watchedKm: number | null = null;
+  blockedIds = new Set<string | null>();
   private token = '';
   private caller: Caller | null = null;
   private countedAccountId: string | null = null;
@@ -66,8 +68,12 @@ export class Connection implements Subscriber {
   }
 
   async reload() {
-    this.caller = await authenticate(this.services, this.token);
-    return this.caller;
+    const caller = await authenticate(this.services, this.token);
+    // Read once, then kept by events: a later reading could run ahead of the events still on their way.
+    if (caller.profile && caller.profile.id !== this.caller?.profile?.id)
+      this.blockedIds = await idsBlockedWith(this.services.database.db, caller.profile.id);
+    this.caller = caller;
+    return caller;
   }
 
   /** Applies whatever has fallen due, and drops a socket that has stopped reading. */

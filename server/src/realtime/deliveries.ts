@@ -1,11 +1,13 @@
 import { isWithinRadius, metresBetween, type ServerMessage } from '@releve/core';
 import type { Caller } from '../caller';
-import type { AlertsSent, LiveEvent, RequestChanged } from '../events/events';
+import type { AlertsSent, LiveEvent, RequestChanged, VisibilityChanged } from '../events/events';
 
 /** A signed-in socket, as an event sees it. */
 export interface Subscriber {
   /** Null while it follows the profile's radius. */
   readonly watchedKm: number | null;
+  /** The profiles whose requests a block hides from it. */
+  readonly blockedIds: Set<string | null>;
   send: (message: Buffer) => void;
   /** Reads the token's account again, and closes the socket if the token no longer holds. */
   reload: () => Promise<unknown>;
@@ -34,9 +36,12 @@ function requestMessage({ status, card }: RequestChanged): (distanceM: number, m
   return () => message;
 }
 
+const removalOf = ({ card }: RequestChanged) =>
+  encode({ type: 'request.removed', id: card.id, version: card.version });
+
 function requestDelivery(event: RequestChanged): Delivery {
   const messageFor = requestMessage(event);
-  const removal = encode({ type: 'request.removed', id: event.card.id, version: event.card.version });
+  const removal = removalOf(event);
   return (subscriber, { profile, suspended }) => {
     if (!profile || suspended) return;
     const mine = profile.id === event.requesterId;
@@ -44,15 +49,30 @@ function requestDelivery(event: RequestChanged): Delivery {
     const distanceM = metresBetween(profile.base, event.venue);
     const radiusKm = subscriber.watchedKm ?? profile.radiusKm;
     if (isParty || isWithinRadius(distanceM, radiusKm)) {
-      subscriber.send(messageFor(distanceM, mine));
+      const isAssigned = isParty && event.status !== 'open';
+      if (isAssigned || !subscriber.blockedIds.has(event.requesterId))
+        subscriber.send(messageFor(distanceM, mine));
     } else if (
       event.formerVenue &&
+      !subscriber.blockedIds.has(event.requesterId) &&
       isWithinRadius(metresBetween(profile.base, event.formerVenue), radiusKm)
     ) {
       subscriber.send(removal);
     }
     // Their commitments have changed.
     if (isParty && !event.moreFollow) subscriber.send(ME_CHANGED);
+  };
+}
+
+/** The same messages as for a class that moves out of the radius or into it, so that neither names a block. */
+function visibilityDelivery({ type, profileId, request }: VisibilityChanged): Delivery {
+  return (subscriber, { profile, suspended }) => {
+    if (profile?.id !== profileId || suspended) return;
+    const distanceM = metresBetween(profile.base, request.venue);
+    if (!isWithinRadius(distanceM, subscriber.watchedKm ?? profile.radiusKm)) return;
+    subscriber.send(
+      type === 'request.hidden' ? removalOf(request) : requestMessage(request)(distanceM, false),
+    );
   };
 }
 
@@ -78,6 +98,15 @@ export function deliveryOf(event: LiveEvent): Delivery {
   switch (event.type) {
     case 'request.changed':
       return requestDelivery(event);
+    case 'request.hidden':
+    case 'request.shown':
+      return visibilityDelivery(event);
+    case 'block.changed':
+      return ({ blockedIds }, { profile }) => {
+        const [one, other] = event.profileIds;
+        if (profile?.id !== one && profile?.id !== other) return;
+        blockedIds[event.blocked ? 'add' : 'delete'](profile.id === one ? other : one);
+      };
     case 'alerts.sent':
       return alertsDelivery(event);
     case 'notification.sent':

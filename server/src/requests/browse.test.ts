@@ -36,6 +36,19 @@ it('filters by several disciplines', async () => {
   expect(items.map(({ discipline }) => discipline).sort()).toEqual(['aqua', 'body_pump']);
 });
 
+it('filters by pay and by what one can cover, and `me` names what one handed back twice', async () => {
+  caller = await app.verified();
+  const yoga = await app.postRequest(author, { payCents: 2999 });
+  const aqua = await app.postRequest(author, { payCents: 3000, discipline: 'aqua' });
+  expect(await listed('minPayCents=3000&coverable=false')).toEqual([aqua.id]);
+  expect(await listed('coverable=true')).toEqual([yoga.id]);
+
+  for (const action of ['claim', 'withdraw', 'claim', 'withdraw'])
+    await caller.post(`/requests/${yoga.id}/${action}`);
+  expect(await listed('coverable=true')).toEqual([]);
+  expect((await caller.get('/me')).body.handedBackTwice).toEqual([yoga.id]);
+});
+
 it('files a class at 00:30 under its day at the venue', async () => {
   app.clock.set('2027-06-01T09:00:00Z');
   const { id } = await app.postRequest(author, { startsAt: '2027-06-14T22:30:00Z' });
@@ -67,6 +80,9 @@ it.each([
   ['radiusKm', '101'],
   ['radiusKm', '1.5'],
   ['limit', '101'],
+  ['minPayCents', '35.5'],
+  ['minPayCents', '50001'],
+  ['coverable', 'yes'],
   ['discipline', ''],
   ['from', '2027-02-30'],
   ['to', '2027-03-01&from=2027-03-02'],

@@ -1,9 +1,11 @@
-import { DAY_MS, DISCIPLINES, epochMs, HOUR_MS, type BrowseQuery, type Card, type Page } from '@releve/core';
+import { DISCIPLINES, epochMs, HOUR_MS, type BrowseQuery, type Card, type Page } from '@releve/core';
 import type { CallerProfile } from '../caller';
 import type { DbClient } from '../database/database';
 import { pageOf, positionOf } from '../paging';
 import type { Services } from '../services';
 import { cardsInBatch, cardsInCells, type Search } from './browseRepository';
+import { claimantOf } from './claimantRepository';
+import { coverableCards } from './coverable';
 
 /** No venue's clock is further than this from UTC. */
 const WIDEST_OFFSET_MS = 14 * HOUR_MS;
@@ -23,8 +25,8 @@ function searchOf(caller: CallerProfile, query: BrowseQuery, now: Date): Search 
     disciplines: discipline,
     from,
     to,
+    minPayCents: query.minPayCents ?? 0,
     earliest: new Date(earliest).toISOString(),
-    latest: new Date(epochMs(to) + DAY_MS + WIDEST_OFFSET_MS).toISOString(),
     afterStart: after.at.toISOString(),
     afterMetres: after.rank,
     afterId: after.id,
@@ -38,11 +40,14 @@ export async function browseRequests(
   query: BrowseQuery,
   findCards: (db: DbClient, search: Search) => Promise<Card[]> = cardsInCells,
 ): Promise<Page<Card>> {
-  const { batchId } = query;
+  const { db } = database;
+  const { batchId, coverable } = query;
+  const find = (search: Search) =>
+    batchId ? cardsInBatch(db, { ...search, batchId }) : findCards(db, search);
   const search = searchOf(caller, query, now());
-  const cards = await (batchId
-    ? cardsInBatch(database.db, { ...search, batchId })
-    : findCards(database.db, search));
+  const cards = await (coverable
+    ? coverableCards(find, search, await claimantOf(db, caller.id, now()), now())
+    : find(search));
   return pageOf(cards, query.limit, ({ startsAt, distanceM, id }) => ({
     at: new Date(startsAt),
     rank: distanceM,

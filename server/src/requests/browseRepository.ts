@@ -1,9 +1,19 @@
 import type { Card, Day, Discipline, Point } from '@releve/core';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { blockedWith } from '../blocks/repository';
 import type { DbClient } from '../database/database';
 import { metresFrom } from '../database/distance';
 import { preparedRows } from '../database/prepared';
 import { searchAreaOf, type Grid, type SearchArea } from './grid';
+
+/** Lets the index pass over requests that the caller cannot cover. */
+export interface Narrowing {
+  /** The last day on which the caller may teach each of the search's disciplines. */
+  lastDays: Day[];
+  /** The bounds of their commitments, each list in its own order. */
+  heldStarts: string[];
+  heldEnds: string[];
+}
 
 /** A page of Browse, with every filter given a value so that one prepared statement serves all. */
 export interface Search extends Point {
@@ -12,9 +22,9 @@ export interface Search extends Point {
   disciplines: readonly Discipline[];
   from: Day;
   to: Day;
-  /** Bounds on the start that follow from the clock, the days and the cursor, and that an index can use. */
+  minPayCents: number;
+  /** A bound on the start that follows from the clock, the days and the cursor, and that an index can use. */
   earliest: string;
-  latest: string;
   afterStart: string;
   afterMetres: number;
   afterId: string;
@@ -23,16 +33,25 @@ export interface Search extends Point {
 
 export type SearchValue = (key: keyof Search) => SQLWrapper;
 
+/** By then the day is over in every zone, which bounds the index scan. */
+const dayAfterNext = (day: SQLWrapper) => sql`(${day}::date + 2)::timestamp at time zone 'UTC'`;
+
 export const passesFilters = (value: SearchValue) => sql`
-  status = 'open' and starts_at between ${value('earliest')} and ${value('latest')}
-  and starts_on between ${value('from')} and ${value('to')} and discipline = any(${value('disciplines')})`;
+  status = 'open' and starts_at between ${value('earliest')} and ${dayAfterNext(value('to'))}
+  and starts_on between ${value('from')} and ${value('to')} and discipline = any(${value('disciplines')})
+  and pay_cents >= ${value('minPayCents')}`;
+
+/** For the `with` clause of a statement that uses `isListed`. */
+export const blockedAuthors = (value: SearchValue) => sql`blocked as (${blockedWith(value('callerId'))})`;
 
 export const metresFromCaller = (value: SearchValue) =>
   sql`${metresFrom({ lat: value('lat'), lng: value('lng') }, sql`lat`, sql`lng`)}::int`;
 
-export const isInRadiusAndAfterCursor = (value: SearchValue) => sql`
+/** The dearer conditions, for the few requests that pass the filters. */
+export const isListed = (value: SearchValue) => sql`
   metres <= ${value('radiusKm')}::int * 1000
-  and (starts_at, metres, id) > (${value('afterStart')}, ${value('afterMetres')}, ${value('afterId')})`;
+  and (starts_at, metres, id) > (${value('afterStart')}, ${value('afterMetres')}, ${value('afterId')})
+  and requester_id <> all(array(table blocked))`;
 
 export const cardColumns = (value: SearchValue) => sql`
   id, discipline, title, batch_id as "batchId", venue_name as "venueName", city,
@@ -40,56 +59,72 @@ export const cardColumns = (value: SearchValue) => sql`
   duration_min as "durationMin", time_zone as "timeZone", pay_cents as "payCents", version,
   metres as "distanceM", precision, currency, requester_id is not distinct from ${value('callerId')} as mine`;
 
-type CellValue = (key: keyof (Search & SearchArea)) => SQLWrapper;
+type CellSearch = Search & SearchArea & Partial<Narrowing>;
+type CellValue = (key: keyof CellSearch) => SQLWrapper;
+type Condition = (value: CellValue) => SQL;
+
+/** A request overlaps nothing if as many commitments start before its end as are over by its start. */
+const passesNarrowing: Condition = (value) => sql`
+  ${passesFilters(value)} and requester_id is distinct from ${value('callerId')}
+  and starts_on <= (${value('lastDays')}::date[])[array_position(${value('disciplines')}::text[], discipline)]
+  and width_bucket(ends_at - interval '1 millisecond', ${value('heldStarts')}::timestamptz[])
+    = width_bucket(starts_at, ${value('heldEnds')}::timestamptz[])`;
 
 /**
  * A cell's index entries are in time order, so it is read only until it could fill the page alone, or as far
  * as `until`. `offset 0` has each distance computed once.
  */
-const soonestIn = (grid: Grid, cell: SQLWrapper, until: SQL, value: CellValue) => sql`
-  select * from (
-    select id, starts_at, ${metresFromCaller(value)} as metres from requests
-    where ${sql.identifier(`${grid}_cell`)} = ${cell} and starts_at <= ${until} and ${passesFilters(value)}
+const soonestIn = (grid: Grid, cell: SQLWrapper, until: SQL, passes: Condition, value: CellValue) => sql`
+  select id, starts_at, metres from (
+    select id, starts_at, requester_id, ${metresFromCaller(value)} as metres from requests
+    where ${sql.identifier(`${grid}_cell`)} = ${cell} and starts_at <= ${until} and ${passes(value)}
       and lat between ${value('south')} and ${value('north')} and lng between ${value('west')} and ${value('east')}
     order by starts_at offset 0
   ) boxed
-  where ${isInRadiusAndAfterCursor(value)}
+  where ${isListed(value)}
   order by starts_at fetch first (${value('count')}::int) rows with ties`;
 
 /**
  * The caller's own cell goes first: if it fills the page, nothing later than its last class can matter in the
  * others. All of that reads only the index, and the table is visited for the page alone.
  */
-const cellSearch = (grid: Grid) =>
-  preparedRows<Search & SearchArea, Card>(`browse_${grid}`, (value) => {
+const cellSearch = (name: string, grid: Grid, passes: Condition) =>
+  preparedRows<CellSearch, Card>(`${name}_${grid}`, (value) => {
     const never = sql`'infinity'`;
     const pageEnd = sql`coalesce((select max(starts_at) from home having count(*) >= ${value('count')}), ${never})`;
     return sql`
-      with home as (${soonestIn(grid, value('homeCell'), never, value)})
+      with ${blockedAuthors(value)}, home as (${soonestIn(grid, value('homeCell'), never, passes, value)})
       select ${cardColumns(value)} from (
         select id, starts_at as start, metres from home
         union all
         select around.* from unnest(${value('otherCells')}::int[]) cell
-          cross join lateral (${soonestIn(grid, sql`cell`, pageEnd, value)}) around
+          cross join lateral (${soonestIn(grid, sql`cell`, pageEnd, passes, value)}) around
         order by start, metres, id limit ${value('count')}
       ) page join requests using (id)
       order by start, metres, id`;
   });
 
-const CELL_SEARCHES = { fine: cellSearch('fine'), coarse: cellSearch('coarse') };
+const onEachGrid = (name: string, passes: Condition) => ({
+  fine: cellSearch(name, 'fine', passes),
+  coarse: cellSearch(name, 'coarse', passes),
+});
 
-export function cardsInCells(db: DbClient, search: Search): Promise<Card[]> {
+const PLAIN = onEachGrid('browse', passesFilters);
+const NARROWED = onEachGrid('browse_narrowed', passesNarrowing);
+
+export function cardsInCells(db: DbClient, search: Search & Partial<Narrowing>): Promise<Card[]> {
   const area = searchAreaOf(search, search.radiusKm);
-  return CELL_SEARCHES[area.grid](db, { ...search, ...area });
+  return (search.lastDays ? NARROWED : PLAIN)[area.grid](db, { ...search, ...area });
 }
 
 /** A batch is small, so it is read whole and needs no grid. */
 export const cardsInBatch = preparedRows<Search & { batchId: string }, Card>(
   'browse_batch',
   (value) => sql`
+    with ${blockedAuthors(value)}
     select ${cardColumns(value)} from (
       select *, ${metresFromCaller(value)} as metres from requests where batch_id = ${value('batchId')} offset 0
     ) requests
-    where ${passesFilters(value)} and ${isInRadiusAndAfterCursor(value)}
+    where ${passesFilters(value)} and ${isListed(value)}
     order by starts_at, metres, id limit ${value('count')}`,
 );

@@ -1,3 +1,4 @@
+import { requireVisible } from '../blocks/operations';
 import type { CallerProfile } from '../caller';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -10,6 +11,7 @@ import { recordOpening } from './seenRepository';
 /** The request's lock gives a class one winner, and the profile's stops one person from winning two that overlap. */
 export const claimRequest = (services: Services, claimant: CallerProfile, id: string, seenVersion?: number) =>
   actOnRequest(services, claimant, id, async (request, now, tx) => {
+    await requireVisible(tx, request, claimant.id);
     const block = await readCoverBlock(tx, request, claimant.id, now);
     if (block) throw coverRefusal(block);
     if (request.substituteId === claimant.id) return null;

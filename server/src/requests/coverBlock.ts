@@ -1,10 +1,8 @@
 import { requestBlockFor, coverBlockFor, type RequestToCover, type CoverBlock } from '@releve/core';
 import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
-import { eligibilityOf } from '../profiles/repository';
 import { Refusal } from '../refusal';
-import { commitmentsDuring } from './listsRepository';
-import { countHandBacks } from './repository';
+import { claimantOf } from './claimantRepository';
 
 const EXPLANATIONS: Record<CoverBlock, string> = {
   own_request: 'This is your own request.',
@@ -32,9 +30,5 @@ export async function readCoverBlock(db: DbClient, request: RequestRow, profileI
   const toCover = asSeenBy(request, profileId);
   const requestBlock = requestBlockFor(toCover, now);
   if (requestBlock || request.status === 'covered') return requestBlock;
-  const eligibility = await eligibilityOf(db, profileId);
-  const commitments = await commitmentsDuring(db, profileId, request, now);
-  // A class that has never changed was never handed back.
-  const timesHandedBack = request.version > 1 ? await countHandBacks(db, request.id, profileId) : 0;
-  return coverBlockFor({ ...toCover, timesHandedBack }, { ...eligibility, commitments }, now);
+  return coverBlockFor(toCover, await claimantOf(db, profileId, now, request), now);
 }

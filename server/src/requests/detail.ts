@@ -1,4 +1,5 @@
 import { DISCIPLINES, isCertifiedFor, metresBetween, type RequestDetail } from '@releve/core';
+import { requireVisible } from '../blocks/operations';
 import type { CallerProfile } from '../caller';
 import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
@@ -92,6 +93,7 @@ export async function detailsOf({ database, now }: Services, caller: CallerProfi
 export async function showRequest(services: Services, caller: CallerProfile, id: string) {
   const { db } = services.database;
   const request = await readRequest(db, id);
+  await requireVisible(db, request, caller.id);
   if (request.termsVersion > 1) await recordFetch(db, request, caller.id);
   return detailOf(services, caller, request);
 }
@@ -101,6 +103,7 @@ export const markRequestSeen = ({ database, now }: Services, caller: CallerProfi
   database.transaction(async (tx) => {
     await lockProfile(tx, caller.id);
     const request = await readRequest(tx, id);
+    await requireVisible(tx, request, caller.id);
     const couldCover = (await readCoverBlock(tx, request, caller.id, now())) === null;
     await recordOpening(tx, request, caller.id, { couldCover, now: now() });
   });

@@ -4,19 +4,16 @@ import {
   LIMITS,
   MINUTE_MS,
   shiftMonth,
-  type Commitment,
   type CoverPeriod,
   type Month,
   type MyCoversQuery,
   type RequestSegment,
 } from '@releve/core';
-import { and, asc, desc, eq, gt, gte, isNull, lt, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, gte, isNull, lt, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { DbClient } from '../database/database';
-import { preparedQuery } from '../database/prepared';
-import { requests, type RequestRow } from '../database/tables/requests';
+import { requests } from '../database/tables/requests';
 import type { Position } from '../paging';
-import { requestSummaryOf } from '../views/requestSummary';
 
 interface Slice {
   profileId: string;
@@ -94,37 +91,3 @@ export function sliceOfList(db: DbClient, list: List, { profileId, now, after, c
     .orderBy(direction(requests.startsAt), direction(requests.id))
     .limit(count);
 }
-
-/** What keeps `profileId` from covering another class, and is not over by `moment`. */
-const isHeld = and(
-  or(eq(requesterId, sql.placeholder('profileId')), eq(substituteId, sql.placeholder('profileId'))),
-  or(isCovered, and(isOpen, gt(requests.startsAt, sql.placeholder('now')))),
-  gt(requests.endsAt, sql.placeholder('moment')),
-  // Implied by the line above, but this one bounds the index scan.
-  gt(
-    requests.startsAt,
-    sql`${sql.placeholder('moment')}::timestamptz - ${LIMITS.durationMin.max} * interval '1 minute'`,
-  ),
-);
-
-const selectHeld = preparedQuery('commitments', (db) =>
-  db.select().from(requests).where(isHeld).orderBy(requests.startsAt, requests.id),
-);
-
-const selectHeldDuring = preparedQuery('commitments_during', (db) =>
-  db
-    .select({ startsAt: requests.startsAt, durationMin: requests.durationMin })
-    .from(requests)
-    .where(and(isHeld, lt(requests.startsAt, sql.placeholder('until')))),
-);
-
-export async function commitmentsOf(db: DbClient, profileId: string, now: Date): Promise<Commitment[]> {
-  const held = await selectHeld(db).execute({ profileId, now, moment: now });
-  return held.map((request) => ({
-    ...requestSummaryOf(request),
-    kind: request.requesterId === profileId ? 'request' : 'cover',
-  }));
-}
-
-export const commitmentsDuring = (db: DbClient, profileId: string, request: RequestRow, now: Date) =>
-  selectHeldDuring(db).execute({ profileId, now, moment: request.startsAt, until: request.endsAt });

@@ -9,7 +9,7 @@ import {
   type CommonCard,
   type RequestRow,
 } from '../database/tables/requests';
-import { Refusal } from '../refusal';
+import { noSuchRequest } from '../refusal';
 
 export type RequestValues = typeof requests.$inferInsert;
 
@@ -36,7 +36,7 @@ const replaceRow = preparedQuery('replace_request', (tx) =>
 );
 
 function found([request]: RequestRow[]): RequestRow {
-  if (!request) throw new Refusal('not_found', 'There is no such request.');
+  if (!request) throw noSuchRequest();
   return request;
 }
 
@@ -103,7 +103,7 @@ export async function recordWithdrawal(tx: DbClient, { id, version }: RequestRow
 
 const selectWithdrawal = preparedQuery('withdrawal', (db) =>
   db
-    .select({ version: withdrawals.version, times: withdrawals.times })
+    .select({ version: withdrawals.version })
     .from(withdrawals)
     .where(
       and(
@@ -117,10 +117,6 @@ const selectWithdrawal = preparedQuery('withdrawal', (db) =>
 export const withdrawalVersion = async (db: DbClient, id: string, profileId: string) =>
   (await selectWithdrawal(db).execute({ id, profileId })).at(0)?.version;
 
-export const countHandBacks = async (db: DbClient, id: string, profileId: string) =>
-  (await selectWithdrawal(db).execute({ id, profileId })).at(0)?.times ?? 0;
-
-/** Erases the free text of a requester's classes, in which they may have named themselves. */
 export async function eraseTextsOf(tx: DbClient, profileId: string) {
   const posted = tx.select({ id: requests.id }).from(requests).where(eq(requests.requesterId, profileId));
   await tx

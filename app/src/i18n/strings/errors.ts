@@ -11,6 +11,7 @@ export const en: Record<ErrorCode, string> = {
   too_many_reports: `${LIMITS.reports.open} of your reports are still waiting. You can send more once staff have read them.`,
   profile_required: 'Create your profile first.',
   fresh_code_required: 'Enter your current password, or sign in again with a code.',
+  too_many_blocks: 'You have blocked as many people as you can. Unblock someone in Settings first.',
   timetable_full: `A timetable holds ${LIMITS.timetableEntries} classes at most. Remove some to make room.`,
   too_many_documents: `Your account has reached its limit of ${LIMITS.documentsPerAccount} documents. Delete one in Certifications to make room.`,
   in_use: 'One of your covers rests on this document. You can delete it once that class is over.',
@@ -48,6 +49,8 @@ export const fr: typeof en = {
   too_many_reports: `${LIMITS.reports.open} de vos signalements sont en attente. Vous pourrez en envoyer d’autres une fois qu’ils auront été traités.`,
   profile_required: 'Créez d’abord votre profil.',
   fresh_code_required: 'Saisissez votre mot de passe actuel, ou reconnectez-vous avec un code.',
+  too_many_blocks:
+    'Vous ne pouvez pas bloquer plus de personnes. Débloquez d’abord quelqu’un dans les réglages.',
   timetable_full: `Un planning compte ${LIMITS.timetableEntries} cours au plus. Retirez-en pour faire de la place.`,
   too_many_documents: `Votre compte a atteint sa limite de ${LIMITS.documentsPerAccount} justificatifs. Supprimez-en un dans Certifications pour faire de la place.`,
   in_use:
