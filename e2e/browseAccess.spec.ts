@@ -74,3 +74,26 @@ for (const { language, ...device } of PHONES) {
     await expectState(request.outcome.found);
   });
 }
+
+test('four whole cards fit above the tab bar, even on four different days', async ({ service, openAs }) => {
+  const author = await service.verified();
+  for (const days of [1, 2, 3, 4]) {
+    const discipline = days === 1 ? 'aqua' : 'yoga';
+    await service.postRequest(author, {
+      venueName: `Studio ${days}`,
+      title: 'Beginners',
+      discipline,
+      startsAt: parisTime(days, '18:00'),
+    });
+  }
+  const page = await openAs(await service.verified());
+  await expect(requestCard(page, 'Studio 1')).toContainText('Certification needed');
+  await expect(async () => {
+    const card = await requestCard(page, 'Studio 4').boundingBox();
+    const tabBar = await page.getByRole('tablist').boundingBox();
+    expect(card.y + card.height).toBeLessThanOrEqual(tabBar.y);
+  }).toPass({ timeout: 20_000 });
+
+  await page.getByRole('checkbox', { name: 'I can cover' }).click();
+  await expect(page.getByTestId('class-card')).toHaveText([/Studio 2/, /Studio 3/, /Studio 4/]);
+});

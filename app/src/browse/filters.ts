@@ -1,6 +1,7 @@
 import {
   daySchema,
   disciplineSchema,
+  payCentsSchema,
   radiusKmSchema,
   shiftDay,
   weekPositionIn,
@@ -19,13 +20,21 @@ export const filtersSchema = z.object({
   disciplines: z.array(disciplineSchema),
   /** A named period moves with the calendar; chosen days stay until they are past. */
   period: z.union([z.enum(NAMED_PERIODS), z.object({ from: daySchema, to: daySchema })]),
+  minPayCents: payCentsSchema.default(0),
+  coverable: z.boolean().default(false),
 });
 export type Filters = z.infer<typeof filtersSchema>;
 
-export const NO_FILTERS: Filters = { radiusKm: null, disciplines: [], period: 'any' };
+export const NO_FILTERS: Filters = {
+  radiusKm: null,
+  disciplines: [],
+  period: 'any',
+  minPayCents: 0,
+  coverable: false,
+};
 
-export const hasFilters = ({ radiusKm, disciplines, period }: Filters) =>
-  radiusKm !== null || disciplines.length > 0 || period !== 'any';
+export const hasFilters = ({ radiusKm, disciplines, period, minPayCents, coverable }: Filters) =>
+  radiusKm !== null || disciplines.length > 0 || period !== 'any' || minPayCents > 0 || coverable;
 
 /** What must change in filters that the calendar or the profile has overtaken; null when nothing must. */
 export function overdueChange(filters: Filters, profileRadiusKm: number, today: Day) {
@@ -62,4 +71,6 @@ export const queryFor = (filters: Filters, profileRadiusKm: number, today: Day):
   radiusKm: filters.radiusKm ?? profileRadiusKm,
   disciplines: filters.disciplines,
   ...daysOf(filters.period, today),
+  ...(filters.minPayCents > 0 && { minPayCents: filters.minPayCents }),
+  ...(filters.coverable && { coverable: true }),
 });

@@ -5,6 +5,7 @@ import {
   hasStarted,
   type BrowsePosition,
   type Card,
+  type Claimant,
   type Day,
   type Page,
 } from '@releve/core';
@@ -24,6 +25,8 @@ interface CompleteLoad {
 
 export interface BrowseList {
   query: ListQuery | null;
+  /** The reader, by whom `coverable` is judged. */
+  claimant: Claimant | null;
   /** The server has answered this query. Until then, the list is made of what earlier ones loaded. */
   answered: boolean;
   /** Every card believed open, in order, whichever query or event brought it. */
@@ -36,20 +39,24 @@ export interface BrowseList {
   closed: ReadonlyMap<string, number>;
   /** Classes opened since the resync began, which its pages may predate. */
   openedMeanwhile: ReadonlySet<string>;
+  /** Likewise those removed, with their version. They are still open, so a later resync may find them again. */
+  removedMeanwhile: ReadonlyMap<string, number>;
 }
 
 export type ListChange =
   | { type: 'restored'; known: ListedCard[]; completeLoads: CompleteLoad[] }
   | { type: 'baseMoved' }
+  | { type: 'claimantChanged'; claimant: Claimant }
   | { type: 'filtered'; query: ListQuery }
   | { type: 'resyncBegan' }
   | { type: 'resynced'; page: Page<Card>; now: Date }
   | { type: 'extended'; page: Page<Card>; now: Date }
   | { type: 'opened'; card: Card }
-  | { type: 'closed'; id: string; version: number };
+  | { type: 'closed' | 'removed'; id: string; version: number };
 
 export const EMPTY_LIST: BrowseList = {
   query: null,
+  claimant: null,
   answered: false,
   known: [],
   completeLoads: [],
@@ -57,6 +64,7 @@ export const EMPTY_LIST: BrowseList = {
   nextCursor: null,
   closed: new Map(),
   openedMeanwhile: new Set(),
+  removedMeanwhile: new Map(),
 };
 
 /** Far more than can close while one answer is on its way. */
@@ -104,8 +112,11 @@ function withPage(
   const lastLoaded = nextCursor === null ? null : (items.at(-1) ?? after);
 
   const isReplaced = (card: ListedCard) =>
-    matches(card, query) && isBetween(card, after, lastLoaded) && !list.openedMeanwhile.has(card.id);
+    matches(card, query, list.claimant) &&
+    isBetween(card, after, lastLoaded) &&
+    !list.openedMeanwhile.has(card.id);
   const kept = list.known.filter((card) => !isReplaced(card) && !hasStarted(card, now));
+  const notRemoved = items.filter(({ id, version }) => version > (list.removedMeanwhile.get(id) ?? -1));
 
   // A card that a complete load should have held shows that it has gaps by now.
   const known = byId(list.known);
@@ -120,7 +131,7 @@ function withPage(
   return {
     ...list,
     answered: true,
-    known: merge(list, kept, items, false),
+    known: merge(list, kept, notRemoved, false),
     completeLoads,
     lastLoaded,
     nextCursor,
@@ -132,11 +143,22 @@ export function reduceList(list: BrowseList, change: ListChange): BrowseList {
     case 'restored':
       return { ...list, known: change.known, completeLoads: change.completeLoads };
     case 'baseMoved':
-      return { ...EMPTY_LIST, closed: list.closed };
+      return { ...EMPTY_LIST, claimant: list.claimant, closed: list.closed };
+    case 'claimantChanged': {
+      // A page that the server judged by the new claimant, and the list by the old, may have dropped open cards.
+      const stillComplete = list.query?.coverable
+        ? []
+        : list.completeLoads.filter(({ query }) => !query.coverable);
+      return {
+        ...list,
+        claimant: change.claimant,
+        completeLoads: list.claimant ? stillComplete : list.completeLoads,
+      };
+    }
     case 'filtered':
       return { ...list, query: change.query, answered: false, lastLoaded: null, nextCursor: null };
     case 'resyncBegan':
-      return { ...list, openedMeanwhile: new Set() };
+      return { ...list, openedMeanwhile: new Set(), removedMeanwhile: new Map() };
     case 'resynced':
       return withPage(list, null, change.page, change.now);
     case 'extended':
@@ -147,6 +169,14 @@ export function reduceList(list: BrowseList, change: ListChange): BrowseList {
         known: merge(list, list.known, [change.card], true),
         openedMeanwhile: new Set(list.openedMeanwhile).add(change.card.id),
       };
+    case 'removed': {
+      const { id, version } = change;
+      return {
+        ...reduceList(list, { type: 'closed', id, version: version - 1 }),
+        known: list.known.filter((card) => card.id !== id || card.version > version),
+        removedMeanwhile: new Map(list.removedMeanwhile).set(id, version),
+      };
+    }
     case 'closed': {
       const { id, version } = change;
       if (version <= (list.closed.get(id) ?? -1)) return list;
@@ -160,10 +190,10 @@ export function reduceList(list: BrowseList, change: ListChange): BrowseList {
 }
 
 /** What Browse lists. A card beyond the last page waits for paging to reach it, or it would hide a gap. */
-export function listedCards({ query, known, lastLoaded }: BrowseList, now: Date): ListedCard[] {
+export function listedCards({ query, claimant, known, lastLoaded }: BrowseList, now: Date): ListedCard[] {
   if (!query) return [];
   return known.filter(
-    (card) => matches(card, query) && !hasStarted(card, now) && isBetween(card, null, lastLoaded),
+    (card) => matches(card, query, claimant) && !hasStarted(card, now) && isBetween(card, null, lastLoaded),
   );
 }
 

@@ -1,4 +1,11 @@
-import { compareCards, SECOND_MS, type BrowsePosition, type Card, type Page } from '@releve/core';
+import {
+  compareCards,
+  SECOND_MS,
+  type BrowsePosition,
+  type Card,
+  type Claimant,
+  type Page,
+} from '@releve/core';
 import type { StoreApi } from 'zustand';
 import type { ListQuery } from './listQuery';
 import { EMPTY_LIST, listedCards, reduceList, type BrowseList, type ListChange } from './listReducer';
@@ -99,6 +106,11 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
     else resyncIn(SOCKET_WAIT_MS);
   }
 
+  /** What one can cover depends on the account, so the server may now have other cards to give. */
+  function accountChanged() {
+    if (store.getState().list.query?.coverable) resyncOnceReady();
+  }
+
   /** Waits its turn behind the fetch under way, and gives up if that one brought the page already. */
   function loadMore(): Promise<void> {
     const { signal } = fetching;
@@ -120,8 +132,15 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
   return {
     resync,
     resyncOnceReady,
+    accountChanged,
     loadMore,
     apply,
+
+    setClaimant(claimant: Claimant) {
+      if (JSON.stringify(claimant) === JSON.stringify(store.getState().list.claimant)) return;
+      apply({ type: 'claimantChanged', claimant });
+      accountChanged();
+    },
 
     /** The lowest card on the screen of a reader who has scrolled; null at the top. */
     readDownTo(card: BrowsePosition | null) {

@@ -35,12 +35,15 @@ const storedListSchema = z.union([
 export const readStoredList = () => readForAccount(STORED_AS, storedListSchema);
 
 /** Keeps what has been loaded for the next start. If that is too much, the current query's first cards. */
-export function storeList({ query, known, completeLoads }: BrowseList) {
+export function storeList({ query, claimant, known, completeLoads }: BrowseList) {
   if (!query) return;
   writeForAccount(
     STORED_AS,
     known.length <= STORED_CARDS
       ? { known, completeLoads }
-      : { known: known.filter((card) => matches(card, query)).slice(0, STORED_CARDS), completeLoads: [] },
+      : {
+          known: known.filter((card) => matches(card, query, claimant)).slice(0, STORED_CARDS),
+          completeLoads: [],
+        },
   );
 }

@@ -2,6 +2,7 @@ import type { Locale } from '@releve/core';
 import * as availability from './strings/availability';
 import * as away from './strings/away';
 import * as batch from './strings/batch';
+import * as blocks from './strings/blocks';
 import * as browse from './strings/browse';
 import * as certifications from './strings/certifications';
 import * as common from './strings/common';
@@ -34,6 +35,7 @@ export const stringsIn = (locale: Locale) => ({
   availability: availability[locale],
   away: away[locale],
   batch: batch[locale],
+  blocks: blocks[locale],
   browse: browse[locale],
   certifications: certifications[locale],
   common: common[locale],

@@ -1,11 +1,20 @@
-import { compareCards, DAY_MS, HOUR_MS, type Card, type Page, type ServerMessage } from '@releve/core';
+import {
+  compareCards,
+  coverBlockFor,
+  DAY_MS,
+  HOUR_MS,
+  type Card,
+  type Page,
+  type ServerMessage,
+} from '@releve/core';
 import fc from 'fast-check';
+import { claimantOf } from '@/api/me';
 import type { ListQuery } from '@/browse/listQuery';
 import { listedCards } from '@/browse/listReducer';
 import { listSync, useBrowseList } from '@/browse/listStore';
 import { RETRY_MS } from '@/browse/listSync';
 import { createReplayer } from '../../test/replayer';
-import { sampleCard } from '../../test/samples';
+import { sampleCard, sampleCertification, sampleMe } from '../../test/samples';
 import { routeMessage } from './routeMessage';
 import { openServerLink, SILENCE_LIMIT_MS } from './serverLink';
 
@@ -19,6 +28,12 @@ jest.mock('@/browse/listSync', () => {
   };
 });
 
+let mockRefreshMe;
+jest.mock('@/api/requests', () => ({
+  ...jest.requireActual('@/api/requests'),
+  refreshMeAndRequests: () => mockRefreshMe(),
+}));
+
 const NOW = Date.parse('2027-06-14T06:00:00Z');
 const PAGE_SIZE = 2;
 const REQUESTS = 7;
@@ -28,20 +43,41 @@ const pick = <Item>(items: Item[], choice: number) => items[choice % items.lengt
 
 /** A server, an app and a network that delays, reorders, repeats and loses what passes between them. */
 function createWorld(requests: Card[], openAtFirst: boolean[]) {
-  const rows = requests.map((card, index) => ({ card, open: openAtFirst[index] }));
+  const rows = requests.map((card, index) => ({ card, open: openAtFirst[index], blocked: false }));
   const replayer = createReplayer();
   let calls: { read: () => Page<Card>; page?: Page<Card>; resolve; reject }[] = [];
   let inFlight: ServerMessage[] = [];
   let watchedKm = 0;
   let silentlyDead = false;
+  const certifications = (['yoga', 'hiit', 'aqua'] as const).map((discipline) =>
+    sampleCertification({ discipline }),
+  );
+  const free = claimantOf(sampleMe({ certifications }));
+  let claimant = free;
+  let claimantOnItsWay = free;
+  mockRefreshMe = () => (claimantOnItsWay = claimant);
+  /** A block changes no version, so its events rely on the socket's order. */
+  const ordered = new Set<ServerMessage>();
 
-  const freshFetch = ({ radiusKm, disciplines, from = '', to = '9' }: ListQuery) =>
+  const freshFetch = ({
+    radiusKm,
+    disciplines,
+    from = '',
+    to = '9',
+    minPayCents = 0,
+    coverable,
+  }: ListQuery) =>
     rows
-      .filter(({ open }) => open)
+      .filter(({ open, blocked }) => open && !blocked)
       .map(({ card }) => card)
       .filter((card) => card.distanceM <= radiusKm * 1000)
       .filter((card) => disciplines.length === 0 || disciplines.includes(card.discipline))
       .filter((card) => from <= card.startsAt.slice(0, 10) && card.startsAt.slice(0, 10) <= to)
+      .filter((card) => card.payCents >= minPayCents)
+      .filter(
+        (card) =>
+          !coverable || !coverBlockFor({ ...card, status: 'open', myCover: false }, claimant, new Date()),
+      )
       .sort(compareCards);
 
   function readPage(query: ListQuery, cursor: string | null) {
@@ -56,7 +92,7 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
     openSocket: replayer.openSocket,
     accessToken: () => 'token',
     renewToken: async () => {},
-    onConnected: () => {},
+    onConnected: () => mockRefreshMe(),
     onHeard: () => {},
     onLost: listSync.socketLost,
     onMessage: routeMessage,
@@ -71,7 +107,7 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
   /** Events overtake each other and come twice, but none crosses a `ready`, which the socket's order forbids. */
   function deliver(choice: number, again: boolean) {
     if (silentlyDead || inFlight.length === 0) return;
-    const barrier = inFlight.findIndex(({ type }) => type === 'ready');
+    const barrier = inFlight.findIndex((message) => message.type === 'ready' || ordered.has(message));
     const index = barrier === 0 ? 0 : choice % (barrier < 0 ? inFlight.length : barrier);
     const message = inFlight[index];
     if (!again || barrier === 0) inFlight.splice(index, 1);
@@ -84,7 +120,7 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
       row.open = !row.open;
       row.card = { ...row.card, version: row.card.version + 1 };
       const { id, version, distanceM } = row.card;
-      if (distanceM > watchedKm * 1000) return;
+      if (row.blocked || distanceM > watchedKm * 1000) return;
       inFlight.push(
         row.open
           ? { type: 'request.new', request: row.card }
@@ -93,23 +129,46 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
     },
     editRequest(choice: number) {
       const row = pick(rows, choice);
-      const { startsAt, discipline, distanceM } = pick(requests, Math.floor(choice / REQUESTS));
-      if (!row.open) return;
+      const { startsAt, discipline, distanceM, payCents } = pick(requests, Math.floor(choice / REQUESTS));
+      if (!row.open || row.blocked) return;
       const wasWatched = row.card.distanceM <= watchedKm * 1000;
-      row.card = { ...row.card, startsAt, discipline, distanceM, version: row.card.version + 1 };
+      row.card = { ...row.card, startsAt, discipline, distanceM, payCents, version: row.card.version + 1 };
       const { id, version } = row.card;
       if (distanceM <= watchedKm * 1000) inFlight.push({ type: 'request.new', request: row.card });
       else if (wasWatched) inFlight.push({ type: 'request.removed', id, version });
     },
     moveVenue(choice: number) {
       const row = pick(rows, choice);
-      if (!row.open) return;
+      if (!row.open || row.blocked) return;
       const wasWatched = row.card.distanceM <= watchedKm * 1000;
       row.card = { ...row.card, distanceM: pick(DISTANCES, choice), version: row.card.version + 1 };
       const { id, version, distanceM } = row.card;
       if (distanceM <= watchedKm * 1000) inFlight.push({ type: 'request.new', request: row.card });
       else if (wasWatched) inFlight.push({ type: 'request.removed', id, version });
     },
+    toggleBlock(choice: number) {
+      const row = pick(rows, choice);
+      row.blocked = !row.blocked;
+      const { id, version, distanceM } = row.card;
+      if (!row.open || distanceM > watchedKm * 1000) return;
+      inFlight.push(
+        row.blocked ? { type: 'request.removed', id, version } : { type: 'request.new', request: row.card },
+      );
+      ordered.add(inFlight.at(-1));
+    },
+    changeAccount(choice: number) {
+      const { card } = pick(rows, choice);
+      const changes = [
+        {},
+        { available: false },
+        { certifications: [sampleCertification({ expiresOn: '2027-06-15' }), certifications[1]] },
+        { commitments: [card] },
+        { handedBackTwice: [card.id] },
+      ];
+      claimant = { ...free, ...pick<object>(changes, choice) };
+      if (watchedKm > 0) inFlight.push({ type: 'me.changed' });
+    },
+    accountArrives: () => listSync.setClaimant(claimantOnItsWay),
     serverHears() {
       const message = replayer.sent.shift();
       if (!message) return;
@@ -143,6 +202,10 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
         radiusKm: pick([100, 30, 5], choice),
         disciplines: pick([[], [], ['yoga'], ['yoga', 'hiit']], choice),
         ...pick([{}, {}, {}, { from: '2027-06-15' }, { to: '2027-06-15' }], choice),
+        ...pick<object>(
+          [{}, { coverable: true }, { minPayCents: 3500 }, { coverable: true }],
+          Math.floor(choice / 12),
+        ),
       };
       link.watch(query.radiusKm);
       listSync.setQuery(query);
@@ -158,6 +221,7 @@ function createWorld(requests: Card[], openAtFirst: boolean[]) {
       steps.connect();
       steps.serverHears();
       steps.eventArrives(0);
+      steps.accountArrives();
       steps.answerArrives(0);
       await flush();
     } while (calls.length + inFlight.length + replayer.sent.length > 0 || useBrowseList.getState().failure);
@@ -185,6 +249,9 @@ const STEP_WEIGHTS: Record<StepName, number> = {
   toggleRequest: 10,
   editRequest: 4,
   moveVenue: 4,
+  toggleBlock: 4,
+  changeAccount: 4,
+  accountArrives: 3,
   serverHears: 6,
   serverReads: 6,
   answerArrives: 5,
@@ -211,6 +278,8 @@ const anyStep = fc.tuple(
 const anyRequest = fc.record({
   discipline: fc.constantFrom('yoga', 'hiit', 'aqua'),
   distanceM: fc.constantFrom(...DISTANCES),
+  payCents: fc.constantFrom(3499, 3500, 5000),
+  mine: fc.constantFrom(false, false, false, true),
   startsAt: fc.nat(2).map((days) => new Date(NOW + days * DAY_MS + 6 * HOUR_MS).toISOString()),
 });
 
@@ -223,12 +292,14 @@ test('whatever the interleaving, the settled list equals a fresh fetch', async (
       fc.array(anyRequest, exactly),
       fc.array(fc.boolean(), exactly),
       fc.array(anyStep, { maxLength: 60, size: 'max' }),
-      async (requests, openAtFirst, steps) => {
+      fc.constantFrom(0, 12),
+      async (requests, openAtFirst, steps, firstFilter) => {
         jest.setSystemTime(NOW);
         const cards = requests.map((fields, index) => sampleCard({ ...fields, id: `R${index}`, version: 1 }));
         const world = createWorld(cards, openAtFirst);
         try {
-          world.steps.filter(0);
+          world.steps.accountArrives();
+          world.steps.filter(firstFilter);
           for (const [name, choice] of steps) {
             world.steps[name](choice);
             await flush();

@@ -2,7 +2,7 @@ import { dayIn, SECOND_MS, type Profile } from '@releve/core';
 import throttle from 'lodash.throttle';
 import { AppState } from 'react-native';
 import { renewTokens } from '@/api/client';
-import { currentMe, onMeChange } from '@/api/me';
+import { claimantOf, currentMe, onMeChange } from '@/api/me';
 import { checkConnection } from '@/api/reachability';
 import { refreshEverySubject } from '@/api/subject';
 import { overdueChange, queryFor } from '@/browse/filters';
@@ -24,6 +24,11 @@ const baseOf = (profile: Profile | null | undefined) => [profile?.baseLat, profi
 function noteSocketHeard(isHeard: boolean) {
   if (!isHeard && !useConnection.getState().socketUnanswered) void checkConnection(REPLY_LIMIT_MS);
   setSocketUnanswered(!isHeard);
+}
+
+function followClaimant() {
+  const me = currentMe();
+  if (me) listSync.setClaimant(claimantOf(me));
 }
 
 /** Keeps every screen of the signed-in account current, until the returned function is called. */
@@ -60,6 +65,7 @@ export function startLiveUpdates(openSocket: OpenSocket) {
     if (filters) useFilters.setState(filters);
     if (list) listSync.apply({ type: 'restored', ...list });
     phase = 'running';
+    followClaimant();
     followFilters();
   }
 
@@ -108,6 +114,7 @@ export function startLiveUpdates(openSocket: OpenSocket) {
         listSync.forgetCards();
         link.reconnect();
       }
+      followClaimant();
       followFilters();
     }),
   ];

@@ -30,8 +30,7 @@ export function routeMessage(message: ServerMessage) {
       refreshNotificationsAbout(message.id);
       break;
     case 'request.removed':
-      // Only its earlier versions are gone. This one is open elsewhere, where a wider radius will find it.
-      listSync.apply({ type: 'closed', id: message.id, version: message.version - 1 });
+      listSync.apply({ type: 'removed', id: message.id, version: message.version });
       refreshDetail(message.id);
       refreshBatchOf(message);
       break;
@@ -41,6 +40,7 @@ export function routeMessage(message: ServerMessage) {
       break;
     case 'me.changed':
       refreshMeAndRequests();
+      listSync.accountChanged();
       break;
     case 'review.changed':
       refreshReportsAndMembers();

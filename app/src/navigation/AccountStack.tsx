@@ -15,6 +15,7 @@ import { RequestScreen } from '@/screens/Request/RequestScreen';
 import { RequestEditScreen } from '@/screens/RequestEdit/RequestEditScreen';
 import { ReviewDocumentScreen } from '@/screens/Review/ReviewDocumentScreen';
 import { ReviewQueueScreen } from '@/screens/Review/ReviewQueueScreen';
+import { BlocksScreen } from '@/screens/Settings/BlocksScreen';
 import { CreditsScreen } from '@/screens/Settings/CreditsScreen';
 import { PasswordScreen } from '@/screens/Settings/PasswordScreen';
 import { FiguresScreen } from '@/screens/Staff/FiguresScreen';
@@ -56,6 +57,7 @@ export function AccountStack() {
       <Stack.Screen name="Certifications" component={CertificationsScreen} />
       <Stack.Screen name="CertificationNew" component={CertificationNewScreen} />
       <Stack.Screen name="Document" component={DocumentScreen} />
+      <Stack.Screen name="Blocks" component={BlocksScreen} />
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="Timetable" component={TimetableScreen} />
       <Stack.Screen name="TimetableEntry" component={TimetableEntryScreen} />

@@ -47,6 +47,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Away: 'away',
       Batch: batchPagePath(':id').slice(APP_PATH.length),
       Password: 'password',
+      Blocks: 'blocked',
       Credits: 'credits',
       Reports: 'reports',
       Members: 'members',

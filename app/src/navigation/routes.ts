@@ -30,6 +30,7 @@ export type StackRoutes = {
   Away: undefined;
   Batch: { id: string };
   Password: undefined;
+  Blocks: undefined;
   Credits: undefined;
   Reports: undefined;
   Members: undefined;

@@ -24,5 +24,6 @@ export function useKnownRequest(id: string) {
   });
   const copies = query.data ? [query.data, ...listed] : [...listed];
   const [request] = copies.sort((a, b) => b.version - a.version);
-  return { request, query };
+  // Copies outlast a request that has since been hidden.
+  return { request: isUnknownRequest(query.error) ? undefined : request, query };
 }

@@ -10,7 +10,7 @@ export const DayTitle = memo(function DayTitle({ day, count, isPartial }: Omit<D
   return (
     <SectionTitle
       title={dayName(day)}
-      aside={t('browse.classes', { count, figure: countText(count, isPartial) })}
+      aside={count > 0 ? t('browse.classes', { count, figure: countText(count, isPartial) }) : undefined}
     />
   );
 });

@@ -1,4 +1,4 @@
-import { dayText, DISCIPLINE_NAMES } from '@releve/core';
+import { dayText, DISCIPLINE_NAMES, payText } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasFilters, NO_FILTERS } from '@/browse/filters';
@@ -15,7 +15,9 @@ export function FilterChips({ onEdit }: { onEdit: () => void }) {
   const locale = useLocale();
   const profile = useProfile();
   const filters = useFilters();
-  const { radiusKm, disciplines, period } = filters;
+  const { radiusKm, disciplines, period, minPayCents, coverable } = filters;
+  // The tick is meant to stay on, and should not cost a second row.
+  const canReset = hasFilters({ ...filters, coverable: false });
 
   const periodLabel =
     typeof period === 'string'
@@ -29,6 +31,12 @@ export function FilterChips({ onEdit }: { onEdit: () => void }) {
         label={t('inputs.kilometres', { km: radiusKm ?? profile.radiusKm })}
         removable={radiusKm !== null}
         onPress={radiusKm === null ? onEdit : () => changeFilters({ radiusKm: null })}
+      />
+      <Chip
+        icon={coverable ? 'ticked' : 'unticked'}
+        label={t('browse.filters.coverableBrief')}
+        selected={coverable}
+        onPress={() => changeFilters({ coverable: !coverable })}
       />
       {disciplines.map((discipline) => (
         <Chip
@@ -46,17 +54,19 @@ export function FilterChips({ onEdit }: { onEdit: () => void }) {
           onPress={() => changeFilters({ period: 'any' })}
         />
       )}
-      {hasFilters(filters) ? (
-        <View style={styles.pair}>
-          <Chip icon="filters" label={t('browse.filters.more')} onPress={onEdit} />
-          <Button kind="text" label={t('browse.filters.reset')} onPress={() => changeFilters(NO_FILTERS)} />
-        </View>
-      ) : (
-        <>
-          <Chip icon="discipline" label={t('browse.filters.discipline')} onPress={onEdit} />
-          <Chip icon="calendar" label={t('browse.filters.date')} onPress={onEdit} />
-        </>
+      {minPayCents > 0 && (
+        <Chip
+          removable
+          label={t('browse.filters.payFrom', { pay: payText(minPayCents, locale) })}
+          onPress={() => changeFilters({ minPayCents: 0 })}
+        />
       )}
+      <View style={styles.pair}>
+        <Chip icon="filters" label={t('browse.filters.more')} onPress={onEdit} />
+        {canReset && (
+          <Button kind="text" label={t('browse.filters.reset')} onPress={() => changeFilters(NO_FILTERS)} />
+        )}
+      </View>
     </ChipRow>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { payText } from '@releve/core';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,10 +13,35 @@ import { DisciplinePicker } from '@/components/form/DisciplinePicker';
 import { InputFrame } from '@/components/form/InputFrame';
 import { RadiusSlider } from '@/components/form/RadiusSlider';
 import { MainButton } from '@/components/MainButton';
+import { RowGroup, SwitchRow } from '@/components/Rows';
 import { useScrollTo } from '@/components/ScrollTargets';
 import { Sheet } from '@/components/Sheet';
+import { useLocale } from '@/stores/language';
 import { space } from '@/theme';
 import { useProfile } from './useProfile';
+
+const MIN_PAYS_CENTS = [0, 2500, 3000, 3500, 4000, 4500, 5000, 6000];
+
+function PayPicker() {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const chosen = useFilters((filters) => filters.minPayCents);
+  return (
+    <InputFrame label={t('browse.filters.minPay')}>
+      <ChipRow>
+        {MIN_PAYS_CENTS.map((minPayCents) => (
+          <Chip
+            key={minPayCents}
+            exclusive
+            label={minPayCents === 0 ? t('browse.filters.anyPay') : payText(minPayCents, locale)}
+            selected={minPayCents === chosen}
+            onPress={() => changeFilters({ minPayCents })}
+          />
+        ))}
+      </ChipRow>
+    </InputFrame>
+  );
+}
 
 function PeriodPicker() {
   const { t } = useTranslation();
@@ -99,6 +125,15 @@ export function FilterSheet({ visible, onDismiss }: { visible: boolean; onDismis
       onDismiss={onDismiss}
       footer={<MainButton label={t('browse.filters.show')} onPress={onDismiss} />}
     >
+      <RowGroup>
+        <SwitchRow
+          icon="confirmed"
+          label={t('browse.filters.coverable')}
+          detail={t('browse.filters.coverableHint')}
+          value={filters.coverable}
+          onChange={(coverable) => changeFilters({ coverable })}
+        />
+      </RowGroup>
       <RadiusSlider
         label={t('browse.filters.radius')}
         value={filters.radiusKm ?? profile.radiusKm}
@@ -110,6 +145,7 @@ export function FilterSheet({ visible, onDismiss }: { visible: boolean; onDismis
         onChange={(disciplines) => changeFilters({ disciplines })}
       />
       <PeriodPicker />
+      <PayPicker />
       <Banner
         tone="accent"
         message={t('browse.filters.alertsHint', { km: profile.radiusKm })}

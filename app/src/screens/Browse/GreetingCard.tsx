@@ -1,9 +1,7 @@
-import { endOf } from '@releve/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useMe } from '@/api/me';
 import { useBrowseList } from '@/browse/listStore';
 import type { ReadingView } from '@/browse/readingView';
 import { Spinner } from '@/components/Spinner';
@@ -11,6 +9,7 @@ import { Text } from '@/components/Text';
 import { useNow } from '@/stores/clock';
 import { useOnline } from '@/stores/connection';
 import { corners, DARK, space, usePalette } from '@/theme';
+import { NextCover, useUpcomingCovers } from './NextCover';
 import { countText } from './rows';
 import { useProfile } from './useProfile';
 
@@ -19,10 +18,10 @@ const EVENING_HOUR = 18;
 function Figure({ value, label }: { value: string; label: string }) {
   return (
     <View accessible style={styles.figure}>
-      <Text variant="figure" ink="onFill">
+      <Text variant="figure" ink="onFill" style={styles.number}>
         {value}
       </Text>
-      <Text variant="label" ink="onFill" style={styles.soft}>
+      <Text variant="caption" ink="onFill" style={styles.label}>
         {label}
       </Text>
     </View>
@@ -56,43 +55,53 @@ function Freshness() {
 export function GreetingCard({ view }: { view: ReadingView }) {
   const { t } = useTranslation();
   const { heroGradient } = usePalette();
-  const now = useNow();
+  const greeting = useNow().getHours() < EVENING_HOUR ? 'browse.greeting.day' : 'browse.greeting.evening';
   const { firstName } = useProfile();
-  const upcoming = useMe().commitments.filter((held) => held.kind === 'cover' && endOf(held) > now).length;
-  const nearby = useStore(view.store, ({ shown, waiting }) => shown.length + waiting.length);
+  const covers = useUpcomingCovers();
+  const nearby = useStore(
+    view.store,
+    ({ shown, waiting }) => [...shown, ...waiting].filter(({ mine }) => !mine).length,
+  );
   const isPartial = useStore(view.store, (state) => state.isPartial);
   const isKnown = nearby > 0 || !isPartial;
 
   return (
     <LinearGradient colors={heroGradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
       <View style={styles.top}>
-        <Text ink="onFill" style={styles.greeting}>
-          {t(now.getHours() < EVENING_HOUR ? 'browse.greeting.day' : 'browse.greeting.evening', {
-            name: firstName,
-          })}
+        <Text variant="small" ink="onFill" style={styles.greeting}>
+          {covers.today ? t('browse.coverToday') : t(greeting, { name: firstName })}
         </Text>
         <Freshness />
       </View>
+      {covers.today && <NextCover cover={covers.today} />}
       <View style={styles.figures}>
         <Figure
           value={isKnown ? countText(nearby, isPartial) : '–'}
           label={t('browse.nearby', { count: nearby })}
         />
         <View style={styles.rule} />
-        <Figure value={String(upcoming)} label={t('browse.upcoming', { count: upcoming })} />
+        <Figure value={String(covers.count)} label={t('browse.upcoming', { count: covers.count })} />
       </View>
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, paddingVertical: space.lg, paddingHorizontal: 20, borderRadius: corners.hero },
+  card: { gap: space.xs, paddingVertical: space.md, paddingHorizontal: space.lg, borderRadius: corners.hero },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   greeting: { flex: 1 },
   freshness: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: space.sm, height: space.sm, borderRadius: corners.round },
-  figures: { flexDirection: 'row', gap: space.lg },
-  figure: { flex: 1 },
-  soft: { opacity: 0.88 },
-  rule: { width: 1, marginVertical: space.md, backgroundColor: DARK.onFill, opacity: 0.2 },
+  figures: { flexDirection: 'row', gap: space.md },
+  figure: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
+  number: { fontSize: 26, lineHeight: 32 },
+  label: { flexShrink: 1 },
+  rule: { width: 1, marginVertical: space.xs, backgroundColor: DARK.onFill, opacity: 0.2 },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { SECOND_MS } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +22,7 @@ function Placeholders() {
     <View aria-hidden testID="placeholders" style={styles.placeholders}>
       {[1, 0.7, 0.4].map((opacity) => (
         <View key={opacity} style={[styles.placeholder, { opacity }]}>
-          {(['55%', '70%', '40%', '20%'] as const).map((width) => (
+          {(['55%', '70%', '40%'] as const).map((width) => (
             <View key={width} style={[styles.bar, { width }]} />
           ))}
         </View>
@@ -40,6 +41,22 @@ function NothingNearby() {
   const { t } = useTranslation();
   const profile = useProfile();
   const filters = useFilters();
+  const navigation = useNavigation();
+  // No radius would help.
+  if (filters.coverable && (!profile.available || profile.verificationStatus !== 'verified')) {
+    return (
+      <EmptyView
+        icon="browse"
+        title={t('browse.empty')}
+        message={t(profile.available ? 'browse.emptyUnverified' : 'browse.emptyUnavailable')}
+      >
+        {!profile.available && (
+          <Button label={t('availability.title')} onPress={() => navigation.navigate('Availability')} />
+        )}
+        <ClearFilters />
+      </EmptyView>
+    );
+  }
   const widerKm = PRESETS_KM.find((km) => km > (filters.radiusKm ?? profile.radiusKm));
   return (
     <EmptyView icon="browse" title={t('browse.empty')} message={t('browse.emptyHint')}>

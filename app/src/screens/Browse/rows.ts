@@ -5,6 +5,7 @@ export interface DayRow {
   type: 'day';
   key: string;
   day: Day;
+  /** One's own classes are listed, but are not work on offer. */
   count: number;
   /** This day may have more classes than are listed. */
   isPartial: boolean;
@@ -24,7 +25,7 @@ export function rowsOf(cards: readonly ListedCard[], isPartial: boolean, answere
       section = { type: 'day', key: card.day, day: card.day, count: 0, isPartial: isPartial && !answered };
       rows.push(section);
     }
-    section.count += 1;
+    if (!card.mine) section.count += 1;
     rows.push({ type: 'card', key: card.id, card });
   }
   if (section) section.isPartial = isPartial;

@@ -6,6 +6,7 @@ import { IconAction } from '@/components/IconAction';
 import type { IconName } from '@/components/icons';
 import { LinkRow, RowGroup } from '@/components/Rows';
 import { Sheet } from '@/components/Sheet';
+import { BlockDialog } from './BlockDialog';
 import { canReport, ReportDialog, reportLabel } from './ReportDialog';
 
 interface MenuItem {
@@ -21,6 +22,8 @@ export function RequestMenu({ request }: { request: RequestDetail }) {
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
   const [isReporting, setReporting] = useState(false);
+  const [blockedName, setBlockedName] = useState<string>();
+  const otherName = (request.mine ? request.substitute : request.requester)?.firstName;
 
   const everyItem: MenuItem[] = [
     {
@@ -35,6 +38,12 @@ export function RequestMenu({ request }: { request: RequestDetail }) {
       label: reportLabel(request),
       applies: canReport(request),
       onPress: () => setReporting(true),
+    },
+    {
+      icon: 'blocked',
+      label: t('blocks.action', { name: otherName }),
+      applies: otherName !== undefined,
+      onPress: () => setBlockedName(otherName),
     },
   ];
   const items = everyItem.filter(({ applies }) => applies);
@@ -56,6 +65,9 @@ export function RequestMenu({ request }: { request: RequestDetail }) {
         </RowGroup>
       </Sheet>
       <ReportDialog request={request} visible={isReporting} onClose={() => setReporting(false)} />
+      {blockedName !== undefined && (
+        <BlockDialog request={request} name={blockedName} onClose={() => setBlockedName(undefined)} />
+      )}
     </>
   );
 }

@@ -69,6 +69,9 @@ export function SettingsTab({ navigation }: TabProps<'Settings'>) {
           value={t(hasPassword ? 'password.set' : 'password.notSet')}
           onPress={() => navigation.navigate('Password')}
         />
+        {profile && (
+          <LinkRow icon="blocked" label={t('blocks.title')} onPress={() => navigation.navigate('Blocks')} />
+        )}
         <LinkRow
           icon="info"
           label={t('settings.credits.title')}
