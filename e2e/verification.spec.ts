@@ -28,7 +28,7 @@ test('three documents of four disciplines take 6 taps and 3 mails', async ({ ser
     const link = () => /\S+\/app\/review/.exec(service.mailsTo(REVIEWER_EMAIL).at(-1).text)?.[0];
     await expect.poll(link, { timeout: 60_000 }).toBeDefined();
     await reviewer.goto(new URL(link()).pathname);
-    await expect(button(reviewer, /^Sample.*Sent (just now|\d+ min ago)/)).toHaveCount(3);
+    await expect(button(reviewer, /^Sample.*Sent (just now|\d+\smin ago)/)).toHaveCount(3);
   });
 
   const taps = await tapsFor(reviewer, async () => {
@@ -51,7 +51,7 @@ test('three documents of four disciplines take 6 taps and 3 mails', async ({ ser
   await test.step('the next applicant sees since when they wait, and the usual wait', async () => {
     const next = await openAs(await service.pending());
     await expect(
-      shown(next, /Sent (just now|\d+ min ago)\. Lately, reviews have taken about \d+ min\./),
+      shown(next, /Sent (just now|\d+\smin ago)\. Lately, reviews have taken about \d+\smin\./),
     ).toBeVisible();
   });
 });

@@ -189,6 +189,17 @@ describe('deleting', () => {
     expect(outcomeOf(await owner.delete(`/me/documents/${needed.fileId}`))).toBe('204');
   });
 
+  it('a revoked certification leaves the revocation on the member’s record', async () => {
+    const [owner, reviewer] = [await app.instructor(), await app.reviewer()];
+    const { id } = await app.certify(owner);
+    await reviewer.post(`/review/certifications/${id}/revoke`, { reason: 'Forged' });
+    expect(outcomeOf(await owner.delete(`/me/certifications/${id}`))).toBe('204');
+    expect((await reviewer.get(`/review/members/${owner.profileId}`)).body).toMatchObject({
+      certifications: [],
+      actions: [{ kind: 'revoke', reason: 'Forged' }],
+    });
+  });
+
   it('a photo erases its file', async () => {
     const owner = await app.instructor();
     const { body } = await owner.put('/me/photo', formWith(await plainPicture(8, 8).png().toBuffer()));

@@ -44,9 +44,9 @@ export const en = {
     justSent: 'Sent just now',
     sent: 'Sent {{time}} ago',
     usual: 'Lately, reviews have taken about {{time}}.',
-    minutes: '{{number}} min',
-    hours: '{{number}} h',
-    days: '{{number}} days',
+    minutes: '{{number}}\u00a0min',
+    hours: '{{number}}\u00a0h',
+    days: '{{number}}\u00a0days',
   },
   form: {
     whatToSend:

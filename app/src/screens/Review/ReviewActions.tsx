@@ -1,16 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { disciplinesText, reasonSchema, type PendingDocument } from '@releve/core';
+import { disciplinesText, type PendingDocument } from '@releve/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { reviewDocument } from '@/api/certifications';
 import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
 import { FailureBanner } from '@/components/FailureBanner';
-import { TextField } from '@/components/form/TextField';
-import { useSubmission } from '@/components/form/useSubmission';
+import { ReasonDialog } from '@/components/form/ReasonDialog';
 import { MainButton } from '@/components/MainButton';
 import { useLocale } from '@/stores/language';
 import { space } from '@/theme';
@@ -33,12 +29,9 @@ export function ReviewActions({ document, tickedIds, isDocumentShown, onReviewed
 
   async function decide(approve: string[], reason?: string) {
     await reviewDocument(document.id, { approve, reject: allBut(approve).map(({ id }) => id), reason });
-    setIsAsking(false);
     onReviewed();
   }
   const approval = useMutation({ mutationFn: () => decide(tickedIds) });
-  const form = useForm({ resolver: zodResolver(reasonSchema), defaultValues: { reason: '' } });
-  const rejection = useSubmission(form, ({ reason }) => decide(isPartial ? tickedIds : [], reason));
 
   function askReason({ partial }: { partial: boolean }) {
     setIsPartial(partial);
@@ -63,12 +56,12 @@ export function ReviewActions({ document, tickedIds, isDocumentShown, onReviewed
                 : t('review.approveSome', { ticked: tickedIds.length, total: document.certifications.length })
             }
             busy={approval.isPending}
-            disabled={!isDocumentShown || tickedIds.length === 0 || rejection.isSaving}
+            disabled={!isDocumentShown || tickedIds.length === 0}
             onPress={() => (unticked.length === 0 ? approval.mutate() : askReason({ partial: true }))}
           />
         </View>
       </View>
-      <Dialog
+      <ReasonDialog
         visible={isAsking}
         title={
           isPartial
@@ -76,17 +69,11 @@ export function ReviewActions({ document, tickedIds, isDocumentShown, onReviewed
             : t('review.rejectTitle')
         }
         message={t('review.rejectMessage', { name: document.applicant.firstName })}
-        confirm={{
-          label: t(isPartial ? 'review.confirmPartial' : 'review.confirmRejection'),
-          tone: isPartial ? 'accent' : 'danger',
-          busy: rejection.isSaving,
-          onPress: rejection.submit,
-        }}
-        onDismiss={() => setIsAsking(false)}
-      >
-        <TextField control={form.control} name="reason" label={t('review.reason')} multiline />
-        <FailureBanner error={rejection.failure} />
-      </Dialog>
+        confirmLabel={t(isPartial ? 'review.confirmPartial' : 'review.confirmRejection')}
+        tone={isPartial ? 'accent' : 'danger'}
+        send={(reason) => decide(isPartial ? tickedIds : [], reason)}
+        onClose={() => setIsAsking(false)}
+      />
     </>
   );
 }

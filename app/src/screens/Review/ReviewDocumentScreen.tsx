@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { dayText, DISCIPLINE_NAMES, type PendingDocument } from '@releve/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -11,10 +12,11 @@ import { EmptyView } from '@/components/EmptyView';
 import { Failure } from '@/components/Failure';
 import { Loading } from '@/components/Loading';
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { FactRow, RowGroup } from '@/components/Rows';
+import { FactRow, LinkRow, RowGroup } from '@/components/Rows';
 import { Screen } from '@/components/Screen';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
+import { useDeskWidth } from '@/components/useDeskWidth';
 import type { StackProps } from '@/navigation/routes';
 import { LinkButton } from '@/requests/LinkButton';
 import { useLocale } from '@/stores/language';
@@ -28,6 +30,7 @@ const REGISTER_URL = 'https://recherche-educateur.sports.gouv.fr/';
 function Application({ pending, onReviewed }: { pending: PendingDocument; onReviewed: () => void }) {
   const { t } = useTranslation();
   const locale = useLocale();
+  const navigation = useNavigation();
   const file = useDocument(pending);
   const pendingIds = pending.certifications.map(({ id }) => id);
   // A discipline that is added while the screen is open arrives unticked.
@@ -66,6 +69,11 @@ function Application({ pending, onReviewed }: { pending: PendingDocument; onRevi
         <FactRow label={t('review.number')}>{pending.number}</FactRow>
         <FactRow label={t('certifications.form.issuer')}>{pending.issuer}</FactRow>
         <FactRow label={t('review.expiry')}>{dayText(pending.expiresOn, locale, 'withYear')}</FactRow>
+        <LinkRow
+          icon="person"
+          label={t('review.history')}
+          onPress={() => navigation.navigate('Member', { id: pending.profileId })}
+        />
       </RowGroup>
       <View>
         <LinkButton icon="verified" label={t('review.register')} url={REGISTER_URL} />
@@ -77,6 +85,7 @@ function Application({ pending, onReviewed }: { pending: PendingDocument; onRevi
 
 export function ReviewDocumentScreen({ navigation, route }: StackProps<'ReviewDocument'>) {
   const { t } = useTranslation();
+  useDeskWidth();
   const query = useInfiniteQuery(reviewQueueQuery);
   const { data, error, hasNextPage, isFetching, refetch } = query;
   const pending = data?.find(({ id }) => id === route.params.id);

@@ -12,6 +12,7 @@ import { IconNote } from '@/components/IconNote';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useDeskWidth } from '@/components/useDeskWidth';
 import { usePalette } from '@/theme';
 import { fullName } from '@/utils/fullName';
 
@@ -38,6 +39,7 @@ function PendingRow({ item }: { item: PendingDocument }) {
 
 export function ReviewQueueScreen() {
   const { t } = useTranslation();
+  useDeskWidth();
   const query = useInfiniteQuery(reviewQueueQuery);
   return (
     <Screen title={t('review.title')}>

@@ -108,6 +108,12 @@ describe('the document', () => {
     await waitFor(() => expect(openURL).toHaveBeenCalledWith('https://recherche-educateur.sports.gouv.fr/'));
   });
 
+  it('leads to its applicant’s history', async () => {
+    const { currentRoute } = await openDocument();
+    await press('Member history');
+    expect(currentRoute()).toMatchObject({ name: 'Member', params: { id: 'profile-b' } });
+  });
+
   it('is found on a later page of the queue', async () => {
     const pages = {
       first: { items: [{ ...pending, id: 'x', number: 'OTHER' }], nextCursor: 'second' },
