@@ -52,6 +52,7 @@ export const sampleMe = (overrides: Partial<Me> = {}): Me => ({
   email: 'sample-a@example.org',
   role: 'instructor',
   hasPassword: false,
+  suspension: null,
   profile: sampleProfile(),
   certifications: [sampleCertification()],
   slots: [...WHOLE_WEEK],

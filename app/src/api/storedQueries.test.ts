@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DAY_MS } from '@releve/core';
+import { DAY_MS, pendingDocumentSchema } from '@releve/core';
 import { setItemAsync } from 'expo-secure-store';
 import { readStoredFilters } from '@/browse/filtersStore';
 import { currentLocale, restoreLanguage } from '@/stores/language';
@@ -107,7 +107,8 @@ describe('a signed-in app', () => {
 
   it('stores no file, and nothing that a reviewer reads', async () => {
     const applicant = { firstName: 'Sample', lastName: 'Private' };
-    server.on('GET /review/certifications', lastPage({ ...sampleCertification(), applicant }));
+    const document = pendingDocumentSchema.parse({ ...sampleCertification(), applicant, certifications: [] });
+    server.on('GET /review/documents', lastPage(document));
     await queryClient.fetchInfiniteQuery(reviewQueueQuery);
     queryClient.setQueryData(photoQuery('/files/photo-1').queryKey, 'data:Private');
     await pass(10);

@@ -1,10 +1,14 @@
-import { render, screen } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import { BlurView } from 'expo-blur';
 import { Platform } from 'react-native';
+import { Providers } from '@/components/Providers';
 import { FloatingTabBar } from './FloatingTabBar';
 
-it('is frosted on iOS, and opaque on Android', () => {
-  render(<FloatingTabBar state={{ index: 0, routes: [{ name: 'Browse' }] }} insets={{ bottom: 0 }} />);
+it('is frosted on iOS, and opaque on Android', async () => {
+  await renderAsync(
+    <FloatingTabBar state={{ index: 0, routes: [{ name: 'Browse' }] }} insets={{ bottom: 0 }} />,
+    { wrapper: Providers },
+  );
   const { backgroundColor } = screen.UNSAFE_getByProps({ role: 'tablist' }).props.style;
   expect({
     isBlurred: screen.UNSAFE_queryByType(BlurView) !== null,
