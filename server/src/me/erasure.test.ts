@@ -21,13 +21,13 @@ test("their mail leaves the outbox, and other people's stays, which names them o
   const mails = await app.takeMails();
   const lookalike = { to: `x.${leaver.email}`, subject: 'Sample', text: `"to": "${leaver.email}"` };
   for (const mail of [...mails, lookalike]) await outboxMailer(dataDir).send(mail);
-  expect(new Set(mails.map(({ to }) => to))).toEqual(new Set([leaver.email, other.email]));
+  expect(new Set(mails.map(({ to }) => to))).toEqual(new Set([leaver.email, other.email, REVIEWER_EMAIL]));
 
   await leaver.delete('/account');
 
   const outbox = join(dataDir, 'outbox');
   const kept = readdirSync(outbox).map((name) => JSON.parse(readFileSync(join(outbox, name), 'utf8')));
-  const toOther = mails.filter(({ to }) => to === other.email);
+  const toOther = mails.filter(({ to }) => to !== leaver.email);
   expect(new Set(kept)).toEqual(new Set([...toOther, lookalike]));
   expect(JSON.stringify(toOther.filter(({ subject }) => !subject.startsWith('Cover confirmed')))).not.toMatch(
     /leaver/i,
