@@ -49,7 +49,7 @@ test('a cancelled request is posted again from its filled-in form', async ({ ser
   await field(page, 'Date').fill(dayAhead(9));
   await button(page, 'Post the request').click();
 
-  await expect(shown(page, /No instructor nearby could be notified.*not covered yet/)).toBeVisible();
+  await expect(shown(page, /It is listed for instructors nearby.*not covered yet/)).toBeVisible();
   await expect(requestCard(page, 'Sample studio')).toContainText('€42.50');
   expect(bodyOf(await requester.get('/me/requests?segment=open')).items).toMatchObject([
     { startsAt: parisTime(9, '18:00'), notes: 'Bring a mat' },
