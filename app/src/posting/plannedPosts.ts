@@ -39,8 +39,11 @@ export function planPosts(
   });
 }
 
-export const plannedHoursText = ({ entry, startsAt }: Occurrence, locale: Locale) =>
-  startsAt ? hoursText({ ...entry, startsAt }, locale) : minuteText(entry.startMin);
+/** A posted class shows the hours of its request, which may have been edited. */
+export function plannedHoursText({ entry, startsAt, ...planned }: PlannedPost, locale: Locale) {
+  if (!planned.post && planned.posted) return hoursText(planned.posted, locale);
+  return startsAt ? hoursText({ ...entry, startsAt }, locale) : minuteText(entry.startMin);
+}
 
 export const plannedLine = ({ entry, post }: ReadyPost, locale: Locale) =>
   requestLine({ ...entry, ...post }, locale);

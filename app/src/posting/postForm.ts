@@ -141,6 +141,7 @@ export const postFormSchema = ({ mayBePosted }: { mayBePosted: boolean }) =>
     if (start === null) refuse(context, 'minute', 'time_does_not_exist');
     const fault = mayBePosted ? null : leadFaultOf(form, start);
     if (fault) refuse(context, fault === 'starts_too_soon' ? 'minute' : 'day', fault);
+    // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- zod's way to leave a transform that has refused
     return shared && start ? { ...shared, startsAt: start.toISOString() } : z.NEVER;
   });
 
@@ -149,6 +150,7 @@ export const entryFormSchema = z.custom<PostForm>().transform((form, context): C
   const shared = checkSharedFields(form, context);
   const { weekdays, minute } = form;
   if (weekdays.length === 0) refuse(context, 'weekdays', 'required');
+  // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- zod's way to leave a transform that has refused
   return shared && minute !== null ? { ...shared, weekdays, startMin: minute } : z.NEVER;
 });
 

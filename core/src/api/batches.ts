@@ -3,10 +3,13 @@ import { LIMITS } from '../limits';
 import { idSchema, orRequired } from './fields';
 import { newRequestSchema } from './requests';
 
-/** Cut just past the limit first, or a huge list would be checked item by item before being refused. */
+/** Without this, a huge list would be checked item by item before being refused. */
+const cutPastLimit = (items: unknown): unknown =>
+  Array.isArray(items) ? items.slice(0, LIMITS.batchSize + 1) : items;
+
 const batchOf = <Item extends z.ZodType>(item: Item) =>
   z.preprocess(
-    (items: z.input<Item>[]) => (Array.isArray(items) ? items.slice(0, LIMITS.batchSize + 1) : items),
+    (items: z.input<Item>[]) => cutPastLimit(items),
     z.array(item, orRequired()).min(1, 'required').max(LIMITS.batchSize, 'too_long'),
   );
 

@@ -69,13 +69,27 @@ export const lockRequestsInvolving = (tx: DbClient, profileId: string) =>
     .orderBy(requests.id)
     .for('no key update');
 
-/** Leaves out those whose id is taken. Inserting in the order of ids keeps two batches from deadlocking. */
-export const insertPosted = (tx: DbClient, rows: RequestValues[]) =>
-  tx
+// The rows go as one JSON value: building `values()` for 28 of them takes Drizzle as long as a whole post.
+const insertFromJson = preparedQuery('insert_requests', (tx) => {
+  const columns = Object.entries(getTableColumns(requests));
+  const types = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`);
+  const values = columns.map(([key, column]) =>
+    column.hasDefault ? sql`coalesce(${sql.identifier(key)}, ${column.default})` : sql.identifier(key),
+  );
+  return tx
     .insert(requests)
-    .values(rows.toSorted((a, b) => (a.id < b.id ? -1 : 1)))
+    .select(
+      sql`select ${sql.join(values, sql`, `)}
+        from json_to_recordset(${sql.placeholder('rows')}::text::json) as posted(${sql.raw(types.join())})
+        order by id`,
+    )
     .onConflictDoNothing()
     .returning();
+});
+
+/** Leaves out those whose id is taken. Inserting in the order of ids keeps two batches from deadlocking. */
+export const insertPosted = (tx: DbClient, rows: RequestValues[]) =>
+  insertFromJson(tx).execute({ rows: JSON.stringify(rows) });
 
 /** Writes `request` over the version before it, and over no other. */
 export async function saveNextVersion(tx: DbClient, request: RequestRow) {

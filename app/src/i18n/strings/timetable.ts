@@ -37,7 +37,7 @@ export const fr: typeof en = {
   removeTitle: 'Retirer ce cours du planning\u00a0?',
   removeDetail: 'Les demandes déjà publiées pour ce cours ne changent pas.',
   removeConfirm: 'Retirer',
-  saveAsWeekly: 'Ajouter à mon planning hebdomadaire',
+  saveAsWeekly: 'Ajouter à mon planning',
   saving: 'Enregistrement…',
   savedAsWeekly: 'Cours ajouté à votre planning.',
   usuallyTeaching: 'Vous avez d’habitude un cours à cette heure\u00a0: {{line}}',
