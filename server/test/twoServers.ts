@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { START, type TestApp } from './app';
 import { engine } from './databases';
+import { REVIEWER_EMAIL } from './people';
 import { scratchFolder, spawnServer, type ServerProcess } from './processes';
 
 const ENTRY = fileURLToPath(new URL('clockedServer.ts', import.meta.url));
@@ -23,7 +24,11 @@ export function useTwoServers(app: TestApp) {
   beforeAll(async () => {
     if (engine.name === 'embedded') return void urls.push(app.url, app.url);
     setClock(START);
-    const settings = { DATABASE_URL: app.databaseUrl, CLOCK_FILE: clockFile };
+    const settings = {
+      DATABASE_URL: app.databaseUrl,
+      CLOCK_FILE: clockFile,
+      REVIEWER_EMAILS: REVIEWER_EMAIL,
+    };
     processes = await Promise.all([spawnServer(settings, ENTRY), spawnServer(settings, ENTRY)]);
     urls.push(...processes.map(({ url }) => url));
   });

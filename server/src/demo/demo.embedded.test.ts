@@ -33,5 +33,10 @@ it("serves the samples, and leaves the operator's data and mail settings alone",
   expect((await reviewer.get('/review/documents')).body.items).toMatchObject([
     { certifications: { length: 4 } },
   ]);
+  expect((await reviewer.get('/review/reports')).body.items).toHaveLength(1);
+  const { weeks, uncoveredTowns, townFallbacks } = (await reviewer.get('/review/figures')).body;
+  for (const list of [weeks.filter(({ covered }) => covered > 0), uncoveredTowns, townFallbacks]) {
+    expect(list.length).toBeGreaterThan(2);
+  }
   expect(readdirSync(demo.dataDir)).toEqual([]);
 });

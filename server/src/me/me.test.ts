@@ -27,6 +27,7 @@ describe('the profile', () => {
       role: 'instructor',
       hasPassword: false,
       profile: null,
+      suspension: null,
       certifications: [],
       slots: [],
       commitments: [],

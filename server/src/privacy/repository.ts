@@ -60,6 +60,7 @@ const REQUEST = [
   'coveredAt',
   'releaseAskedAt',
   'cancelledAt',
+  'removedAt',
 ] as const;
 
 const revisesRequestOf = (profileId: string) =>
@@ -75,7 +76,8 @@ export const SECTIONS: Record<string, Section> = {
   account: section(accounts, [accounts.id, 'accountId'], ['id', 'email', 'createdAt']),
   profile: section(profiles, [profiles.id, 'profileId'], [
     'id', 'firstName', 'lastName', 'phone', 'photoId', 'disciplines', 'baseLabel', 'baseLat', 'baseLng', 'radiusKm',
-    'available', 'verificationStatus', 'locale', 'alertBanners', 'alertEmails', 'createdAt',
+    'available', 'verificationStatus', 'locale', 'alertBanners', 'alertEmails', 'createdAt', 'suspendedAt',
+    'suspensionReason',
   ]),
   slots: section(availabilitySlots, [availabilitySlots.profileId, 'profileId'], ['weekday', 'startMin', 'endMin']),
   timetable: section(timetableEntries, [timetableEntries.profileId, 'profileId'], [

@@ -7,6 +7,7 @@ import { alertedTo, notificationsOf } from '../../test/notifications';
 import { REVIEWER_EMAIL, SAMPLE_PROFILE } from '../../test/people';
 import { notificationKindsOf } from '../../test/requests';
 import { heardSoFar, socketOf } from '../../test/socket';
+import { readRequest } from '../requests/repository';
 
 const app = useTestApp();
 
@@ -22,7 +23,7 @@ beforeEach(async () => {
 });
 
 const act = (path: string, given = reason) => reviewer.post(`/review/${path}`, { reason: given });
-const statusOf = async ({ id }) => (await other.get(`/requests/${id}`)).body.status;
+const statusOf = async ({ id }) => (await readRequest(app.database.db, id)).status;
 const actionsOn = async ({ profileId }) => (await reviewer.get(`/review/members/${profileId}`)).body.actions;
 const recorded = (kind: string) => ({ kind, reason, reviewerEmail: REVIEWER_EMAIL, createdAt: START });
 

@@ -14,7 +14,7 @@ import { useMe } from '@/api/me';
 import { memberQuery } from '@/api/staff';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Pill } from '@/components/Pill';
+import { LinkRow, RowGroup } from '@/components/Rows';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import type { StackProps } from '@/navigation/routes';
@@ -33,37 +33,46 @@ const Document = ({ certification }: { certification: Certification }) => (
   <DocumentView {...useDocument(certification)} />
 );
 
-function HeldCertification({ certification, mayAct }: { certification: Certification; mayAct: boolean }) {
+function HeldDiscipline({
+  id,
+  discipline,
+  status,
+  rejectReason,
+  mayAct,
+}: Certification & { mayAct: boolean }) {
   const { t } = useTranslation();
-  const locale = useLocale();
-  const [isShown, setShown] = useState(false);
-  const { id, discipline, status, issuer, number, expiresOn, rejectReason } = certification;
-  const name = DISCIPLINE_NAMES[locale][discipline];
+  const name = DISCIPLINE_NAMES[useLocale()][discipline];
   return (
-    <Card edge={usePalette().disciplines[discipline]}>
-      <View style={styles.row}>
+    <View style={styles.row}>
+      <View style={styles.words}>
         <Text variant="subheading">{name}</Text>
-        <Pill tone={TONES[status]} label={t(`certifications.status.${status}`)} />
+        <Text variant="small" ink={TONES[status]}>
+          {t(`certifications.status.${status}`)}
+          {rejectReason !== null && ` · ${rejectReason}`}
+        </Text>
       </View>
-      <Text selectable variant="small" ink="muted">
-        {`${issuer} · ${number}\n${t('certifications.validUntil', { day: dayText(expiresOn, locale, 'withYear') })}`}
-      </Text>
-      {rejectReason !== null && (
-        <Text variant="small">{t('certifications.reason', { reason: rejectReason })}</Text>
-      )}
-      <View style={styles.row}>
-        <Button
-          kind="text"
-          icon="document"
-          label={t('staff.member.document')}
-          onPress={() => setShown(true)}
-        />
-        {mayAct && status === 'approved' && <ActionButton kind="revoke" id={id} name={name} />}
-      </View>
-      <Sheet visible={isShown} title={name} onDismiss={() => setShown(false)}>
+      {mayAct && status === 'approved' && <ActionButton kind="revoke" id={id} name={name} />}
+    </View>
+  );
+}
+
+/** The certifications of one document share its issuer, number and expiry. */
+function DocumentRow({ certification }: { certification: Certification }) {
+  const { t } = useTranslation();
+  const day = dayText(certification.expiresOn, useLocale(), 'withYear');
+  const [isShown, setShown] = useState(false);
+  return (
+    <>
+      <LinkRow
+        icon="document"
+        label={`${certification.issuer} · ${certification.number}`}
+        detail={t('certifications.validUntil', { day })}
+        onPress={() => setShown(true)}
+      />
+      <Sheet visible={isShown} title={t('staff.member.document')} onDismiss={() => setShown(false)}>
         <Document certification={certification} />
       </Sheet>
-    </Card>
+    </>
   );
 }
 
@@ -89,6 +98,7 @@ function PastAction({ kind, discipline, reason, reviewerEmail, createdAt }: Staf
 function MemberFile({ member }: { member: MemberDetail }) {
   const { t } = useTranslation();
   const mayAct = useMe().profile?.id !== member.id;
+  const byFile = new Map(member.certifications.map((held) => [held.fileUrl, held]));
   return (
     <>
       <Card style={styles.summary}>
@@ -102,11 +112,6 @@ function MemberFile({ member }: { member: MemberDetail }) {
         />
       </Card>
       <Columns>
-        <Section title={t('certifications.title')} ifEmpty={t('staff.member.noCertification')}>
-          {member.certifications.map((certification) => (
-            <HeldCertification key={certification.id} certification={certification} mayAct={mayAct} />
-          ))}
-        </Section>
         <Section title={t('staff.member.actions')} ifEmpty={t('staff.member.own')}>
           {mayAct && (
             <ActionButton
@@ -117,6 +122,18 @@ function MemberFile({ member }: { member: MemberDetail }) {
           )}
           {member.actions.map((action) => (
             <PastAction key={action.id} {...action} />
+          ))}
+        </Section>
+        <Section title={t('certifications.title')} ifEmpty={t('staff.member.noCertification')}>
+          {[...byFile].map(([fileUrl, certification]) => (
+            <RowGroup key={fileUrl}>
+              <DocumentRow certification={certification} />
+              {member.certifications
+                .filter((held) => held.fileUrl === fileUrl)
+                .map((held) => (
+                  <HeldDiscipline key={held.id} {...held} mayAct={mayAct} />
+                ))}
+            </RowGroup>
           ))}
         </Section>
       </Columns>
@@ -137,9 +154,10 @@ const styles = StyleSheet.create({
   summary: { gap: space.md },
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
   },
+  words: { flex: 1 },
 });
