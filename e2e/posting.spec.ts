@@ -68,7 +68,7 @@ test('the first error, the draft and the confirmation are each in view', async (
   await expect(page.getByRole('alert').first()).toBeInViewport();
 
   await openTab(page, 'My requests');
-  await button(page, 'Post again').last().scrollIntoViewIfNeeded();
+  await button(page, 'Edit').last().scrollIntoViewIfNeeded();
   await submitRequest(page, 'Draft studio');
   await expect(shown(page, 'Request posted')).toBeInViewport();
 });

@@ -79,6 +79,7 @@ describe('why not', () => {
 
   test('offline, shows the listed card and disables the button', async () => {
     server.on('GET /me/timetable', unreachable());
+    server.on('POST /requests/request-1/seen', unreachable());
     await open(unreachable(), { listed: [sampleCard({ startsAt })] });
     for (const text of ['Sample studio', '€35', 'Offline – may be outdated', /needs a connection/]) {
       expect(screen.getByText(text)).toBeTruthy();
