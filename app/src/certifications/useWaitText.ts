@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { usualWaitQuery } from '@/api/certifications';
 import { useNow } from '@/stores/clock';
 
-function roughDuration(t: TFunction, minutes: number) {
+export function roughDuration(t: TFunction, minutes: number) {
   const hours = Math.round(minutes / 60);
   if (minutes < 60) return t('certifications.wait.minutes', { number: Math.max(1, Math.floor(minutes)) });
   if (hours < 48) return t('certifications.wait.hours', { number: hours });

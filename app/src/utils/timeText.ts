@@ -19,13 +19,18 @@ export function dateLabel(instant: Instant, timeZone: string, locale: Locale, le
   return dateText(instant, timeZone, locale, isOld ? 'withYear' : length);
 }
 
-/** When something arrived, in the phone's time zone rather than a venue's. */
-export function receivedText(instant: Instant, locale: Locale) {
+/** In the phone's time zone rather than a venue's. */
+function localMoment(instant: Instant, locale: Locale) {
   const { zoneName } = DateTime.local();
-  return t('notifications.received', {
-    day: dateLabel(instant, zoneName, locale, 'short'),
-    time: clockText(instant, zoneName, locale),
-  });
+  return { day: dateLabel(instant, zoneName, locale, 'short'), time: clockText(instant, zoneName, locale) };
+}
+
+export const receivedText = (instant: Instant, locale: Locale) =>
+  t('notifications.received', localMoment(instant, locale));
+
+export function momentText(instant: Instant, locale: Locale) {
+  const { day, time } = localMoment(instant, locale);
+  return `${day}, ${time}`;
 }
 
 /** "5 min ago", or the date after a day. Hermes has no `Intl.RelativeTimeFormat`. */

@@ -25,9 +25,6 @@ export const en = {
   department: 'Department {{department}}: {{towns}}',
   streetsMissing: 'Its streets need importing.',
   streetsLoaded: 'Its streets are imported, but none matched.',
-  minutes: '{{amount}}\u00a0min',
-  hours: '{{amount}}\u00a0h',
-  days: '{{amount}}\u00a0days',
 };
 
 export const fr: typeof en = {
@@ -57,7 +54,4 @@ export const fr: typeof en = {
   department: 'Département {{department}}\u00a0: {{towns}}',
   streetsMissing: 'Ses rues sont à importer.',
   streetsLoaded: 'Ses rues sont importées, mais aucune ne correspondait.',
-  minutes: '{{amount}}\u00a0min',
-  hours: '{{amount}}\u00a0h',
-  days: '{{amount}}\u00a0jours',
 };

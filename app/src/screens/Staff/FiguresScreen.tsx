@@ -1,15 +1,9 @@
-import {
-  DISCIPLINE_NAMES,
-  epochMs,
-  MINUTE_MS,
-  MINUTES_PER_DAY,
-  type Figures,
-  type Outcomes,
-} from '@releve/core';
+import { DISCIPLINE_NAMES, epochMs, MINUTE_MS, type Figures, type Outcomes } from '@releve/core';
 import { useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { figuresQuery } from '@/api/staff';
+import { roughDuration } from '@/certifications/useWaitText';
 import { Card } from '@/components/Card';
 import { RowGroup } from '@/components/Rows';
 import { Text } from '@/components/Text';
@@ -19,12 +13,7 @@ import { space, type Ink } from '@/theme';
 import { Columns, DeskScreen, Section, Totals } from './DeskScreen';
 import { coveredShareText, WeeklyChart } from './WeeklyChart';
 
-function waitText(minutes: number | null) {
-  if (minutes === null) return '–';
-  if (minutes < 120) return t('figures.minutes', { amount: Math.max(0, Math.round(minutes)) });
-  if (minutes < 2 * MINUTES_PER_DAY) return t('figures.hours', { amount: Math.round(minutes / 60) });
-  return t('figures.days', { amount: Math.round(minutes / MINUTES_PER_DAY) });
-}
+const waitText = (minutes: number | null) => (minutes === null ? '–' : roughDuration(t, minutes));
 
 interface Line {
   label: string;

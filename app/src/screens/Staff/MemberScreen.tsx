@@ -22,7 +22,7 @@ import { useLocale } from '@/stores/language';
 import { space, usePalette } from '@/theme';
 import { DocumentView, useDocument } from '@/uploads/DocumentView';
 import { fullName } from '@/utils/fullName';
-import { receivedText } from '@/utils/timeText';
+import { momentText } from '@/utils/timeText';
 import { ActionButton } from './ActionButton';
 import { Columns, DeskScreen, Section, Totals } from './DeskScreen';
 import { MemberIdentity } from './MemberIdentity';
@@ -89,7 +89,7 @@ function PastAction({ kind, discipline, reason, reviewerEmail, createdAt }: Staf
         {reason}
       </Text>
       <Text variant="caption" ink="muted">
-        {`${receivedText(createdAt, locale)} · ${reviewerEmail ?? t('staff.member.formerReviewer')}`}
+        {`${momentText(createdAt, locale)} · ${reviewerEmail ?? t('staff.member.formerReviewer')}`}
       </Text>
     </Card>
   );

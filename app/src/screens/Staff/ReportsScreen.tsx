@@ -20,7 +20,7 @@ import { useLocale } from '@/stores/language';
 import { space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { fullName } from '@/utils/fullName';
 import { whenText } from '@/utils/requestText';
-import { receivedText } from '@/utils/timeText';
+import { momentText } from '@/utils/timeText';
 import { ActionButton } from './ActionButton';
 
 function QuotedRequest({ request }: { request: NonNullable<Report['request']> }) {
@@ -73,9 +73,9 @@ function ReportCard({
   return (
     <Card>
       <View style={[styles.row, styles.apart]}>
-        <Pill tone={kind === 'name_change' ? 'accent' : 'warning'} label={t(`staff.reports.kinds.${kind}`)} />
+        <Pill tone="accent" label={t(`staff.reports.kinds.${kind}`)} />
         <Text variant="caption" ink="muted">
-          {receivedText(createdAt, locale)}
+          {momentText(createdAt, locale)}
         </Text>
       </View>
       <Text selectable>{reason}</Text>

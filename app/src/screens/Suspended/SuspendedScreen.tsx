@@ -14,7 +14,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/stores/language';
 import { usePalette } from '@/theme';
-import { receivedText } from '@/utils/timeText';
+import { momentText } from '@/utils/timeText';
 
 /** No socket is open here to announce that the account is restored. */
 const CHECK_EVERY_MS = 30 * SECOND_MS;
@@ -31,7 +31,7 @@ export function SuspendedScreen({ since, reason }: NonNullable<Me['suspension']>
         <IconNote icon="blocked" ink="danger" text={t('suspension.reason')} />
         <Text selectable>{reason ?? t('suspension.inherited')}</Text>
         <Text variant="caption" ink="muted">
-          {receivedText(since, locale)}
+          {momentText(since, locale)}
         </Text>
       </Card>
       <Text variant="small" ink="muted">
