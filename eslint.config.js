@@ -154,6 +154,19 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
   },
   {
+    files: ['{core,app}/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value="zod"][importKind="value"] > ImportSpecifier',
+          message: 'Write "import * as z", or the web build keeps all of Zod.',
+        },
+      ],
+    },
+  },
+  {
     files: ['core/src/**'],
     ignores: TESTS,
     rules: forbidImports({ group: ['node:*'], message: 'core does no I/O.' }),

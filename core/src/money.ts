@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { cleanText, orRequired } from './api/fields';
 import { LIMITS } from './limits';
 

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { TurboModuleRegistry } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const { serverUrl: configured } = z
   .object({ serverUrl: z.string().optional() })

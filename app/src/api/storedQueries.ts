@@ -8,7 +8,7 @@ import {
   type PersistedClient,
 } from '@tanstack/query-persist-client-core';
 import { hashKey, type DehydratedState, type Query, type QueryKey } from '@tanstack/react-query';
-import { z } from 'zod';
+import * as z from 'zod';
 import { accountStorage } from '@/stores/accountStorage';
 import { ACCOUNT_KEY_PREFIX } from '@/stores/session';
 import { bestEffort, parseStored } from '@/stores/stored';

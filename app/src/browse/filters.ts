@@ -7,7 +7,7 @@ import {
   weekPositionIn,
   type Day,
 } from '@releve/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ListQuery } from './listQuery';
 
 export const NAMED_PERIODS = ['any', 'today', 'tomorrow', 'week'] as const;

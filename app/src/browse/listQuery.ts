@@ -9,7 +9,7 @@ import {
   type Claimant,
   type Day,
 } from '@releve/core';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** What the list asks the server for. A new filter needs a line in `matches` and one in `includes`. */
 export const listQuerySchema = z.object({

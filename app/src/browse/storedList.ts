@@ -1,5 +1,5 @@
 import { cardSchema, inZone } from '@releve/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { readForAccount, writeForAccount } from '@/stores/accountStorage';
 import { listQuerySchema, matches } from './listQuery';
 import type { BrowseList } from './listReducer';

@@ -6,7 +6,7 @@ import {
   type Day,
 } from '@releve/core';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 import { submitCertification } from '@/api/certifications';
 import { useToday } from '@/api/me';
 import type { Upload } from '@/api/upload';

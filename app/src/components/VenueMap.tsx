@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
-import { z } from 'zod';
+import * as z from 'zod';
 import { corners, usePalette } from '@/theme';
 
 const SPAN_DEGREES = 0.012;

@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { z } from 'zod';
+import * as z from 'zod';
 import { markNotificationsRead } from '@/api/notifications';
 import { navigationRef } from '@/utils/navigationRef';
 

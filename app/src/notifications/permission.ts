@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { openSettings } from 'expo-linking';
 import { t } from 'i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 import { queryClient } from '@/api/queryClient';
 import { readForAccount, writeForAccount } from '@/stores/accountStorage';
 import { systemBanners } from './systemBanners';

@@ -19,7 +19,7 @@ import {
   type TimetableEdit,
   type TimetableEntry,
 } from '@releve/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { searchTextSchema, typedAddressSchema, type TypedAddress } from '@/components/form/typedAddress';
 
 /** The form as typed, however incomplete. */

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { localeSchema, type Locale } from '@releve/core';
 import { getLocales } from 'expo-localization';
-import { z } from 'zod';
+import * as z from 'zod';
 import { create } from 'zustand';
 import { onSignOut } from './session';
 import { bestEffort, parseStored } from './stored';

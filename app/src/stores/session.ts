@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { tokensSchema, type Tokens } from '@releve/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { create } from 'zustand';
 import { getSecret, removeSecret, setSecret } from './secureStorage';
 import { bestEffort, parseStored } from './stored';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** A form's field that may be left empty, which reads as undefined. */
 export const unlessBlank = (schema: z.ZodType<string, string>) =>

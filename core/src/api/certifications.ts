@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { commaSeparatedDisciplinesSchema, daySchema, disciplineSchema, idSchema, lineSchema } from './fields';
 
 export const CERTIFICATION_STATUSES = ['pending', 'approved', 'rejected'] as const;

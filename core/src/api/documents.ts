@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { DISCIPLINES } from '../disciplines';
 import { certificationSchema, pendingCertificationSchema } from './certifications';
 import { idSchema, orRequired, paragraphSchema } from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { integerSchema, orRequired, queryInteger } from './fields';
 
 export const paidMarkSchema = z.object({ paid: z.boolean(orRequired()) });

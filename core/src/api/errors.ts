@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Every refusal of the API, with its HTTP status. The app translates the code. */
 export const ERROR_STATUS = {

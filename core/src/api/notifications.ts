@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { certificationSchema } from './certifications';
 import { disciplineSchema, idSchema, instantSchema, orRequired } from './fields';

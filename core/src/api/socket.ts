@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { SECOND_MS } from '../time';
 import { radiusKmSchema } from './fields';
 import { receivedNotificationSchema } from './notifications';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { batchCancellationSchema, batchProgressSchema, newBatchSchema } from '../api/batches';
 import { idParamsSchema } from '../api/fields';
 import { requestDetailSchema } from '../api/requests';

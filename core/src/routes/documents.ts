@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { certificationSchema } from '../api/certifications';
 import { pendingDocumentSchema, verdictSchema } from '../api/documents';
 import { idParamsSchema } from '../api/fields';

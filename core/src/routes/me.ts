@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { availabilitySchema, meSchema, preferencesSchema, profileEditSchema } from '../api/profiles';
 import type { RouteTable } from './route';
 

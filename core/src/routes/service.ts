@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idParamsSchema } from '../api/fields';
 import type { RouteTable } from './route';
 

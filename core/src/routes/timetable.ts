@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idParamsSchema } from '../api/fields';
 import { timetableEditSchema, timetableEntrySchema } from '../api/timetable';
 import type { RouteTable } from './route';

@@ -1,5 +1,5 @@
 import { resolveQuerySchema, type Place } from '@releve/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { refusalCodeOf } from '@/api/failure';
 import { resolvePlace } from '@/api/places';
 

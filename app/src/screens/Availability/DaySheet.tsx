@@ -3,7 +3,7 @@ import { LIMITS, MINUTES_PER_DAY, slotSchema } from '@releve/core';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Field } from '@/components/form/Field';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { typedPaySchema } from '@releve/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Dialog } from '@/components/Dialog';
 import { TextField } from '@/components/form/TextField';
 import { typedPayOf } from '@/posting/postForm';

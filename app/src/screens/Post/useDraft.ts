@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 import { readForAccount, writeForAccount } from '@/stores/accountStorage';
 import {
   BLANK_FORM,

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { LIMITS, newPasswordSchema, phoneText, profileEditSchema, type Profile } from '@releve/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 import { changePassword } from '@/api/account';
 import { ApiError } from '@/api/failure';
 import { savePhoto, saveProfile, useMe } from '@/api/me';

@@ -3,7 +3,7 @@ import { LIMITS, payText, requestEditSchema, typedPaySchema, type RequestDetail 
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 import { editRequest } from '@/api/requests';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';

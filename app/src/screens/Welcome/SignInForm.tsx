@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { codeRequestSchema, passwordSignInSchema } from '@releve/core';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 import { SignInFailure } from '@/account/SignInFailure';
 import { requestCode, signInWithPassword } from '@/api/session';
 import { Button } from '@/components/Button';

@@ -1,7 +1,7 @@
 // The system may close the app while its user reads the mail, so the wait for a code is stored.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LIMITS, MINUTE_MS } from '@releve/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { bestEffort, parseStored } from '@/stores/stored';
 
 const KEY = 'awaitedCode';
