@@ -86,10 +86,7 @@ export const applyByKind = <Kind extends NotificationKind, Context, Result>(
   table: ByKind<Context, Result>,
   notification: NotificationOf<Kind> & { kind: Kind },
   context: Context,
-): Result => {
-  const kind: Kind = notification.kind;
-  return table[kind](notification, context);
-};
+): Result => table[notification.kind](notification, context);
 
 /** What an app may receive. Phones update later than servers, so it includes kinds not listed above. */
 export const receivedNotificationSchema = z.union([

@@ -82,11 +82,13 @@ export async function matchesAmong(tx: DbClient, profileIds: string[], requests:
           as start(id uuid, weekday int, "minuteOfDay" int)
         join requests using (id)
         limit ${requests.length} -- tells the planner how few they are
+      ), p as materialized (
+        -- Locked apart, since a query that locks cannot read its other tables from their indexes alone.
+        select * from profiles where id = any(${sql.param(profileIds)}::uuid[]) order by id for key share
       ), matched as (
         select p.id as profile_id, r.id as request_id, r.starts_at, r.alert_round, distance_m
-        from profiles p, r, lateral (select ${metresFromBase({ lat: sql`r.lat`, lng: sql`r.lng` })} as distance_m) d
-        where p.id = any(${sql.param(profileIds)}::uuid[]) and ${sql.join(conditionsAt(now), sql` and `)}
-        for key share of p
+        from p, r, lateral (select ${metresFromBase({ lat: sql`r.lat`, lng: sql`r.lng` })} as distance_m) d
+        where ${sql.join(conditionsAt(now), sql` and `)}
       )
       select json_agg(
         json_build_object(

@@ -17,8 +17,8 @@ import {
   type EarlierAlert,
 } from './repository';
 
-/** A slice weighs this many pairs of a person and a request, which is how long it keeps the embedded engine. */
-const PAIRS_PER_SLICE = 500;
+/** In pairs of a person and a request. The first is quick; a later one is as long as callers can wait for it. */
+const PAIRS_PER_SLICE = { first: 500, later: 1500 };
 const MIN_PEOPLE_PER_SLICE = 50;
 
 const MAIL_AT_ONCE_WITHIN_MS = 12 * HOUR_MS;
@@ -107,9 +107,9 @@ async function send(tx: DbClient, group: Group) {
 /** Returns the nearest slice of a new round, and queues the others. */
 async function sliceRound(tx: DbClient, job: AlertJob, offers: Offer[]) {
   const candidates = (await candidatesFor(tx, offers)).filter((id) => id !== job.exceptId);
-  const size = Math.max(MIN_PEOPLE_PER_SLICE, Math.floor(PAIRS_PER_SLICE / offers.length));
-  const [nearest = [], ...others] = chunksOf(candidates, size);
-  await queueSlices(tx, job, others);
+  const sizeFor = (pairs: number) => Math.max(MIN_PEOPLE_PER_SLICE, Math.floor(pairs / offers.length));
+  const nearest = candidates.splice(0, sizeFor(PAIRS_PER_SLICE.first));
+  await queueSlices(tx, job, chunksOf(candidates, sizeFor(PAIRS_PER_SLICE.later)));
   return nearest;
 }
 
