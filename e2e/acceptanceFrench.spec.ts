@@ -91,7 +91,7 @@ test('11. in French, every screen is in French', async ({ applicant, member, ope
     await expectFrench(b, fr.request.postedBy);
     await goBack(b);
     await openRow(b, fr.common.bell);
-    await expectFrench(b, fr.notificationText.titles.new_nearby);
+    await expectFrench(b, fr.notificationText.titles.approved);
     await goBack(b);
   });
 
