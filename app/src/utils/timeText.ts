@@ -25,7 +25,7 @@ function localMoment(instant: Instant, locale: Locale) {
   return { day: dateLabel(instant, zoneName, locale, 'short'), time: clockText(instant, zoneName, locale) };
 }
 
-export const receivedText = (instant: Instant, locale: Locale) =>
+const receivedText = (instant: Instant, locale: Locale) =>
   t('notifications.received', localMoment(instant, locale));
 
 export function momentText(instant: Instant, locale: Locale) {

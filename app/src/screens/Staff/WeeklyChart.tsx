@@ -86,7 +86,7 @@ const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   headings: { justifyContent: 'flex-end' },
   day: { width: 78 },
-  number: { minWidth: 44, textAlign: 'right' },
+  number: { minWidth: 48, textAlign: 'right' },
   bar: { flex: 1, flexDirection: 'row', height: 14, borderRadius: 3, overflow: 'hidden' },
   covered: { backgroundColor: palette.accent },
   uncovered: { backgroundColor: palette.tick },

@@ -37,7 +37,7 @@ it('keeps a reason through a failure and a dismissal, and shows the result once 
   await press('Suspend account');
   await fill('Reason', 'No-show');
   await press('Yes, suspend');
-  await screen.findByText(/offline|connection/i);
+  await sees(/cannot be reached/);
   await press('Cancel');
   await press('Suspend account');
   expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('No-show');
