@@ -20,7 +20,7 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('request.new'), request: cardSchema }),
   z.object({ type: z.literal('request.covered'), id: z.string(), version: z.number() }),
   z.object({ type: z.literal('request.cancelled'), id: z.string(), version: z.number() }),
-  /** An edit moved the class out of the radius. */
+  /** The class is still open, but an edit moved it out of the radius or a block hides it. */
   z.object({ type: z.literal('request.removed'), id: z.string(), version: z.number() }),
   z.object({ type: z.literal('notification.new'), notification: receivedNotificationSchema }),
   z.object({ type: z.literal('me.changed') }),

@@ -10,9 +10,9 @@ import { searchAreaOf, type Grid, type SearchArea } from './grid';
 export interface Narrowing {
   /** The last day on which the caller may teach each of the search's disciplines. */
   lastDays: Day[];
-  /** The bounds of their commitments, each list in its own order. */
-  heldStarts: string[];
-  heldEnds: string[];
+  /** The periods between their commitments, in order. */
+  freeFrom: string[];
+  freeUntil: string[];
 }
 
 /** A page of Browse, with every filter given a value so that one prepared statement serves all. */
@@ -61,23 +61,22 @@ export const cardColumns = (value: SearchValue) => sql`
 
 type CellSearch = Search & SearchArea & Partial<Narrowing>;
 type CellValue = (key: keyof CellSearch) => SQLWrapper;
-type Condition = (value: CellValue) => SQL;
-
-/** A request overlaps nothing if as many commitments start before its end as are over by its start. */
-const passesNarrowing: Condition = (value) => sql`
-  ${passesFilters(value)} and requester_id is distinct from ${value('callerId')}
-  and starts_on <= (${value('lastDays')}::date[])[array_position(${value('disciplines')}::text[], discipline)]
-  and width_bucket(ends_at - interval '1 millisecond', ${value('heldStarts')}::timestamptz[])
-    = width_bucket(starts_at, ${value('heldEnds')}::timestamptz[])`;
+type CellScan = (grid: Grid, cell: SQLWrapper, until: SQL, value: CellValue) => SQL;
 
 /**
  * A cell's index entries are in time order, so it is read only until it could fill the page alone, or as far
  * as `until`. `offset 0` has each distance computed once.
  */
-const soonestIn = (grid: Grid, cell: SQLWrapper, until: SQL, passes: Condition, value: CellValue) => sql`
+const soonestIn = (
+  grid: Grid,
+  cell: SQLWrapper,
+  until: SQL,
+  value: CellValue,
+  passes = passesFilters(value),
+) => sql`
   select id, starts_at, metres from (
     select id, starts_at, requester_id, ${metresFromCaller(value)} as metres from requests
-    where ${sql.identifier(`${grid}_cell`)} = ${cell} and starts_at <= ${until} and ${passes(value)}
+    where ${sql.identifier(`${grid}_cell`)} = ${cell} and starts_at <= ${until} and ${passes}
       and lat between ${value('south')} and ${value('north')} and lng between ${value('west')} and ${value('east')}
     order by starts_at offset 0
   ) boxed
@@ -85,32 +84,49 @@ const soonestIn = (grid: Grid, cell: SQLWrapper, until: SQL, passes: Condition, 
   order by starts_at fetch first (${value('count')}::int) rows with ties`;
 
 /**
+ * Reads a cell one free period after another, so that a full diary skips its busy hours unread. The subqueries
+ * hide the number of periods from the planner, which would otherwise plan each call anew.
+ */
+const soonestWhileFree: CellScan = (grid, cell, until, value) => {
+  const passes = sql`${passesFilters(value)}
+    and starts_at >= free.since and starts_at < free.until and ends_at <= free.until
+    and starts_on <= (${value('lastDays')}::date[])[array_position(${value('disciplines')}::text[], discipline)]`;
+  return sql`
+    select soonest.*
+    from unnest((select ${value('freeFrom')}::timestamptz[]), (select ${value('freeUntil')}::timestamptz[]))
+      with ordinality as free(since, until, position)
+    cross join lateral (${soonestIn(grid, cell, until, value, passes)}) soonest
+    where free.since <= ${until}
+    order by free.position, starts_at fetch first (${value('count')}::int) rows with ties`;
+};
+
+/**
  * The caller's own cell goes first: if it fills the page, nothing later than its last class can matter in the
  * others. All of that reads only the index, and the table is visited for the page alone.
  */
-const cellSearch = (name: string, grid: Grid, passes: Condition) =>
+const cellSearch = (name: string, grid: Grid, scan: CellScan) =>
   preparedRows<CellSearch, Card>(`${name}_${grid}`, (value) => {
     const never = sql`'infinity'`;
     const pageEnd = sql`coalesce((select max(starts_at) from home having count(*) >= ${value('count')}), ${never})`;
     return sql`
-      with ${blockedAuthors(value)}, home as (${soonestIn(grid, value('homeCell'), never, passes, value)})
+      with ${blockedAuthors(value)}, home as (${scan(grid, value('homeCell'), never, value)})
       select ${cardColumns(value)} from (
         select id, starts_at as start, metres from home
         union all
-        select around.* from unnest(${value('otherCells')}::int[]) cell
-          cross join lateral (${soonestIn(grid, sql`cell`, pageEnd, passes, value)}) around
+        select around.* from unnest((select ${value('otherCells')}::int[])) cell
+          cross join lateral (${scan(grid, sql`cell`, pageEnd, value)}) around
         order by start, metres, id limit ${value('count')}
       ) page join requests using (id)
       order by start, metres, id`;
   });
 
-const onEachGrid = (name: string, passes: Condition) => ({
-  fine: cellSearch(name, 'fine', passes),
-  coarse: cellSearch(name, 'coarse', passes),
+const onEachGrid = (name: string, scan: CellScan) => ({
+  fine: cellSearch(name, 'fine', scan),
+  coarse: cellSearch(name, 'coarse', scan),
 });
 
-const PLAIN = onEachGrid('browse', passesFilters);
-const NARROWED = onEachGrid('browse_narrowed', passesNarrowing);
+const PLAIN = onEachGrid('browse', soonestIn);
+const NARROWED = onEachGrid('browse_narrowed', soonestWhileFree);
 
 export function cardsInCells(db: DbClient, search: Search & Partial<Narrowing>): Promise<Card[]> {
   const area = searchAreaOf(search, search.radiusKm);

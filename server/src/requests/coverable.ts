@@ -1,4 +1,12 @@
-import { cardBlockFor, endOf, type Card, type Claimant, type Day, type Discipline } from '@releve/core';
+import {
+  cardBlockFor,
+  endOf,
+  epochMs,
+  type Card,
+  type Claimant,
+  type Day,
+  type Discipline,
+} from '@releve/core';
 import type { Narrowing, Search } from './browseRepository';
 
 /** Asks the cover rules about the easiest class there can be: the soonest, in the zone where the day ends last. */
@@ -13,6 +21,20 @@ const latestOf = (days: Day[]) => days.reduce((last, day) => (day > last ? day :
 const lastDayFor = (discipline: Discipline, { certifications }: Claimant) =>
   latestOf(certifications.filter((held) => held.discipline === discipline).map((held) => held.expiresOn));
 
+function freePeriodsOf({ commitments }: Claimant) {
+  const [freeFrom, freeUntil]: [string[], string[]] = [[], []];
+  let since = new Date(0);
+  for (const held of commitments.toSorted((a, b) => epochMs(a.startsAt) - epochMs(b.startsAt))) {
+    const [start, end] = [new Date(held.startsAt), endOf(held)];
+    if (start > since) {
+      freeFrom.push(since.toISOString());
+      freeUntil.push(start.toISOString());
+    }
+    if (end > since) since = end;
+  }
+  return { freeFrom: [...freeFrom, since.toISOString()], freeUntil: [...freeUntil, 'infinity'] };
+}
+
 function narrowed(search: Search, claimant: Claimant, now: Date): Search & Narrowing {
   const disciplines = search.disciplines.filter((discipline) => couldEverCover(discipline, claimant, now));
   const lastDays = disciplines.map((discipline) => lastDayFor(discipline, claimant));
@@ -22,8 +44,7 @@ function narrowed(search: Search, claimant: Claimant, now: Date): Search & Narro
     disciplines,
     lastDays,
     to: lastDay < search.to ? lastDay : search.to,
-    heldStarts: claimant.commitments.map(({ startsAt }) => new Date(startsAt).toISOString()).sort(),
-    heldEnds: claimant.commitments.map((held) => endOf(held).toISOString()).sort(),
+    ...freePeriodsOf(claimant),
   };
 }
 
