@@ -87,15 +87,17 @@ const ACTIONS = {
   withdraw: API.withdrawFromRequest,
   askRelease: API.askRelease,
   reopen: API.reopenRequest,
-  cancel: API.cancelRequest,
 };
-export type RequestAction = keyof typeof ACTIONS;
+export type RequestAction = keyof typeof ACTIONS | 'cancel';
 
 /** Whatever the answer, or the lack of one, the request and the account are then read again. */
 export const useRequestAction = (action: RequestAction) =>
   useMutation({
     // The version lets the server refuse a decision that was taken before a later change.
-    mutationFn: ({ id, version }: Card) => callApi(ACTIONS[action], { params: { id }, query: { version } }),
+    mutationFn: ({ id, version }: Card) =>
+      action === 'cancel'
+        ? callApi(API.cancelRequest, { params: { id }, query: { ifVersion: version } })
+        : callApi(ACTIONS[action], { params: { id }, query: { version } }),
     onSuccess: rememberDetail,
     onSettled: refreshMeAndRequests,
   });

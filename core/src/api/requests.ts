@@ -129,6 +129,9 @@ export type RequestEdit = z.infer<typeof requestEditSchema>;
  */
 export const seenVersionSchema = z.object({ version: queryInteger(z.int().min(1)).optional() });
 
+/** Not `version`, which 0.1's app sends with a cancellation and expects to be ignored. */
+export const cancellationQuerySchema = z.object({ ifVersion: seenVersionSchema.shape.version });
+
 export const browseQuerySchema = pageQuerySchema
   .extend({
     radiusKm: queryInteger(radiusKmSchema).optional(),

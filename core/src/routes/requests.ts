@@ -2,6 +2,7 @@ import { idParamsSchema } from '../api/fields';
 import { pageSchema } from '../api/lists';
 import {
   browseQuerySchema,
+  cancellationQuerySchema,
   cardSchema,
   myCoversQuerySchema,
   myRequestsQuerySchema,
@@ -84,7 +85,7 @@ export const REQUEST_ROUTES = {
     method: 'POST',
     path: '/requests/:id/cancel',
     summary: 'Cancel my request',
-    query: seenVersionSchema,
+    query: cancellationQuerySchema,
   },
   listMyRequests: {
     method: 'GET',

@@ -177,9 +177,16 @@ describe('deleting an account', () => {
 });
 
 it('refuses a cancellation decided before the claim, and takes one decided after it, twice', async () => {
-  expect(outcomeOf(await act(requester, 'cancel?version=1'))).toBe('412 outdated');
+  expect(outcomeOf(await act(requester, 'cancel?ifVersion=1'))).toBe('412 outdated');
   expect(await seenBy(substitute)).toMatchObject({ status: 'covered' });
 
-  await act(requester, 'cancel?version=2');
-  expect((await act(requester, 'cancel?version=2')).body).toMatchObject({ status: 'cancelled', version: 3 });
+  await act(requester, 'cancel?ifVersion=2');
+  expect((await act(requester, 'cancel?ifVersion=2')).body).toMatchObject({
+    status: 'cancelled',
+    version: 3,
+  });
+});
+
+it('ignores the version that 0.1’s app sends with a cancellation', async () => {
+  expect((await act(requester, 'cancel?version=1')).body).toMatchObject({ status: 'cancelled', version: 3 });
 });

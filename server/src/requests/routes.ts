@@ -65,7 +65,7 @@ export const requestRoutes: Routes = (app, { services }, done) => {
   );
 
   serve(app, API.cancelRequest, ({ caller, params, query }) =>
-    cancelRequest(services, requireProfile(caller), params.id, query.version),
+    cancelRequest(services, requireProfile(caller), params.id, query.ifVersion),
   );
 
   serve(app, API.listMyRequests, ({ caller, query }) =>

@@ -100,7 +100,7 @@ describe('My requests', () => {
     server.on(CANCEL, { ...covered, version: 3, status: 'cancelled' });
     await press('Yes, cancel it');
     await waitFor(() => expect(screen.queryByText('Cancel this request?')).toBeNull());
-    expect(server.calls(CANCEL)).toMatchObject([{ params: { version: 2 } }]);
+    expect(server.calls(CANCEL)).toMatchObject([{ params: { ifVersion: 2 } }]);
   });
 
   it('does not call a cancelled class covered', async () => {
