@@ -31,7 +31,8 @@ export const LIMITS = {
   socketsPerAccount: 20,
   fileBytes: 15 * 1024 * 1024,
   filePixels: 100_000_000,
-  progressiveFilePixels: 36_000_000,
+  /** A phone's "50 megapixels" can be 8,192 by 6,144. */
+  progressiveFilePixels: 51_000_000,
   fileSidePixels: 16_384,
   transfersAtOnce: 30,
   documentsPerAccount: 30,

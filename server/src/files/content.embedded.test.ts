@@ -64,13 +64,20 @@ describe.each([false, true])('a JPEG (progressive: %s)', (progressive) => {
     expect(await prepareDocument(whole.subarray(0, -2))).toEqual(await prepareDocument(whole));
   });
 
+  it('from a phone’s 50 megapixel camera is shrunk', async () => {
+    const { content } = await prepareDocument(
+      await plainPicture(8192, 6144).jpeg({ progressive }).toBuffer(),
+    );
+    expect(await sharp(content).metadata()).toMatchObject({ width: 2400, height: 1800 });
+  });
+
   it('that is cut off halfway is unreadable', async () => {
     expect(await refusalOf(firstHalf(await scan()))).toBe('file_unreadable');
   });
 });
 
 it.each([
-  ['progressive and over 36 megapixels', plainPicture(6000, 6001).jpeg({ progressive: true })],
+  ['progressive and over 51 megapixels', plainPicture(8500, 6001).jpeg({ progressive: true })],
   ['too wide', plainPicture(16_385, 1).png()],
 ])('refuses a picture that is %s', async (_, picture) => {
   expect(await refusalOf(await picture.toBuffer())).toBe('file_too_many_pixels');
