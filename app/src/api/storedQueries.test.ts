@@ -94,6 +94,18 @@ describe('a signed-in app', () => {
     expect([dataOf(detail), currentMe()]).toEqual([undefined, sampleMe()]);
   });
 
+  it('keeps a cover that was stored before a release added fields to it', async () => {
+    server.on('GET /me/covers', lastPage(DETAIL));
+    await queryClient.prefetchInfiniteQuery(myCoversQuery('upcoming'));
+    await pass(10);
+    const added = /"(title|batchId|privateNotes|releaseAskedAt|paidAt|removed|seenCount|handedBack)":\w+,/g;
+    await AsyncStorage.setItem(KEY, (await AsyncStorage.getItem(KEY)).replace(added, ''));
+    expect(await everythingStored()).not.toContain('privateNotes');
+    await relaunch();
+
+    expect(dataOf(myCoversQuery('upcoming')).pages).toEqual([lastPage(DETAIL)]);
+  });
+
   it('accepts a field and a kind of notification from a newer server', async () => {
     server.on('GET /me', sampleMe({ unreadCount: 1, badges: [] }));
     server.on('GET /me/notifications', lastPage(sampleNotification({ kind: 'badge_earned' })));

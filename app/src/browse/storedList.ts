@@ -9,13 +9,7 @@ const STORED_AS = 'classes';
 export const STORED_CARDS = 1000;
 
 // Formatting throws on a start or a zone that it cannot read.
-const storedCardSchema = cardSchema.extend({
-  startsAt: z.iso.datetime(),
-  day: z.iso.date(),
-  // Cards stored by release 0.1 lack the fields added since.
-  title: cardSchema.shape.title.default(null),
-  batchId: cardSchema.shape.batchId.default(null),
-});
+const storedCardSchema = cardSchema.extend({ startsAt: z.iso.datetime(), day: z.iso.date() });
 const storedCardsSchema = storedCardSchema
   .array()
   .refine((cards) =>

@@ -52,8 +52,8 @@ export type RequestSummary = z.infer<typeof requestSummarySchema>;
 
 export const cardSchema = requestSummarySchema.extend({
   version: z.number(),
-  title: z.string().nullable(),
-  batchId: z.string().nullable(),
+  title: z.string().nullable().default(null),
+  batchId: z.string().nullable().default(null),
   distanceM: z.number(),
   precision: z.enum(PRECISIONS),
   currency: z.literal('EUR'),
@@ -68,11 +68,11 @@ export const requestDetailSchema = cardSchema.extend({
   lng: z.number(),
   notes: z.string().nullable(),
   /** For the requester, and for the current substitute until the class ends. */
-  privateNotes: z.string().nullable(),
+  privateNotes: z.string().nullable().default(null),
   /** When the substitute asked to be released. For the two parties. */
-  releaseAskedAt: z.string().nullable(),
+  releaseAskedAt: z.string().nullable().default(null),
   /** When the substitute marked the cover as paid. For them alone. */
-  paidAt: z.string().nullable(),
+  paidAt: z.string().nullable().default(null),
   createdAt: z.string(),
   coveredAt: z.string().nullable(),
   cancelledAt: z.string().nullable(),
@@ -82,11 +82,11 @@ export const requestDetailSchema = cardSchema.extend({
   requester: z.object({ firstName: z.string(), photoUrl: z.string().nullable() }).nullable(),
   coverBlock: z.enum(COVER_BLOCKS).nullable(),
   /** For the author: how many instructors who could cover the class have opened it. */
-  seenCount: z.number().nullable(),
+  seenCount: z.number().nullable().default(null),
   /** The caller is the substitute, or was when the class was cancelled. */
   myCover: z.boolean(),
   /** The caller was the substitute, gave the class up, and has not claimed it again. */
-  handedBack: z.boolean(),
+  handedBack: z.boolean().default(false),
   substitute: z
     .object({
       firstName: z.string(),
