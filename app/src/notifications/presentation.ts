@@ -9,6 +9,7 @@ import {
   type ByKind,
   type Locale,
   type ReceivedNotification,
+  type RequestStatus,
   type RequestSummary,
 } from '@releve/core';
 import { t } from 'i18next';
@@ -23,7 +24,12 @@ interface Presentation {
   icon: IconName;
   tone: Tone;
   title: string;
+  /** Under a banner's title. The list shows it only if there is no class to lead with. */
   body: string;
+  /** What the list adds under the class. */
+  note?: string;
+  /** The status that the title already tells, which the list then does not repeat. */
+  implies?: RequestStatus;
   link: Link;
 }
 
@@ -51,18 +57,21 @@ const PRESENTATIONS: ByKind<Locale, Presentation> = {
     icon: 'clock',
     tone: 'success',
     title: t('notificationText.titles.cover_reminder'),
+    implies: 'covered',
   }),
   covered: ({ request }, locale) => ({
     ...naming(request, locale),
     icon: 'confirmed',
     tone: 'success',
     title: t('notificationText.titles.covered'),
+    implies: 'covered',
   }),
   cancelled: ({ request }, locale) => ({
     ...naming(request, locale),
     icon: 'cancelled',
     tone: 'danger',
     title: t('notificationText.titles.cancelled'),
+    implies: 'cancelled',
   }),
   withdrawn: ({ request }, locale) => ({
     ...naming(request, locale),
@@ -77,6 +86,7 @@ const PRESENTATIONS: ByKind<Locale, Presentation> = {
       icon: 'edit',
       tone: reopened ? 'warning' : 'accent',
       title: t(`notificationText.titles.changed.${reopened ? 'terms' : change}`),
+      implies: reopened ? undefined : 'covered',
       body: `${requestLine(request, locale)} · ${payText(request.payCents, locale)}`,
     };
   },
@@ -85,6 +95,7 @@ const PRESENTATIONS: ByKind<Locale, Presentation> = {
     icon: 'warning',
     tone: 'warning',
     title: t('notificationText.titles.release_asked'),
+    implies: 'covered',
   }),
   released: ({ request }, locale) => ({
     ...naming(request, locale),
@@ -103,6 +114,8 @@ const PRESENTATIONS: ByKind<Locale, Presentation> = {
     icon: 'blocked',
     tone: 'danger',
     title: t('notificationText.titles.removed'),
+    note: reason,
+    implies: 'cancelled',
     body: `${DISCIPLINE_NAMES[locale][request.discipline]} · ${reason}`,
   }),
   suspended: ({ reason }) => ({

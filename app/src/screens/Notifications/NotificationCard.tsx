@@ -7,6 +7,7 @@ import {
   type Locale,
   type Notification,
   type ReceivedNotification,
+  type RequestStatus,
   type RequestSummary,
 } from '@releve/core';
 import { useMemo } from 'react';
@@ -24,18 +25,14 @@ import { corners, space, usePalette } from '@/theme';
 import { awayText } from '@/utils/requestText';
 import { agoText, dateLabel } from '@/utils/timeText';
 
-/** "Covered" would only repeat what these say. */
-const ABOUT_A_COVER: Notification['kind'][] = ['covered', 'cover_reminder', 'changed', 'release_asked'];
-
 /** What has become of the class since the notification, if it is gone. */
-function fateOf(notification: Notification | undefined, now: Date) {
+function fateOf(notification: Notification | undefined, implied: RequestStatus | undefined, now: Date) {
   if (!notification?.request) return null;
   const { kind, request } = notification;
   if (kind === 'new_nearby' && notification.classCount > 1)
     return notification.openCount === 0 ? 'noneLeft' : null;
   if (request.status === 'open') return hasStarted(request, now) ? 'expired' : null;
-  const isSaid = request.status === 'covered' ? ABOUT_A_COVER.includes(kind) : request.status === kind;
-  return isSaid ? null : request.status;
+  return request.status === implied ? null : request.status;
 }
 
 const headingOf = ({ discipline, startsAt, timeZone }: RequestSummary, locale: Locale) =>
@@ -47,14 +44,15 @@ export function NotificationCard({ item: notification }: { item: ReceivedNotific
   const locale = useLocale();
   const palette = usePalette();
   const known = useMemo(() => notificationSchema.safeParse(notification).data, [notification]);
-  const fate = useClock(({ now }) => fateOf(known, now));
+  const { icon, title, body, note, implies, link, ...presentation } = presentationOf(notification, locale);
+  const fate = useClock(({ now }) => fateOf(known, implies, now));
   const ago = useClock(({ now }) => agoText(notification.createdAt, now, locale));
 
   const { id, request, readAt } = notification;
-  const { icon, title, body, link, ...presentation } = presentationOf(notification, locale);
   const offer = known?.kind === 'new_nearby' ? known : undefined;
   const tone = fate ? 'neutral' : presentation.tone;
   const details = [request?.venueName ?? body];
+  if (note) details.push(note);
   if (offer) {
     const { precision, payCents } = offer.request;
     details.push(awayText({ distanceM: offer.distanceM, precision }, locale), payText(payCents, locale));

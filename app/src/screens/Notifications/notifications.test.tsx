@@ -58,6 +58,7 @@ it('leads with the class, and says which ones are gone', async () => {
     return { ...sample, request: { ...sample.request, status } };
   };
   const batch = { batchId: 'batch-1', classCount: 3 };
+  const former = { startsAt: SENT_AT, timeZone: 'Europe/Paris', payCents: 3500 };
   const lines = [
     [withStatus('n1', 'open'), /^Yoga · .*\d\d:\d\d[^·]+ · 1.2\skm · €35(?!.*(Covered|Past))/],
     [withStatus('n2', 'covered'), /Covered/],
@@ -67,6 +68,14 @@ it('leads with the class, and says which ones are gone', async () => {
     [withStatus('n6', 'covered', { ...batch, openCount: 0 }), /None left/],
     [withStatus('n7', 'covered', { kind: 'withdrawn' }), /^Yoga.*Your substitute withdrew.*Covered/],
     [withStatus('n8', 'covered', { kind: 'covered' }), /Your class is covered(?!.*Covered)/],
+    [
+      withStatus('n9', 'cancelled', { kind: 'removed', reason: 'An advert' }),
+      /removed.*An advert(?!.*Cancelled)/,
+    ],
+    [
+      withStatus('n10', 'covered', { kind: 'changed', reopened: true, former }),
+      /no longer cover it.*Covered/,
+    ],
   ];
   server.on('GET /me/notifications', lastPage(...lines.map(([line]) => line)));
   await renderScreen(NotificationsScreen);
