@@ -7,6 +7,7 @@ import { setItemAsync } from 'expo-secure-store';
 import { signOut } from '@/api/session';
 import { en as profile } from '@/i18n/strings/profile';
 import { en as settings } from '@/i18n/strings/settings';
+import * as welcome from '@/screens/Welcome/WelcomeScreen';
 import { useLanguage } from '@/stores/language';
 import { setTokens } from '@/stores/session';
 import { navigationRef } from '@/utils/navigationRef';
@@ -40,6 +41,21 @@ it('welcomes a fresh install in the first of the device’s languages that it sp
   await launch();
 
   expect(await screen.findByRole('button', { name: 'Recevoir un code' })).toBeOnTheScreen();
+});
+
+it('offers to try again when a screen crashes', async () => {
+  const report = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const { WelcomeScreen } = welcome;
+  const crashing = jest.spyOn(welcome, 'WelcomeScreen').mockImplementation(() => {
+    throw new Error('A sample crash');
+  });
+  await launch();
+  await screen.findByText('Something went wrong');
+  report.mockRestore();
+
+  crashing.mockImplementation(WelcomeScreen);
+  await press('Try again');
+  expect(await untilWelcome()).toBeOnTheScreen();
 });
 
 it('starts offline on Browse, from the stored account', async () => {

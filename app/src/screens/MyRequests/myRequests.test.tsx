@@ -71,6 +71,20 @@ describe('My requests', () => {
     expect(screen.queryByText(message)).toBeNull();
   });
 
+  it('names an earlier post that went through after all, while it stands', async () => {
+    const earlier = { ...open, id: 'earlier', venueName: 'Earlier studio', kind: 'request' };
+    serve({ open: [open] });
+    await renderScreen(MyRequestsScreen, {
+      me: sampleMe({ commitments: [{ ...open, kind: 'request' }, earlier] }),
+      params: { postedId: open.id, alsoPostedId: earlier.id },
+    });
+    await sees(/Your earlier request went through too: .*Earlier studio/);
+
+    server.on('GET /me', sampleMe());
+    await act(async () => refreshMeAndRequests());
+    await waitFor(() => expect(screen.queryByText(/went through too/)).toBeNull());
+  });
+
   it('stops saying "not covered yet" as soon as the class is covered', async () => {
     serve({ open: [open] });
     server.on(`GET /requests/${open.id}`, open);
