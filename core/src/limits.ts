@@ -23,6 +23,7 @@ export const LIMITS = {
   handBacksPerRequest: 2,
   blocks: { atOnce: 100, perDay: 20 },
   postsPerDay: { verified: 200, unverified: 10 },
+  editsPerDay: 30,
   reports: { perDay: 10, open: 20, keptDays: 365 },
   figureWeeks: 12,
   jsonBytes: 64 * 1024,

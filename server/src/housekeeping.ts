@@ -11,7 +11,7 @@ import {
   remindOfExpiries,
   remindOfOpenRequests,
 } from './reminders/reminders';
-import { expireStartedRequests } from './requests/expiry';
+import { expireStartedRequests, forgetOldFetches } from './requests/expiry';
 import { forgetOldPosts } from './requests/postingLimit';
 import type { Services } from './services';
 import { forgetOldReports } from './staff/reports';
@@ -32,6 +32,7 @@ export const JOBS: Job[] = [
   { name: 'second rounds', everyMs: MINUTE_MS / 2, run: queueSecondRounds },
   { name: 'old notifications', everyMs: HOUR_MS, run: forgetOldNotifications },
   { name: 'old reports', everyMs: HOUR_MS, run: forgetOldReports },
+  { name: 'old fetches', everyMs: HOUR_MS, run: forgetOldFetches },
   { name: 'old post counts', everyMs: HOUR_MS, run: forgetOldPosts },
   { name: 'old alert counts', everyMs: HOUR_MS, run: forgetOldCounts },
   { name: 'notification mail', everyMs: SECOND_MS, run: mailNotifications },

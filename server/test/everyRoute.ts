@@ -46,7 +46,8 @@ export async function stageEveryRoute(app: TestApp) {
   const { id, ...edit } = app.newRequest({ privateNotes: 'Door code of the requester' });
   await app.postRequest(requester, { id, ...edit });
   await substitute.post(`/requests/${id}/claim`);
-  const removable = await app.postRequest(requester, { discipline: 'aqua' });
+  const removable = app.newRequest({ discipline: 'aqua' });
+  await requester.post('/requests/batch', { id: removable.id, requests: [removable] });
   const pending = await app.certify(requester, { status: 'pending', number: 'Number of the requester' });
   const [notification] = (await requester.get('/me/notifications')).body.items;
   const reviewer = await app.reviewer();
@@ -98,6 +99,7 @@ export async function stageEveryRoute(app: TestApp) {
     },
     'POST /requests': { json: app.newRequest({ notes: 'Notes', precision: 'street' }) },
     'POST /requests/batch': { json: { id, requests: [app.newRequest()] } },
+    'POST /requests/batch/:id/seen': { id: removable.id },
     'GET /me/batches': {},
     'POST /me/batches/:id/cancel': { id, json: { requestIds: [id] } },
     'GET /me/timetable': {},

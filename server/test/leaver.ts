@@ -67,6 +67,7 @@ export async function busyLeaver(app: TestApp) {
   await leaver.post(`/requests/${await post(other, 50, leaver)}/withdraw`);
   await leaver.put(`/requests/${past.covered}/paid`, { paid: true });
   await leaver.put(`/me/timetable/${past.posted}`, sampleEntry(TYPED));
+  await leaver.post('/requests/batch', { id: past.posted, requests: [app.newRequest(inHours(80))] });
   const seen = await post(other, 60);
   await leaver.post(`/requests/${seen}/seen`);
   await leaver.post(`/requests/${await post(await app.verified(), 70)}/block`);

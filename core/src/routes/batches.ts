@@ -15,6 +15,12 @@ export const BATCH_ROUTES = {
     response: z.object({ items: z.array(requestDetailSchema) }),
     statuses: [201, 200],
   },
+  markBatchSeen: {
+    method: 'POST',
+    path: '/requests/batch/:id/seen',
+    summary: "Say that I opened a batch's list",
+    params: idParamsSchema,
+  },
   listMyBatches: {
     method: 'GET',
     path: '/me/batches',

@@ -1,6 +1,7 @@
 import type { NewRequest } from '../api/requests';
 import { LIMITS } from '../limits';
-import { DAY_MS, epochMs, MINUTE_MS, type Instant } from '../time';
+import { DAY_MS, epochMs, MINUTE_MS, spansOverlap, type Instant, type TimeSpan } from '../time';
+import { venueKeyOf } from './timetable';
 
 /** Why a class cannot be posted for this start, or null. */
 export function startFault(startsAt: Instant, now: Date) {
@@ -17,3 +18,9 @@ export const hasNewTerms = (before: Terms, after: Terms) =>
   epochMs(before.startsAt) !== epochMs(after.startsAt) ||
   after.payCents < before.payCents ||
   EXACT_TERMS.some((term) => before[term] !== after[term]);
+
+type Placed = TimeSpan & Pick<NewRequest, 'discipline' | 'venueName'>;
+
+/** One discipline, at one venue, at overlapping hours. */
+export const isSameClass = (a: Placed, b: Placed) =>
+  a.discipline === b.discipline && spansOverlap(a, b) && venueKeyOf(a) === venueKeyOf(b);

@@ -60,6 +60,7 @@ const STATUSES = {
   'GET /requests':                           [401, 403, 200, 200, 200, 403, 403],
   'POST /requests':                          [401, 403, 201, 422, 422, 403, 403],
   'POST /requests/batch':                    [401, 403, 201, 422, 422, 403, 403],
+  'POST /requests/batch/:id/seen':           [401, 403, 204, 204, 204, 403, 403],
   'GET /me/batches':                         [401, 403, 200, 200, 200, 403, 403],
   'POST /me/batches/:id/cancel':             [401, 403, 204, 204, 204, 403, 403],
   'POST /requests/:id/block':                [401, 403, 204, 204, 204, 403, 403],

@@ -1,8 +1,8 @@
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
-import { notifications } from '../database/tables/notifications';
+import { notifications, type NotificationRow } from '../database/tables/notifications';
 import { profiles } from '../database/tables/profiles';
 import { requests } from '../database/tables/requests';
 import { NOTIFICATION_ROWS } from '../notifications/repository';
@@ -51,6 +51,20 @@ const selectNotification = preparedQuery('notification_to_mail', (db) =>
 
 export const notificationToMail = async (db: DbClient, id: string) =>
   (await selectNotification(db).execute({ id })).at(0);
+
+/** Whether its reader has yet to read a change to the same cover, made between `since` and this one. */
+export const followsUnreadChange = async (db: DbClient, change: NotificationRow, since: Date) =>
+  (await db.$count(
+    notifications,
+    and(
+      eq(notifications.profileId, change.profileId),
+      sql`${notifications.requestId} = ${change.requestId}`,
+      eq(notifications.kind, 'changed'),
+      isNull(notifications.readAt),
+      gt(notifications.createdAt, since),
+      lt(notifications.position, change.position),
+    ),
+  )) > 0;
 
 const selectCover = preparedQuery('cover_to_confirm', (db) =>
   db

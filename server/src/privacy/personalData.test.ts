@@ -28,6 +28,7 @@ const WITHHELD = {
   certifications: ['reviewed_by', 'announced'],
   files: ['content'],
   blocks: ['blocker_id', 'blocked_id'],
+  batches: ['digest'],
   requests: [
     'requester_id',
     'substitute_id',
@@ -35,6 +36,9 @@ const WITHHELD = {
     'terms_version',
     'alert_round',
     'last_round_at',
+    'post_digest',
+    'edit_count',
+    'edits_since',
     'fine_cell',
     'coarse_cell',
     'starts_on',

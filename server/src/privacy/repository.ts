@@ -9,6 +9,7 @@ import { queuedMails } from '../database/tables/mail';
 import { alertCounts, notifications } from '../database/tables/notifications';
 import { availabilitySlots, profiles } from '../database/tables/profiles';
 import {
+  batches,
   fetchedVersions,
   recentPosts,
   requestRevisions,
@@ -89,6 +90,7 @@ export const SECTIONS: Record<string, Section> = {
   reviews: section(certifications, [certifications.reviewedBy, 'accountId'], ['id', 'status', 'reviewedAt']),
   files: section(files, [files.ownerId, 'accountId'], ['id', 'purpose', 'mediaType', 'createdAt']),
   requests: section(requests, [requests.requesterId, 'profileId'], [...REQUEST, 'privateNotes', 'batchId', 'createdAt']),
+  batches: section(batches, [batches.profileId, 'profileId'], ['id', 'requestIds']),
   requestRevisions: section(requestRevisions, [revisesRequestOf, 'profileId'], ['requestId', 'lastVersion', 'card']),
   covers: section(requests, [requests.substituteId, 'profileId'], [...REQUEST, 'paidAt']),
   withdrawals: section(withdrawals, [withdrawals.profileId, 'profileId'], ['requestId', 'version', 'times']),

@@ -5,7 +5,7 @@ import { START, useTestApp } from '../../test/app';
 import { outcomeOf } from '../../test/client';
 import { notificationsOf } from '../../test/notifications';
 import { northOfParis } from '../../test/people';
-import { idsOf } from '../../test/requests';
+import { idsOf, sendEdit } from '../../test/requests';
 import { heardSoFar, socketOf } from '../../test/socket';
 
 const app = useTestApp();
@@ -80,7 +80,8 @@ describe('posting a batch', () => {
       await post({ ...batch, requests: [first] }),
       await post({ ...batch, requests: [first, second, app.newRequest()] }),
       await post({ ...batch, requests: [first, { ...second, payCents: 1 }] }),
-      await post({ ...batch, id: randomUUID() }),
+      await post({ id: randomUUID(), requests: [{ ...first, payCents: 1 }] }),
+      await post({ ...batch, id: randomUUID() }, await app.verified()),
       await post({ ...batchOf(2), id: batch.id }, await app.verified()),
     ];
     expect(new Set(answers.map(outcomeOf))).toEqual(new Set(['422 id_in_use']));
@@ -97,12 +98,71 @@ describe('posting a batch', () => {
     expect(outcomeOf(await post(batchOf(100, Array(100).fill(wordy))))).toBe('201');
   });
 
-  it('counts each class against the daily limit, and a refused batch for nothing', async () => {
+  it('counts each new class against the daily limit, and a refused batch for nothing', async () => {
     const unverified = await app.instructor();
     expect(outcomeOf(await post(batchOf(6), unverified))).toBe('201');
-    expect(outcomeOf(await post(batchOf(5), unverified))).toBe('429 rate_limited');
-    expect(outcomeOf(await post(batchOf(4), unverified))).toBe('201');
+    expect(outcomeOf(await post(batchOf(11), unverified))).toBe('429 rate_limited');
+    expect(outcomeOf(await post(batchOf(10), unverified))).toBe('201');
     expect(await openIds(unverified)).toHaveLength(10);
+  });
+});
+
+describe('an absence entered twice', () => {
+  const afresh = ({ requests }) => ({
+    id: randomUUID(),
+    requests: requests.map((request) => ({ ...request, id: randomUUID() })),
+  });
+  const delay = (request, hours) =>
+    sendEdit(author, request, { startsAt: new Date(Date.parse(request.startsAt) + hours * HOUR_MS) });
+
+  it('makes one set of requests and one alert, from two devices at once', async () => {
+    const neighbour = await app.verified();
+    const batch = batchOf(3);
+    const copies = [batch, afresh(batch), { ...batch, id: randomUUID() }];
+    const answers = await Promise.all(copies.map((copy) => post(copy)));
+    await app.sendAlerts();
+
+    expect(answers.map(outcomeOf).sort()).toEqual(['200', '200', '201']);
+    for (const { body } of answers) expect(idsOf(body.items)).toEqual(await openIds());
+    expect(await notificationsOf(neighbour, 'new_nearby')).toMatchObject([{ classCount: 3 }]);
+  });
+
+  it('posts only what is missing: not a covered, moved or repriced class, but a cancelled one', async () => {
+    const [covered, moved, repriced, cancelled] = (await post(batchOf(4))).body.items;
+    await (await app.verified()).post(`/requests/${covered.id}/claim`);
+    await delay(moved, 0.5);
+    await author.post(`/requests/${cancelled.id}/cancel`);
+
+    const longer = batchOf(5, { 2: { payCents: 1, venueName: repriced.venueName.toUpperCase() } });
+    const { status, body } = await post(longer);
+    expect(status).toBe(201);
+    expect(idsOf(body.items)).toEqual(idsOf([covered, moved, repriced, ...longer.requests.slice(3)]));
+    expect(body.items[2]).toEqual(repriced);
+  });
+
+  it('does not mistake another class, or another author’s, for a posted one', async () => {
+    const [posted] = (await post(batchOf(1))).body.items;
+    const halfHourLater = new Date(Date.parse(posted.startsAt) + HOUR_MS / 2);
+    for (const change of [{ startsAt: halfHourLater }, { discipline: 'aqua' }, { venueName: 'Another club' }])
+      expect(outcomeOf(await post(batchOf(1, [change])))).toBe('201');
+    expect(outcomeOf(await post(batchOf(1), await app.verified()))).toBe('201');
+  });
+
+  it('answers either batch again with the same requests, after an edit and a cancellation', async () => {
+    const batch = batchOf(2);
+    const second = afresh(batch);
+    const [edited, cancelled] = (await post(batch)).body.items;
+    await post(second);
+    await delay(edited, 48);
+    await author.post(`/requests/${cancelled.id}/cancel`);
+
+    const items = [
+      { id: edited.id, version: 2 },
+      { id: cancelled.id, status: 'cancelled' },
+    ];
+    for (const sent of [batch, second])
+      expect(await post(sent)).toMatchObject({ status: 200, body: { items } });
+    expect(await openIds()).toEqual([edited.id]);
   });
 });
 
@@ -129,6 +189,35 @@ describe('a posted batch', () => {
     const cards = [...first.items, ...second.items];
     expect(idsOf(cards)).toEqual([ids[0], ids[2], ids[3]]);
     expect(cards).toEqual(everything.items.filter(({ batchId }) => batchId === batch.id));
+  });
+
+  it('counts whoever opens its list for each class that they could cover, near or far', async () => {
+    const [reader, swimmer, blocker] = [
+      await app.verified(),
+      await app.verified({ disciplines: ['aqua'] }),
+      await app.verified(),
+    ];
+    await blocker.post(`/requests/${ids[0]}/block`);
+    await author.post(`/requests/${ids[3]}/cancel`);
+    const open = async (person) => outcomeOf(await person.post(`/requests/batch/${batch.id}/seen`));
+    for (const person of [reader, reader, swimmer, author]) expect(await open(person)).toBe('204');
+    expect(await open(blocker)).toBe('404 not_found');
+
+    const { items } = (await post(batch)).body;
+    expect(items.map(({ seenCount }) => seenCount)).toEqual([1, 1, 1, 0, 1]);
+  });
+
+  it('has its alert, and no other, read by opening its list', async () => {
+    const reader = await app.verified({ disciplines: ['aqua'] });
+    const swims = batchOf(2, Array(2).fill({ discipline: 'aqua' }));
+    await post(swims);
+    await app.sendAlerts();
+    await app.postRequest(author, { discipline: 'aqua' });
+    await reader.post(`/requests/batch/${swims.id}/seen`);
+    expect(await notificationsOf(reader, 'new_nearby')).toMatchObject([
+      { readAt: null },
+      { batchId: swims.id, readAt: START },
+    ]);
   });
 
   it('shows its author how far it has got, until its last class starts', async () => {

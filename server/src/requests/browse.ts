@@ -6,6 +6,7 @@ import type { Services } from '../services';
 import { cardsInBatch, cardsInCells, type Search } from './browseRepository';
 import { claimantOf } from './claimantRepository';
 import { coverableCards } from './coverable';
+import { recordFetches } from './fetchedRepository';
 
 /** No venue's clock is further than this from UTC. */
 const WIDEST_OFFSET_MS = 14 * HOUR_MS;
@@ -48,6 +49,7 @@ export async function browseRequests(
   const cards = await (coverable
     ? coverableCards(find, search, await claimantOf(db, caller.id, now()), now())
     : find(search));
+  await recordFetches(db, cards.slice(0, query.limit), caller.id);
   return pageOf(cards, query.limit, ({ startsAt, distanceM, id }) => ({
     at: new Date(startsAt),
     rank: distanceM,

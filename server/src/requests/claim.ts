@@ -24,6 +24,6 @@ export const claimRequest = (services: Services, claimant: CallerProfile, id: st
       const withdrawnAt = (await withdrawalVersion(tx, id, claimant.id)) ?? 0;
       if (seenVersion < withdrawnAt) throw new Refusal('outdated', 'You withdrew after sending this claim.');
     }
-    await recordOpening(tx, request, claimant.id, { couldCover: true, now });
+    await recordOpening(tx, claimant.id, { opened: [request], coverable: [request] }, now);
     return covering(claimant.id, now);
   });

@@ -32,3 +32,8 @@ export async function readCoverBlock(db: DbClient, request: RequestRow, profileI
   if (requestBlock || request.status === 'covered') return requestBlock;
   return coverBlockFor(toCover, await claimantOf(db, profileId, now, request), now);
 }
+
+export async function coverableAmong(db: DbClient, requests: RequestRow[], profileId: string, now: Date) {
+  const claimant = await claimantOf(db, profileId, now);
+  return requests.filter((request) => !coverBlockFor(asSeenBy(request, profileId), claimant, now));
+}

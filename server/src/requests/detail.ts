@@ -4,14 +4,13 @@ import type { CallerProfile } from '../caller';
 import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
 import { photoUrlOf } from '../files/fileUrl';
-import { lockProfile } from '../profiles/repository';
 import type { Services } from '../services';
 import { commonCardOf, statusAt } from '../views/requestSummary';
 import { readCoverBlock } from './coverBlock';
-import { recordFetch } from './fetchedRepository';
+import { recordFetches } from './fetchedRepository';
 import { partiesById, type Party } from './partiesRepository';
 import { readRequest, withdrawalVersion } from './repository';
-import { recordOpening, seenCountOf } from './seenRepository';
+import { seenCountOf } from './seenRepository';
 
 type Parties = ReadonlyMap<string | null, Party>;
 
@@ -94,16 +93,6 @@ export async function showRequest(services: Services, caller: CallerProfile, id:
   const { db } = services.database;
   const request = await readRequest(db, id);
   await requireVisible(db, request, caller.id);
-  if (request.termsVersion > 1) await recordFetch(db, request, caller.id);
+  if (request.termsVersion > 1) await recordFetches(db, [request], caller.id);
   return detailOf(services, caller, request);
 }
-
-/** Distance plays no part in who is counted, so the count tells the author nothing about anyone's home. */
-export const markRequestSeen = ({ database, now }: Services, caller: CallerProfile, id: string) =>
-  database.transaction(async (tx) => {
-    await lockProfile(tx, caller.id);
-    const request = await readRequest(tx, id);
-    await requireVisible(tx, request, caller.id);
-    const couldCover = (await readCoverBlock(tx, request, caller.id, now())) === null;
-    await recordOpening(tx, request, caller.id, { couldCover, now: now() });
-  });

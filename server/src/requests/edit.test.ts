@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, type RequestDetail } from '@releve/core';
+import { DAY_MS, HOUR_MS, LIMITS, MINUTE_MS, type RequestDetail } from '@releve/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { START, useTestApp } from '../../test/app';
 import { outcomeOf } from '../../test/client';
@@ -8,6 +8,7 @@ import { northOfParis, type Person } from '../../test/people';
 import { idsOf, sendEdit } from '../../test/requests';
 import { several } from '../../test/several';
 import { heardSoFar, socketOf } from '../../test/socket';
+import { fetchedVersions } from '../database/tables/requests';
 
 const app = useTestApp();
 
@@ -57,6 +58,20 @@ describe('an open class', () => {
     await seenBy(substitute);
     expect(outcomeOf(await claim(2))).toBe('412 outdated');
     expect((await claim()).body).toMatchObject({ payCents: 2000, myCover: true });
+  });
+
+  it('counts a card in Browse as fetched, but not one beyond the page, and forgets it at the start', async () => {
+    await app.postRequest(requester, { startsAt: afterStart(HOUR_MS) });
+    await substitute.get('/requests');
+    await edit({ payCents: 2000 });
+    await substitute.get('/requests?limit=1');
+    expect(outcomeOf(await claim())).toBe('412 outdated');
+    await substitute.get('/requests');
+    expect((await claim()).body).toMatchObject({ payCents: 2000, myCover: true });
+
+    app.clock.advance(DAY_MS);
+    await app.housekeep();
+    expect(await app.database.db.$count(fetchedVersions)).toBe(0);
   });
 
   it('is listed at its new place and day, in that place’s zone', async () => {
@@ -111,6 +126,22 @@ describe('a covered class', () => {
     );
   });
 
+  it('mails a run of edits once until it is read, and new terms always', async () => {
+    async function mailsAfter(...changes) {
+      for (const change of changes) await edit(change);
+      await app.housekeep();
+      return (await app.takeMails()).filter(({ to }) => to === substitute.email).length;
+    }
+    await mailsAfter();
+    expect(await mailsAfter({ notes: '1' }, { notes: '2' })).toBe(1);
+    expect(await mailsAfter({ notes: '3' })).toBe(0);
+    await substitute.post(`/requests/${request.id}/seen`);
+    expect(await mailsAfter({ notes: '4' })).toBe(1);
+    app.clock.advance(HOUR_MS);
+    expect(await mailsAfter({ notes: '5' })).toBe(1);
+    expect(await mailsAfter({ durationMin: 45 })).toBe(1);
+  });
+
   it('is not taken from a substitute whom the requester has not seen', async () => {
     expect(outcomeOf(await sendEdit(requester, request, { durationMin: 45 }))).toBe('412 outdated');
     expect(await seenBy(substitute)).toMatchObject({ myCover: true, durationMin: 60 });
@@ -138,6 +169,18 @@ describe('refusals', () => {
   ])('names a bad %s, and saves nothing', async (field, value, code) => {
     expect((await edit({ [field]: value, notes: 'New' })).body.error.fields).toEqual({ [field]: code });
     expect(await seenBy(requester)).toMatchObject({ version: 1, notes: null });
+  });
+
+  it('limits a class’s edits in 24 hours, and still answers the last one sent again', async () => {
+    request = await app.postRequest(requester, { startsAt: afterStart(2 * DAY_MS) });
+    for (let count = 1; count <= LIMITS.editsPerDay; count++)
+      request = (await sendEdit(requester, request, { notes: `Edit ${count}` })).body;
+    app.clock.advance(HOUR_MS);
+    const refused = await edit({ notes: 'One more' });
+    expect([outcomeOf(refused), refused.headers.get('retry-after')]).toEqual(['429 rate_limited', '82800']);
+    expect(outcomeOf(await edit({ notes: `Edit ${LIMITS.editsPerDay}` }))).toBe('200');
+    app.clock.advance(23 * HOUR_MS);
+    expect(outcomeOf(await edit({ notes: 'One more' }))).toBe('200');
   });
 
   it('needs a version', async () => {

@@ -1,11 +1,23 @@
-import { hasNewTerms, startFault, type RequestEdit } from '@releve/core';
+import { DAY_MS, hasNewTerms, LIMITS, SECOND_MS, startFault, type RequestEdit } from '@releve/core';
 import type { CallerProfile } from '../caller';
+import type { RequestRow } from '../database/tables/requests';
 import { timeZoneAt } from '../geo/timeZone';
 import { invalidField, Refusal } from '../refusal';
 import type { Services } from '../services';
 import { actOnRequest, REOPENED } from './move';
-import { isSamePost, storedFormOf } from './post';
+import { storedFormOf } from './post';
+import { digestOfPost } from './postDigest';
 import { requireRequester, requireStillToCome } from './release';
+
+/** The request's count with one more edit, or a refusal. Each edit reaches the substitute or every list nearby. */
+function countEdit({ editCount, editsSince }: RequestRow, now: Date) {
+  const waitMs = editsSince ? editsSince.getTime() + DAY_MS - now.getTime() : 0;
+  if (waitMs <= 0) return { editCount: 1, editsSince: now };
+  if (editCount < LIMITS.editsPerDay) return { editCount: editCount + 1 };
+  throw new Refusal('rate_limited', `A class may be edited ${LIMITS.editsPerDay} times in 24 hours.`, {
+    retryAfterSeconds: Math.ceil(waitMs / SECOND_MS),
+  });
+}
 
 /** New terms reopen a covered class. An edit that the class already reflects changes nothing, however late. */
 export function editRequest(
@@ -19,7 +31,7 @@ export function editRequest(
   const change = storedFormOf(post, timeZoneAt(post));
   return actOnRequest(services, requester, id, (request, now) => {
     requireRequester(request, requester);
-    if (isSamePost(request, post)) return null;
+    if (digestOfPost(request) === digestOfPost(post)) return null;
     requireStillToCome(request, now);
     if (seenVersion !== request.version)
       throw new Refusal('outdated', 'The class has changed since that version.');
@@ -30,7 +42,7 @@ export function editRequest(
     const reopened = hasNewTerms(request, change);
     const { startsAt, timeZone, payCents } = request;
     return {
-      change: reopened ? { ...change, ...REOPENED } : change,
+      change: { ...change, ...countEdit(request, now), ...(reopened && REOPENED) },
       toSubstitute: {
         kind: 'changed',
         reopened,

@@ -1,5 +1,6 @@
 import { publish } from '../events/events';
 import type { Services } from '../services';
+import { deleteFetchesOfStarted } from './fetchedRepository';
 import { markExpired } from './repository';
 
 /** Only tidying: every rule and query compares a class's start with the clock. */
@@ -8,3 +9,5 @@ export const expireStartedRequests = ({ database, now }: Services) =>
     for (const accountId of await markExpired(tx, now()))
       await publish(tx, { type: 'account.changed', userId: accountId });
   });
+
+export const forgetOldFetches = ({ database, now }: Services) => deleteFetchesOfStarted(database.db, now());

@@ -10,6 +10,7 @@ import { lockProfile } from '../profiles/repository';
 import type { Services } from '../services';
 import { commonCardOf } from '../views/requestSummary';
 import { detailOf } from './detail';
+import { digestAsPosted } from './postDigest';
 import {
   deleteRevisions,
   insertRevision,
@@ -50,6 +51,7 @@ export const UNASSIGNMENT: Move = { ...WITHDRAWAL, handedBack: false, toSubstitu
 /** Writes a move of a locked request, publishes it and records what must follow. The caller has allowed it. */
 export async function moveRequest(tx: DbClient, before: RequestRow, move: Move, now: Date) {
   const request: RequestRow = { ...before, ...move.change, version: before.version + 1 };
+  if (before.requesterId) request.postDigest = digestAsPosted(before);
   if (hasNewTerms(before, request)) request.termsVersion = request.version;
   if (request.substituteId !== before.substituteId) request.paidAt = null;
   const roundCause = roundCauseOf(before, request);

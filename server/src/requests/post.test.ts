@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@releve/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { START, useTestApp } from '../../test/app';
 import { outcomeOf } from '../../test/client';
-import { notificationKindsOf } from '../../test/requests';
+import { notificationKindsOf, sendEdit } from '../../test/requests';
 import { recentPosts } from '../database/tables/requests';
 import { countPosts } from './postingLimit';
 
@@ -15,7 +15,7 @@ const fromNow = (ms) => new Date(app.clock.now().getTime() + ms).toISOString();
 const openRequests = async () => (await author.get('/me/requests')).body.items;
 
 describe('posting', () => {
-  it('answers with the class and the number alerted', async () => {
+  it('answers with the class', async () => {
     await app.verified();
     await app.verified({ disciplines: ['aqua'] });
     const body = app.newRequest({
@@ -159,6 +159,17 @@ describe('a post sent again', () => {
       expect(await openRequests()).toMatchObject([body]);
     },
   );
+
+  it('after edits is answered with the class as it now is, and other values are still refused', async () => {
+    const body = app.newRequest({ privateNotes: 'Door 1' });
+    const { body: posted } = await author.post('/requests', body);
+    const { body: moved } = await sendEdit(author, posted, { startsAt: fromNow(5 * DAY_MS) });
+    const { body: edited } = await sendEdit(author, moved, { privateNotes: 'Door 2' });
+
+    expect(await author.post('/requests', body)).toMatchObject({ status: 200, body: edited });
+    expect(outcomeOf(await author.post('/requests', { ...body, payCents: 1 }))).toBe('422 id_in_use');
+    expect(await openRequests()).toMatchObject([{ version: 3 }]);
+  });
 
   it('by someone else is refused, also at the same moment', async () => {
     const [stranger, body] = [await app.instructor(), app.newRequest()];

@@ -1,16 +1,21 @@
-import { dayIn, endOf, startFault, type NewBatch, type NewRequest, type RequestDetail } from '@releve/core';
+import { dayIn, endOf, isSameClass, startFault, type NewBatch, type NewRequest } from '@releve/core';
 import { queueRound } from '../alerts/jobRepository';
 import { accountSuspended, type CallerProfile } from '../caller';
+import type { DbClient } from '../database/database';
+import type { ProfileRow } from '../database/tables/profiles';
 import type { RequestRow } from '../database/tables/requests';
 import { publishAll, requestChanged } from '../events/events';
 import { timeZoneAt } from '../geo/timeZone';
 import { lockProfile } from '../profiles/repository';
 import { invalidFields, Refusal } from '../refusal';
+import { digestOf } from '../secrets';
 import type { Services } from '../services';
-import { detailsOf } from './detail';
+import { findBatch, insertBatch, standingRequestsOf } from './batchRepository';
+import { detailOf, detailsOf } from './detail';
 import { cellOf } from './grid';
+import { digestAsPosted, digestOfPost } from './postDigest';
 import { countPosts } from './postingLimit';
-import { findPosted, insertPosted } from './repository';
+import { findRequests, insertPosted } from './repository';
 
 /** A post with everything that the server derives from it. */
 export function storedFormOf(post: NewRequest, timeZone: string) {
@@ -24,38 +29,7 @@ export function storedFormOf(post: NewRequest, timeZone: string) {
     endsAt: endOf(post),
   };
 }
-
-const idInUse = () => new Refusal('id_in_use', 'Another request or batch has this id.');
-
-export function isSamePost(earlier: RequestRow, post: NewRequest): boolean {
-  const stored: Record<string, unknown> = { ...earlier, startsAt: earlier.startsAt.getTime() };
-  const sent = { ...post, startsAt: new Date(post.startsAt).getTime() };
-  return Object.entries(sent).every(([field, value]) => stored[field] === value);
-}
-
-interface Posting {
-  posts: NewRequest[];
-  batchId: string | null;
-}
-
-function checkStarts({ posts, batchId }: Posting, now: Date) {
-  const faults = posts.flatMap(({ startsAt }, index) => {
-    const fault = startFault(startsAt, now);
-    return fault ? [[batchId ? `requests.${index}.startsAt` : 'startsAt', fault] as const] : [];
-  });
-  if (faults.length > 0) throw invalidFields(Object.fromEntries(faults));
-}
-
-/** Puts `rows` in the order of the posts, and refuses unless they are exactly those posts. */
-function matchRows(rows: RequestRow[], { posts, batchId }: Posting, author: CallerProfile) {
-  if (rows.length !== posts.length) throw idInUse();
-  const byId = new Map(rows.map((row) => [row.id, row]));
-  return posts.map((post) => {
-    const row = byId.get(post.id);
-    if (row?.requesterId !== author.id || row.batchId !== batchId || !isSamePost(row, post)) throw idInUse();
-    return row;
-  });
-}
+type StoredForm = ReturnType<typeof storedFormOf>;
 
 /** Looks each venue's zone up once: a batch has many classes in a few venues. */
 function storedFormsOf(posts: NewRequest[]) {
@@ -63,39 +37,116 @@ function storedFormsOf(posts: NewRequest[]) {
   return posts.map((post) => storedFormOf(post, (zones[`${post.lat} ${post.lng}`] ??= timeZoneAt(post))));
 }
 
-/** All or none. Sent again, it is answered whatever the time rules and limits now say, and alerts nobody. */
-async function postAll(services: Services, author: CallerProfile, posting: Posting) {
-  const { posts, batchId } = posting;
-  const forms = storedFormsOf(posts);
-  const { created, rows } = await services.database.transaction(async (tx) => {
-    const profile = await lockProfile(tx, author.id);
-    if (profile.suspendedAt) throw accountSuspended();
-    const earlier = await findPosted(
-      tx,
-      posts.map(({ id }) => id),
-      batchId,
-    );
-    if (earlier.length > 0) return { created: false, rows: matchRows(earlier, posting, author) };
+const idInUse = () => new Refusal('id_in_use', 'Another request or batch has this id.');
 
-    const now = services.now();
-    checkStarts(posting, now);
-    await countPosts(tx, profile, posts.length, now);
-    const values = forms.map((form) => ({ ...form, batchId, requesterId: author.id, createdAt: now }));
-    const rows = matchRows(await insertPosted(tx, values), posting, author);
-    await publishAll(
-      tx,
-      rows.map((row) => ({ ...requestChanged(row), moreFollow: row !== rows.at(-1) })),
-    );
-    await queueRound(tx, 'posted', rows);
-    return { created: true, rows };
-  });
-  return { created, items: await detailsOf(services, author, rows) };
+function requestAmong(rows: RequestRow[], id: string) {
+  const request = rows.find((row) => row.id === id);
+  if (!request) throw new Error('A posted request is missing.');
+  return request;
 }
 
-export const postBatch = (services: Services, author: CallerProfile, { id, requests }: NewBatch) =>
-  postAll(services, author, { posts: requests, batchId: id });
+async function lockAuthor(tx: DbClient, { id }: CallerProfile) {
+  const author = await lockProfile(tx, id);
+  if (author.suspendedAt) throw accountSuspended();
+  return author;
+}
 
-export async function postRequest(services: Services, author: CallerProfile, post: NewRequest) {
-  const { created, items } = await postAll(services, author, { posts: [post], batchId: null });
-  return { created, request: items[0] as RequestDetail };
+/** The requests that these very posts have already made. An id that was used for anything else is refused. */
+async function findRepeats(tx: DbClient, author: ProfileRow, forms: StoredForm[]) {
+  const byId = new Map(forms.map((form) => [form.id, form]));
+  const rows = await findRequests(tx, [...byId.keys()]);
+  for (const row of rows) {
+    const form = byId.get(row.id);
+    if (!form || row.requesterId !== author.id || digestAsPosted(row) !== digestOfPost(form)) throw idInUse();
+  }
+  return rows;
+}
+
+interface Posting {
+  forms: StoredForm[];
+  batchId: string | null;
+  startFieldOf: (form: StoredForm) => string;
+}
+
+async function createRequests(
+  tx: DbClient,
+  author: ProfileRow,
+  { forms, batchId, startFieldOf }: Posting,
+  now: Date,
+) {
+  const faults = forms.flatMap((form) => {
+    const fault = startFault(form.startsAt, now);
+    return fault ? [[startFieldOf(form), fault] as const] : [];
+  });
+  if (faults.length > 0) throw invalidFields(Object.fromEntries(faults));
+  await countPosts(tx, author, forms.length, now);
+
+  const values = forms.map((form) => ({ ...form, batchId, requesterId: author.id, createdAt: now }));
+  const inserted = await insertPosted(tx, values);
+  if (inserted.length < forms.length) throw idInUse();
+  const rows = forms.map(({ id }) => requestAmong(inserted, id));
+  await publishAll(
+    tx,
+    rows.map((row) => ({ ...requestChanged(row), moreFollow: row !== rows.at(-1) })),
+  );
+  await queueRound(tx, 'posted', rows);
+  return rows;
+}
+
+/** Sent again, a post is answered whatever the time rules and limits now say, and alerts nobody. */
+export async function postRequest(services: Services, caller: CallerProfile, post: NewRequest) {
+  const posting = { forms: storedFormsOf([post]), batchId: null, startFieldOf: () => 'startsAt' };
+  const { created, rows } = await services.database.transaction(async (tx) => {
+    const author = await lockAuthor(tx, caller);
+    const repeats = await findRepeats(tx, author, posting.forms);
+    if (repeats.length > 0) return { created: false, rows: repeats };
+    return { created: true, rows: await createRequests(tx, author, posting, services.now()) };
+  });
+  return { created, request: await detailOf(services, caller, requestAmong(rows, post.id)) };
+}
+
+/** An overlap alone is not proof: the start must be the same, or have been moved by an edit. */
+const standsFor = (request: RequestRow, form: StoredForm) =>
+  isSameClass(request, form) &&
+  (request.startsAt.getTime() === form.startsAt.getTime() || digestAsPosted(request) === digestOfPost(form));
+
+/** By the id of each post, the request that the author already has for that class. */
+async function findAlreadyPosted(tx: DbClient, author: ProfileRow, forms: StoredForm[]) {
+  const posted = new Map((await findRepeats(tx, author, forms)).map((row) => [row.id, row]));
+  let candidates = (await standingRequestsOf(tx, author.id, forms)).filter(({ id }) => !posted.has(id));
+  for (const form of forms.filter(({ id }) => !posted.has(id))) {
+    const request = candidates.find((candidate) => standsFor(candidate, form));
+    if (!request) continue;
+    posted.set(form.id, request);
+    candidates = candidates.filter((candidate) => candidate !== request);
+  }
+  return posted;
+}
+
+/** Posts the classes that are not posted yet, all or none. The author's lock makes two devices take turns. */
+export async function postBatch(services: Services, caller: CallerProfile, { id, requests }: NewBatch) {
+  const forms = storedFormsOf(requests);
+  const digest = digestOf(forms.map((form) => form.id + digestOfPost(form)).join());
+  const startFieldOf = (form: StoredForm) => `requests.${forms.indexOf(form)}.startsAt`;
+
+  const { created, rows, requestIds } = await services.database.transaction(async (tx) => {
+    const author = await lockAuthor(tx, caller);
+    const earlier = await findBatch(tx, id);
+    if (earlier?.profileId === author.id && earlier.digest === digest)
+      return {
+        created: false,
+        rows: await findRequests(tx, earlier.requestIds),
+        requestIds: earlier.requestIds,
+      };
+
+    const posted = await findAlreadyPosted(tx, author, forms);
+    const requestIds = forms.map((form) => (posted.get(form.id) ?? form).id);
+    if (!(await insertBatch(tx, { id, profileId: author.id, digest, requestIds }))) throw idInUse();
+    const posting = { forms: forms.filter((form) => !posted.has(form.id)), batchId: id, startFieldOf };
+    const created = posting.forms.length > 0;
+    const added = created ? await createRequests(tx, author, posting, services.now()) : [];
+    return { created, rows: [...posted.values(), ...added], requestIds };
+  });
+  const inOrder = requestIds.map((requestId) => requestAmong(rows, requestId));
+  return { created, items: await detailsOf(services, caller, inOrder) };
 }

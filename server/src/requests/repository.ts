@@ -40,21 +40,14 @@ function found([request]: RequestRow[]): RequestRow {
   return request;
 }
 
-const selectPosted = preparedQuery('posted_requests', (db) =>
+const selectByIds = preparedQuery('requests', (db) =>
   db
     .select()
     .from(requests)
-    .where(
-      or(
-        sql`${requests.id} = any(${sql.placeholder('ids')})`,
-        eq(requests.batchId, sql.placeholder('batchId')),
-      ),
-    ),
+    .where(sql`${requests.id} = any(${sql.placeholder('ids')})`),
 );
 
-/** The requests that have one of these ids or belong to this batch. */
-export const findPosted = (db: DbClient, ids: string[], batchId: string | null) =>
-  selectPosted(db).execute({ ids, batchId });
+export const findRequests = (db: DbClient, ids: string[]) => selectByIds(db).execute({ ids });
 
 export const readRequest = async (db: DbClient, id: string) => found(await selectById(db).execute({ id }));
 
@@ -137,6 +130,7 @@ export async function eraseTextsOf(tx: DbClient, profileId: string) {
     .update(requestRevisions)
     .set({ card: sql`jsonb_set(${requestRevisions.card}, '{title}', 'null')` })
     .where(inArray(requestRevisions.requestId, posted));
+  await tx.update(requests).set({ postDigest: null }).where(eq(requests.requesterId, profileId));
   await tx
     .update(requests)
     .set({ title: null, notes: null, privateNotes: null, version: nextVersion })

@@ -3,13 +3,14 @@ import { requireProfile } from '../caller';
 import { serve, type Routes } from '../http/routes';
 import { browseRequests } from './browse';
 import { claimRequest } from './claim';
-import { markRequestSeen, showRequest } from './detail';
+import { showRequest } from './detail';
 import { editRequest } from './edit';
 import { cancelOpenRequests, listMyBatches } from './myBatches';
 import { coverListOf, LISTS } from './listsRepository';
 import { listMyRequests } from './myRequests';
 import { postBatch, postRequest } from './post';
 import { askRelease, cancelRequest, reopenRequest, withdrawFromRequest } from './release';
+import { markBatchSeen, markRequestSeen } from './seen';
 
 export const requestRoutes: Routes = (app, { services }, done) => {
   serve(app, API.browseRequests, ({ caller, query }) =>
@@ -27,6 +28,10 @@ export const requestRoutes: Routes = (app, { services }, done) => {
     reply.code(created ? 201 : 200);
     return { items };
   });
+
+  serve(app, API.markBatchSeen, ({ caller, params }) =>
+    markBatchSeen(services, requireProfile(caller), params.id),
+  );
 
   serve(app, API.listMyBatches, async ({ caller }) => ({
     items: await listMyBatches(services, requireProfile(caller)),

@@ -3,33 +3,37 @@ import type { DbClient } from '../database/database';
 import { preparedRows } from '../database/prepared';
 import type { RequestRow } from '../database/tables/requests';
 
-interface Opening {
-  couldCover: boolean;
-  now: Date;
-}
-
-const writeOpening = preparedRows<Opening & { id: string; alertRound: number; profileId: string }, unknown>(
+const writeOpening = preparedRows<
+  { profileId: string; openedIds: string[]; coverableIds: string[]; alertRounds: number[]; now: Date },
+  unknown
+>(
   'record_opening',
   (value) => sql`
     with read as (
       update notifications set read_at = ${value('now')}
       where profile_id = ${value('profileId')} and read_at is null
-        and ${value('id')} = any(other_request_ids || request_id)
+        and ${value('openedIds')}::uuid[] && (other_request_ids || request_id)
     )
-    insert into request_views (request_id, profile_id, alert_round)
-    select ${value('id')}::uuid, ${value('profileId')}::uuid, ${value('alertRound')}::int where ${value('couldCover')}
+    insert into request_views (profile_id, request_id, alert_round)
+    select ${value('profileId')}::uuid, * from unnest(${value('coverableIds')}::uuid[], ${value('alertRounds')}::int[])
     on conflict (request_id, profile_id) do update set alert_round = excluded.alert_round
       where request_views.alert_round < excluded.alert_round`,
 );
 
-/** Marks this person's notifications about the class as read, and counts them once if they could cover it. */
+/** Marks this person's notifications about the opened classes as read, and counts them once for each coverable one. */
 export async function recordOpening(
   tx: DbClient,
-  { id, alertRound }: RequestRow,
   profileId: string,
-  opening: Opening,
+  { opened, coverable }: Record<'opened' | 'coverable', RequestRow[]>,
+  now: Date,
 ) {
-  await writeOpening(tx, { ...opening, id, alertRound, profileId });
+  await writeOpening(tx, {
+    profileId,
+    openedIds: opened.map(({ id }) => id),
+    coverableIds: coverable.map(({ id }) => id),
+    alertRounds: coverable.map(({ alertRound }) => alertRound),
+    now,
+  });
 }
 
 const selectSeenCount = preparedRows<{ id: string }, { count: number }>(

@@ -31,6 +31,11 @@ export const requests = pgTable(
     lastRoundAt: instant(),
     /** Shared by classes that were posted together. */
     batchId: uuid(),
+    /** Recognises the post if it is sent again. Null until the first move, since the row still reads as posted. */
+    postDigest: text(),
+    /** What the limit on edits counts: how many were made, and when the first of them was. */
+    editCount: smallint().notNull().default(0),
+    editsSince: instant(),
     /** Null once the requester has deleted their account; likewise the substitute. */
     requesterId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     substituteId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
@@ -96,6 +101,19 @@ const ofRequest = () =>
   uuid()
     .notNull()
     .references(() => requests.id, { onDelete: 'cascade' });
+
+/** What a batch was answered, so that it gets the same requests again whatever has become of them. */
+export const batches = pgTable(
+  'batches',
+  {
+    id: uuid().primaryKey(),
+    profileId: ofProfile(),
+    digest: text().notNull(),
+    /** In the order sent, with those that were already posted. */
+    requestIds: uuid().array().notNull(),
+  },
+  (table) => [index('batches_by_profile').on(table.profileId)],
+);
 
 /** The part of a card that is the same for every caller. */
 export type CommonCard = Omit<Card, 'distanceM' | 'mine'>;
