@@ -36,15 +36,15 @@ test('the list stays still under a scrolled reader, and a pill leads to what is 
   const page = await openAs(await service.instructor());
   await figure(page, '40classes nearby');
   await scrollTo(page, 2000);
-  await expect(requestCard(page, gym(16))).toBeInViewport();
-  const before = await topOf(page, gym(16));
+  await expect(requestCard(page, gym(20))).toBeInViewport();
+  const before = await topOf(page, gym(20));
 
   bodyOf(await author.post(`/requests/${requests[2].id}/cancel`));
   await service.postRequest(author, { venueName: 'Early gym', startsAt: parisTime(1, '09:00') });
   await service.postRequest(author, { venueName: 'Later gym', startsAt: parisTime(1, '10:00') });
   await expect(button(page, '2 new classes')).toBeVisible();
   await expect(page.locator('[aria-live=polite]').last()).toContainText(/new class/i);
-  expect(await topOf(page, gym(16))).toBeCloseTo(before, 0);
+  expect(await topOf(page, gym(20))).toBeCloseTo(before, 0);
 
   await button(page, '2 new classes').click();
   await expect(requestCard(page, 'Early gym')).toBeInViewport({ ratio: 1 });
@@ -150,8 +150,8 @@ test('the cards stay put through a cut, and all that was loaded outlasts a resta
   const page = await openAs(await service.instructor());
   await figure(page, '100+classes nearby');
   await scrollTo(page, 2000);
-  await expect(requestCard(page, gym(16))).toBeInViewport();
-  const places = await requestCard(page, gym(16)).evaluateHandle((card) => {
+  await expect(requestCard(page, gym(20))).toBeInViewport();
+  const places = await requestCard(page, gym(20)).evaluateHandle((card) => {
     const tops = new Set();
     setInterval(() => tops.add(Math.round(card.getBoundingClientRect().top)), 10);
     return tops;
