@@ -4,6 +4,7 @@ import { startAlertRounds } from './alerts/runner';
 import { buildServer } from './api/server';
 import type { Settings } from './config/settings';
 import { rootCauseOf } from './database/failures';
+import { hasStreets } from './geo/repository';
 import { JOBS, startHousekeeping } from './housekeeping';
 import { startMailDelivery } from './delivery/senders';
 import { OperatorError } from './operatorError';
@@ -66,11 +67,17 @@ export const stopSignal = () =>
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => resolve());
   });
 
+const NO_STREETS =
+  'No streets are loaded, so addresses are placed at the centre of their town. ' +
+  'Load them with "releve import-addresses": see docs/addresses.md.\n';
+
 export async function serve(settings: Settings) {
   const service = await startService(settings);
   const stopped = stopSignal();
   process.stdout.write(`Relève is listening on ${service.url}\n`);
   if (!settings.smtp) process.stdout.write('SMTP_URL is not set, so mail is printed here and not sent.\n');
+  // A database that fails just now is reported by the calls that need it.
+  if (!(await hasStreets(service.services.database.db).catch(() => true))) process.stdout.write(NO_STREETS);
   await stopped;
   await service.close();
 }

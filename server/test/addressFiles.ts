@@ -11,6 +11,8 @@ export const HEADER =
 const TOWNS = {
   nantes: '44000;44109;Nantes;',
   paris6: '75006;75106;Paris 6e Arrondissement;',
+  paris11: '75011;75111;Paris 11e Arrondissement;',
+  paris14: '75014;75114;Paris 14e Arrondissement;',
   paris15: '75015;75115;Paris 15e Arrondissement;',
   ambronay: '01500;01007;Ambronay;',
   annecy: '74000;74010;Annecy;74010',

@@ -2,6 +2,7 @@
 import { API } from '@releve/core';
 import { queryOptions } from '@tanstack/react-query';
 import { callApi } from './client';
+import { queryClient } from './queryClient';
 
 export const suggestedPlacesQuery = (q: string) =>
   queryOptions({
@@ -9,7 +10,11 @@ export const suggestedPlacesQuery = (q: string) =>
     queryFn: async ({ signal }) => (await callApi(API.suggestPlaces, { query: { q }, signal })).items,
   });
 
-export const resolvePlace = (address: string) => callApi(API.resolvePlace, { query: { address } });
-
 export const resolvedPlaceQuery = (address: string) =>
-  queryOptions({ queryKey: ['places', 'resolved', address], queryFn: () => resolvePlace(address) });
+  queryOptions({
+    queryKey: ['places', 'resolved', address],
+    queryFn: () => callApi(API.resolvePlace, { query: { address } }),
+  });
+
+/** Through the cache, where the address field finds the answer's corrections. */
+export const resolvePlace = (address: string) => queryClient.fetchQuery(resolvedPlaceQuery(address));

@@ -63,6 +63,7 @@ const FIELD_CODES = [
   'already_expired',
   'address_not_found',
   'address_ambiguous',
+  'address_unconfirmed',
   'file_empty',
   'file_heic',
   'file_locked',

@@ -15,6 +15,12 @@ export const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
+export const resolvedPlaceSchema = placeSchema.extend({
+  /** With a town's centre, the loaded streets that the text may be a slip for. None has been taken. */
+  corrections: z.array(placeSchema).optional(),
+});
+export type ResolvedPlace = z.infer<typeof resolvedPlaceSchema>;
+
 export const addressSchema = lineSchema(LIMITS.addressLength);
 
 // An address is often pasted from a signature, over several lines.

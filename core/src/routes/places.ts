@@ -1,4 +1,9 @@
-import { placeSchema, resolveQuerySchema, suggestionsSchema, suggestQuerySchema } from '../api/places';
+import {
+  resolvedPlaceSchema,
+  resolveQuerySchema,
+  suggestionsSchema,
+  suggestQuerySchema,
+} from '../api/places';
 import type { RouteTable } from './route';
 
 export const PLACE_ROUTES = {
@@ -16,6 +21,6 @@ export const PLACE_ROUTES = {
     summary: 'The place of an address',
     access: 'account',
     query: resolveQuerySchema,
-    response: placeSchema,
+    response: resolvedPlaceSchema,
   },
 } satisfies RouteTable;

@@ -1,8 +1,7 @@
 import { LIMITS, type Place, type Point, type Precision } from '@releve/core';
-import type { Street } from './repository';
+import type { SearchedTown, Street } from './repository';
 import { houseNumberText, type HouseNumber } from './streetPhrase';
 import { timeZoneAt } from './timeZone';
-import type { TownMatch } from './townsByName';
 import { departmentOf } from './townTable';
 
 const placeAt = ({ lat, lng }: Point, label: string, city: string, precision: Precision): Place => ({
@@ -16,12 +15,12 @@ const placeAt = ({ lat, lng }: Point, label: string, city: string, precision: Pr
 });
 
 /** With its postcode or department, which tells it from its namesakes. */
-export function townLabel({ town, postcode }: TownMatch): string {
+export function townLabel({ town, postcode }: SearchedTown): string {
   const onlyPostcode = town.postcodes.length === 1 ? town.postcodes[0] : undefined;
   return `${town.name} (${postcode ?? onlyPostcode ?? departmentOf(town.commune)})`;
 }
 
-export const townPlace = ({ town }: TownMatch, label: string) => placeAt(town, label, town.name, 'town');
+export const townPlace = ({ town }: SearchedTown, label: string) => placeAt(town, label, town.name, 'town');
 
 export function streetPlace(street: Street, number: HouseNumber | undefined): Place {
   const { name, postcode, city, house } = street;

@@ -1,15 +1,22 @@
-import type { Place, Point } from '@releve/core';
+import { LIMITS, type Place, type Point, type ResolvedPlace } from '@releve/core';
 import type { DbClient } from '../database/database';
 import { Refusal } from '../refusal';
 import { readAddress, type Address, type RankedMatch } from './address';
 import { streetPlace, townLabel, townPlace } from './places';
-import { communesHaving, streetsAnywhere, streetsIn, type Street, type StreetSearch } from './repository';
-import { streetPhraseOf, streetTermsOf, type StreetPhrase } from './streetPhrase';
+import {
+  communesHaving,
+  MOST_STRETCHES,
+  streetsAnywhere,
+  streetsIn,
+  type Street,
+  type StreetSearch,
+} from './repository';
+import { endsBeforeDirections, isShortFor, leadingStreets, misspeltStreets } from './similarStreets';
+import { isTelling, streetPhraseOf, streetTermsOf, type StreetPhrase } from './streetPhrase';
 import { candidatesOf, clearChoiceOf } from './townChoice';
 import { isSurelyTown } from './townEvidence';
 import { spelledAs, type Word } from './words';
 
-const MOST_STRETCHES = 30;
 const KNOWN_STREET_WEIGHT = 80;
 
 const exactly = ({ words, number }: StreetPhrase): StreetSearch => ({
@@ -56,21 +63,50 @@ async function withoutTown(db: DbClient, words: Word[]): Promise<Place | undefin
   return closestOf(withHouse.length > 0 ? withHouse : streets, phrase);
 }
 
+interface StreetReading {
+  street?: Place;
+  /** When no street is sure, those that may be meant. */
+  corrections?: Place[];
+}
+
+/** A street is taken only if every word of it that was typed is spelt right, and no other street could be meant. */
+async function readStreet(db: DbClient, town: RankedMatch, phrase: StreetPhrase): Promise<StreetReading> {
+  const search = exactly(phrase);
+  const exact = await streetsIn(db, [town], search, MOST_STRETCHES);
+  if (exact.length > 0 || !isTelling(search.terms)) return { street: closestOf(exact, phrase) };
+
+  const longer = await streetsIn(db, [town], { ...search, loosely: true }, MOST_STRETCHES);
+  const misspelt = await misspeltStreets(db, [town], phrase);
+  const leading = await leadingStreets(db, [town], phrase);
+  const isSure =
+    longer.length > 0
+      ? longer.every((street) => street.terms === longer[0]?.terms && isShortFor(street, phrase))
+      : misspelt.length === 0 && leading.some((street) => endsBeforeDirections(street, phrase));
+  if (isSure) return { street: closestOf(longer.length > 0 ? longer : leading, phrase) };
+
+  const places = [...misspelt, ...longer, ...leading].map((street) => streetPlace(street, phrase.number));
+  const distinct = [...new Map(places.map((place) => [place.label, place])).values()];
+  return distinct.length > 0 ? { corrections: distinct.slice(0, LIMITS.suggestions) } : {};
+}
+
 /** The loaded street that the words before the town name, and the towns that may still be meant. */
-async function inTown(db: DbClient, { words }: Address, candidates: RankedMatch[]) {
+async function inTown(
+  db: DbClient,
+  { words }: Address,
+  candidates: RankedMatch[],
+): Promise<StreetReading & { towns: RankedMatch[] }> {
   const from = candidates[0]?.from ?? 0;
   if (from === 0) return { towns: candidates };
   const phrase = streetPhraseOf(words.slice(0, from));
   const towns = await narrowByStreet(db, candidates, phrase);
   const match = clearChoiceOf(towns);
-  const streets = match ? await streetsIn(db, [match], exactly(phrase), MOST_STRETCHES) : [];
-  return { towns, street: closestOf(streets, phrase) };
+  return { towns, ...(match && (await readStreet(db, match, phrase))) };
 }
 
 /** The one place that this text means to someone based at `near`. In doubt, it is refused. */
-export async function resolveAddress(db: DbClient, text: string, near?: Point): Promise<Place> {
+export async function resolveAddress(db: DbClient, text: string, near?: Point): Promise<ResolvedPlace> {
   const address = readAddress(text, near);
-  const { towns, street } = await inTown(db, address, candidatesOf(address));
+  const { towns, street, corrections } = await inTown(db, address, candidatesOf(address));
   if (street) return street;
 
   const [likeliest] = towns;
@@ -82,5 +118,5 @@ export async function resolveAddress(db: DbClient, text: string, near?: Point): 
   const match = clearChoiceOf(towns);
   if (!match) throw ambiguous();
   // With its street unknown, the text stays as typed and stands at the town's centre.
-  return townPlace(match, match.from === 0 ? townLabel(match) : text);
+  return { ...townPlace(match, match.from === 0 ? townLabel(match) : text), corrections };
 }

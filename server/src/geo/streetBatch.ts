@@ -1,6 +1,6 @@
 import type { StreetRow } from '../database/tables/streets';
 import type { AddressRow } from './addressRow';
-import { houseNumberText, streetTermsOf } from './streetPhrase';
+import { houseNumberText, streetTermsOf, withoutRoadNumber } from './streetPhrase';
 import { townWithCode } from './towns';
 import { wordsOf } from './words';
 
@@ -24,8 +24,7 @@ function streetOf(stretch: Stretch, addresses: [AddressRow, ...AddressRow[]]): S
   );
   return {
     ...stretch,
-    // Nobody types the road number of "Avenue du Port (RN 1)".
-    terms: streetTermsOf(wordsOf(stretch.name.replace(/ \(.*\)$/, ''))).join(' '),
+    terms: streetTermsOf(wordsOf(withoutRoadNumber(stretch.name))).join(' '),
     lat: middle.lat,
     lng: middle.lng,
     numbers: Object.fromEntries(houses),

@@ -1,4 +1,4 @@
-import { COMPLEMENTS, LITTLE_WORDS, NUMBER_SUFFIXES } from './vocabulary';
+import { COMPLEMENTS, LITTLE_WORDS, NUMBER_SUFFIXES, STREET_TYPES } from './vocabulary';
 import { isSignificant, isStreetType, plain, type Word } from './words';
 
 export interface HouseNumber {
@@ -15,12 +15,19 @@ export interface StreetPhrase {
 
 export const houseNumberText = ({ digits, suffix }: HouseNumber) => `${digits} ${suffix}`.trim();
 
+/** Nobody types the road number of "Avenue du Port (RN 1)". */
+export const withoutRoadNumber = (name: string) => name.replace(/ \(.*\)$/, '');
+
 /** The words by which a street is found. Its type goes last, since half of all streets begin with "rue". */
 export function streetTermsOf(words: Word[]): string[] {
   const significant = words.filter(isSignificant);
   const terms = significant.map(({ text }) => text);
   return isStreetType(significant[0]) ? [...terms.slice(1), ...terms.slice(0, 1)] : terms;
 }
+
+/** Whether enough is typed to tell streets apart. */
+export const isTelling = (terms: string[]) =>
+  terms.length > 1 || terms.some((term) => term.length > 1 && !STREET_TYPES.has(term));
 
 /** Reads "12", "12bis", "12 bis" or "12 B" at `position`, and tells where the street's name starts. */
 function houseNumberAt(words: Word[], position: number) {

@@ -2,56 +2,83 @@ import { LIMITS, type Place, type Point } from '@releve/core';
 import type { DbClient } from '../database/database';
 import { readAddress, type Address, type RankedMatch } from './address';
 import { streetPlace, townLabel, townPlace } from './places';
-import { streetsAnywhere, streetsIn, type Street, type StreetSearch } from './repository';
-import { streetPhraseOf, streetTermsOf } from './streetPhrase';
+import {
+  hasStreets,
+  streetsAnywhere,
+  streetsIn,
+  type SearchedTown,
+  type Street,
+  type StreetSearch,
+} from './repository';
+import { leadingStreets, misspeltStreets } from './similarStreets';
+import { misspeltTowns, withTownDetached } from './similarTowns';
+import { isTelling, streetPhraseOf, streetTermsOf, type StreetPhrase } from './streetPhrase';
 import { candidatesOf, contendersOf } from './townChoice';
+import { isSurelyTown } from './townEvidence';
+import { townOfBase, type Base } from './townName';
 import { likeliestTowns, prominenceOf, townWithCode } from './towns';
 import { STREET_TYPES } from './vocabulary';
-import type { Word } from './words';
+import { isStreetType, type Word } from './words';
 
 const TOWNS_SEARCHED = 10;
 const STREETS_RANKED = 200;
 
-/** Undefined while too little is typed to tell streets apart. */
-function searchFor(words: Word[]): StreetSearch | undefined {
+type Search = StreetSearch & StreetPhrase;
+
+function searchFor(words: Word[]): Search | undefined {
   const phrase = streetPhraseOf(words);
   const terms = streetTermsOf(phrase.words);
-  const isTelling = terms.length > 1 || terms.some((term) => term.length > 1 && !STREET_TYPES.has(term));
-  return isTelling ? { terms, loosely: true, number: phrase.number } : undefined;
+  return isTelling(terms) ? { terms, loosely: true, words: phrase.words, number: phrase.number } : undefined;
 }
 
+const placesOf = (streets: Street[], { number }: Search) =>
+  streets.map((street) => streetPlace(street, number));
+
 /** The street as it was typed, at the centre of the town. */
-function centreOf({ text, words }: Address, match: RankedMatch): Place {
+function centreOf({ text, words }: Address, match: SearchedTown & { from: number }): Place {
   const street = text.slice(0, words[match.from]?.offset).replace(/[\s,;:(–—-]+$/, '');
   return townPlace(match, `${street}, ${townLabel(match)}`);
 }
 
-/** Reads the words before the town as a street, once for each word at which a town may start. */
-async function* streetsBefore(db: DbClient, address: Address, towns: RankedMatch[]) {
+const followsStreet = ({ setApart, from }: RankedMatch) => setApart && from > 0;
+
+async function correctedStreets(db: DbClient, towns: SearchedTown[], search: Search) {
+  if (towns.length === 0) return [];
+  const misspelt = await misspeltStreets(db, towns, search);
+  return misspelt.length > 0 ? misspelt : leadingStreets(db, towns, search);
+}
+
+/** Each town alone, or the words before it read as a street, once for each word at which a town may start. */
+async function* placesIn(db: DbClient, address: Address, towns: RankedMatch[]) {
+  for (const match of towns) if (match.from === 0) yield townPlace(match, townLabel(match));
   const contenders = contendersOf(candidatesOf(address));
+  const isNamed = (match: RankedMatch) => match.fit === 'whole' || contenders.includes(match);
   for (const from of new Set(towns.map((match) => match.from))) {
     const search = searchFor(address.words.slice(0, from));
-    if (!search) continue;
     const likeliest = towns.filter((match) => match.from === from).slice(0, TOWNS_SEARCHED);
-    const streets = await streetsIn(db, likeliest, search, LIMITS.suggestions);
+    if (!search) {
+      yield* likeliest.filter(followsStreet).map((match) => centreOf(address, match));
+      continue;
+    }
+    const asTyped = await streetsIn(db, likeliest, search, LIMITS.suggestions);
+    const isFound = asTyped.some(({ terms }) => terms === search.terms.join(' '));
+    // One slip is forgiven: in the street or in the town.
+    const named = likeliest.filter(
+      (match, rank) => address.towns.includes(match) && (isNamed(match) || (match.setApart && rank === 0)),
+    );
+    const streets = isFound ? asTyped : [...asTyped, ...(await correctedStreets(db, named, search))];
     for (const match of likeliest) {
       const own = streets.filter(({ commune }) => commune === match.town.commune);
-      yield* own.map((street) => streetPlace(street, search.number));
+      yield* placesOf(own, search);
       // A town that may well be meant is offered even if only its namesakes' streets are loaded.
-      const mayBeMeant = streets.length === 0 || match.fit === 'whole' || contenders.includes(match);
-      if (own.length === 0 && match.setApart && mayBeMeant) yield centreOf(address, match);
+      const mayBeMeant = match.setApart && (asTyped.length === 0 || isNamed(match));
+      if (mayBeMeant && !own.some((street) => asTyped.includes(street))) yield centreOf(address, match);
     }
   }
 }
 
-/** A common name is found in the towns nearby, and a rare one wherever it is. */
-async function* streetsWithoutTown(db: DbClient, words: Word[], near: Point | undefined) {
-  const search = searchFor(words);
-  if (!search) return;
-  const towns = likeliestTowns(near, TOWNS_SEARCHED).map((town) => ({ town }));
-  const nearby = await streetsIn(db, towns, search, LIMITS.suggestions);
-  yield* nearby.map((street) => streetPlace(street, search.number));
-
+/** A rare name is found wherever it is. */
+async function streetsFarAway(db: DbClient, search: Search, near: Point | undefined) {
   const prominence = ({ commune }: Street) => {
     const town = townWithCode(commune);
     return town ? prominenceOf(town, near) : 0;
@@ -60,41 +87,90 @@ async function* streetsWithoutTown(db: DbClient, words: Word[], near: Point | un
   const type = search.terms.at(-1) ?? '';
   const hasType = STREET_TYPES.has(type);
   const terms = hasType ? search.terms.slice(0, -1) : search.terms;
-  const anywhere = (await streetsAnywhere(db, { ...search, terms }, STREETS_RANKED))
+  return (await streetsAnywhere(db, { ...search, terms }, STREETS_RANKED))
     .filter((street) => !hasType || street.terms.endsWith(` ${type}`))
     .sort((a, b) => prominence(b) - prominence(a));
-  for (const street of anywhere) yield streetPlace(street, search.number);
 }
 
-/** Places from the likeliest down, each sought only when those before it have been taken. */
-async function* placesFor(db: DbClient, address: Address, near: Point | undefined) {
+const hasTownApart = ({ hasPostcode, towns }: Address) => hasPostcode || towns.some(followsStreet);
+
+const endsWithTown = (address: Address) =>
+  candidatesOf(address).some((match) => isSurelyTown(address, match));
+
+/**
+ * Places from the likeliest down, each sought only when those before it have been taken.
+ * What fits the text as it was typed comes before any correction of it.
+ */
+async function* placesFor(db: DbClient, address: Address, base: Base | undefined, hasAny: () => boolean) {
   const { words, towns, hasPostcode } = address;
   const setApart = towns.filter((match) => match.setApart);
   const runOn = towns.filter((match) => !match.setApart);
-  for (const match of setApart) if (match.from === 0) yield townPlace(match, townLabel(match));
-  yield* streetsBefore(db, address, setApart);
-  if (hasPostcode || setApart.some(({ from }) => from > 0)) return;
-  yield* streetsWithoutTown(db, words, near);
-  yield* streetsBefore(db, address, runOn);
+  // A name that fits none of a postcode's villages brings up all of them, in no useful order.
+  const isNameUnknown = hasPostcode && candidatesOf(address).length === 0;
+  if (!isNameUnknown) yield* placesIn(db, address, setApart);
+  const misspelt = misspeltTowns(address, base);
+  yield* placesIn(
+    db,
+    address,
+    misspelt.filter((match) => hasPostcode || followsStreet(match)),
+  );
+  if (isNameUnknown) yield* placesIn(db, address, setApart);
+  if (hasTownApart(address)) return;
+
+  const search = searchFor(words);
+  const home = search && base && townOfBase(base);
+  const nearby = search
+    ? likeliestTowns(base, TOWNS_SEARCHED)
+        .concat(home ?? [])
+        .map((town) => ({ town }))
+    : [];
+  if (search) {
+    yield* placesOf(await streetsIn(db, nearby, search, LIMITS.suggestions), search);
+    yield* placesOf(await streetsFarAway(db, search, base), search);
+  }
+  yield* placesIn(db, address, runOn);
+  const fitsAsTyped = hasAny();
+  yield* placesIn(
+    db,
+    address,
+    misspelt.filter(({ from }) => from === 0),
+  );
+  if (fitsAsTyped) return;
+
+  const mayLackTown = search && !hasAny() && !endsWithTown(address);
+  if (mayLackTown) yield* placesOf(await misspeltStreets(db, nearby, search), search);
+  const misspeltRunOn = misspelt.filter((match) => !match.setApart);
+  if (!hasAny()) yield* placesIn(db, address, misspeltRunOn);
+  const detached = mayLackTown && !hasAny() && withTownDetached(address);
+  if (detached) {
+    const mended = readAddress(detached, base);
+    yield* placesIn(db, mended, candidatesOf(mended));
+  }
+
+  for (const match of runOn) if (match.fit === 'whole') yield centreOf(address, match);
+  if (hasAny()) return;
+  for (const match of misspeltRunOn) if (isSurelyTown(address, match)) yield centreOf(address, match);
+  if (mayLackTown) yield* placesOf(await leadingStreets(db, nearby, search), search);
 }
 
-/** For when no street fits: what was typed, in each town that may follow it. */
-function* centresFor(address: Address) {
-  for (const match of address.towns)
-    if (match.setApart || match.fit === 'whole') yield centreOf(address, match);
+/** A street typed without a town may be in the base's, which cannot be checked while its streets are not loaded. */
+async function inTownOfBase(db: DbClient, address: Address, base: Base): Promise<Place | undefined> {
+  const search = searchFor(address.words);
+  const isStreet = search && (search.number !== undefined || search.words.some(isStreetType));
+  const town = isStreet && !hasTownApart(address) && !endsWithTown(address) && townOfBase(base);
+  if (!town || (await hasStreets(db, town.commune))) return undefined;
+  return centreOf(address, { town, from: address.words.length });
 }
 
-/** What someone based at `near` may be in the middle of typing. */
-export async function suggestPlaces(db: DbClient, text: string, near?: Point): Promise<Place[]> {
-  const address = readAddress(text, near);
-  const places = new Map<string, Place>();
-  const fillFrom = async (source: Iterable<Place> | AsyncIterable<Place>) => {
-    for await (const place of source) {
-      if (!places.has(place.label)) places.set(place.label, place);
-      if (places.size === LIMITS.suggestions) return;
-    }
-  };
-  await fillFrom(placesFor(db, address, near));
-  if (places.size === 0) await fillFrom(centresFor(address));
-  return [...places.values()];
+/** What someone with this base may be in the middle of typing. */
+export async function suggestPlaces(db: DbClient, text: string, base?: Base): Promise<Place[]> {
+  const address = readAddress(text, base);
+  const places: Place[] = [];
+  for await (const place of placesFor(db, address, base, () => places.length > 0)) {
+    if (!places.some(({ label }) => label === place.label)) places.push(place);
+    if (places.length === LIMITS.suggestions) break;
+  }
+  const atHome = base && (await inTownOfBase(db, address, base));
+  // Second at most: behind the best loaded street, and never out of sight.
+  return atHome ? places.toSpliced(1, 0, atHome).slice(0, LIMITS.suggestions) : places;
 }

@@ -227,6 +227,8 @@ describe('what may be sent', () => {
     );
     await fc.assert(
       fc.asyncProperty(fc.array(piece, { minLength: 1, maxLength: 20 }), async (pieces) => {
+        // Accents alone draw nothing, and are refused like an empty text.
+        fc.pre(pieces.some((text) => text !== '\u0301'));
         expect((await suggest(pieces.join(' '))).status).toBe(200);
         expect([200, 404, 422]).toContain((await resolve(pieces.join(' '))).status);
       }),

@@ -3,6 +3,8 @@ import { metresBetween, type Point } from '@releve/core';
 import { TOWNS_FILE } from '../packaged';
 import type { Town, TownTable } from './townTable';
 
+const CITY_POPULATION = 200_000;
+
 function readIndex() {
   const table = JSON.parse(readFileSync(TOWNS_FILE, 'utf8')) as TownTable;
   const { communes, districts, formerCommunes } = table;
@@ -14,6 +16,7 @@ function readIndex() {
   return {
     ...table,
     byPostcode,
+    cities: communes.filter(({ population }) => population > CITY_POPULATION),
     // A former commune often shares its code with the one that it joined, which must win.
     byCode: new Map([...formerCommunes, ...districts, ...communes].map((town) => [town.code, town])),
     byKey: [...communes, ...formerCommunes].sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key))),
@@ -26,6 +29,9 @@ const index = () => (cached ??= readIndex());
 
 /** Today's communes. */
 export const allTowns = (): readonly Town[] => index().communes;
+
+/** Today's communes, and the former ones whose names live on. */
+export const searchedTowns = (): readonly Town[] => index().byKey;
 
 /** The town that has this code or, if none has any more, the commune that took it over. */
 export function townWithCode(code: string): Town | undefined {
@@ -76,16 +82,15 @@ export function prominenceOf(town: Town, near: Point | undefined): number {
   return town.code >= '97' ? size / 10 : size;
 }
 
-const CITY_POPULATION = 200_000;
 const NEIGHBOURHOOD_DEGREES = 0.3;
+
+const isAround = (town: Town, { lat, lng }: Point) =>
+  (town.lat - lat) ** 2 + (town.lng - lng) ** 2 < NEIGHBOURHOOD_DEGREES ** 2;
 
 /** Where to look first for a street typed without its town. */
 export const likeliestTowns = (near: Point | undefined, count: number): Town[] =>
-  allTowns()
-    .filter((town) =>
-      near
-        ? Math.hypot(town.lat - near.lat, town.lng - near.lng) < NEIGHBOURHOOD_DEGREES
-        : town.population > CITY_POPULATION,
-    )
-    .sort((a, b) => prominenceOf(b, near) - prominenceOf(a, near))
-    .slice(0, count);
+  (near ? allTowns().filter((town) => isAround(town, near)) : index().cities)
+    .map((town) => ({ town, prominence: prominenceOf(town, near) }))
+    .sort((a, b) => b.prominence - a.prominence)
+    .slice(0, count)
+    .map(({ town }) => town);

@@ -28,6 +28,7 @@ function namedAfter(postcode: string, words: Word[], from: number): TownMatch[] 
   const alike = townsStartingWith(name ?? typed).filter((town) => sharesDepartment(town, postcode));
   const named = alike.filter(({ key }) => key === name);
   const resembles = ({ key }: Town) => ` ${key}`.includes(` ${typed}`) || ` ${typed} `.includes(` ${key} `);
+  const beginsSo = ({ key }: Town) => key.startsWith(`${typed} `);
   // The name of a town elsewhere contradicts the postcode. Any other name is taken for a neighbourhood's.
   const unnamed = name === typed ? [] : local;
 
@@ -36,12 +37,12 @@ function namedAfter(postcode: string, words: Word[], from: number): TownMatch[] 
       named.filter(({ postcodes }) => postcodes.includes(postcode)),
       'whole',
     ),
-    matching(local.filter(resembles), 'short'),
+    // "62170 Montreuil" is Montreuil-sur-Mer. Neuville-sous-Montreuil is only suggested.
+    local
+      .filter(resembles)
+      .flatMap((town) => matching([town], beginsSo(town) || !local.some(beginsSo) ? 'short' : 'unfinished')),
     matching(named, 'whole'),
-    matching(
-      alike.filter(({ key }) => key.startsWith(`${typed} `)),
-      'short',
-    ),
+    matching(alike.filter(beginsSo), 'short'),
     matching(unnamed, unnamed.length === 1 ? 'whole' : 'unfinished'),
   );
 }

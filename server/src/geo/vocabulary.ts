@@ -11,11 +11,25 @@ export const STREET_TYPES = setOf(
     'traverse villa voie',
 );
 
+/** People leave these out: "avenue Leclerc". */
+export const RANKS = setOf(
+  'abbe adjudant amiral capitaine caporal cardinal chanoine colonel commandant docteur general gouverneur ' +
+    'lieutenant marechal president professeur sergent',
+);
+
 /** What these introduce is part of a street's name, even if a town is called the same. */
-export const TITLES = setOf(
-  'abbe adjudant amiral basse belle bonne capitaine caporal cardinal chanoine colonel commandant derriere deux docteur ' +
-    'freres general gouverneur grand grande haute lieutenant marechal mon mont neuve petit petite porte ' +
-    'president professeur quartier quatre reine roi saint sainte sergent sous trois vieille vieux',
+export const TITLES = new Set([
+  ...RANKS,
+  ...setOf(
+    'basse belle bonne derriere deux freres grand grande haute mon mont neuve petit petite porte quartier quatre ' +
+      'reine roi saint sainte sous trois vieille vieux',
+  ),
+]);
+
+/** After a street's name, these make it another street's: "rue du Port Neuf", "rue du Moulin de Pierre". */
+export const NAME_SEQUELS = setOf(
+  'bas basse blanc blanche d de des du est et haut haute inferieur inferieure neuf neuve noir noire nord ouest ' +
+    'prolonge prolongee rouge royal royale saint sainte sud superieur superieure vert verte vieille vieux',
 );
 
 /** The same goes for these: "avenue Vincent Auriol" is not in Auriol. */

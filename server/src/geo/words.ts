@@ -10,8 +10,17 @@ export interface Word {
   afterPause: boolean;
 }
 
-// A postcode with a space, a range of house numbers, an ordinal with a space, or an ordinary word.
-const WORD = /\b\d\d \d{3}\b|\b\d{1,3}[-/]\d{1,3}\b|\b\d\d? (?:[eè]me|er)\b|[\p{L}\p{M}\p{N}]+/giu;
+const WORD = new RegExp(
+  [
+    // A postcode with a space, a range of house numbers, an ordinal with a space.
+    String.raw`\b\d\d \d{3}\b|\b\d{1,3}[-/]\d{1,3}\b|\b\d\d? (?:[eè]me|er)\b`,
+    // The first of two words run together: "75011Paris", "Paris75011", "Lyon3", "12rue".
+    String.raw`\b\d{5}(?=\p{L})|[\p{L}\p{M}]+(?=\d{5}\b)|\b(?:paris|lyon|marseille)(?=\d)`,
+    String.raw`\b\d+(?:bis|ter)?(?=(?:av|bd|allée|${[...STREET_TYPES].join('|')})\b)`,
+    String.raw`[\p{L}\p{M}\p{N}]+`,
+  ].join('|'),
+  'giu',
+);
 const ORDINAL = /^0?(\d\d?)(?:i?eme?|ere?|e|st|nd|rd|th)$/;
 const PAUSE = /[,;:()]|\s[-–—]\s/;
 

@@ -1,10 +1,11 @@
-import type { Place } from '@releve/core';
+import { placeSchema, type Place } from '@releve/core';
 import { useEffect, useRef, useState } from 'react';
 import type { FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { space, TOUCH_TARGET } from '@/theme';
 import { Icon } from '../Icon';
+import type { IconName } from '../icons';
 import { RowGroup } from '../Rows';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -13,6 +14,34 @@ import { InputFrame } from './InputFrame';
 import { usePlaceSuggestions, useResolvedPlace } from './placeLookups';
 import { TextBox } from './TextBox';
 import type { TypedAddress } from './typedAddress';
+
+const SUGGESTIONS_SHOWN = 5;
+
+function Choice({
+  icon,
+  label,
+  note,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  note?: string;
+  onPress: () => void;
+}) {
+  return (
+    <Touchable onPress={onPress} style={styles.suggestion}>
+      <Icon name={icon} ink="accent" weight="duotone" />
+      <View style={styles.words}>
+        <Text>{label}</Text>
+        {note !== undefined && (
+          <Text variant="small" ink="muted">
+            {note}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
 
 export function AddressField<Values extends FieldValues, Parsed>({
   control,
@@ -27,16 +56,17 @@ export function AddressField<Values extends FieldValues, Parsed>({
   // An address that the form came with needs no looking up.
   const [hasTyped, setHasTyped] = useState(false);
   const [hasLeft, setHasLeft] = useState(false);
-  const unplaced = hasTyped && !place ? text : '';
-  const suggestions = usePlaceSuggestions(unplaced);
+  const suggested = usePlaceSuggestions(!place && (hasTyped || fieldError) ? text : '');
 
   // Free text is placed as soon as the field is left, so that the form can say where before it is sent.
-  const { found, fault } = useResolvedPlace(hasLeft ? unplaced : '');
+  const { found, unconfirmed, fault } = useResolvedPlace(place ? '' : text, hasTyped && hasLeft);
   useEffect(() => {
     if (found) onChange({ text, place: found });
   }, [found, text, onChange]);
 
-  const error = fault ? t(`fields.${fault}`) : fieldError;
+  const suggestions = (unconfirmed?.corrections ?? suggested).slice(0, SUGGESTIONS_SHOWN);
+  const doubt = unconfirmed ? 'address_unconfirmed' : fault;
+  const error = doubt ? t(`fields.${doubt}`) : fieldError;
   function placement() {
     if (place?.precision === 'town') {
       // For a town typed alone, show the label: its department tells towns of the same name apart.
@@ -83,15 +113,21 @@ export function AddressField<Values extends FieldValues, Parsed>({
         >
           <RowGroup>
             {suggestions.map((suggestion) => (
-              <Touchable
+              <Choice
                 key={`${suggestion.label} ${suggestion.lat}`}
+                icon="address"
+                label={suggestion.label}
                 onPress={() => choose(suggestion)}
-                style={styles.suggestion}
-              >
-                <Icon name="address" ink="accent" weight="duotone" />
-                <Text style={styles.words}>{suggestion.label}</Text>
-              </Touchable>
+              />
             ))}
+            {unconfirmed && (
+              <Choice
+                icon="edit"
+                label={t('inputs.keepTyped')}
+                note={t('inputs.townCentre', { city: unconfirmed.city })}
+                onPress={() => choose(placeSchema.parse(unconfirmed))}
+              />
+            )}
           </RowGroup>
         </View>
       )}

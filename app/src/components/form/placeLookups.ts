@@ -6,11 +6,12 @@ import { addressFaultOf, searchTextSchema } from './typedAddress';
 
 const PAUSE_MS = 250;
 const SHORTEST_SEARCH = 2;
-const SUGGESTIONS_SHOWN = 5;
+
+const searchTextOf = (text: string) => searchTextSchema.safeParse(text).data ?? '';
 
 /** The text to search for, and the same once it has stopped changing. */
 function useSearch(text: string) {
-  const typed = searchTextSchema.safeParse(text).data ?? '';
+  const typed = searchTextOf(text);
   const [settled] = useDebounce(typed, PAUSE_MS);
   return { typed, settled };
 }
@@ -24,16 +25,18 @@ export function usePlaceSuggestions(text: string): Place[] {
     placeholderData: keepPreviousData,
     enabled,
   });
-  return enabled ? data.slice(0, SUGGESTIONS_SHOWN) : [];
+  return enabled ? data : [];
 }
 
-/** Where the server places this very text, once it has answered. */
-export function useResolvedPlace(text: string) {
-  const { typed, settled } = useSearch(text);
+/** Where the server places this very text. It is asked only once the text `isFinished`. */
+export function useResolvedPlace(text: string, isFinished: boolean) {
+  const { typed, settled } = useSearch(isFinished ? text : '');
   const enabled = typed !== '' && typed === settled;
-  const { data, error } = useQuery({ ...resolvedPlaceQuery(settled), enabled });
+  const { data, error } = useQuery({ ...resolvedPlaceQuery(searchTextOf(text)), enabled });
   return {
-    found: enabled ? data : undefined,
+    found: enabled && !data?.corrections ? data : undefined,
+    // The question stays open while the text does not change, wherever the focus goes.
+    unconfirmed: data?.corrections && data,
     fault: enabled ? addressFaultOf(error) : undefined,
   };
 }

@@ -1,10 +1,13 @@
-import { resolveQuerySchema, type Place } from '@releve/core';
+import { resolveQuerySchema, type FieldCode, type Place } from '@releve/core';
 import * as z from 'zod';
 import { refusalCodeOf } from '@/api/failure';
 import { resolvePlace } from '@/api/places';
 
-/** Why the server could not place a text, if that is what this error says. */
-export function addressFaultOf(error: unknown) {
+class UnconfirmedAddress extends Error {}
+
+/** Why a text could not be placed, if that is what this error says. */
+export function addressFaultOf(error: unknown): FieldCode | undefined {
+  if (error instanceof UnconfirmedAddress) return 'address_unconfirmed';
   const code = refusalCodeOf(error);
   return code === 'address_not_found' || code === 'address_ambiguous' ? code : undefined;
 }
@@ -13,7 +16,7 @@ export function addressFaultOf(error: unknown) {
 export interface TypedAddress {
   text: string;
   place: Place | null;
-  fault?: ReturnType<typeof addressFaultOf>;
+  fault?: FieldCode;
 }
 
 export const searchTextSchema = resolveQuerySchema.shape.address;
@@ -24,5 +27,10 @@ export const typedAddressSchema = z.custom<TypedAddress>().superRefine(({ text }
   if (issue) context.addIssue({ code: 'custom', message: issue.message });
 });
 
-/** The chosen place, or the server's reading of free text. Throws the server's refusal. */
-export const placeOf = async ({ text, place }: TypedAddress): Promise<Place> => place ?? resolvePlace(text);
+/** The chosen place, or the server's reading of free text. Throws if it refuses, or has corrections to show first. */
+export async function placeOf({ text, place }: TypedAddress): Promise<Place> {
+  if (place) return place;
+  const found = await resolvePlace(searchTextSchema.parse(text));
+  if (found.corrections) throw new UnconfirmedAddress();
+  return found;
+}

@@ -27,6 +27,7 @@ export const en: Record<FieldCode, string> = {
   already_expired: 'This date has already passed',
   address_not_found: errors.en.address_not_found,
   address_ambiguous: errors.en.address_ambiguous,
+  address_unconfirmed: 'Street not found as typed. Did you mean:',
   file_empty: 'This file is empty',
   file_heic: 'HEIC is not accepted: save this picture as JPEG',
   file_locked: 'This PDF needs a password: send a copy without one, or a photo of the document',
@@ -59,6 +60,7 @@ export const fr: typeof en = {
   already_expired: 'Cette date est déjà passée',
   address_not_found: errors.fr.address_not_found,
   address_ambiguous: errors.fr.address_ambiguous,
+  address_unconfirmed: 'Rue introuvable sous ce nom. Vouliez-vous dire\u00a0:',
   file_empty: 'Ce fichier est vide',
   file_heic: 'Le format HEIC n’est pas accepté\u00a0: enregistrez cette photo en JPEG',
   file_locked:

@@ -1,0 +1,82 @@
+import type { Point } from '@releve/core';
+import { readAddress, type Address, type RankedMatch } from './address';
+import { beginningLike, lettersOf, spellingsOf, withinOneSlipOf } from './slips';
+import { searchedTowns, townsStartingWith } from './towns';
+import { LONGEST_NAME_WORDS } from './townsByName';
+import { keyOfName, type Word } from './words';
+
+const SHORTEST_NAME = 3;
+/** A town of this size is recognised before its misspelt name is finished. */
+const WELL_KNOWN = 20_000;
+/** A name that is one town's is corrected only to a town this many times likelier. */
+const ODDS_AGAINST_SLIP = 5;
+
+function indexSpellings() {
+  const spellings = searchedTowns().flatMap((town) =>
+    Array.from(new Set([lettersOf(town.name), town.key.replaceAll(' ', '')]), (letters) => ({
+      letters,
+      town,
+    })),
+  );
+  const byLength: (typeof spellings)[] = [];
+  for (const spelling of spellings) (byLength[spelling.letters.length] ??= []).push(spelling);
+  return { byLength, wellKnown: spellings.filter(({ town }) => town.population >= WELL_KNOWN) };
+}
+
+let index: ReturnType<typeof indexSpellings> | undefined;
+
+function namesLike(typed: string): string[] {
+  if (typed.length < SHORTEST_NAME) return [];
+  const { byLength, wellKnown } = (index ??= indexSpellings());
+  const [isClose, beginsClose] = [withinOneSlipOf(typed), beginningLike(typed)];
+  return byLength
+    .slice(typed.length - 1, typed.length + 2)
+    .flatMap((spellings) => spellings.filter(({ letters }) => isClose(letters)))
+    .concat(wellKnown.filter(({ letters }) => beginsClose(letters)))
+    .map(({ town }) => town.name);
+}
+
+const isNumber = ({ text }: Word) => /^\d/.test(text);
+
+/** The runs of words that may be the town: all that follows a comma or a postcode, or else any last words. */
+function endingsOf(words: Word[]): Word[][] {
+  const named = words.slice(0, words.findLastIndex((word) => !isNumber(word)) + 1);
+  const apart = named.findLastIndex(
+    ({ afterPause }, position) => afterPause || /^\d{5}$/.test(named[position - 1]?.text ?? ''),
+  );
+  const tail = named.slice(Math.max(apart, named.findLastIndex(isNumber) + 1)).slice(-LONGEST_NAME_WORDS);
+  return apart > 0 && tail[0] === named[apart] ? [tail] : tail.map((_, start) => tail.slice(start));
+}
+
+/** The towns that the address would end with, but for one slip. The likeliest come first. */
+export function misspeltTowns({ text, words, towns }: Address, near: Point | undefined): RankedMatch[] {
+  const isOutdone = ({ from, weight }: RankedMatch) =>
+    towns.some((own) => own.fit === 'whole' && own.from <= from && own.weight * ODDS_AGAINST_SLIP > weight);
+  return endingsOf(words)
+    .flatMap((ending) => {
+      const last = ending.at(-1);
+      const before = text.slice(0, ending[0]?.offset);
+      const after = last ? text.slice(last.offset).replace(/^[\p{L}\p{M}\p{N}]+/u, '') : '';
+      // Read again with the name put right, so that a postcode or an arrondissement still counts.
+      return [...new Set(spellingsOf(ending).flatMap(namesLike))].flatMap((name) =>
+        readAddress(before + name + after, near).towns.filter(
+          ({ town, fit }) => fit === 'whole' && `${town.name} `.startsWith(`${name} `),
+        ),
+      );
+    })
+    .filter((match) => match.from < words.length && !isOutdone(match))
+    .sort((a, b) => a.from - b.from || b.weight - a.weight);
+}
+
+/** The text with a space put back before its town, if that was run into the street: "rue HauteNantes". */
+export function withTownDetached({ text, words }: Address): string | undefined {
+  const cut = words
+    .slice(1)
+    .slice(-LONGEST_NAME_WORDS)
+    .flatMap(({ offset, typed }) => Array.from(typed, (_, letters) => offset + letters).slice(SHORTEST_NAME))
+    .find((offset) => {
+      const key = keyOfName(text.slice(offset).replace(/\d.*/, ''));
+      return key.length >= SHORTEST_NAME && townsStartingWith(key)[0]?.key === key;
+    });
+  return cut === undefined ? undefined : `${text.slice(0, cut)} ${text.slice(cut)}`;
+}
