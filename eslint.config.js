@@ -53,7 +53,6 @@ const SERVER_ORDER = [
 
 const APP_ORDER = [
   'theme',
-  'animations',
   'utils',
   'stores',
   'i18n',

@@ -66,15 +66,12 @@ export function callApi<R extends Route>(route: R, call: NoInfer<Call<R>>) {
   return withAccessToken((token) => callWithoutSession(route, { ...call, headers: bearer(token) }));
 }
 
-interface Downloaded {
-  arraybuffer: ArrayBuffer;
-  blob: Blob;
-  text: string;
-}
-
 /** `callApi` for an answer that is wanted as a file. */
-export const download = <R extends Route, As extends keyof Downloaded>(
+export const download = <R extends Route, As extends 'arraybuffer' | 'blob'>(
   route: R,
   responseType: As,
   call: NoInfer<Call<R>>,
-) => callApi<Route>(route, { ...call, responseType }) as Promise<unknown> as Promise<Downloaded[As]>;
+) =>
+  callApi<Route>(route, { ...call, responseType }) as Promise<unknown> as Promise<
+    As extends 'blob' ? Blob : ArrayBuffer
+  >;

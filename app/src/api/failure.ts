@@ -31,5 +31,5 @@ export function isOutage(error: unknown) {
 
 export function failureText(error: unknown): string {
   const failure = failureOf(error);
-  return failure.kind === 'refused' ? t(`errors.${failure.code}`) : t(`failures.${failure.kind}`);
+  return failure.kind === 'refused' ? t(`errors.${failure.code}`) : t(`common.failures.${failure.kind}`);
 }

@@ -81,7 +81,7 @@ export async function refreshMe() {
  * Takes the account from a save's answer, and drops the readings still under way. A call made during
  * the save may have been served before or after it, so the account is then read again.
  */
-export async function adoptSavedMe(saving: Promise<Me>) {
+async function adoptSavedMe(saving: Promise<Me>) {
   const call = ++callCount;
   const me = await saving;
   void queryClient.cancelQueries(meQuery);

@@ -33,9 +33,7 @@ const routeOf = ([root, , path]: QueryKey) =>
 function shouldDehydrateQuery({ queryKey, state }: Query) {
   const route = routeOf(queryKey);
   const isWithheld = ['not_found', 'forbidden'].includes(refusalCodeOf(state.error) ?? '');
-  return (
-    route?.response !== undefined && route.access !== 'reviewer' && state.data !== undefined && !isWithheld
-  );
+  return route !== undefined && route.access !== 'reviewer' && state.data !== undefined && !isWithheld;
 }
 
 /** The account never ages, since the app cannot open without it. */

@@ -9,7 +9,6 @@ import * as common from './strings/common';
 import * as earnings from './strings/earnings';
 import * as edit from './strings/edit';
 import * as errors from './strings/errors';
-import * as failures from './strings/failures';
 import * as fields from './strings/fields';
 import * as figures from './strings/figures';
 import * as inputs from './strings/inputs';
@@ -23,7 +22,6 @@ import * as report from './strings/report';
 import * as request from './strings/request';
 import * as review from './strings/review';
 import * as settings from './strings/settings';
-import * as share from './strings/share';
 import * as staff from './strings/staff';
 import * as suspension from './strings/suspension';
 import * as tabs from './strings/tabs';
@@ -42,7 +40,6 @@ export const stringsIn = (locale: Locale) => ({
   earnings: earnings[locale],
   edit: edit[locale],
   errors: errors[locale],
-  failures: failures[locale],
   fields: fields[locale],
   figures: figures[locale],
   inputs: inputs[locale],
@@ -56,7 +53,6 @@ export const stringsIn = (locale: Locale) => ({
   request: request[locale],
   review: review[locale],
   settings: settings[locale],
-  share: share[locale],
   staff: staff[locale],
   suspension: suspension[locale],
   tabs: tabs[locale],

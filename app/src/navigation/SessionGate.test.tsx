@@ -17,7 +17,7 @@ import { press } from '../../test/gestures';
 import { sampleDetail, sampleMe, sampleProfile, sampleTokens } from '../../test/samples';
 
 // The socket has its own tests, and would try to reach a real server.
-jest.mock('@/live/useLiveUpdates', () => ({ useLiveUpdates: () => undefined }));
+jest.mock('@/live/liveUpdates', () => ({ startLiveUpdates: () => undefined }));
 
 const launch = () => renderAsync(<App />);
 const untilWelcome = () => screen.findByRole('button', { name: 'Send me a code' });

@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { useLiveUpdates } from '@/live/useLiveUpdates';
+import { useEffect, useMemo } from 'react';
+import { serverUrl } from '@/api/serverUrl';
+import { startLiveUpdates } from '@/live/liveUpdates';
+import { openServerSocket } from '@/live/socket';
 import { NotificationBanner } from '@/notifications/NotificationBanner';
 import { usePalette } from '@/theme';
 import { navigationThemeOf } from '@/theme/libraryThemes';
@@ -12,7 +14,7 @@ const PAGE_TITLE = { formatter: () => 'Relève' };
 
 /** Mounted once for each account that signs in. */
 export function SignedIn() {
-  useLiveUpdates();
+  useEffect(() => startLiveUpdates((listener) => openServerSocket(serverUrl, listener)), []);
   const palette = usePalette();
   const theme = useMemo(() => navigationThemeOf(palette), [palette]);
   return (

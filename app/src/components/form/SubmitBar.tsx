@@ -47,7 +47,7 @@ export function SubmitBar({ label, submission, alternative }: Props) {
   const { failure, hasRefusedFields, sentShare, isSaving, submit } = submission;
   return (
     <>
-      {failure ? <FailureBanner error={failure} /> : <OfflineBanner message={t('failures.offline')} />}
+      {failure ? <FailureBanner error={failure} /> : <OfflineBanner message={t('common.failures.offline')} />}
       {hasRefusedFields && <CheckFields />}
       {sentShare !== null && <UploadProgress share={sentShare} />}
       <View style={styles.actions}>

@@ -20,6 +20,11 @@ export const en = {
   profileNeededHint: 'Create an instructor profile to post and cover classes.',
   createProfile: 'Create my profile',
   crashed: 'Something went wrong',
+  failures: {
+    offline: 'The server cannot be reached. Check your connection and try again.',
+    timeout: 'The server is taking too long to answer. Try again.',
+    abandoned: 'This was interrupted. Try again.',
+  },
 };
 
 export const fr: typeof en = {
@@ -44,4 +49,9 @@ export const fr: typeof en = {
   profileNeededHint: 'Créez votre profil de coach pour publier des cours et faire des remplacements.',
   createProfile: 'Créer mon profil',
   crashed: 'Un problème est survenu',
+  failures: {
+    offline: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
+    timeout: 'Le serveur met trop de temps à répondre. Réessayez.',
+    abandoned: 'L’opération a été interrompue. Réessayez.',
+  },
 };

@@ -136,6 +136,13 @@ export const en = {
     confirm: 'Yes, reopen it',
     keep: 'Not now',
   },
+  share: {
+    action: 'Share',
+    tellClub: 'Tell the club',
+    select: 'Select this text and copy it:',
+    open: 'Cover needed: {{line}} · {{city}} · {{pay}}',
+    covered: '{{name}} will cover my class: {{line}}.',
+  },
 };
 
 export const fr: typeof en = {
@@ -272,5 +279,12 @@ export const fr: typeof en = {
     message: '{{name}} n’aura plus à l’assurer, et il sera de nouveau proposé aux coachs des environs.',
     confirm: 'Oui, rouvrir',
     keep: 'Pas maintenant',
+  },
+  share: {
+    action: 'Partager',
+    tellClub: 'Prévenir le club',
+    select: 'Sélectionnez ce texte et copiez-le\u00a0:',
+    open: 'Remplacement à pourvoir\u00a0: {{line}} · {{city}} · {{pay}}',
+    covered: '{{name}} me remplacera\u00a0: {{line}}.',
   },
 };

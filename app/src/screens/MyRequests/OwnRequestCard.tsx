@@ -1,15 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { hoursText, payText, type RequestDetail } from '@releve/core';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { DisciplinePill } from '@/components/DisciplinePill';
+import { IconNote } from '@/components/IconNote';
 import { Text } from '@/components/Text';
 import { hasOtherParty, OtherPartyLine } from '@/requests/OtherParty';
-import { SeenCount } from '@/requests/SeenCount';
 import { StatusPill } from '@/requests/StatusPill';
 import { useLocale } from '@/stores/language';
 import { space, usePalette } from '@/theme';
+
+/** Tells the author of an open class how many of those who could cover it have opened it. */
+function SeenCount({ request: { status, seenCount } }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  if (status !== 'open' || seenCount === null) return null;
+  const text = seenCount > 0 ? t('myRequests.seen', { count: seenCount }) : t('myRequests.notSeen');
+  return <IconNote icon="show" ink="muted" text={text} />;
+}
 
 /** One of one's requests or covers, under its day's title. `children` are its quiet actions. */
 export function OwnRequestCard({ request, children }: { request: RequestDetail; children: ReactNode }) {

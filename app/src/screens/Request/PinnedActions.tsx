@@ -2,8 +2,7 @@ import { isStillToCome } from '@releve/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
-import { fadeInAt } from '@/animations/entering';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -21,13 +20,15 @@ import { RaisePayAction } from './RaisePayAction';
 import { ShareAction } from './ShareAction';
 import { useClaim } from './useClaim';
 
+const FADE_MS = 220;
+
 function OutcomeLine({ tone, icon, title }: Outcome) {
   const { tints } = usePalette();
   useAnnouncement(title);
   return (
     <Animated.View
       role="alert"
-      entering={fadeInAt(0)}
+      entering={FadeIn.duration(FADE_MS)}
       style={[styles.panel, { backgroundColor: tints[tone] }]}
     >
       <Icon name={icon} size={22} ink={tone} weight="duotone" />

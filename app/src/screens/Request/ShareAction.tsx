@@ -15,8 +15,8 @@ import { requestLine } from '@/utils/requestText';
 /** For a group chat while the class is open. Once it is covered, for the club, which could not open a link. */
 function messageOf(request: RequestDetail, locale: Locale, t: TFunction) {
   const line = [request.title, requestLine(request, locale)].filter(Boolean).join(' · ');
-  if (request.substitute) return t('share.covered', { name: fullName(request.substitute), line });
-  const offer = t('share.open', { line, city: request.city, pay: payText(request.payCents, locale) });
+  if (request.substitute) return t('request.share.covered', { name: fullName(request.substitute), line });
+  const offer = t('request.share.open', { line, city: request.city, pay: payText(request.payCents, locale) });
   return `${offer}\n${serverUrl}${requestPagePath(request.id)}`;
 }
 
@@ -31,7 +31,7 @@ export function ShareAction({
   const { t } = useTranslation();
   const message = messageOf(request, useLocale(), t);
   const { mutate, error, reset } = useMutation({ mutationFn: () => Share.share({ message }) });
-  const label = t(request.substitute ? 'share.tellClub' : 'share.action');
+  const label = t(request.substitute ? 'request.share.tellClub' : 'request.share.action');
   // A browser rejects in this way when its sheet is merely closed.
   const hasFailed = error !== null && error.name !== 'AbortError';
   return (
@@ -41,7 +41,7 @@ export function ShareAction({
         <Dialog
           visible
           title={label}
-          message={t('share.select')}
+          message={t('request.share.select')}
           cancelLabel={t('common.close')}
           onDismiss={reset}
         >
