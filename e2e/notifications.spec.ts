@@ -10,7 +10,7 @@ test('notifications say which classes are gone, and read offline after a restart
   const { id } = await service.postRequest(author, { venueName: 'First gym' });
   await service.postRequest(author, { venueName: 'Second gym', startsAt: parisTime(3, '09:30') });
   const page = await openAs(reader, { path: '/app/notifications' });
-  const lines = page.getByTestId('notice').filter({ hasText: 'gym' });
+  const lines = page.getByTestId('notification').filter({ hasText: 'gym' });
   await expect(lines).toHaveText([/^Yoga · .*09:30Second gym · 0\skm · €35/, /^Yoga · .*18:00First gym/]);
 
   bodyOf(await author.post(`/requests/${id}/cancel`));

@@ -7,7 +7,7 @@ import { lockRequest, type RequestValues } from '../src/requests/repository';
 import type { Services } from '../src/services';
 import type { Client } from './client';
 
-/** The row for a body from `newClass`, in any state and at any date: no rule or limit of posting applies. */
+/** The row for a body from `newRequest`, in any state and at any date: no rule or limit of posting applies. */
 export const requestRow = (body: unknown, values: Partial<RequestValues> = {}): RequestValues => ({
   ...storedFormOf(newRequestSchema.parse(body), values.timeZone ?? 'Europe/Paris'),
   createdAt: new Date(0),

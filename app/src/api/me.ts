@@ -11,7 +11,7 @@ import { queryOptions, useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useNow } from '@/stores/clock';
 import { setAccountLanguage } from '@/stores/language';
-import { setUserId } from '@/stores/session';
+import { setAccountId } from '@/stores/session';
 import { callApi } from './client';
 import { queryClient } from './queryClient';
 import { defineSubject } from './subject';
@@ -25,7 +25,7 @@ export const meQuery = queryOptions({
   async queryFn() {
     callCount += 1;
     const me = await callApi(API.readMe, {});
-    setUserId(me.userId);
+    setAccountId(me.userId);
     return me;
   },
 });
@@ -34,7 +34,7 @@ export const meQuery = queryOptions({
 export const currentMe = () => queryClient.getQueryData(meQuery.queryKey);
 
 export function setMe(me: Me) {
-  setUserId(me.userId);
+  setAccountId(me.userId);
   queryClient.setQueryData(meQuery.queryKey, me);
 }
 

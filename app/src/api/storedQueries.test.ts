@@ -41,7 +41,7 @@ async function relaunch(afterMs = 0) {
   await pass(10);
   stopStoring();
   queryClient.clear();
-  useSession.setState({ tokens: null, userId: null });
+  useSession.setState({ tokens: null, accountId: null });
   jest.setSystemTime(Date.now() + afterMs);
   stopStoring = storeQueries();
   await Promise.all([restoreLanguage(), restoreSession().then(restoreQueries)]);

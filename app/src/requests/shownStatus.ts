@@ -7,7 +7,7 @@ export const isDetailed = (request: KnownRequest): request is RequestDetail => '
 
 export type ShownStatus = 'open' | 'covered' | 'myCover' | 'cancelled' | 'expired';
 
-/** Where a class stands for the viewer now. An open class expires on the clock, with no word from the server. */
+/** Where a class stands for the reader now. An open class expires on the clock, with no word from the server. */
 export function shownStatusOf(request: KnownRequest, now: Date): ShownStatus {
   if (!isDetailed(request) || request.status === 'open') return hasStarted(request, now) ? 'expired' : 'open';
   return request.status === 'covered' && request.myCover ? 'myCover' : request.status;
@@ -17,5 +17,5 @@ export function shownStatusOf(request: KnownRequest, now: Date): ShownStatus {
 export const isReleaseAsked = (request: KnownRequest, now: Date) =>
   isDetailed(request) && request.releaseAskedAt !== null && !hasStarted(request, now);
 
-/** The viewer can edit or cancel it. */
+/** The reader can edit or cancel it. */
 export const canChange = (request: RequestDetail, now: Date) => request.mine && isStillToCome(request, now);

@@ -4,8 +4,8 @@ import { ACCOUNT_KEY_PREFIX, useSession } from './session';
 import { bestEffort, parseStored } from './stored';
 
 function keyOf(name: string) {
-  const { userId } = useSession.getState();
-  return userId && `${ACCOUNT_KEY_PREFIX}${userId}:${name}`;
+  const { accountId } = useSession.getState();
+  return accountId && `${ACCOUNT_KEY_PREFIX}${accountId}:${name}`;
 }
 
 /** The signed-in account's part of the storage, which is erased when it signs out. */

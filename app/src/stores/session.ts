@@ -6,29 +6,29 @@ import { getSecret, removeSecret, setSecret } from './secureStorage';
 import { bestEffort, parseStored } from './stored';
 
 export const ACCOUNT_KEY_PREFIX = 'account:';
-const USER_ID_KEY = `${ACCOUNT_KEY_PREFIX}id`;
+const ACCOUNT_ID_KEY = `${ACCOUNT_KEY_PREFIX}id`;
 const TOKENS_KEY = 'tokens';
 const INSTALLED_KEY = 'installed';
 
 interface Session {
   tokens: Tokens | null;
   /** Whose data is stored on this device. Null until the server has described the account. */
-  userId: string | null;
+  accountId: string | null;
   /** Counts sign-outs, so that an answer meant for the previous account can be recognised. */
   generation: number;
 }
 
-export const useSession = create<Session>(() => ({ tokens: null, userId: null, generation: 0 }));
+export const useSession = create<Session>(() => ({ tokens: null, accountId: null, generation: 0 }));
 
 export function setTokens(tokens: Tokens) {
   useSession.setState({ tokens });
   void bestEffort(setSecret(TOKENS_KEY, JSON.stringify(tokens)));
 }
 
-export function setUserId(userId: string) {
-  if (userId === useSession.getState().userId) return;
-  useSession.setState({ userId });
-  void bestEffort(AsyncStorage.setItem(USER_ID_KEY, JSON.stringify(userId)));
+export function setAccountId(accountId: string) {
+  if (accountId === useSession.getState().accountId) return;
+  useSession.setState({ accountId });
+  void bestEffort(AsyncStorage.setItem(ACCOUNT_ID_KEY, JSON.stringify(accountId)));
 }
 
 /** Lets a store that holds an account's data empty itself when that account leaves. */
@@ -45,7 +45,7 @@ async function eraseStoredAccount() {
 
 /** Forgets the account on this device. */
 export function endSession() {
-  useSession.setState(({ generation }) => ({ tokens: null, userId: null, generation: generation + 1 }));
+  useSession.setState(({ generation }) => ({ tokens: null, accountId: null, generation: generation + 1 }));
   void bestEffort(removeSecret(TOKENS_KEY));
   void bestEffort(eraseStoredAccount());
 }
@@ -58,11 +58,11 @@ async function dropTokensOfEarlierInstall() {
 
 export async function restoreSession() {
   await bestEffort(dropTokensOfEarlierInstall());
-  const [tokens, userId] = await Promise.all([
+  const [tokens, accountId] = await Promise.all([
     parseStored(getSecret(TOKENS_KEY), tokensSchema),
-    parseStored(AsyncStorage.getItem(USER_ID_KEY), z.string()),
+    parseStored(AsyncStorage.getItem(ACCOUNT_ID_KEY), z.string()),
   ]);
-  if (tokens) useSession.setState({ tokens, userId });
+  if (tokens) useSession.setState({ tokens, accountId });
   // The app may have been closed halfway through a sign-out.
   else await bestEffort(eraseStoredAccount());
 }

@@ -89,6 +89,6 @@ export async function changePassword(
     if (!(await findSession(tx, caller.sessionId))) throw signedOut();
     await savePasswordHash(tx, caller.accountId, passwordHash);
     await deleteOtherSessions(tx, caller.accountId, caller.sessionId);
-    await publish(tx, { type: 'sessions.ended', userId: caller.accountId });
+    await publish(tx, { type: 'sessions.ended', accountId: caller.accountId });
   });
 }

@@ -71,5 +71,5 @@ export async function refreshSession(
 export const signOut = ({ database }: Services, { sessionId, accountId }: Caller) =>
   database.transaction(async (tx) => {
     await deleteSession(tx, sessionId);
-    await publish(tx, { type: 'sessions.ended', userId: accountId });
+    await publish(tx, { type: 'sessions.ended', accountId });
   });

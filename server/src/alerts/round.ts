@@ -51,12 +51,12 @@ function emptyGroupFor(request: Offer, now: Date): Group {
 }
 
 /** The alerts, by person, that make a new one about this request needless. */
-function standingAlerts({ request, day }: Group, cause: AlertJob['cause'], earlier: EarlierAlert[]) {
+function alertsInForce({ request, day }: Group, cause: AlertJob['cause'], earlier: EarlierAlert[]) {
   const bringsNews = cause === 'reopened' || cause === 'new_terms';
-  const standing = earlier
+  const inForce = earlier
     .filter((alert) => alert.requestId === request.id || alert.otherRequestIds?.includes(request.id))
     .filter((alert) => !bringsNews || alert.alertedOn === day);
-  return new Map(standing.map((alert) => [alert.profileId, alert]));
+  return new Map(inForce.map((alert) => [alert.profileId, alert]));
 }
 
 /** Gives each person at most one new alert, which names the soonest request that they have not been told of. */
@@ -64,9 +64,9 @@ function fillGroups(groups: Group[], cause: AlertJob['cause'], matches: Match[],
   const freshByProfile = new Map<string, Alert>();
   for (const group of groups) {
     const { request } = group;
-    const standing = standingAlerts(group, cause, earlier);
+    const inForce = alertsInForce(group, cause, earlier);
     for (const { requestId, ...match } of matches.filter(({ requestId }) => requestId === request.id)) {
-      const told = standing.get(match.profileId);
+      const told = inForce.get(match.profileId);
       const fresh = freshByProfile.get(match.profileId);
       if (told) {
         const isOfThisRound = told.requestId === requestId && told.alertRound === request.alertRound;

@@ -121,7 +121,10 @@ const MAY_LEARN: Record<string, string[]> = {
 };
 
 function privateFacts({ requester, substitute, stranger, notificationId }) {
-  const facts = { 'requester.certification': 'Number of the requester', 'requester.notice': notificationId };
+  const facts = {
+    'requester.certification': 'Number of the requester',
+    'requester.notification': notificationId,
+  };
   for (const [name, { email, profile }] of Object.entries({ requester, substitute, stranger })) {
     const { phone, lastName, baseLabel, baseLat } = profile;
     for (const [fact, value] of Object.entries({ email, phone, lastName, baseLabel, baseLat })) {

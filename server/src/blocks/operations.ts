@@ -41,9 +41,9 @@ async function publishChange(tx: DbClient, pair: Pair, blocked: boolean, now: Da
   ]);
 }
 
-async function requireWithinLimits(tx: DbClient, blockerId: string, standing: number, now: Date) {
+async function requireWithinLimits(tx: DbClient, blockerId: string, count: number, now: Date) {
   const { atOnce, perDay } = LIMITS.blocks;
-  if (standing >= atOnce) throw new Refusal('too_many_blocks', `You may block ${atOnce} people at most.`);
+  if (count >= atOnce) throw new Refusal('too_many_blocks', `You may block ${atOnce} people at most.`);
   const day = dayIn(now, 'UTC');
   if ((await countBlock(tx, blockerId, day)) > perDay) {
     throw new Refusal('rate_limited', `You may block ${perDay} people a day.`, {
@@ -61,10 +61,10 @@ export const blockOtherParty = ({ database, now }: Services, caller: CallerProfi
     if (!otherId || !(await lockPair(tx, [caller.id, otherId])))
       throw new Refusal('forbidden', 'This class has nobody else to block.');
 
-    const standing = await blocksBy(tx, caller.id);
-    if (standing.some(({ blockedId }) => blockedId === otherId)) return;
+    const existing = await blocksBy(tx, caller.id);
+    if (existing.some(({ blockedId }) => blockedId === otherId)) return;
     await requireVisible(tx, parties, caller.id);
-    await requireWithinLimits(tx, caller.id, standing.length, now());
+    await requireWithinLimits(tx, caller.id, existing.length, now());
 
     const pair: Pair = [caller.id, otherId];
     if (!(await areBlocked(tx, pair))) await publishChange(tx, pair, true, now());

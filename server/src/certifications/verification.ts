@@ -13,6 +13,6 @@ export function verificationStatusOf(statuses: readonly CertificationStatus[]): 
 /** Updates a profile's status and announces it. Call it under the profile's lock, after changing a certification. */
 export async function settleVerification(tx: DbClient, { id, accountId }: { id: string; accountId: string }) {
   await updateProfile(tx, accountId, { verificationStatus: verificationStatusOf(await statusesOf(tx, id)) });
-  await publish(tx, { type: 'account.changed', userId: accountId });
+  await publish(tx, { type: 'account.changed', accountId });
   await publish(tx, { type: 'review.changed' });
 }

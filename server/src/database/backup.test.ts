@@ -4,7 +4,7 @@ import { delimiter, join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { createDatabase, findPostgres, queryOnce } from '../../test/cluster';
 import { engine } from '../../test/databases';
-import { signUpAndPost } from '../../test/firstUser';
+import { signUpAndPost } from '../../test/firstAccount';
 import { scratchFolder, spawnServer } from '../../test/processes';
 
 const MANUAL = readFileSync(new URL('../../../docs/operating.md', import.meta.url), 'utf8');

@@ -7,7 +7,7 @@ import { accounts } from './tables/accounts';
 
 const app = useTestApp();
 
-const addUser = (tx: DbClient) =>
+const addAccount = (tx: DbClient) =>
   tx.insert(accounts).values({ email: 'sample@example.org', createdAt: app.clock.now() });
 const announce = (tx: DbClient, payload: string) => tx.execute(sql`select pg_notify('sample', ${payload})`);
 
@@ -20,8 +20,8 @@ test('a failed transaction keeps nothing, tells nobody and is not run again', as
   });
   const work = vi.fn(async (tx: DbClient) => {
     await announce(tx, 'rolled back');
-    await addUser(tx);
-    await addUser(tx);
+    await addAccount(tx);
+    await addAccount(tx);
   });
   const error = await app.database.transaction(work).catch((thrown) => thrown);
   expect([sqlStateOf(error), isOutage(error), work.mock.calls.length]).toEqual(['23505', false, 1]);

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { startTestApp } from '../../test/app';
-import { signUpAndPost } from '../../test/firstUser';
+import { signUpAndPost } from '../../test/firstAccount';
 import { sampleRequest } from '../../test/people';
 import { scratchFolder, spawnCommand, spawnServer } from '../../test/processes';
 import { rowsOf } from './database';

@@ -64,7 +64,7 @@ function pageFor(step: Step, locale: Locale) {
 const unsubscribe = ({ database }: Services, token: string) =>
   database.transaction(async (tx) => {
     const subscriber = await turnOffAlertEmails(tx, token);
-    if (subscriber) await publish(tx, { type: 'account.changed', userId: subscriber.accountId });
+    if (subscriber) await publish(tx, { type: 'account.changed', accountId: subscriber.accountId });
     return subscriber;
   });
 

@@ -22,7 +22,7 @@ export async function markPaid(services: Services, caller: CallerProfile, id: st
     if (paid && request.status !== 'covered') throw new Refusal('request_closed', 'The class was cancelled.');
     const paidAt = paid ? services.now() : null;
     await savePaidAt(tx, id, paidAt);
-    await publish(tx, { type: 'account.changed', userId: accountId });
+    await publish(tx, { type: 'account.changed', accountId });
     return { ...request, paidAt };
   });
   return detailOf(services, caller, marked);

@@ -43,8 +43,8 @@ export type LiveEvent =
   | AlertsSent
   | { type: 'block.changed'; profileIds: [string, string]; blocked: boolean }
   | { type: 'notification.sent'; notification: Notification }
-  | { type: 'account.changed'; userId: string }
-  | { type: 'sessions.ended'; userId: string }
+  | { type: 'account.changed'; accountId: string }
+  | { type: 'sessions.ended'; accountId: string }
   | { type: 'review.changed' };
 
 /** Every process hears the event when `tx` commits, in the order of commits, and none does if it fails. */

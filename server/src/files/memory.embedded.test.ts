@@ -1,7 +1,7 @@
 import { LIMITS } from '@releve/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { clientWith } from '../../test/client';
-import { signUp } from '../../test/firstUser';
+import { signUp } from '../../test/firstAccount';
 import { onePagePdf } from '../../test/pdfs';
 import { spawnServer } from '../../test/processes';
 import { certificationForm } from '../../test/uploads';

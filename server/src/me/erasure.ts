@@ -23,6 +23,6 @@ export const deleteAccount = ({ database, dataDir, now }: Services, { accountId,
     await deleteMailsTo(tx, email);
     // Before the commit: after it, a failure would leave files that nobody can ask to erase.
     await eraseFromOutbox(dataDir, email);
-    await publish(tx, { type: 'sessions.ended', userId: accountId });
+    await publish(tx, { type: 'sessions.ended', accountId });
     await publish(tx, { type: 'review.changed' });
   });

@@ -25,7 +25,7 @@ async function changeMe(
 ): Promise<Me> {
   await services.database.transaction(async (tx) => {
     await change(tx);
-    await publish(tx, { type: 'account.changed', userId: caller.accountId });
+    await publish(tx, { type: 'account.changed', accountId: caller.accountId });
   });
   return readMe(services, caller);
 }

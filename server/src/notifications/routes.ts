@@ -1,6 +1,6 @@
 import { API } from '@releve/core';
 import { serve, type Routes } from '../http/routes';
-import { listNotifications, readAllNotifications, readNotifications } from './inbox';
+import { listNotifications, readAllNotifications, readNotifications } from './operations';
 
 export const notificationRoutes: Routes = (app, { services }, done) => {
   serve(app, API.listNotifications, ({ caller, query }) => listNotifications(services, caller, query));

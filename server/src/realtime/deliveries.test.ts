@@ -14,7 +14,7 @@ const typesHeard = async (live: TestSocket, person: Person) =>
   (await heardSoFar(app, live, person)).map(({ type }) => type);
 
 describe('a new class', () => {
-  it('reaches each viewer, verified or not, as the card that Browse gives them', async () => {
+  it('reaches each caller, verified or not, as the card that Browse gives them', async () => {
     const author = await app.verified();
     const callers = [author, await app.instructor(basedAt(northOfParis(4321)))];
     const sockets = await Promise.all(callers.map((caller) => socketOf(app.url, caller)));
@@ -27,7 +27,7 @@ describe('a new class', () => {
     }
   });
 
-  it('reaches a viewer at the very edge of the radius, and not one a metre beyond', async () => {
+  it('reaches a caller at the very edge of the radius, and not one a metre beyond', async () => {
     const [inside, outside] = [northOfParis(15_000), northOfParis(15_001)];
     expect([inside, outside].map((base) => metresBetween(base, PARIS))).toEqual([15_000, 15_001]);
     const [near, far] = [await app.instructor(basedAt(inside)), await app.instructor(basedAt(outside))];

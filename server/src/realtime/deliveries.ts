@@ -116,9 +116,11 @@ export function deliveryOf(event: LiveEvent): Delivery {
       };
     case 'account.changed':
       return (subscriber, { accountId }) =>
-        accountId === event.userId ? subscriber.reload().then(() => subscriber.send(ME_CHANGED)) : undefined;
+        accountId === event.accountId
+          ? subscriber.reload().then(() => subscriber.send(ME_CHANGED))
+          : undefined;
     case 'sessions.ended':
-      return (subscriber, { accountId }) => (accountId === event.userId ? subscriber.reload() : undefined);
+      return (subscriber, { accountId }) => (accountId === event.accountId ? subscriber.reload() : undefined);
     case 'review.changed':
       return (subscriber, { role }) => {
         if (role === 'reviewer') subscriber.send(REVIEW_CHANGED);

@@ -7,7 +7,7 @@ import { markExpired } from './repository';
 export const expireStartedRequests = ({ database, now }: Services) =>
   database.transaction(async (tx) => {
     for (const accountId of await markExpired(tx, now()))
-      await publish(tx, { type: 'account.changed', userId: accountId });
+      await publish(tx, { type: 'account.changed', accountId });
   });
 
 export const forgetOldFetches = ({ database, now }: Services) => deleteFetchesOfStarted(database.db, now());

@@ -54,7 +54,7 @@ const changeSuspension =
         }
         await insertAction(tx, { kind, profileId, reason, reviewerId: reviewer.accountId, createdAt: now });
         await notify(tx, profileId, { kind: suspends ? 'suspended' : 'restored', reason }, now);
-        await publish(tx, { type: 'account.changed', userId: accountId });
+        await publish(tx, { type: 'account.changed', accountId });
       }
       await publish(tx, { type: 'review.changed' });
     });

@@ -60,7 +60,7 @@ export function NotificationCard({ item: notification }: { item: ReceivedNotific
 
   return (
     <Card
-      testID="notice"
+      testID="notification"
       onPress={() => openNotification({ id, link })}
       style={[styles.card, readAt === null && { borderColor: palette.accent }]}
     >

@@ -79,7 +79,7 @@ it('leads with the class, and says which ones are gone', async () => {
   ];
   server.on('GET /me/notifications', lastPage(...lines.map(([line]) => line)));
   await renderScreen(NotificationsScreen);
-  const cards = await screen.findAllByTestId('notice');
+  const cards = await screen.findAllByTestId('notification');
   lines.forEach(([, text], index) => expect(cards[index]).toHaveTextContent(text));
 });
 
