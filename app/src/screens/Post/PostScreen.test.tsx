@@ -1,12 +1,13 @@
 import { dayIn, instantOfWallTime, requestSummarySchema, shiftDay } from '@releve/core';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { en as post } from '@/i18n/strings/post';
+import { writeForAccount } from '@/stores/accountStorage';
 import { setOnline } from '@/stores/connection';
 import { navigationRef } from '@/utils/navigationRef';
 import { refusal, server, timedOut, unreachable } from '../../../test/fakeServer';
 import { fill, press, sees } from '../../../test/gestures';
 import { pickDay, pickTime } from '../../../test/pickers';
-import { renderScreen } from '../../../test/render';
+import { renderScreen, signInAs } from '../../../test/render';
 import { sampleDetail, sampleMe, samplePlace } from '../../../test/samples';
 import { PostScreen } from './PostScreen';
 
@@ -44,7 +45,7 @@ beforeEach(() => {
   accept();
 });
 
-it('posts the class and leads to My requests with how many were notified', async () => {
+it('posts the class and leads to My requests', async () => {
   const { currentRoute } = await renderScreen(PostScreen);
   await fillIn();
   await postUntil(1);
@@ -162,6 +163,13 @@ it('has the draft after a restart, until it is posted', async () => {
 
   await restart();
   expect(box(post.venueName)).toHaveDisplayValue('');
+});
+
+it('has a draft from before an update added fields to the form', async () => {
+  signInAs();
+  writeForAccount('postDraft', { id: 'draft-1', mayBePosted: false, values: { venueName: 'Sample studio' } });
+  await renderScreen(PostScreen);
+  expect(await screen.findByDisplayValue('Sample studio')).toBeOnTheScreen();
 });
 
 describe('after a lost answer', () => {

@@ -13,7 +13,11 @@ import {
 } from '@/posting/postForm';
 
 const STORED_AS = 'postDraft';
-const storedSchema = z.object({ id: z.string(), mayBePosted: z.boolean(), values: typedFormSchema });
+const storedSchema = z.object({
+  id: z.string(),
+  mayBePosted: z.boolean(),
+  values: typedFormSchema.partial(),
+});
 
 /** A request keeps its id through every attempt to post it, so that a lost answer cannot make two. */
 export const newDraft = () => ({ id: randomUUID(), mayBePosted: false });
@@ -32,7 +36,8 @@ export function useDraft() {
     void readForAccount(STORED_AS, storedSchema).then((stored) => {
       if (stored) {
         setDraft({ id: stored.id, mayBePosted: stored.mayBePosted });
-        form.reset(stored.values, { keepDefaultValues: true });
+        // An update may have added a field since.
+        form.reset({ ...BLANK_FORM, ...stored.values }, { keepDefaultValues: true });
       }
       setRestored(true);
     });
