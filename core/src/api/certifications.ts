@@ -27,7 +27,7 @@ export const certificationUploadSchema = z.object({
   number: lineSchema(),
   issuer: lineSchema(),
   expiresOn: daySchema,
-  /** A document of one's own, whose pending and rejected certifications are deleted. */
+  /** A document of one's own, which is deleted. What was approved of it stays until this one is approved. */
   replaces: idSchema.optional(),
 });
 export type CertificationUpload = z.infer<typeof certificationUploadSchema>;

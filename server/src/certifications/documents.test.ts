@@ -225,6 +225,22 @@ describe('replacing', () => {
     expect(outcomeOf(await owner.get(`/files/${old.id}`))).toBe('404 not_found');
   });
 
+  it.each([
+    ['as long', '2030-01-01', ['hiit approved', 'hiit rejected', 'yoga approved']],
+    ['less long', '2029-12-31', ['hiit approved', 'hiit rejected', 'yoga approved', 'yoga approved']],
+  ])('of an approved document by one that lasts %s never shortens a right', async (_, expiresOn, held) => {
+    const owner = await app.instructor();
+    const disciplines = 'yoga,hiit';
+    const old = await send(owner, { disciplines, expiresOn: '2030-01-01' });
+    await judge(old, { approve: old.ids });
+    const blurred = await send(owner, { disciplines, expiresOn, number: 'SAMPLE-2', replaces: old.id });
+    const sharp = await send(owner, { disciplines, expiresOn, number: 'SAMPLE-3', replaces: blurred.id });
+    expect(await heldBy(owner)).toEqual(['hiit approved', 'hiit pending', 'yoga approved', 'yoga pending']);
+
+    await judge(sharp, { approve: [sharp.ids[0]], reject: [sharp.ids[1]], reason: 'Not listed' });
+    expect(await heldBy(owner)).toEqual(held);
+  });
+
   it('takes away neither an approval nor someone else’s document', async () => {
     const [owner, stranger] = [await app.instructor(), await app.instructor()];
     const old = await send(owner, { disciplines: 'yoga,hiit' });

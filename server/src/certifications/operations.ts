@@ -60,6 +60,8 @@ export async function uploadCertification(
         issuer,
         expiresOn,
         fileId,
+        replacesFileId:
+          replaced.find((row) => row.discipline === discipline)?.replacesFileId ?? upload.replaces,
         createdAt,
       })),
     );

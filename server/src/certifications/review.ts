@@ -7,7 +7,13 @@ import { notify } from '../notifications/notify';
 import { tickDiscipline } from '../profiles/repository';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { findCertifications, lockApplicant, recordReview } from './repository';
+import {
+  certificationsOf,
+  deleteCertifications,
+  findCertifications,
+  lockApplicant,
+  recordReview,
+} from './repository';
 import { settleVerification } from './verification';
 import { certificationOf } from './view';
 
@@ -30,6 +36,18 @@ async function tellApplicant(tx: DbClient, decided: CertificationRow[], now: Dat
     { kind: 'certification_reviewed', certification, disciplines },
     now,
   );
+}
+
+/** One that outlasts its replacement stays, since a cover may rest on it. */
+async function deleteReplacedBy(tx: DbClient, approved: CertificationRow) {
+  if (!approved.replacesFileId || approved.replacesFileId === approved.fileId) return;
+  const replaced = (await certificationsOf(tx, approved.profileId)).filter(
+    ({ fileId, discipline, expiresOn }) =>
+      fileId === approved.replacesFileId &&
+      discipline === approved.discipline &&
+      expiresOn <= approved.expiresOn,
+  );
+  await deleteCertifications(tx, replaced);
 }
 
 /** All or nothing. The first verdict on a certification stands: the same one again is a retry, and changes nothing. */
@@ -66,7 +84,10 @@ export const giveVerdict = (
         throw new Refusal('certification_expired', `This certification expired on ${current.expiresOn}.`);
       }
       await recordReview(tx, current.id, review);
-      if (isApproved) await tickDiscipline(tx, applicant.id, current.discipline);
+      if (isApproved) {
+        await tickDiscipline(tx, applicant.id, current.discipline);
+        await deleteReplacedBy(tx, current);
+      }
       decided.push({ ...current, ...review });
     }
 

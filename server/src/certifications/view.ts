@@ -10,6 +10,7 @@ export const certificationOf = ({
   fileId,
   mediaType,
   announced,
+  replacesFileId,
   ...row
 }: FiledCertification): Certification => ({
   ...row,

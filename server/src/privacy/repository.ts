@@ -85,7 +85,8 @@ export const SECTIONS: Record<string, Section> = {
     ...OFFER, 'privateNotes', 'weekday', 'startMin',
   ]),
   certifications: section(certifications, [certifications.profileId, 'profileId'], [
-    'id', 'discipline', 'number', 'issuer', 'expiresOn', 'fileId', 'status', 'rejectReason', 'reviewedAt', 'createdAt',
+    'id', 'discipline', 'number', 'issuer', 'expiresOn', 'fileId', 'replacesFileId', 'status', 'rejectReason',
+    'reviewedAt', 'createdAt',
   ]),
   reviews: section(certifications, [certifications.reviewedBy, 'accountId'], ['id', 'status', 'reviewedAt']),
   files: section(files, [files.ownerId, 'accountId'], ['id', 'purpose', 'mediaType', 'createdAt']),

@@ -1,12 +1,18 @@
+import { sql } from 'drizzle-orm';
 import { index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../columns';
 
-export const accounts = pgTable('users', {
-  id: randomId(),
-  email: text().notNull().unique(),
-  passwordHash: text(),
-  createdAt: instant().notNull(),
-});
+export const accounts = pgTable(
+  'users',
+  {
+    id: randomId(),
+    email: text().notNull().unique(),
+    passwordHash: text(),
+    createdAt: instant().notNull(),
+  },
+  // Finds the addresses that may share a mailbox.
+  (table) => [index('users_by_undotted_email').on(sql`replace(${table.email}, '.', '') text_pattern_ops`)],
+);
 
 export const sessions = pgTable(
   'sessions',

@@ -20,6 +20,8 @@ export const certifications = pgTable(
     fileId: uuid()
       .notNull()
       .references(() => files.id, { onDelete: 'cascade' }),
+    /** The document that gives way once this is approved. It may be gone already. */
+    replacesFileId: uuid(),
     status: text({ enum: CERTIFICATION_STATUSES }).notNull().default('pending'),
     rejectReason: text(),
     reviewedBy: uuid().references(() => accounts.id, { onDelete: 'set null' }),

@@ -74,6 +74,7 @@ export const requests = pgTable(
   },
   (table) => [
     check('requests_status', isOneOf(table.status, REQUEST_STATUSES)),
+    index('requests_by_age').on(table.createdAt, table.id),
     index('requests_by_requester').on(table.requesterId, table.startsAt, table.id),
     index('requests_cancelled_by_requester')
       .on(table.requesterId, table.startsAt, table.id)
