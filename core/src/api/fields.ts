@@ -62,12 +62,14 @@ export const queryInteger = (schema: z.ZodType<number, number>) =>
 export const idSchema = z.guid(orRequired()).toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
-export const daySchema = z.iso.date(orRequired('invalid_day')).regex(/^(19|2\d)/, 'invalid_day');
+/** 1900 to 2999, which PostgreSQL reads at any offset. */
+const PLAUSIBLE_YEAR = /^(19|2\d)/;
+
+export const daySchema = z.iso.date(orRequired('invalid_day')).regex(PLAUSIBLE_YEAR, 'invalid_day');
 export const monthSchema = z.string(orRequired()).regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/);
-export const instantSchema = z.union(
-  [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
-  orRequired(),
-);
+export const instantSchema = z
+  .union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })], orRequired())
+  .pipe(z.string().regex(PLAUSIBLE_YEAR, 'invalid_day'));
 
 const degreesSchema = (limit: number) =>
   z

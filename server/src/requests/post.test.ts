@@ -76,7 +76,9 @@ describe('posting', () => {
   it.each([
     ['startsAt', '2027-03-01T09:10:00Z', 'starts_too_soon'],
     ['startsAt', '2027-03-01T09:29:59.999Z', 'starts_too_soon'],
-    ['startsAt', '0000-01-01T00:00:00Z', 'starts_too_soon'],
+    ['startsAt', '1900-01-01T00:00:00Z', 'starts_too_soon'],
+    ['startsAt', '0000-01-01T00:00:00Z', 'invalid_day'],
+    ['startsAt', '9999-12-31T23:59:59-23:59', 'invalid_day'],
     ['startsAt', '2027-05-30T09:00:00.001Z', 'starts_too_late'],
     ['startsAt', '2027-03-05T18:00:00', 'invalid'],
     ['durationMin', 14, 'duration_out_of_range'],
