@@ -122,7 +122,7 @@ export const sampleNotification = (overrides = {}, request = {}) => ({
   id: 'notification-1',
   profileId: 'profile-1',
   kind: 'new_nearby',
-  ...(!('kind' in overrides) && { distanceM: 1200, batchId: null, classCount: 1 }),
+  ...(!('kind' in overrides) && { distanceM: 1200, batchId: null, classCount: 1, openCount: 1 }),
   requestId: 'request-1',
   request: { ...requestSummarySchema.parse(sampleCard(request)), precision: 'number', status: 'open' },
   certification: null,

@@ -37,8 +37,8 @@ export const notificationSchema = z.discriminatedUnion('kind', [
     batchId: z.string().nullable(),
     /** How many classes of the batch suit the reader. `request` is the soonest. */
     classCount: z.number(),
-    /** How many of them are open now. Absent on the socket, where they all are. */
-    openCount: z.number().optional(),
+    /** How many of them are open now. */
+    openCount: z.number(),
   }),
   aboutRequest.extend({ kind: z.literal('cover_reminder') }),
   aboutRequest.extend({ kind: z.literal('covered') }),

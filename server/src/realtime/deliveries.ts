@@ -89,7 +89,7 @@ function alertsDelivery({ shared, recipients }: AlertsSent): Delivery {
     const recipient = profile && byProfile.get(profile.id);
     if (!recipient) return;
     const [profileId, id, distanceM, classCount] = recipient;
-    const notification = { ...common, id, profileId, distanceM, classCount };
+    const notification = { ...common, id, profileId, distanceM, classCount, openCount: classCount };
     subscriber.send(encode({ type: 'notification.new', notification }));
   };
 }
