@@ -151,7 +151,7 @@ describe('notifications', () => {
 
     for (const [index, person] of alerted.entries()) {
       const { notification } = await sockets[index].next('notification.new');
-      expect([notification]).toEqual((await person.get('/me/notifications')).body.items);
+      expect((await person.get('/me/notifications')).body.items).toEqual([{ ...notification, openCount: 1 }]);
     }
     expect(await typesHeard(unalerted, uncertified)).toEqual(['request.new']);
   });
