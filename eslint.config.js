@@ -53,6 +53,7 @@ const SERVER_ORDER = [
 
 const APP_ORDER = [
   'theme',
+  'animations',
   'utils',
   'stores',
   'i18n',

@@ -1,5 +1,4 @@
 import '@/i18n/setup';
-import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { watchConnection } from '@/api/reachability';
@@ -8,7 +7,7 @@ import { Providers } from '@/components/Providers';
 import { SessionGate } from '@/navigation/SessionGate';
 import { restoreLanguage } from '@/stores/language';
 import { onSignOut, restoreSession } from '@/stores/session';
-import { FONT_FILES } from '@/theme';
+import { loadFonts } from '@/theme/loadFonts';
 import { discardAllCopies } from '@/uploads/localCopy';
 
 void SplashScreen.preventAutoHideAsync();
@@ -25,7 +24,7 @@ export function App() {
   }, []);
   useEffect(() => {
     const restoringAccount = restoreSession().then(restoreQueries);
-    void Promise.allSettled([loadAsync(FONT_FILES), restoreLanguage(), restoringAccount]).then(() => {
+    void Promise.allSettled([loadFonts(), restoreLanguage(), restoringAccount]).then(() => {
       setReady(true);
       SplashScreen.hide();
     });

@@ -1,6 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+// The web's fonts, for `expo start --web`.
+config.resolver.assetExts.push('woff2');
 
 const withoutExtension = (path) => path?.replace(/\.c?js$/, '');
 // Zod imports this entry itself: 300 kB of translations that the app never shows.

@@ -2,12 +2,12 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { cp, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { glob } from 'tinyglobby';
 import manifest from '../package.json';
-import { EXPO_ENV, ROOT, run } from './programs';
+import { ROOT } from './programs';
 import { deriveTownTable } from './towns/table';
+import { writeWebApp } from './web';
 
 const DIST = join(ROOT, 'dist');
 const NOT_SHIPPED = [
@@ -37,21 +37,10 @@ async function buildServer() {
 }
 
 async function buildWeb() {
-  // Exported aside, so that a failed build leaves the last good one in place.
+  // Written aside, so that a failed build leaves the last good one in place.
   const draft = join(DIST, 'web.draft');
-  await run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', draft], {
-    cwd: join(ROOT, 'app'),
-    env: EXPO_ENV,
-    stdio: ['ignore', process.stderr, 'inherit'],
-  });
-  for (const file of await glob('**/*.{js,css,ttf}', { cwd: draft, absolute: true })) {
-    const content = await readFile(file);
-    await writeFile(`${file}.gz`, gzipSync(content, { level: 9 }));
-    await writeFile(
-      `${file}.br`,
-      brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
-    );
-  }
+  await rm(draft, { recursive: true, force: true });
+  await writeWebApp(draft);
   await rm(join(DIST, 'web'), { recursive: true, force: true });
   await rename(draft, join(DIST, 'web'));
 }
@@ -63,7 +52,7 @@ async function buildTowns() {
 const TARGETS = [
   { name: 'towns', output: 'towns.json', sources: ['scripts/towns', 'server/src/geo'], build: buildTowns },
   { name: 'server', output: 'cli.js', sources: ['core', 'server'], build: buildServer },
-  { name: 'web', output: 'web/index.html', sources: ['core', 'app'], build: buildWeb },
+  { name: 'web', output: 'web/index.html', sources: ['core', 'app', 'scripts'], build: buildWeb },
 ];
 
 async function fingerprint(folders: string[]): Promise<string> {

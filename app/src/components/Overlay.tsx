@@ -1,10 +1,10 @@
 import { createContext, use, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { PHONE_WIDTH, space, themedStyles } from '@/theme';
 import { DoubleTapShield, singleTap } from './DoubleTapShield';
+import { KeyboardAvoidingView } from './nativeViews';
 
 interface Props {
   visible: boolean;

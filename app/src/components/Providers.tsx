@@ -2,14 +2,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/api/queryClient';
 import { DESK_WIDTH, PHONE_WIDTH, themedStyles, usePalette } from '@/theme';
 import { paperThemeOf } from '@/theme/libraryThemes';
 import { DoubleTapShield } from './DoubleTapShield';
+import { GestureHandlerRootView, KeyboardProvider } from './nativeViews';
 import { useDeskScreenCount } from './useDeskWidth';
 
 /** What every screen expects around it, in a column of a phone's width. */

@@ -3,11 +3,11 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, textStyles, themedStyles } from '@/theme';
 import { Bell } from './Bell';
 import { IconAction } from './IconAction';
+import { KeyboardStickyView } from './nativeViews';
 import { Text } from './Text';
 
 /** With a one-line title, and without the status bar. */

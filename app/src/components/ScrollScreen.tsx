@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { space } from '@/theme';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from './nativeViews';
 import { Screen, useBottomClearance, type ScreenProps } from './Screen';
 import { ScrollTargets } from './ScrollTargets';
 

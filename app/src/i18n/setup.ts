@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, and i18next needs it to put zero in the French singular.
-import 'intl-pluralrules';
+import './pluralRules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { currentLocale, useLanguage } from '@/stores/language';

@@ -2,30 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { AvailabilityScreen } from '@/screens/Availability/AvailabilityScreen';
-import { AwayScreen } from '@/screens/Away/AwayScreen';
 import { BatchScreen } from '@/screens/Batch/BatchScreen';
-import { CertificationNewScreen } from '@/screens/Certifications/CertificationNewScreen';
-import { CertificationsScreen } from '@/screens/Certifications/CertificationsScreen';
-import { DocumentScreen } from '@/screens/Certifications/DocumentScreen';
-import { EarningsScreen } from '@/screens/Earnings/EarningsScreen';
-import { NotificationsScreen } from '@/screens/Notifications/NotificationsScreen';
-import { ProfileEditScreen } from '@/screens/Profile/ProfileEditScreen';
 import { RequestScreen } from '@/screens/Request/RequestScreen';
-import { RequestEditScreen } from '@/screens/RequestEdit/RequestEditScreen';
-import { ReviewDocumentScreen } from '@/screens/Review/ReviewDocumentScreen';
-import { ReviewQueueScreen } from '@/screens/Review/ReviewQueueScreen';
-import { BlocksScreen } from '@/screens/Settings/BlocksScreen';
-import { CreditsScreen } from '@/screens/Settings/CreditsScreen';
-import { PasswordScreen } from '@/screens/Settings/PasswordScreen';
-import { FiguresScreen } from '@/screens/Staff/FiguresScreen';
-import { MemberScreen } from '@/screens/Staff/MemberScreen';
-import { MembersScreen } from '@/screens/Staff/MembersScreen';
-import { ReportsScreen } from '@/screens/Staff/ReportsScreen';
-import { TimetableEntryScreen } from '@/screens/Timetable/TimetableEntryScreen';
-import { TimetableScreen } from '@/screens/Timetable/TimetableScreen';
+import { deferred } from './deferred';
 import { HIDDEN_SCREEN_STYLE } from './hiddenScreenStyle';
-import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
 const Stack = createStackNavigator<StackRoutes>();
@@ -48,29 +28,29 @@ export function AccountStack() {
       screenOptions={SCREEN_OPTIONS}
       screenLayout={({ children }) => <Scene>{children}</Scene>}
     >
-      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Tabs" component={deferred('MainTabs')} />
       <Stack.Screen name="Request" component={RequestScreen} />
-      <Stack.Screen name="RequestEdit" component={RequestEditScreen} />
-      <Stack.Screen name="Notifications" component={NotificationsScreen} />
-      <Stack.Screen name="Earnings" component={EarningsScreen} />
-      <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
-      <Stack.Screen name="Certifications" component={CertificationsScreen} />
-      <Stack.Screen name="CertificationNew" component={CertificationNewScreen} />
-      <Stack.Screen name="Document" component={DocumentScreen} />
-      <Stack.Screen name="Blocks" component={BlocksScreen} />
-      <Stack.Screen name="Availability" component={AvailabilityScreen} />
-      <Stack.Screen name="Timetable" component={TimetableScreen} />
-      <Stack.Screen name="TimetableEntry" component={TimetableEntryScreen} />
-      <Stack.Screen name="Away" component={AwayScreen} />
+      <Stack.Screen name="RequestEdit" component={deferred('RequestEditScreen')} />
+      <Stack.Screen name="Notifications" component={deferred('NotificationsScreen')} />
+      <Stack.Screen name="Earnings" component={deferred('EarningsScreen')} />
+      <Stack.Screen name="ProfileEdit" component={deferred('ProfileEditScreen')} />
+      <Stack.Screen name="Certifications" component={deferred('CertificationsScreen')} />
+      <Stack.Screen name="CertificationNew" component={deferred('CertificationNewScreen')} />
+      <Stack.Screen name="Document" component={deferred('DocumentScreen')} />
+      <Stack.Screen name="Blocks" component={deferred('BlocksScreen')} />
+      <Stack.Screen name="Availability" component={deferred('AvailabilityScreen')} />
+      <Stack.Screen name="Timetable" component={deferred('TimetableScreen')} />
+      <Stack.Screen name="TimetableEntry" component={deferred('TimetableEntryScreen')} />
+      <Stack.Screen name="Away" component={deferred('AwayScreen')} />
       <Stack.Screen name="Batch" component={BatchScreen} />
-      <Stack.Screen name="Password" component={PasswordScreen} />
-      <Stack.Screen name="Credits" component={CreditsScreen} />
-      <Stack.Screen name="Reports" component={ReportsScreen} />
-      <Stack.Screen name="Members" component={MembersScreen} />
-      <Stack.Screen name="Member" component={MemberScreen} />
-      <Stack.Screen name="Figures" component={FiguresScreen} />
-      <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
-      <Stack.Screen name="ReviewDocument" component={ReviewDocumentScreen} />
+      <Stack.Screen name="Password" component={deferred('PasswordScreen')} />
+      <Stack.Screen name="Credits" component={deferred('CreditsScreen')} />
+      <Stack.Screen name="Reports" component={deferred('ReportsScreen')} />
+      <Stack.Screen name="Members" component={deferred('MembersScreen')} />
+      <Stack.Screen name="Member" component={deferred('MemberScreen')} />
+      <Stack.Screen name="Figures" component={deferred('FiguresScreen')} />
+      <Stack.Screen name="ReviewQueue" component={deferred('ReviewQueueScreen')} />
+      <Stack.Screen name="ReviewDocument" component={deferred('ReviewDocumentScreen')} />
     </Stack.Navigator>
   );
 }

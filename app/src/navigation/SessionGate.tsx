@@ -9,13 +9,16 @@ import { EmptyView } from '@/components/EmptyView';
 import { Failure } from '@/components/Failure';
 import { Loading } from '@/components/Loading';
 import { Screen } from '@/components/Screen';
-import { ProfileSetupScreen } from '@/screens/Profile/ProfileSetupScreen';
-import { SuspendedScreen } from '@/screens/Suspended/SuspendedScreen';
 import { WelcomeScreen } from '@/screens/Welcome/WelcomeScreen';
 import { useOnline } from '@/stores/connection';
 import { markLanguageSent, useLanguage } from '@/stores/language';
 import { useSession } from '@/stores/session';
+import { deferred } from './deferred';
+import { fetchAhead } from './fetchAhead';
 import { SignedIn } from './SignedIn';
+
+const ProfileSetupScreen = deferred('ProfileSetupScreen');
+const SuspendedScreen = deferred('SuspendedScreen');
 
 /**
  * Leads from Welcome through profile setup into the app. Both come before the navigator,
@@ -24,6 +27,7 @@ import { SignedIn } from './SignedIn';
 export function SessionGate() {
   const isSignedIn = useSession(({ tokens }) => tokens !== null);
   const generation = useSession((session) => session.generation);
+  useEffect(() => fetchAhead(isSignedIn), [isSignedIn]);
   return (
     <ErrorBoundary FallbackComponent={Crashed}>
       {isSignedIn ? <Account key={generation} /> : <WelcomeScreen />}

@@ -2,8 +2,8 @@ import { SECOND_MS, type ReceivedNotification } from '@releve/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DroppingIn } from '@/animations/entrances';
 import { Icon } from '@/components/Icon';
 import { IconAction } from '@/components/IconAction';
 import { HEADER_HEIGHT } from '@/components/Screen';
@@ -48,10 +48,9 @@ export function NotificationBanner() {
   };
 
   return (
-    <Animated.View
+    <DroppingIn
       role="alert"
       testID="alert-banner"
-      entering={FadeInUp}
       style={[styles.banner, { top: top + HEADER_HEIGHT + space.sm }]}
     >
       <Touchable onPress={open} style={styles.target}>
@@ -64,7 +63,7 @@ export function NotificationBanner() {
         </View>
       </Touchable>
       <IconAction icon="close" ink="muted" label={t('common.close')} onPress={() => setNotification(null)} />
-    </Animated.View>
+    </DroppingIn>
   );
 }
 

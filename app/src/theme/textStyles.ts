@@ -1,11 +1,13 @@
 import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
 import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
 import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
+import { Platform } from 'react-native';
 
 export const FONT_FILES = { Montserrat_600SemiBold, Outfit_400Regular, Poppins_700Bold };
 
-const face = (fontFamily: keyof typeof FONT_FILES) => (fontSize: number, lineHeight: number) => ({
-  fontFamily,
+const face = (family: keyof typeof FONT_FILES) => (fontSize: number, lineHeight: number) => ({
+  // A page shows its text before the font has arrived.
+  fontFamily: Platform.OS === 'web' ? `${family}, sans-serif` : family,
   fontSize,
   lineHeight,
 });

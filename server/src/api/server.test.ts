@@ -91,7 +91,7 @@ test('the OpenAPI description comes from the schemas', async () => {
 
 describe('the web app', () => {
   const folder = scratchFolder();
-  const script = `/index-${'0123456789abcdef'.repeat(2)}.js`;
+  const script = '/index-A2B3C4D5.js';
   let server: Awaited<ReturnType<typeof buildServer>>;
 
   beforeAll(async () => {

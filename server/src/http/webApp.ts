@@ -6,7 +6,7 @@ import { APP_PATH } from '@releve/core';
 import type { FastifyPluginAsync } from 'fastify';
 import { Refusal } from '../refusal';
 
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+const HASHED_NAME = /-[0-9A-Z]{8}\./;
 
 const directives = {
   // React Native for Web writes its styles inline.

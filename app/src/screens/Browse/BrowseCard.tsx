@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { dateText, hoursText, payText } from '@releve/core';
-import { memo, useLayoutEffect } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { SlidingIn } from '@/animations/entrances';
 import { useFromMe } from '@/api/me';
 import type { ListedCard } from '@/browse/listReducer';
 import type { ReadingView } from '@/browse/readingView';
@@ -16,21 +16,6 @@ import { claimBlockerFor } from '@/requests/claimBlocker';
 import { useLocale } from '@/stores/language';
 import { corners, space, themedStyles, usePalette } from '@/theme';
 import { awayText } from '@/utils/requestText';
-
-const SLIDE = { points: 48, ms: 320 };
-
-/** Cells are recycled rather than mounted, so an entering animation would never play. */
-function useSlideIn(id: string, isNew: boolean) {
-  const remaining = useSharedValue(0);
-  useLayoutEffect(() => {
-    remaining.set(isNew ? 1 : 0);
-    if (isNew) remaining.set(withTiming(0, { duration: SLIDE.ms }));
-  }, [id, isNew, remaining]);
-  return useAnimatedStyle(() => ({
-    opacity: 1 - remaining.get(),
-    transform: [{ translateX: -SLIDE.points * remaining.get() }],
-  }));
-}
 
 function Summary({ card }: { card: ListedCard }) {
   const { t } = useTranslation();
@@ -86,10 +71,9 @@ export const BrowseCard = memo(function BrowseCard({ card, view }: { card: Liste
   const { t } = useTranslation();
   const styles = useStyles();
   const isNew = useStore(view.store, ({ marked }) => marked.has(card.id));
-  const slide = useSlideIn(card.id, isNew);
 
   return (
-    <Animated.View style={slide}>
+    <SlidingIn itemId={card.id} isNew={isNew}>
       <Summary card={card} />
       {isNew && (
         <View style={styles.ring}>
@@ -98,7 +82,7 @@ export const BrowseCard = memo(function BrowseCard({ card, view }: { card: Liste
           </Text>
         </View>
       )}
-    </Animated.View>
+    </SlidingIn>
   );
 });
 

@@ -2,7 +2,7 @@ import { isStillToCome } from '@releve/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { FadingIn } from '@/animations/entrances';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -20,22 +20,16 @@ import { RaisePayAction } from './RaisePayAction';
 import { ShareAction } from './ShareAction';
 import { useClaim } from './useClaim';
 
-const FADE_MS = 220;
-
 function OutcomeLine({ tone, icon, title }: Outcome) {
   const { tints } = usePalette();
   useAnnouncement(title);
   return (
-    <Animated.View
-      role="alert"
-      entering={FadeIn.duration(FADE_MS)}
-      style={[styles.panel, { backgroundColor: tints[tone] }]}
-    >
+    <FadingIn role="alert" style={[styles.panel, { backgroundColor: tints[tone] }]}>
       <Icon name={icon} size={22} ink={tone} weight="duotone" />
       <Text variant="subheading" ink={tone} style={styles.words}>
         {title}
       </Text>
-    </Animated.View>
+    </FadingIn>
   );
 }
 

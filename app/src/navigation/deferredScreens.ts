@@ -1,0 +1,24 @@
+// Every screen but those to which an alert's link leads: Welcome, Request and Batch.
+export { AvailabilityScreen } from '@/screens/Availability/AvailabilityScreen';
+export { AwayScreen } from '@/screens/Away/AwayScreen';
+export { CertificationNewScreen } from '@/screens/Certifications/CertificationNewScreen';
+export { CertificationsScreen } from '@/screens/Certifications/CertificationsScreen';
+export { DocumentScreen } from '@/screens/Certifications/DocumentScreen';
+export { EarningsScreen } from '@/screens/Earnings/EarningsScreen';
+export { NotificationsScreen } from '@/screens/Notifications/NotificationsScreen';
+export { ProfileEditScreen } from '@/screens/Profile/ProfileEditScreen';
+export { ProfileSetupScreen } from '@/screens/Profile/ProfileSetupScreen';
+export { RequestEditScreen } from '@/screens/RequestEdit/RequestEditScreen';
+export { ReviewDocumentScreen } from '@/screens/Review/ReviewDocumentScreen';
+export { ReviewQueueScreen } from '@/screens/Review/ReviewQueueScreen';
+export { BlocksScreen } from '@/screens/Settings/BlocksScreen';
+export { CreditsScreen } from '@/screens/Settings/CreditsScreen';
+export { PasswordScreen } from '@/screens/Settings/PasswordScreen';
+export { FiguresScreen } from '@/screens/Staff/FiguresScreen';
+export { MemberScreen } from '@/screens/Staff/MemberScreen';
+export { MembersScreen } from '@/screens/Staff/MembersScreen';
+export { ReportsScreen } from '@/screens/Staff/ReportsScreen';
+export { SuspendedScreen } from '@/screens/Suspended/SuspendedScreen';
+export { TimetableEntryScreen } from '@/screens/Timetable/TimetableEntryScreen';
+export { TimetableScreen } from '@/screens/Timetable/TimetableScreen';
+export { MainTabs } from './MainTabs';
