@@ -36,8 +36,15 @@ async function drain(server: FastifyInstance) {
   clearTimeout(deadline);
 }
 
-/** Starts the whole service: database, API, web app, mail and housekeeping. `parts` replace the usual ones. */
-export async function startService(settings: Settings, parts: Partial<Services> = {}): Promise<Service> {
+/**
+ * Starts the whole service: database, API, web app, mail and housekeeping. `parts` replace the usual ones, and
+ * `extend` adds to the server before it listens.
+ */
+export async function startService(
+  settings: Settings,
+  parts: Partial<Services> = {},
+  extend?: (server: FastifyInstance, services: Services) => void,
+): Promise<Service> {
   let url = '';
   const services = await createServices(settings, { publicUrl: () => settings.publicUrl ?? url, ...parts });
 
@@ -50,6 +57,7 @@ export async function startService(settings: Settings, parts: Partial<Services> 
     stops.push(await startAlertRounds(services));
     const server = await buildServer(services, settings);
     stops.push(() => drain(server));
+    extend?.(server, services);
     url = await listen(server, settings);
     // Mails link to that address. They stop after the calls, which may still queue some.
     stops.splice(1, 0, await startMailDelivery(services));

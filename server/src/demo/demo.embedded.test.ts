@@ -14,12 +14,22 @@ it("serves the samples, and leaves the operator's data and mail settings alone",
   };
 
   const inParis = await signIn('b@example.org');
-  const { items } = (await inParis.get('/requests')).body;
+  const { items } = (await inParis.get('/requests?coverable=true')).body;
   expect(items.length).toBeGreaterThan(15);
   expect((await inParis.post(`/requests/${items[0].id}/claim`)).body.myCover).toBe(true);
-  const past = (await inParis.get('/me/covers?when=past')).body.items;
-  expect(new Set(past.map(({ startsAt }) => startsAt.slice(0, 7))).size).toBeGreaterThan(3);
-  expect(new Set(past.map(({ paidAt }) => paidAt === null)).size).toBe(2);
+  expect((await inParis.get('/me/blocks')).body.items).toHaveLength(1);
+
+  for (const [languages, locale] of [
+    ['en-GB,fr;q=0.8', 'en'],
+    ['fr-FR,en;q=0.8', 'fr'],
+  ]) {
+    await fetch(`${url}/auth/signin`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', 'accept-language': languages },
+      body: JSON.stringify({ email: 'b@example.org', password: SAMPLE_PASSWORD }),
+    });
+    expect((await inParis.get('/me')).body.profile.locale).toBe(locale);
+  }
 
   const absent = await signIn('a@example.org');
   expect((await absent.get('/me/timetable')).body.items).toHaveLength(9);
