@@ -7,8 +7,9 @@ import {
   type MonthEarnings,
 } from '@releve/core';
 import { useMutation, useQueries } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { downloadEarnings, earningsQuery } from '@/api/earnings';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -17,6 +18,7 @@ import { Text } from '@/components/Text';
 import { useLocale } from '@/stores/language';
 import { space, themedStyles } from '@/theme';
 import { shareFile } from '@/uploads/shareFile';
+import { capitalised } from '@/utils/requestText';
 
 const BAR_HEIGHT = 72;
 const SMALLEST_PART = 3;
@@ -40,15 +42,40 @@ export function useTwelveMonths(selected: Month, thisMonth: Month) {
   };
 }
 
+/** A bar is narrower than a thumb, so the chart is one target: slide along it, and lift to choose the month. */
+function useSlideToSelect(months: MonthEarnings[], onSelect: (month: Month) => void) {
+  const chart = useRef({ left: 0, width: 0 });
+  const [touched, setTouched] = useState<MonthEarnings>();
+  const monthUnder = ({ nativeEvent }: GestureResponderEvent) => {
+    const { left, width } = chart.current;
+    const index = Math.floor(((nativeEvent.pageX - left) / width) * months.length);
+    return months[Math.min(Math.max(index, 0), months.length - 1)];
+  };
+  const handlers: ViewProps = {
+    onLayout: ({ nativeEvent }) => (chart.current.width = nativeEvent.layout.width),
+    onStartShouldSetResponder: () => true,
+    onResponderGrant(event) {
+      chart.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
+      setTouched(monthUnder(event));
+    },
+    onResponderMove: (event) => setTouched(monthUnder(event)),
+    onResponderTerminate: () => setTouched(undefined),
+    onResponderRelease(event) {
+      setTouched(undefined);
+      const chosen = monthUnder(event);
+      if (chosen) onSelect(chosen.month);
+    },
+  };
+  return { touched, handlers };
+}
+
 interface BarProps {
   totals: MonthEarnings;
   highestCents: number;
   isSelected: boolean;
-  onPress: () => void;
 }
 
-/** Too narrow to be a control: a tap on it is a short cut, and the arrows above reach every month. */
-function Bar({ totals, highestCents, isSelected, onPress }: BarProps) {
+function Bar({ totals, highestCents, isSelected }: BarProps) {
   const { t } = useTranslation();
   const locale = useLocale();
   const styles = useStyles();
@@ -56,12 +83,11 @@ function Bar({ totals, highestCents, isSelected, onPress }: BarProps) {
   const cents = { paid: earnedCents - unpaidCents, unpaid: unpaidCents, upcoming: upcomingCents };
   const label = monthText(month, locale);
   return (
-    <Pressable
+    <View
+      accessible
       role="img"
-      tabIndex={-1}
       aria-label={t('earnings.figure', { label, amount: payText(earnedCents, locale) })}
-      onPress={onPress}
-      style={({ pressed }) => [styles.column, (isSelected || pressed) && styles.selected]}
+      style={[styles.column, isSelected && styles.selected]}
     >
       <View style={styles.bar}>
         {PARTS.filter((part) => cents[part] > 0).map((part) => (
@@ -79,7 +105,7 @@ function Bar({ totals, highestCents, isSelected, onPress }: BarProps) {
       <Text variant="caption" ink={isSelected ? 'text' : 'muted'}>
         {label.charAt(0).toUpperCase()}
       </Text>
-    </Pressable>
+    </View>
   );
 }
 
@@ -122,6 +148,7 @@ export function TwelveMonthsCard({ months, yearsWithCovers, selected, onSelect }
   const { t } = useTranslation();
   const locale = useLocale();
   const styles = useStyles();
+  const { touched, handlers } = useSlideToSelect(months, onSelect);
   const highestCents = Math.max(
     ...months.map(({ earnedCents, upcomingCents }) => earnedCents + upcomingCents),
   );
@@ -130,18 +157,17 @@ export function TwelveMonthsCard({ months, yearsWithCovers, selected, onSelect }
     <Card>
       <View accessible style={styles.heading}>
         <Text variant="small" ink="muted" style={styles.title}>
-          {t('earnings.twelveMonths')}
+          {touched ? capitalised(monthText(touched.month, locale)) : t('earnings.twelveMonths')}
         </Text>
-        <Text variant="subheading">{payText(totalCents, locale)}</Text>
+        <Text variant="subheading">{payText(touched?.earnedCents ?? totalCents, locale)}</Text>
       </View>
-      <View style={styles.bars}>
+      <View testID="earnings-chart" style={styles.bars} {...handlers}>
         {months.map((totals) => (
           <Bar
             key={totals.month}
             totals={totals}
             highestCents={highestCents}
-            isSelected={totals.month === selected}
-            onPress={() => onSelect(totals.month)}
+            isSelected={totals.month === (touched?.month ?? selected)}
           />
         ))}
       </View>
@@ -163,7 +189,7 @@ export function TwelveMonthsCard({ months, yearsWithCovers, selected, onSelect }
 const useStyles = themedStyles((palette) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   title: { flex: 1 },
-  bars: { flexDirection: 'row', marginHorizontal: -space.xs },
+  bars: { flexDirection: 'row', marginHorizontal: -space.xs, pointerEvents: 'box-only', userSelect: 'none' },
   column: { flex: 1, alignItems: 'center', gap: space.xs, paddingVertical: space.xs, borderRadius: space.sm },
   selected: { backgroundColor: palette.tints.accent },
   bar: { width: '60%', height: BAR_HEIGHT + space.sm, flexDirection: 'column-reverse', gap: 1 },

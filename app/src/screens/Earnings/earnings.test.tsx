@@ -1,5 +1,5 @@
 import { shiftMonth } from '@releve/core';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { discardAllCopies } from '@/uploads/localCopy';
@@ -55,7 +55,18 @@ it("shows this month's figures, and twelve bars that lead to their covers", asyn
   expect(screen.getAllByRole('img')).toHaveLength(12);
   await sees('1 earlier cover unpaid');
 
-  await press('December 2026: €35', 'img');
+  const chart = screen.getByTestId('earnings-chart');
+  const finger = (event, x) => fireEvent(chart, event, { nativeEvent: { locationX: x, pageX: 30 + x } });
+  await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 120 } } });
+  await finger('responderGrant', 5);
+  await sees('March 2026');
+  await finger('responderTerminate', 5);
+  expect(screen.queryByText('March 2026')).toBeNull();
+
+  await finger('responderGrant', 85);
+  await finger('responderMove', 95);
+  await sees('December 2026');
+  await finger('responderRelease', 95);
   await sees('1 class');
   expect(screen.queryByText('Unpaid from earlier months')).toBeNull();
   await press(/Yoga/);

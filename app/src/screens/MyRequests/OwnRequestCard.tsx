@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { hasOtherParty, OtherPartyLine } from '@/requests/OtherParty';
 import { StatusPill } from '@/requests/StatusPill';
 import { useLocale } from '@/stores/language';
-import { space, usePalette } from '@/theme';
+import { space, TOUCH_TARGET, usePalette } from '@/theme';
 
 /** Tells the author of an open class how many of those who could cover it have opened it. */
 function SeenCount({ request: { status, seenCount } }: { request: RequestDetail }) {
@@ -76,6 +76,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 230,
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET + 2 * space.xs,
     paddingLeft: space.xl - space.xs,
     paddingVertical: space.xs,
   },
