@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 const server = {
   include: ['server/**/*.test.ts'],
+  isolate: false,
+  setupFiles: 'server/test/freshModules.ts',
   testTimeout: 60_000,
   hookTimeout: 120_000,
 };
