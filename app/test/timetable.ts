@@ -12,6 +12,7 @@ export const sampleEntry = (overrides: Partial<TimetableEntry> = {}): TimetableE
 export const postedCommitment = (request) => ({
   ...requestSummarySchema.parse(sampleCard(request)),
   kind: 'request' as const,
+  version: 1,
 });
 
 export const serveTimetable = (...items: TimetableEntry[]) => server.on('GET /me/timetable', { items });

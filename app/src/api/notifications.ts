@@ -1,4 +1,4 @@
-import { API, LIMITS } from '@releve/core';
+import { API } from '@releve/core';
 import { callApi } from './client';
 import { currentMe, refreshMe } from './me';
 import { queryClient } from './queryClient';
@@ -22,20 +22,14 @@ export function refreshNotificationsAbout(id: string) {
 export const markNotificationsRead = (ids: string[]) =>
   callApi(API.markNotificationsRead, { body: { ids } }).then(refreshNotifications);
 
-/** Opening a class reads one's notifications about it, and counts towards its author's "Seen by". */
-export async function markRequestSeen(id: string) {
-  await callApi(API.markRequestSeen, { params: { id } });
+/** Opening a class, or a batch's list, reads one's notifications about it and counts towards "Seen by". */
+const markingSeen = (route: typeof API.markRequestSeen | typeof API.markBatchSeen) => async (id: string) => {
+  await callApi(route, { params: { id } });
   if (currentMe()?.unreadCount) await refreshNotifications();
-}
+};
 
-/** A mailed link opens a batch without a tap on its alert. */
-export async function markBatchAlertsRead(batchId: string) {
-  const { items } = await callApi(API.listNotifications, { query: { limit: LIMITS.pageSize.max } });
-  const unread = items.filter(
-    (item) => item.readAt === null && 'batchId' in item && item.batchId === batchId,
-  );
-  if (unread.length > 0) await markNotificationsRead(unread.map(({ id }) => id));
-}
+export const markRequestSeen = markingSeen(API.markRequestSeen);
+export const markBatchSeen = markingSeen(API.markBatchSeen);
 
 /** Up to the newest one on show: what has arrived since stays unread. */
 export function markAllNotificationsRead() {

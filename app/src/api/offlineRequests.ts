@@ -1,23 +1,46 @@
-import { DAY_MS } from '@releve/core';
-import { InfiniteQueryObserver, noop } from '@tanstack/react-query';
+import { DAY_MS, type Commitment } from '@releve/core';
+import { InfiniteQueryObserver } from '@tanstack/react-query';
+import { currentMe, onMeChange } from './me';
 import { queryClient } from './queryClient';
-import { myCoversQuery, myRequestsQuery, ownListQueries } from './requests';
+import { listedIn, myCoversQuery, myRequestsQuery, type OwnList } from './requests';
 
-/**
- * Loads one's lists before they are opened, so that they are stored by the time the network is gone.
- * Those of classes to come are kept current, and covers whole, until the returned function is called.
- */
-export function keepRequestsForOffline() {
-  const covers = new InfiniteQueryObserver(queryClient, myCoversQuery('upcoming'));
-  const stops = [
-    covers.subscribe(({ hasNextPage, isFetching, isError }) => {
-      if (hasNextPage && !isFetching && !isError) void covers.fetchNextPage();
+const versionsOf = (requests: Pick<Commitment, 'id' | 'version'>[]) =>
+  requests
+    .map(({ id, version }) => `${id} ${version}`)
+    .sort()
+    .join();
+
+/** Whether these lists hold anything other than the account's commitments of this kind, at their versions. */
+function differ(lists: OwnList[], kind: Commitment['kind']) {
+  const listed = lists.flatMap(listedIn).filter(({ status }) => status !== 'cancelled');
+  const held = currentMe()?.commitments.filter((commitment) => commitment.kind === kind) ?? [];
+  return versionsOf(listed) !== versionsOf(held);
+}
+
+/** Fetches a list that no screen shows, when it is behind or a day old. Returns what stops it. */
+function keep(list: OwnList, { isBehind = (): boolean => false, whole = false } = {}) {
+  const ageMs = () => Date.now() - (queryClient.getQueryState(list.queryKey)?.dataUpdatedAt ?? 0);
+  const enabled = () => ageMs() > DAY_MS || isBehind();
+  const observer = new InfiniteQueryObserver(queryClient, { ...list, enabled });
+  return [
+    observer.subscribe(({ hasNextPage, isFetching, isError }) => {
+      if (whole && hasNextPage && !isFetching && !isError) void observer.fetchNextPage();
     }),
-    ...[myRequestsQuery('open'), myRequestsQuery('covered')].map((list) =>
-      new InfiniteQueryObserver(queryClient, list).subscribe(noop),
-    ),
+    onMeChange((me) => {
+      if (me && enabled()) void observer.refetch({ cancelRefetch: false });
+    }),
   ];
-  for (const list of ownListQueries())
-    queryClient.infiniteQuery({ ...list, staleTime: DAY_MS, pages: 1 }).catch(noop);
+}
+
+/** Keeps one's lists stored for when the network is gone, until the returned function is called. */
+export function keepRequestsForOffline() {
+  const covers = myCoversQuery('upcoming');
+  const requests = [myRequestsQuery('open'), myRequestsQuery('covered')];
+  const history = [myCoversQuery('past'), myRequestsQuery('past'), myRequestsQuery('cancelled')];
+  const stops = [
+    ...keep(covers, { isBehind: () => differ([covers], 'cover'), whole: true }),
+    ...requests.flatMap((list) => keep(list, { isBehind: () => differ(requests, 'request') })),
+    ...history.flatMap((list) => keep(list)),
+  ];
   return () => stops.forEach((stop) => stop());
 }

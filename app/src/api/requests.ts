@@ -22,16 +22,16 @@ export const myRequestsQuery = (segment: RequestSegment) =>
 
 export const myCoversQuery = (when: CoverPeriod) => requests.pages(API.listMyCovers, { query: { when } });
 
-export const ownListQueries = () => [
-  ...COVER_PERIODS.map((when) => myCoversQuery(when)),
-  ...REQUEST_SEGMENTS.map(myRequestsQuery),
-];
+export type OwnList = ReturnType<typeof myRequestsQuery>;
+
+export const listedIn = ({ queryKey }: OwnList) =>
+  queryClient.getQueryData(queryKey)?.pages.flatMap(({ items }) => items) ?? [];
 
 /** One's own lists hold whole details, so a class opens offline even if it was never opened before. */
 export const listedDetailsOf = (id: string) =>
-  ownListQueries()
-    .flatMap(({ queryKey }) => queryClient.getQueryData(queryKey)?.pages ?? [])
-    .flatMap(({ items }) => items.filter((request) => request.id === id));
+  [...COVER_PERIODS.map(myCoversQuery), ...REQUEST_SEGMENTS.map(myRequestsQuery)]
+    .flatMap(listedIn)
+    .filter((request) => request.id === id);
 
 const detailKey = (id: string) => requests.query(API.readRequest, { params: { id } }).queryKey;
 

@@ -3,7 +3,7 @@ import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReviewCount } from '@/api/certifications';
 import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
@@ -27,12 +27,17 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 // On Android, BlurView only tints, and the list's text would show sharply through the labels.
 const CAN_BLUR = Platform.OS !== 'android';
 
+/** Five labels fit a phone's width up to this scale, with the longest shortened on a narrow one. */
+const MAX_LABEL_SCALE = 1.3;
+const NARROW_BELOW = 360;
+
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isDark, ground } = usePalette();
   const reportLayout = use(TabBarLayoutCallbackContext);
   const reviewCount = useReviewCount();
+  const isNarrow = useWindowDimensions().width < NARROW_BELOW;
   const current = state.routes[state.index];
 
   const open = (name: string) => {
@@ -62,6 +67,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
               <Touchable
                 key={name}
                 role={TAB_ROLE}
+                aria-label={t(`tabs.${name}`)}
                 aria-selected={isOpen}
                 accessibilityHint={count > 0 ? t('review.count', { number: count }) : undefined}
                 onPress={() => open(name)}
@@ -71,8 +77,15 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
                   <Icon name={icon} size={22} ink={ink} weight={isOpen ? 'duotone' : 'regular'} />
                   <CountBadge count={count} />
                 </View>
-                <Text variant="caption" ink={ink} numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
-                  {t(`tabs.${name}`)}
+                <Text
+                  variant="caption"
+                  ink={ink}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                  style={styles.label}
+                >
+                  {t(isNarrow && name === 'MyCovers' ? 'tabs.MyCoversShort' : `tabs.${name}`)}
                 </Text>
               </Touchable>
             );

@@ -23,14 +23,14 @@ interface FormProps<Parsed> {
   control: Control<PostForm, unknown, Parsed>;
 }
 
-const EXTRAS = ['title', 'privateNotes'] as const;
-type Extra = (typeof EXTRAS)[number];
+const EXTRAS = ['privateNotes', 'title'] as const;
 
-function CountedField<Parsed>({ control, name }: FormProps<Parsed> & { name: Extra | 'notes' }) {
+function CountedField<Parsed>({
+  control,
+  name,
+}: FormProps<Parsed> & { name: 'notes' | (typeof EXTRAS)[number] }) {
   const { t } = useTranslation();
   const text = useWatch({ control, name });
-  // An extra that opens empty has just been asked for.
-  const [takesFocus] = useState(name !== 'notes' && text === '');
   const isLine = name === 'title';
   const words = isLine ? 'classTitle' : name;
   return (
@@ -41,37 +41,21 @@ function CountedField<Parsed>({ control, name }: FormProps<Parsed> & { name: Ext
       hint={t(`post.${words}Hint`)}
       aside={`${characterCount(text)}/${isLine ? LIMITS.titleLength : LIMITS.notesLength}`}
       multiline={!isLine}
-      autoFocus={takesFocus}
     />
   );
 }
 
-/** Each shows once it is asked for or holds text, and then stays. */
+/** They show once they are asked for or one holds text, and then stay. */
 function ExtraFields<Parsed>({ control }: FormProps<Parsed>) {
   const { t } = useTranslation();
-  const texts = useWatch({ control, name: EXTRAS });
-  const [shown, setShown] = useState<Extra[]>([]);
-  const hidden = EXTRAS.filter((name) => !shown.includes(name));
-  const filled = hidden.filter((name) => texts[EXTRAS.indexOf(name)]);
-  if (filled.length > 0) setShown([...shown, ...filled]);
+  const hasText = useWatch({ control, name: EXTRAS }).some(Boolean);
+  const [isShown, setShown] = useState(false);
+  if (hasText && !isShown) setShown(true);
+  if (isShown) return EXTRAS.map((name) => <CountedField key={name} control={control} name={name} />);
   return (
-    <>
-      {shown.map((name) => (
-        <CountedField key={name} control={control} name={name} />
-      ))}
-      {hidden.length > 0 && (
-        <ChipRow>
-          {hidden.map((name) => (
-            <Chip
-              key={name}
-              icon="add"
-              label={t(`post.add.${name}`)}
-              onPress={() => setShown([...shown, name])}
-            />
-          ))}
-        </ChipRow>
-      )}
-    </>
+    <ChipRow>
+      <Chip icon="add" label={t('post.extras')} onPress={() => setShown(true)} />
+    </ChipRow>
   );
 }
 
@@ -159,9 +143,6 @@ export function PostFields<Parsed>({ control, venues, weekdays }: Props<Parsed>)
             {t('post.payHint')}
           </Text>
         </View>
-      </Section>
-
-      <Section title={t('post.details')}>
         <CountedField control={control} name="notes" />
         <ExtraFields control={control} />
       </Section>

@@ -1,5 +1,7 @@
 import {
+  dayIn,
   hoursText,
+  isSameClass,
   occurrencesBetween,
   startFault,
   type Commitment,
@@ -16,11 +18,28 @@ type Hindrance = 'posted' | 'time_does_not_exist' | 'starts_too_soon' | 'starts_
 
 /** A weekly class on one day, with the post that it would make or the reason why it makes none. */
 export type PlannedPost = Occurrence & { key: string } & (
-    { post: CheckedPost; hindrance?: never } | { post?: never; hindrance: Hindrance; posted?: Commitment }
+    | { post: CheckedPost; hindrance?: never; movedTo?: Commitment }
+    | { post?: never; hindrance: Hindrance; posted?: Commitment }
   );
 
 export type ReadyPost = Extract<PlannedPost, { post: CheckedPost }>;
 export const isReady = (planned: PlannedPost): planned is ReadyPost => planned.post !== undefined;
+
+/** A request that matches no weekly class is probably one of that day's, moved to other hours. */
+function markMoved(rows: PlannedPost[], commitments: readonly Commitment[]) {
+  const matched = new Set(rows.map((row) => !row.post && row.posted));
+  const strays = commitments
+    .filter((held) => held.kind === 'request' && !matched.has(held))
+    .map((request) => ({ request, day: dayIn(request.startsAt, request.timeZone) }));
+  return rows.map((row): PlannedPost => {
+    if (!row.post) return row;
+    const { startsAt } = row.post;
+    const stray = strays.find(
+      ({ request, day }) => day === row.day && isSameClass({ ...request, startsAt }, row.post),
+    );
+    return { ...row, movedTo: stray?.request };
+  });
+}
 
 export function planPosts(
   entries: readonly TimetableEntry[],
@@ -28,7 +47,7 @@ export function planPosts(
   commitments: readonly Commitment[],
   now: Date,
 ) {
-  return occurrencesBetween(entries, from, to).map((occurrence): PlannedPost => {
+  const rows = occurrencesBetween(entries, from, to).map((occurrence): PlannedPost => {
     const { id, weekday, startMin, timeZone, ...fields } = occurrence.entry;
     const planned = { ...occurrence, key: `${id} ${occurrence.day}` };
     if (!occurrence.startsAt) return { ...planned, hindrance: 'time_does_not_exist' };
@@ -37,6 +56,7 @@ export function planPosts(
     const hindrance = posted ? 'posted' : startFault(post.startsAt, now);
     return hindrance ? { ...planned, hindrance, posted } : { ...planned, post };
   });
+  return markMoved(rows, commitments);
 }
 
 /** A posted class shows the hours of its request, which may have been edited. */

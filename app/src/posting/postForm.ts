@@ -5,12 +5,11 @@ import {
   disciplinesSchema,
   entryFrom,
   instantOfWallTime,
+  isSameClass,
   newRequestSchema,
   placeSchema,
-  spansOverlap,
   startFault,
   typedPaySchema,
-  venueKeyOf,
   type Commitment,
   type FieldCode,
   type Locale,
@@ -190,13 +189,6 @@ export const formRepeating = (request: RequestDetail, locale: Locale): PostForm 
   day: startFault(request.startsAt, new Date()) ? '' : dayIn(request.startsAt, request.timeZone),
 });
 
-/** One's own open or covered request for the same class: that discipline, at that venue, at that time. */
+/** One's own open or covered request for the same class. */
 export const findDuplicate = (post: CheckedPost & { id?: string }, commitments: readonly Commitment[]) =>
-  commitments.find(
-    (held) =>
-      held.kind === 'request' &&
-      held.id !== post.id &&
-      held.discipline === post.discipline &&
-      spansOverlap(held, post) &&
-      venueKeyOf(held) === venueKeyOf(post),
-  );
+  commitments.find((held) => held.kind === 'request' && held.id !== post.id && isSameClass(held, post));

@@ -84,7 +84,11 @@ const profileSchema = z.object({
 export type Profile = z.infer<typeof profileSchema>;
 
 /** A class, not yet over, that one covers, or that one has posted and is open or covered. */
-const commitmentSchema = requestSummarySchema.extend({ kind: z.enum(['cover', 'request']) });
+const commitmentSchema = requestSummarySchema.extend({
+  kind: z.enum(['cover', 'request']),
+  /** Tells whether a stored copy of the request is current. */
+  version: z.number().default(0),
+});
 export type Commitment = z.infer<typeof commitmentSchema>;
 
 export const meSchema = z.object({

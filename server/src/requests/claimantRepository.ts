@@ -30,6 +30,7 @@ export async function commitmentsOf(db: DbClient, profileId: string, now: Date):
   const held = await selectCommitments(db).execute({ profileId, now, since: now });
   return held.map((request) => ({
     ...requestSummaryOf(request),
+    version: request.version,
     kind: request.requesterId === profileId ? 'request' : 'cover',
   }));
 }

@@ -20,6 +20,7 @@ export const en = {
     starts_too_soon: `Too late to post: it takes ${minLeadMinutes} minutes' notice`,
     starts_too_late: `More than ${maxLeadDays} days away`,
   },
+  moved: 'Already posted that day, for {{hours}}. Tick it if this is another class.',
   tooFar: 'Classes more than {{days}} days away cannot be posted yet. Come back for them nearer the time.',
   limit: 'You can post {{limit}} classes at once. Post these, then come back for the rest.',
   unverifiedLimit:
@@ -69,6 +70,7 @@ export const fr: typeof en = {
   chooseDaysHint: 'Vos cours sur cette période s’afficheront ici, prêts à être publiés.',
   noClasses: 'Aucun cours sur cette période',
   noClassesHint: 'Choisissez d’autres jours, ou ajoutez le cours à votre planning.',
+  moved: 'Déjà publié ce jour-là ({{hours}}). Cochez-le s’il s’agit d’un autre cours.',
   hindrances: {
     posted: 'Déjà publié',
     time_does_not_exist: 'Cette heure n’existe pas\u00a0: on passe à l’heure d’été',

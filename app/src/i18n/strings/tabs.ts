@@ -3,6 +3,7 @@ export const en = {
   Post: 'Post',
   MyRequests: 'My requests',
   MyCovers: 'My covers',
+  MyCoversShort: 'Covers',
   Settings: 'Settings',
 };
 
@@ -11,5 +12,6 @@ export const fr: typeof en = {
   Post: 'Publier',
   MyRequests: 'Demandes',
   MyCovers: 'Remplacements',
+  MyCoversShort: 'Remplac.',
   Settings: 'Réglages',
 };

@@ -1,4 +1,4 @@
-import { dayIn, LIMITS, payText, type TimetableEntry } from '@releve/core';
+import { dayIn, hoursText, LIMITS, payText, type TimetableEntry } from '@releve/core';
 import { SystemZone } from 'luxon';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,6 +74,9 @@ export function Checklist({ timetable, onDone, ...frame }: Props) {
         item={row.post}
         when={when}
         ticked={isTicked}
+        note={
+          row.movedTo && { text: t('away.moved', { hours: hoursText(row.movedTo, locale) }), ink: 'warning' }
+        }
         onPress={() => checklist.setTicked(row.key, !isTicked)}
         action={{
           icon: 'edit',
@@ -93,7 +96,7 @@ export function Checklist({ timetable, onDone, ...frame }: Props) {
       footer={
         isAllPosted ? (
           <>
-            {refusalCodeOf(posting.error) === 'outdated' && failure}
+            {refusalCodeOf(posting.error) === 'id_in_use' && failure}
             <MainButton label={t('away.seeRequests')} onPress={() => onDone([])} />
           </>
         ) : (

@@ -10,13 +10,8 @@ export function PostingFailure({ error, sent }: Pick<BatchPosting, 'error' | 'se
   const { t } = useTranslation();
   const locale = useLocale();
   const failure = failureOf(error);
-  if (failure.kind !== 'refused')
-    return sent.length > 0 ? (
-      <Banner tone="warning" message={t('away.unconfirmed')} />
-    ) : (
-      <FailureBanner error={error} />
-    );
-  if (failure.code === 'outdated') return <Banner tone="warning" message={t('away.postedEarlier')} />;
+  if (failure.kind !== 'refused') return <Banner tone="warning" message={t('away.unconfirmed')} />;
+  if (failure.code === 'id_in_use') return <Banner tone="warning" message={t('away.postedEarlier')} />;
   if (failure.code === 'rate_limited')
     return <Banner tone="danger" title={t('away.nothingPosted')} message={t('away.dailyLimit')} />;
 

@@ -90,29 +90,47 @@ it('sends the very same batch after a lost answer', async () => {
   expect(batches()[1]).toEqual(batches()[0]);
 });
 
-it('shows what is already posted, and leaves out what turns out to be', async () => {
-  await beAway('2027-03-22', '2027-04-05', { me: havingPosted(MONDAYS[0]) });
+it('leaves out what is already posted, and unticks what seems to have moved within its day', async () => {
+  await beAway('2027-03-22', '2027-04-05', { me: havingPosted(MONDAYS[0], '2027-03-29T18:00:00Z') });
   await sees(away.hindrances.posted);
-  server.on(BATCH, () => {
-    server.on('GET /me', havingPosted(MONDAYS[0], MONDAYS[1]));
+  expect(screen.getByRole('checkbox', { name: /that day, for 20:00–21:00/, checked: false })).toBeEnabled();
+  await post('Post 1 class');
+  expect(lastStarts()).toEqual([MONDAYS[2]]);
+});
+
+it('keeps each class’s id when the ticks change after a lost answer', async () => {
+  server.on(BATCH, timedOut());
+  await beAway('2027-03-22', '2027-04-05');
+  await press('Post 3 classes');
+  await sees(away.unconfirmed);
+  await fireEventAsync.press(screen.getAllByRole('checkbox').at(-1));
+  server.on(BATCH, accepted);
+  await post('Post 2 classes');
+
+  const [lost, again] = batches();
+  expect(again.requests).toEqual(lost.requests.slice(0, 2));
+  expect(again.id).not.toBe(lost.id);
+});
+
+it('posts anew a class that an earlier attempt posted and that was cancelled since', async () => {
+  await beAway('2027-03-22', '2027-03-29');
+  server.on(BATCH, ({ body: { requests } }) => {
     server.on(BATCH, accepted);
-    return refusal('id_in_use');
+    return { items: [sampleDetail(requests[0]), sampleDetail({ ...requests[1], status: 'cancelled' })] };
   });
   await post('Post 2 classes');
-  expect(lastStarts()).toEqual([MONDAYS[2]]);
-  expect(batches()[1].id).not.toBe(batches()[0].id);
+  expect(lastStarts()).toEqual([MONDAYS[1]]);
+  expect(batches()[1].requests[0].id).not.toBe(batches()[0].requests[1].id);
 });
 
 it('does not pass off as posted a pay that the posted class lacks', async () => {
   await beAway('2027-03-22', '2027-03-22');
-  server.on(
-    'GET /me',
-    sampleMe({ commitments: [postedCommitment({ startsAt: MONDAYS[0], payCents: 2000 })] }),
-  );
+  const earlier = { startsAt: MONDAYS[0], payCents: 2000 };
+  server.on('GET /me', sampleMe({ commitments: [postedCommitment(earlier)] }));
+  server.on(BATCH, { items: [sampleDetail(earlier)] });
   await press('Post 1 class');
   await sees(away.postedEarlier);
   await sees('€20');
-  expect(batches()).toEqual([]);
 });
 
 it('names the class that the server refuses', async () => {

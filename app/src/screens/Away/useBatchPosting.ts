@@ -1,48 +1,40 @@
 import { useMutation } from '@tanstack/react-query';
 import { postBatch } from '@/api/batches';
 import { ApiError, refusalCodeOf } from '@/api/failure';
-import { loadMe } from '@/api/me';
 import type { ReadyPost } from '@/posting/plannedPosts';
-import { findDuplicate } from '@/posting/postForm';
 import { useStableIds } from '@/posting/useStableIds';
 
-/** Sees to it that each chosen class is posted, once. The result is the ids of their requests. */
+/**
+ * Posts the chosen classes, and gives the ids of their requests. The server posts none twice: it answers with
+ * the request that a class already has. One that has another pay fails as `id_in_use`.
+ */
 export function useBatchPosting() {
   const ids = useStableIds();
   const sending = useMutation({
-    mutationFn: (rows: ReadyPost[]) =>
-      postBatch({
-        id: ids.of('batch'),
-        requests: rows.map(({ key, post }) => ({ ...post, id: ids.of(key) })),
-      }),
+    mutationFn(rows: ReadyPost[]) {
+      const requests = rows.map(({ key, post }) => ({ ...post, id: ids.of(key) }));
+      return postBatch({ id: ids.of(JSON.stringify(requests)), requests });
+    },
+    onError(error) {
+      if (refusalCodeOf(error) === 'id_in_use') ids.renew();
+    },
   });
 
-  async function postMissing(chosen: ReadyPost[]) {
-    // Another device, or an attempt whose answer was lost, may have posted some.
-    const { commitments } = await loadMe();
-    const earlier = [];
-    const missing = [];
-    for (const row of chosen) {
-      const duplicate = findDuplicate(row.post, commitments);
-      if (!duplicate) missing.push(row);
-      else if (duplicate.payCents === row.post.payCents) earlier.push(duplicate);
-      else throw new ApiError({ kind: 'refused', code: 'outdated' });
-    }
-    const posted = missing.length > 0 ? (await sending.mutateAsync(missing)).items : [];
-    return [...posted, ...earlier].map(({ id }) => id);
+  async function post(rows: ReadyPost[]): Promise<string[]> {
+    const { items } = await sending.mutateAsync(rows);
+    // An attempt whose answer was lost may have posted a class that has been cancelled since.
+    const cancelled = rows.filter((_, index) => items[index]?.status === 'cancelled');
+    if (cancelled.length > 0) ids.renew();
+    const repostedIds = cancelled.length > 0 ? await post(cancelled) : [];
+
+    const standing = items.filter(({ status }) => status !== 'cancelled');
+    if (standing.some((item) => item.payCents !== rows[items.indexOf(item)]?.post.payCents))
+      throw new ApiError({ kind: 'refused', code: 'id_in_use' });
+    return [...standing.map(({ id }) => id), ...repostedIds];
   }
 
-  const posting = useMutation({
-    mutationFn: (chosen: ReadyPost[]) =>
-      postMissing(chosen).catch((error: unknown) => {
-        if (refusalCodeOf(error) !== 'id_in_use') throw error;
-        ids.renew();
-        return postMissing(chosen);
-      }),
-  });
-
   /** A refusal names a class by its place in `sent`. */
-  return { ...posting, sent: sending.variables ?? [] };
+  return { ...useMutation({ mutationFn: post }), sent: sending.variables ?? [] };
 }
 
 export type BatchPosting = ReturnType<typeof useBatchPosting>;

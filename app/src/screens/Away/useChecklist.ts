@@ -27,7 +27,7 @@ export function useChecklist(timetable: TimetableEntry[], period: Period, today:
     hasDays: planned !== null,
     rows,
     ready,
-    ticked: ready.filter(({ key }, index) => ticks[key] ?? index < limit),
+    ticked: ready.filter(({ key, movedTo }, index) => ticks[key] ?? (index < limit && !movedTo)),
     limit,
     isVerified,
     hasChangedPay: Object.keys(pays).length > 0,

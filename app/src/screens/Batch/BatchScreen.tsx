@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { batchCardsQuery } from '@/api/batches';
-import { markBatchAlertsRead } from '@/api/notifications';
+import { markBatchSeen } from '@/api/notifications';
 import { refreshMeAndRequests } from '@/api/requests';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -57,8 +57,9 @@ function Batch({ navigation, route }: StackProps<'Batch'>) {
     },
   });
 
-  // Left unread when offline, an alert only stays counted on the bell.
-  useEffect(() => void markBatchAlertsRead(route.params.id).catch(() => undefined), [route.params.id]);
+  useEffect(() => {
+    if (isOnline) markBatchSeen(route.params.id).catch(() => undefined);
+  }, [route.params.id, isOnline]);
 
   if (results) {
     return (

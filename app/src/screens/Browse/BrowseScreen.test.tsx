@@ -25,7 +25,11 @@ const TOMORROW = requestAt('Studio Two', '2027-06-15T16:00:00Z');
 
 const covering = (...requests) =>
   sampleMe({
-    commitments: requests.map((request) => ({ ...requestSummarySchema.parse(request), kind: 'cover' })),
+    commitments: requests.map((request) => ({
+      ...requestSummarySchema.parse(request),
+      kind: 'cover',
+      version: 1,
+    })),
   });
 
 const serve = (answer) => server.on('GET /requests', answer);

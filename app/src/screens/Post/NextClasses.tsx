@@ -1,9 +1,7 @@
-import { dayText, distinctEntries, shiftDay } from '@releve/core';
-import { useQuery } from '@tanstack/react-query';
+import { dayText, shiftDay, type TimetableEntry } from '@releve/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe, useToday } from '@/api/me';
-import { suggestedEntriesQuery, timetableQuery } from '@/api/timetable';
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Rows';
 import { ScheduleRow } from '@/components/ScheduleRow';
@@ -18,25 +16,25 @@ const DAYS_AHEAD = 14;
 const FIRST_ROWS = 3;
 const MORE_ROWS = 7;
 
-/** The timetable's classes that can be posted. Past posts stand in while it holds only a few. */
-function useNextPosts() {
-  const { data: timetable } = useQuery(timetableQuery);
-  const isSparse = timetable !== undefined && timetable.length < FIRST_ROWS;
-  const { data: suggested } = useQuery({ ...suggestedEntriesQuery, enabled: isSparse });
+function useNextPosts(entries: TimetableEntry[]) {
   const { commitments } = useMe();
   const now = useNow();
   const today = useToday();
   return useMemo(() => {
-    const entries = [...(timetable ?? []), ...(isSparse && suggested ? suggested : [])];
     const days = { from: today, to: shiftDay(today, DAYS_AHEAD) };
-    return planPosts(distinctEntries(entries), days, commitments, now).filter(isReady);
-  }, [timetable, isSparse, suggested, today, commitments, now]);
+    return planPosts(entries, days, commitments, now).filter(isReady);
+  }, [entries, today, commitments, now]);
 }
 
-export function NextClasses({ onPick }: { onPick: (planned: ReadyPost) => void }) {
+interface Props {
+  entries: TimetableEntry[];
+  onPick: (planned: ReadyPost) => void;
+}
+
+export function NextClasses({ entries, onPick }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const next = useNextPosts();
+  const next = useNextPosts(entries);
   const [rowCount, setRowCount] = useState(FIRST_ROWS);
   if (next.length === 0) return null;
   return (

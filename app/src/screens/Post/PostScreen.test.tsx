@@ -1,4 +1,4 @@
-import { dayIn, instantOfWallTime, requestSummarySchema, shiftDay } from '@releve/core';
+import { dayIn, instantOfWallTime, shiftDay } from '@releve/core';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { en as post } from '@/i18n/strings/post';
 import { writeForAccount } from '@/stores/accountStorage';
@@ -9,6 +9,7 @@ import { fill, press, sees } from '../../../test/gestures';
 import { pickDay, pickTime } from '../../../test/pickers';
 import { renderScreen, signInAs } from '../../../test/render';
 import { sampleDetail, sampleMe, samplePlace } from '../../../test/samples';
+import { postedCommitment } from '../../../test/timetable';
 import { PostScreen } from './PostScreen';
 
 const DAY = shiftDay(dayIn(new Date(), 'Europe/Paris'), 2);
@@ -26,8 +27,7 @@ async function fillIn() {
   await fill(post.pay, '35,50');
 }
 
-const havingPosted = (request) =>
-  sampleMe({ commitments: [{ ...requestSummarySchema.parse(sampleDetail(request)), kind: 'request' }] });
+const havingPosted = (request) => sampleMe({ commitments: [postedCommitment(request)] });
 
 async function restart(options?) {
   await screen.unmountAsync();

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { FailureBanner } from '@/components/FailureBanner';
 import { CheckFields } from '@/components/form/SubmitBar';
+import { IconAction } from '@/components/IconAction';
 import { MainButton } from '@/components/MainButton';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -21,11 +22,14 @@ import { RepeatOffer } from './RepeatOffer';
 import { ReplaceDraftDialog } from './ReplaceDraftDialog';
 import { Shortcuts } from './Shortcuts';
 import { usePosting } from './usePosting';
+import { useUsualClasses } from './useUsualClasses';
 
 export function PostScreen({ navigation, route }: TabProps<'Post'>) {
   const { t } = useTranslation();
   const locale = useLocale();
   const isOnline = useOnline();
+  const usualClasses = useUsualClasses();
+  const isNewcomer = usualClasses.length === 0;
   const repeatId = route.params?.repeatId;
   // What filled the form, which then comes first on the screen.
   const [source, setSource] = useState<ReadyPost | 'earlierRequest'>();
@@ -62,6 +66,15 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
       // A fresh form opens at its top.
       key={posting.resetCount}
       title={t('post.title')}
+      actions={
+        isNewcomer && (
+          <IconAction
+            icon="timetable"
+            label={t('timetable.title')}
+            onPress={() => navigation.navigate('Timetable')}
+          />
+        )
+      }
       footer={
         <>
           {status()}
@@ -88,7 +101,7 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
           }}
         />
       )}
-      <Shortcuts />
+      {!isNewcomer && <Shortcuts />}
       {source ? (
         <Banner
           tone="accent"
@@ -98,7 +111,7 @@ export function PostScreen({ navigation, route }: TabProps<'Post'>) {
           action={{ label: t('post.pickAnother'), onPress: () => setSource(undefined) }}
         />
       ) : (
-        <NextClasses onPick={isDirty ? setOffered : fillFrom} />
+        <NextClasses entries={usualClasses} onPick={isDirty ? setOffered : fillFrom} />
       )}
       <PostFields control={form.control} />
       {offered && (

@@ -30,6 +30,7 @@ describe('why not', () => {
       sampleCard({ id: 'other', venueName: 'Other gym', startsAt: '2027-06-15T15:30:00Z' }),
     ),
     kind: 'cover',
+    version: 1,
   };
 
   test.each([

@@ -88,7 +88,6 @@ it('fills Post from the next class not yet posted, asking before it replaces any
   await press(post.replace);
   expect(await screen.findByLabelText(post.privateNotes)).toHaveDisplayValue('Door 1234');
 
-  await press(post.add.title);
   await fill(post.classTitle, 'Vinyasa');
   await sees('7/60');
   await press(post.submit);
@@ -99,10 +98,25 @@ it('fills Post from the next class not yet posted, asking before it replaces any
   );
 });
 
+it('shows a newcomer only the form on Post, from which the timetable and private notes can be reached', async () => {
+  serveTimetable();
+  server.on('GET /me/timetable/suggestions', { items: [] });
+  const { currentRoute } = await renderScreen(PostScreen);
+  await waitFor(() => expect(server.calls('GET /me/timetable/suggestions')).toHaveLength(1));
+  for (const text of ["I'm away", timetable.title, post.next, post.privateNotes])
+    expect(screen.queryByText(text)).toBeNull();
+
+  await press(post.extras);
+  await fill(post.privateNotes, 'Door 1234');
+  await press(timetable.title);
+  expect(currentRoute().name).toBe('Timetable');
+});
+
 it('offers past posts on Post while there is no timetable', async () => {
   serveTimetable();
   server.on('GET /me/timetable/suggestions', { items: [MONDAY] });
   await renderScreen(PostScreen);
+  await sees("I'm away");
   await press(/22 Mar · 18:00/);
   expect(await screen.findByLabelText(post.venueName)).toHaveDisplayValue('Sample studio');
 });
