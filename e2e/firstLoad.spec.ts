@@ -22,7 +22,7 @@ test('Welcome needs few bytes, fonts included, and the page names every script t
   const paths = files.filter((file) => file.encodedBodySize > 0).map(({ name }) => new URL(name).pathname);
   expect(paths.filter((path) => path.endsWith('.woff2'))).toHaveLength(3);
   for (const script of paths.filter((path) => path.endsWith('.js')))
-    expect(await page.content()).toContain(script);
+    expect(await page.content()).toContain(`"${script}"`);
   expect(files.reduce((bytes, file) => bytes + file.encodedBodySize, 0)).toBeLessThan(MAX_FIRST_LOAD_BYTES);
 });
 

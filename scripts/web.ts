@@ -9,7 +9,8 @@ import { LIGHT } from '../app/src/theme/palettes';
 import { ROOT } from './programs';
 
 const APP = join(ROOT, 'app');
-const ENTRY = 'index.ts';
+/** The libraries that are slowest to start come apart, so that they run while the app is still downloading. */
+const ENTRIES = { core: '@releve/core', views: 'react-native-web', app: './index.ts' };
 const STATIC = '/static';
 const EXTENSIONS = ['.tsx', '.ts', '.js'];
 
@@ -26,7 +27,7 @@ const withoutUnusedIconWeights: Plugin = {
 const bundle = (folder: string) =>
   build({
     absWorkingDir: APP,
-    entryPoints: [ENTRY],
+    entryPoints: ENTRIES,
     outdir: join(folder, STATIC),
     publicPath: STATIC,
     entryNames: '[name]-[hash]',
@@ -52,15 +53,15 @@ const bundle = (folder: string) =>
     },
   });
 
-/** The script's imports are named too, so that the browser fetches them all at once. */
-const page = (script: string, imports: string[]) => `<!doctype html>
+/** The scripts' imports are named too, so that the browser fetches them all at once. */
+const page = (scripts: string[], imports: string[]) => `<!doctype html>
 <html lang="en">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="theme-color" content="${LIGHT.heroGradient[1]}" />
     <title>Relève</title>
-    <script src="${script}" type="module"></script>
+    ${scripts.map((path) => `<script src="${path}" type="module"></script>`).join('')}
     ${imports.map((path) => `<link rel="modulepreload" href="${path}" />`).join('')}
     <style>
       html, body, #root { height: 100%; }
@@ -75,6 +76,8 @@ const page = (script: string, imports: string[]) => `<!doctype html>
 </html>
 `;
 
+const urlOf = (file: string) => `${STATIC}/${basename(file)}`;
+
 async function compress(file: string) {
   const content = await readFile(file);
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
@@ -83,12 +86,16 @@ async function compress(file: string) {
 
 export async function writeWebApp(folder: string) {
   const { metafile } = await bundle(folder);
-  const entry = Object.entries(metafile.outputs).find(([, { entryPoint }]) => entryPoint === ENTRY);
-  if (!entry) throw new Error(`Nothing was built from ${ENTRY}.`);
-  const [script, { imports }] = entry;
-  const needed = imports.filter(({ kind }) => kind === 'import-statement').map(({ path }) => path);
-  const urlOf = (file: string) => `${STATIC}/${basename(file)}`;
-  await writeFile(join(folder, 'index.html'), page(urlOf(script), needed.map(urlOf)));
+  const outputs = Object.entries(metafile.outputs);
+  const entries = Object.keys(ENTRIES).flatMap((name) =>
+    outputs.filter(([file]) => basename(file).startsWith(`${name}-`)),
+  );
+  const scripts = entries.map(([file]) => urlOf(file));
+  const imports = entries
+    .flatMap(([, output]) => output.imports)
+    .filter(({ kind }) => kind === 'import-statement')
+    .map(({ path }) => urlOf(path));
+  await writeFile(join(folder, 'index.html'), page(scripts, [...new Set(imports)]));
   // Browsers ask for this name on every page, and accept a PNG under it.
   await copyFile(join(APP, 'assets/favicon.png'), join(folder, 'favicon.ico'));
   await Promise.all((await glob('**/*.{js,ttf}', { cwd: folder, absolute: true })).map(compress));
