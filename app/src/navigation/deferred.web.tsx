@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { API } from '@releve/core';
-import { useMutation } from '@tanstack/react-query';
+import { useIsFetching, useMutation } from '@tanstack/react-query';
 import { createElement, use, useEffect, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
@@ -11,6 +11,9 @@ import { EmptyView } from '@/components/EmptyView';
 import { Loading } from '@/components/Loading';
 
 type Screens = typeof import('./deferredScreens');
+
+/** Longer than the pause between one answer and the calls that it leads to. */
+const QUIET_MS = 100;
 
 const useDownload = create<{ screens?: Screens; hasFailed?: true }>(() => ({}));
 
@@ -46,7 +49,13 @@ function DownloadFailure() {
 
 function AwaitedScreen() {
   const hasFailed = useDownload((download) => download.hasFailed);
-  useEffect(() => fetchDeferredScreens(), []);
+  // This may lie under a linked request, which must not wait behind the download or the screens' first drawing.
+  const isIdle = useIsFetching() === 0;
+  useEffect(() => {
+    if (!isIdle) return;
+    const timer = setTimeout(fetchDeferredScreens, QUIET_MS);
+    return () => clearTimeout(timer);
+  }, [isIdle]);
   return hasFailed ? <DownloadFailure /> : <Loading />;
 }
 
