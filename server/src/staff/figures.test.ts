@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { START, useTestApp } from '../../test/app';
 import { PARIS } from '../../test/people';
 import { insertRequests, requestRow } from '../../test/requests';
+import { SLICE_ROWS } from '../database/slices';
 import { queuedMails } from '../database/tables/mail';
 import { streets } from '../database/tables/streets';
 
@@ -71,21 +72,28 @@ it('counts classes by their week of posting in Paris, and where they go uncovere
   });
 });
 
+it('counts each class once when there are more than a slice holds', async () => {
+  await add(...Array(SLICE_ROWS).fill({}));
+  await add({ coveredAfter: 10 }, { coveredAfter: 20 });
+  expect(await read()).toMatchObject({
+    medianMinutesToCover: 15,
+    uncoveredTowns: [{ posted: SLICE_ROWS + 2, uncovered: SLICE_ROWS }],
+  });
+});
+
 it('names the departments whose addresses fell back to a town', async () => {
   const at = (lat, lng) => ({ lat, lng, precision: 'town' });
   const [ajaccio, london] = [at(41.9268, 8.7369), at(51.5, -0.12)];
   await add({}, ajaccio, ajaccio, at(PARIS.lat, PARIS.lng), london);
-  await app.database.db
-    .insert(streets)
-    .values({
-      ...PARIS,
-      commune: '75056',
-      city: 'Paris',
-      postcode: '75004',
-      name: 'Rue',
-      terms: 'rue',
-      numbers: {},
-    });
+  await app.database.db.insert(streets).values({
+    ...PARIS,
+    commune: '75056',
+    city: 'Paris',
+    postcode: '75004',
+    name: 'Rue',
+    terms: 'rue',
+    numbers: {},
+  });
   expect((await read()).townFallbacks).toEqual([
     { department: '2A', towns: ['Ajaccio'], requestCount: 2, hasStreets: false },
     { department: '75', towns: [expect.stringContaining('Paris')], requestCount: 1, hasStreets: true },
@@ -99,15 +107,13 @@ it('counts the documents that wait, and the mail that waits or fails', async () 
   app.clock.advance(DAY_MS);
   await app.certify(applicant, { status: 'pending' });
   const mail = { to: applicant.email, rank: 1, dueAt: app.clock.now(), expiresAt: new Date('2028-01-01') };
-  await app.database.db
-    .insert(queuedMails)
-    .values(
-      [0, 1, 3].map((attempts) => ({
-        ...mail,
-        attempts,
-        content: { type: 'text' as const, subject: '', text: '' },
-      })),
-    );
+  await app.database.db.insert(queuedMails).values(
+    [0, 1, 3].map((attempts) => ({
+      ...mail,
+      attempts,
+      content: { type: 'text' as const, subject: '', text: '' },
+    })),
+  );
   expect(await read()).toMatchObject({
     queue: { documentCount: 2, oldestAt: START },
     mail: { waiting: 3, failing: 1 },

@@ -1,65 +1,93 @@
-import { dayIn, inZone, LIMITS, metresBetween, shiftDay, type Figures, type Point } from '@releve/core';
-import type { DbClient } from '../database/database';
-import { allTowns, districtsOf } from '../geo/towns';
-import { departmentOf, type Town } from '../geo/townTable';
+import {
+  dayIn,
+  inZone,
+  LIMITS,
+  shiftDay,
+  type Day,
+  type Discipline,
+  type Figures,
+  type Outcomes,
+  type RequestStatus,
+} from '@releve/core';
+import { slicesByAge } from '../database/slices';
+import { requests } from '../database/tables/requests';
 import type { Services } from '../services';
-import { communesWithStreets, countFigures } from './figuresRepository';
+import { countBacklogs, requestsToCount } from './figuresRepository';
+import { townFallbacks, type Centre } from './townFallbacks';
 
 /** Where a week starts and ends, for every class. */
 const ZONE = 'Europe/Paris';
-const TOWNS_NAMED = 3;
+const MOST_LISTED = 10;
 
-const cellOf = ({ lat, lng }: Point) => `${Math.round(lat * 10)} ${Math.round(lng * 10)}`;
-const STEPS = [-0.1, 0, 0.1];
+const NO_OUTCOMES: Outcomes = { posted: 0, covered: 0, uncovered: 0, cancelled: 0 };
 
-/** Files the towns by cell first, since there may be thousands of points to place. One abroad has no town. */
-function nearestTownFinder() {
-  const cells: Record<string, Town[]> = {};
-  for (const town of allTowns()) (cells[cellOf(town)] ??= []).push(town);
-  return (point: Point) =>
-    STEPS.flatMap((north) =>
-      STEPS.flatMap((east) => cells[cellOf({ lat: point.lat + north, lng: point.lng + east })] ?? []),
+function addOutcome<Key>(tally: Map<Key, Outcomes>, key: Key, status: RequestStatus) {
+  const outcomes = tally.get(key) ?? { ...NO_OUTCOMES };
+  tally.set(key, outcomes);
+  outcomes.posted++;
+  if (status !== 'open') outcomes[status === 'expired' ? 'uncovered' : status]++;
+}
+
+const mostUncovered = <Key extends string>(tally: Map<Key, Outcomes>) =>
+  [...tally]
+    .filter(([, { uncovered }]) => uncovered > 0)
+    .sort(
+      ([aKey, a], [bKey, b]) => b.uncovered - a.uncovered || a.posted - b.posted || (aKey < bKey ? -1 : 1),
     )
-      // The centre of a suburb may be nearer to an arrondissement than that of its own city.
-      .flatMap((town) => (town.postcodes.length > 1 ? [town, ...districtsOf(town)] : town))
-      .map((town) => ({ town, metres: metresBetween(town, point) }))
-      .sort((a, b) => a.metres - b.metres)[0]?.town;
+    .slice(0, MOST_LISTED);
+
+function roundedMedian(values: number[]) {
+  const sorted = new Float64Array(values).sort();
+  const middle = (sorted.length - 1) / 2;
+  const [low, high] = [sorted[Math.floor(middle)], sorted[Math.ceil(middle)]];
+  return low === undefined || high === undefined ? null : Math.round((low + high) / 2);
 }
 
-/** `centres` come with the most used first. */
-async function byDepartment(db: DbClient, centres: (Point & { requestCount: number })[]) {
-  if (centres.length === 0) return [];
-  const townAt = nearestTownFinder();
-  const towns = centres.flatMap((centre) => {
-    const town = townAt(centre);
-    return town ? { ...town, department: departmentOf(town.code), requestCount: centre.requestCount } : [];
-  });
-  const loaded = await communesWithStreets(
-    db,
-    towns.map(({ commune }) => commune),
-  );
-  return [...new Set(towns.map(({ department }) => department))]
-    .map((department) => {
-      const own = towns.filter((town) => town.department === department);
-      return {
-        department,
-        towns: [...new Set(own.map(({ name }) => name))].slice(0, TOWNS_NAMED),
-        requestCount: own.reduce((sum, { requestCount }) => sum + requestCount, 0),
-        hasStreets: own.some(({ commune }) => loaded.has(commune)),
-      };
-    })
-    .sort((a, b) => b.requestCount - a.requestCount);
+async function tallyRequests({ database: { db }, now }: Services, since: Date) {
+  const weeks = new Map<Day, Outcomes>();
+  const towns = new Map<string, Outcomes>();
+  const disciplines = new Map<Discipline, Outcomes>();
+  const centres = new Map<string, Centre>();
+  const waits: number[] = [];
+  for await (const slice of slicesByAge(db, requests, { since })) {
+    for (const request of await requestsToCount(db, slice, ZONE, now())) {
+      const { status, minutesToCover, lat, lng } = request;
+      addOutcome(weeks, request.monday, status);
+      addOutcome(towns, request.city, status);
+      addOutcome(disciplines, request.discipline, status);
+      if (status === 'covered' && minutesToCover !== null) waits.push(minutesToCover);
+      if (request.precision !== 'town') continue;
+      const key = `${lat} ${lng}`;
+      centres.set(key, { lat, lng, requestCount: (centres.get(key)?.requestCount ?? 0) + 1 });
+    }
+  }
+  return { weeks, towns, disciplines, centres, waits };
 }
 
-export async function readFigures({ database: { db }, now }: Services): Promise<Figures> {
-  const thisMonday = dayIn(inZone(now(), ZONE).startOf('week').toJSDate(), ZONE);
-  const mondays = Array.from({ length: LIMITS.figureWeeks }, (_, weeksAgo) =>
-    shiftDay(thisMonday, -7 * weeksAgo),
-  );
-  const { townCentres, queue, ...figures } = await countFigures(db, mondays.reverse(), ZONE, now());
+export async function readFigures(services: Services): Promise<Figures> {
+  const {
+    database: { db },
+    now,
+  } = services;
+  const since = inZone(now(), ZONE)
+    .startOf('week')
+    .minus({ weeks: LIMITS.figureWeeks - 1 })
+    .toJSDate();
+  const { weeks, towns, disciplines, centres, waits } = await tallyRequests(services, since);
+  const { queue, mail } = await countBacklogs(db, now());
   return {
-    ...figures,
+    weeks: Array.from({ length: LIMITS.figureWeeks }, (_, week) => {
+      const monday = shiftDay(dayIn(since, ZONE), 7 * week);
+      return { monday, ...(weeks.get(monday) ?? NO_OUTCOMES) };
+    }),
+    medianMinutesToCover: roundedMedian(waits),
+    uncoveredTowns: mostUncovered(towns).map(([city, outcomes]) => ({ city, ...outcomes })),
+    uncoveredDisciplines: mostUncovered(disciplines).map(([discipline, outcomes]) => ({
+      discipline,
+      ...outcomes,
+    })),
+    townFallbacks: await townFallbacks(db, [...centres.values()]),
     queue: { ...queue, oldestAt: queue.oldestAt && new Date(queue.oldestAt).toISOString() },
-    townFallbacks: await byDepartment(db, townCentres),
+    mail,
   };
 }
