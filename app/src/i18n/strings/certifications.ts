@@ -31,6 +31,7 @@ export const en = {
     action: 'Replace',
     title: 'Replace the document',
     message: 'The one that you choose is sent for review at once, for {{disciplines}}.',
+    staysValid: 'Your current document stays valid until the new one is approved.',
     withDetails: 'Change the details too',
   },
   delete: {
@@ -105,6 +106,7 @@ export const fr: typeof en = {
     action: 'Changer de justificatif',
     title: 'Nouveau justificatif',
     message: 'Celui que vous choisissez part aussitôt en vérification, pour\u00a0: {{disciplines}}.',
+    staysValid: 'Votre justificatif actuel reste valable jusqu’à la validation du nouveau.',
     withDetails: 'Modifier aussi les informations',
   },
   delete: {

@@ -11,7 +11,7 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/stores/language';
 import { space, usePalette } from '@/theme';
-import { unapprovedOf, type OwnDocument } from './ownDocuments';
+import { replaceableOf, type OwnDocument } from './ownDocuments';
 
 const TONES = { pending: 'warning', approved: 'success', rejected: 'danger', expired: 'neutral' } as const;
 
@@ -64,7 +64,8 @@ export function DocumentCard({ document, onReplace, onDelete }: Props) {
   const { id, issuer, number, expiresOn, certifications, current } = document;
   const hasExpired = expiresOn < useToday();
   const day = dayText(expiresOn, locale, 'withYear');
-  const [unapproved] = unapprovedOf(document);
+  const [replaceable] = replaceableOf(document);
+  const needsRenewal = hasExpired && replaceable?.status === 'approved';
   const approved = current.find(({ status }) => status === 'approved');
   const openFormFrom = (replaced: Certification) => () =>
     navigation.navigate('CertificationNew', { replacedId: replaced.id });
@@ -93,11 +94,11 @@ export function DocumentCard({ document, onReplace, onDelete }: Props) {
         />
         <IconAction icon="trash" ink="danger" label={t('certifications.delete.action')} onPress={onDelete} />
       </View>
-      {unapproved && (
+      {replaceable && !needsRenewal && (
         <Button
           label={t('certifications.replace.action')}
           // A new file alone would keep the date that has passed.
-          onPress={hasExpired ? openFormFrom(unapproved) : onReplace}
+          onPress={hasExpired ? openFormFrom(replaceable) : onReplace}
         />
       )}
       {approved && <Button label={t('certifications.renew')} onPress={openFormFrom(approved)} />}

@@ -11,10 +11,11 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { FailureBanner } from '@/components/FailureBanner';
 import { UploadProgress } from '@/components/form/SubmitBar';
+import { IconNote } from '@/components/IconNote';
 import { useLocale } from '@/stores/language';
 import { pickDocument, pickPhoto } from '@/uploads/pickers';
 import { usePicking } from '@/uploads/usePicking';
-import { unapprovedOf, type OwnDocument } from './ownDocuments';
+import { replaceableOf, type OwnDocument } from './ownDocuments';
 
 interface Props {
   document: OwnDocument;
@@ -27,8 +28,8 @@ export function ReplaceDialog({ document, onClose }: Props) {
   const locale = useLocale();
   const navigation = useNavigation();
   const { id, number, issuer, expiresOn } = document;
-  const unapproved = unapprovedOf(document);
-  const disciplines = unapproved.map(({ discipline }) => discipline);
+  const replaced = replaceableOf(document);
+  const disciplines = replaced.map(({ discipline }) => discipline);
   const [shareSent, setShareSent] = useState(0);
   const sending = useMutation({
     mutationFn: (file: Upload) =>
@@ -41,7 +42,7 @@ export function ReplaceDialog({ document, onClose }: Props) {
   const fileFault = fault ?? (refusedFile && t(`fields.${refusedFile}`));
   const openForm = () => {
     onClose();
-    navigation.navigate('CertificationNew', unapproved[0] && { replacedId: unapproved[0].id });
+    navigation.navigate('CertificationNew', replaced[0] && { replacedId: replaced[0].id });
   };
 
   return (
@@ -52,6 +53,9 @@ export function ReplaceDialog({ document, onClose }: Props) {
       // Closing would erase the file that is being sent.
       onDismiss={() => !sending.isPending && onClose()}
     >
+      {replaced[0]?.status === 'approved' && (
+        <IconNote icon="info" ink="muted" text={t('certifications.replace.staysValid')} />
+      )}
       {sending.isPending ? (
         <UploadProgress share={shareSent} />
       ) : (

@@ -87,6 +87,20 @@ describe('the list', () => {
     expect(partsOf(server.calls(route)[2])).toMatchObject({ disciplines: 'yoga', replaces: 'document-1' });
   });
 
+  it('replaces an approved document in two taps', async () => {
+    server.on('POST /me/certifications', { items: [] });
+    await renderScreen(CertificationsScreen);
+    offerDocument();
+    await press('Replace');
+    await sees(/stays valid until the new one is approved/);
+    await press('Choose a file');
+    await waitFor(() => expect(screen.queryByText('Replace the document')).toBeNull());
+    expect(partsOf(server.calls('POST /me/certifications')[0])).toMatchObject({
+      disciplines: 'yoga',
+      replaces: 'document-1',
+    });
+  });
+
   it('says why a document that a cover rests on cannot be deleted', async () => {
     server.on('DELETE /me/documents/document-1', refusal('in_use'));
     await renderScreen(CertificationsScreen);

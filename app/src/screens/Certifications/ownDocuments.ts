@@ -37,6 +37,8 @@ export function ownDocuments(held: Certification[]): OwnDocument[] {
   return [...documents.values()];
 }
 
-/** What a new file would take the place of. */
-export const unapprovedOf = ({ current }: OwnDocument) =>
-  current.filter(({ status }) => status !== 'approved');
+/** What a new file would take the place of. Of a document approved in part, that is the rest. */
+export function replaceableOf({ current }: OwnDocument) {
+  const unapproved = current.filter(({ status }) => status !== 'approved');
+  return unapproved.length > 0 ? unapproved : current;
+}
