@@ -18,6 +18,7 @@ import { sampleDetail, sampleMe, sampleProfile, sampleTokens } from '../../test/
 
 // The socket has its own tests, and would try to reach a real server.
 jest.mock('@/live/liveUpdates', () => ({ startLiveUpdates: () => undefined }));
+jest.mock('@/live/watchSuspension', () => ({ watchSuspension: () => undefined }));
 
 const launch = () => renderAsync(<App />);
 const untilWelcome = () => screen.findByRole('button', { name: 'Send me a code' });

@@ -1,9 +1,8 @@
-import { SECOND_MS, type Me } from '@releve/core';
-import { useQuery } from '@tanstack/react-query';
+import type { Me } from '@releve/core';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteAccountRow } from '@/account/DeleteAccountRow';
 import { PrivacyRows } from '@/account/PrivacyRows';
-import { meQuery } from '@/api/me';
 import { signOut } from '@/api/session';
 import { Card } from '@/components/Card';
 import { IconNote } from '@/components/IconNote';
@@ -12,18 +11,16 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { LinkRow, RowGroup } from '@/components/Rows';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
+import { watchSuspension } from '@/live/watchSuspension';
 import { useLocale } from '@/stores/language';
 import { usePalette } from '@/theme';
 import { momentText } from '@/utils/timeText';
-
-/** No socket is open here to announce that the account is restored. */
-const CHECK_EVERY_MS = 30 * SECOND_MS;
 
 /** Stands in for the whole app. */
 export function SuspendedScreen({ since, reason }: NonNullable<Me['suspension']>) {
   const { t } = useTranslation();
   const locale = useLocale();
-  useQuery({ ...meQuery, refetchInterval: CHECK_EVERY_MS });
+  useEffect(() => watchSuspension(), []);
   return (
     <ScrollScreen title={t('suspension.title')}>
       <OfflineBanner />
