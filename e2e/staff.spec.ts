@@ -72,10 +72,12 @@ test('staff at a desk read the figures, then revoke, suspend and restore a membe
     member.waitForEvent('download'),
     openRow(member, 'Download my data'),
   ]);
-  expect(JSON.parse(readFileSync(await download.path(), 'utf8')).staffActions).toHaveLength(2);
+  expect(JSON.parse(readFileSync(await download.path(), 'utf8'))).toMatchObject({
+    staffActions: [{}, {}],
+    files: [{ contentBase64: expect.stringMatching(/./) }],
+  });
   await expect(button(member, 'Delete account')).toBeVisible();
 
   await giveReason(reviewer, 'Restore account', 'Yes, restore', 'A mistake');
-  await member.reload();
   await expect(member.getByRole('tab', { name: 'Browse' })).toBeVisible();
 });

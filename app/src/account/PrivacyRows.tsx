@@ -1,14 +1,15 @@
 import { ACCOUNT_EXPORT_FILE_NAME, API } from '@releve/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { downloadMyData, operatorQuery } from '@/api/account';
+import { operatorQuery } from '@/api/account';
+import { withFreshToken } from '@/api/client';
 import { serverUrl } from '@/api/serverUrl';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FailureBanner } from '@/components/FailureBanner';
 import { LinkRow, RowGroup } from '@/components/Rows';
 import { useLocale } from '@/stores/language';
-import { shareFile } from '@/uploads/shareFile';
+import { downloadToShare } from '@/uploads/shareFile';
 import { openLink } from '@/utils/openLink';
 
 function useOutsideLinks() {
@@ -33,14 +34,24 @@ export function PrivacyLink() {
   );
 }
 
+async function shareMyData() {
+  const share = await withFreshToken((headers) =>
+    downloadToShare(
+      serverUrl + API.exportAccount.path,
+      headers,
+      ACCOUNT_EXPORT_FILE_NAME,
+      'application/json',
+    ),
+  );
+  await share();
+}
+
 /** The privacy page, one's own data as a file, and whom to write to. */
 export function PrivacyRows() {
   const { t } = useTranslation();
   const { open, openPrivacyPage, failure } = useOutsideLinks();
   const { name, email } = useQuery(operatorQuery).data ?? {};
-  const download = useMutation({
-    mutationFn: async () => shareFile(await downloadMyData(), ACCOUNT_EXPORT_FILE_NAME, 'application/json'),
-  });
+  const download = useMutation({ mutationFn: shareMyData });
   return (
     <>
       <RowGroup>

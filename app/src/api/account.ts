@@ -1,7 +1,7 @@
-import { API, MINUTE_MS, type PasswordChange } from '@releve/core';
+import { API, type PasswordChange } from '@releve/core';
 import { create } from 'zustand';
 import { endSession, useSession } from '@/stores/session';
-import { callApi, download, isUnauthenticated } from './client';
+import { callApi, isUnauthenticated } from './client';
 import { ApiError, failureOf } from './failure';
 import { refreshMe } from './me';
 import { callToLeave } from './session';
@@ -36,5 +36,3 @@ export async function deleteAccount() {
 }
 
 export const operatorQuery = defineSubject('operator').query(API.readOperator, {});
-
-export const downloadMyData = () => download(API.exportAccount, 'arraybuffer', { timeout: MINUTE_MS });

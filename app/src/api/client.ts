@@ -66,6 +66,10 @@ export function callApi<R extends Route>(route: R, call: NoInfer<Call<R>>) {
   return withAccessToken((token) => callWithoutSession(route, { ...call, headers: bearer(token) }));
 }
 
+/** For a transfer that the platform makes. It does not say why one fails, so the token is renewed first. */
+export const withFreshToken = <Answer>(transfer: (headers: Record<string, string>) => Promise<Answer>) =>
+  renewTokens().then(() => asCurrentAccount(({ accessToken }) => transfer(bearer(accessToken))));
+
 /** `callApi` for an answer that is wanted as a file. */
 export const download = <R extends Route, As extends 'arraybuffer' | 'blob'>(
   route: R,

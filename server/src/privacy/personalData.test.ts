@@ -7,6 +7,7 @@ import { everyRow } from '../../test/databases';
 import { busyLeaver } from '../../test/leaver';
 import { authenticate } from '../accounts/authenticate';
 import { tablesOf } from '../database/catalog';
+import { insertFile } from '../files/repository';
 import { exportAccount } from './export';
 import { SECTIONS } from './repository';
 
@@ -26,7 +27,6 @@ const WITHHELD = {
   sign_in_attempts: ['network'],
   profiles: ['push_token', 'unsubscribe_token'],
   certifications: ['reviewed_by', 'announced'],
-  files: ['content'],
   blocks: ['blocker_id', 'blocked_id'],
   batches: ['digest'],
   requests: [
@@ -59,9 +59,10 @@ const OUTLIVING = ['recentPosts', 'suspendedMailboxes'];
 const app = useTestApp();
 
 async function columnsWithoutRule(db) {
-  const exported = Object.values(SECTIONS).flatMap(({ table, columns }) =>
+  const listed = Object.values(SECTIONS).flatMap(({ table, columns }) =>
     Object.values(columns).map(({ name }) => `${getTableName(table)}.${toSnakeCase(name)}`),
   );
+  const exported = [...listed, 'files.content'];
   return (await tablesOf(db)).flatMap(({ name, columns }) => {
     const table = name.replace('public.', '');
     if (table in NOT_EXPORTED) return [];
@@ -132,6 +133,22 @@ test("an export holds no secret, and nothing private of the other party's", asyn
   ];
   expect(hidden.filter((trace) => theirs.includes(trace))).toEqual([]);
   expect(theirs).not.toMatch(/"paidAt":"/);
+});
+
+test('an export holds each file whole, and names those whom one has blocked', async () => {
+  const [person, other] = [await app.instructor(), await app.instructor({ firstName: 'Blocked' })];
+  await person.post(`/requests/${(await app.postRequest(other)).id}/block`);
+  const contents = [1, 600_001].map((size) => Buffer.alloc(size, 'é\0"sample'));
+  const file = { ownerId: person.userId, mediaType: 'application/pdf', createdAt: app.clock.now() };
+  for (const content of contents)
+    await insertFile(app.database.db, { ...file, purpose: 'document', content });
+
+  const { files, blocks } = (await person.get('/account/export')).body;
+  expect(new Set(files.map(({ contentBase64 }) => contentBase64))).toEqual(
+    new Set(contents.map((content) => content.toString('base64'))),
+  );
+  expect(blocks).toMatchObject([{ firstName: 'Blocked' }]);
+  expect((await other.get('/account/export')).body).toMatchObject({ blocks: [], files: [] });
 });
 
 test('an account without a profile has an export too', async () => {

@@ -33,6 +33,8 @@ export interface Section {
   key: keyof Identity;
   where: (value: string) => SQL;
   columns: Record<string, PgColumn>;
+  /** What is read from other tables. */
+  lookedUp?: Record<string, SQL>;
 }
 
 /** The rows of `table` whose `owner` is the person's `key`. Only the columns named leave the database. */
@@ -97,7 +99,10 @@ export const SECTIONS: Record<string, Section> = {
   withdrawals: section(withdrawals, [withdrawals.profileId, 'profileId'], ['requestId', 'version', 'times']),
   requestViews: section(requestViews, [requestViews.profileId, 'profileId'], ['requestId', 'alertRound']),
   fetchedVersions: section(fetchedVersions, [fetchedVersions.profileId, 'profileId'], ['requestId', 'version']),
-  blocks: section(blocks, [blocks.blockerId, 'profileId'], ['id', 'createdAt']),
+  blocks: {
+    ...section(blocks, [blocks.blockerId, 'profileId'], ['id', 'createdAt']),
+    lookedUp: { firstName: sql`(select first_name from profiles where profiles.id = blocked_id)` },
+  },
   blockCounts: section(blockCounts, [blockCounts.profileId, 'profileId'], ['day', 'made']),
   recentPosts: section(recentPosts, [recentPosts.mailboxDigest, 'mailboxDigest'], ['postedAt']),
   notifications: section(notifications, [notifications.profileId, 'profileId'], [
@@ -121,9 +126,14 @@ export const SECTIONS: Record<string, Section> = {
 
 export async function rowsOfSection(
   db: DbClient,
-  { table, key, where, columns }: Section,
+  { table, key, where, columns, lookedUp }: Section,
   identity: Identity,
 ) {
   const value = identity[key];
-  return value === undefined ? [] : db.select(columns).from(table).where(where(value));
+  return value === undefined
+    ? []
+    : db
+        .select({ ...columns, ...lookedUp })
+        .from(table)
+        .where(where(value));
 }

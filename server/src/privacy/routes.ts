@@ -1,7 +1,9 @@
+import { Readable } from 'node:stream';
 import { ACCOUNT_EXPORT_FILE_NAME, API } from '@releve/core';
+import { admitTransfer } from '../files/turns';
 import { pageLocale, sendPage } from '../http/page';
 import { asDownload, serve, type Routes } from '../http/routes';
-import { exportAccount } from './export';
+import { exportAccount, exportText } from './export';
 import { privacyPage } from './page';
 
 export const privacyRoutes: Routes = (app, { services }, done) => {
@@ -14,10 +16,10 @@ export const privacyRoutes: Routes = (app, { services }, done) => {
   serve(app, API.readOperator, () => Promise.resolve(operator));
 
   serve(app, API.exportAccount, async ({ caller }, reply) => {
+    admitTransfer(reply);
     const exported = await exportAccount(services, caller);
     reply.headers(asDownload(ACCOUNT_EXPORT_FILE_NAME)).type('application/json; charset=utf-8');
-    // Indented, since a person may read it.
-    return JSON.stringify(exported, null, 2);
+    return reply.send(Readable.from(exportText(services, caller, exported), { objectMode: false }));
   });
 
   done();

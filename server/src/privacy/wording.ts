@@ -24,7 +24,7 @@ const en = (kept: Periods) => ({
         ],
         contact: [
           'E-mail address and phone number',
-          'Once a class is covered, its two instructors see each other’s, unless it is cancelled or handed back. Staff see your e-mail address. Your password, if you set one, is stored only as a hash.',
+          'Once a class is covered, its two instructors see each other’s, until it is cancelled or handed back. Its substitute also gets its author’s by mail. Staff see your e-mail address. Your password, if you set one, is stored only as a hash.',
         ],
         base: [
           'Home base, radius, availability and timetable',
@@ -32,7 +32,7 @@ const en = (kept: Periods) => ({
         ],
         certifications: [
           'Certifications',
-          'The document, its number, issuer and expiry date, and the decision: you and staff.',
+          'The document, its number, issuer and expiry date, and the decision: you and staff. You can delete a document, unless a cover that is not over rests on it.',
         ],
         requests: [
           'Classes you post or cover',
@@ -79,7 +79,10 @@ const en = (kept: Periods) => ({
           'Whoever runs the server',
           'They hold the database, and any backups they make of it. Relève’s logs hold no name, e-mail address or IP address.',
         ],
-        mail: ['Their mail provider', 'It carries the mail that Relève sends you.'],
+        mail: [
+          'Their mail provider',
+          'It carries the mail that Relève sends you. A server that has none prints each mail for whoever runs it, and keeps a copy until you delete your account.',
+        ],
         map: [
           'Google',
           'When the phone app shows a venue on a map, your phone loads that map from Google. Addresses are looked up on this server alone.',
@@ -92,11 +95,11 @@ const en = (kept: Periods) => ({
         correct: ['Correct', 'Edit your profile, and turn off alerts’ banners and e-mails.'],
         download: [
           'Download my data',
-          'One file of what is held about you. It lists your photo and documents without their content.',
+          'One file of what is held about you, with your photo and documents. It leaves out sign-in secrets and what may be someone else’s: their reports and blocks, and the IP addresses of sign-in attempts.',
         ],
         erase: [
           'Delete account',
-          `This erases your account, profile, documents, timetable and notifications at once. Classes stay in other instructors’ history with their venue, time and pay, but without your name, contact details, titles or notes. The times of your latest posts stay for ${kept.posts} under a digest of your e-mail address, so that the limit on posting holds. If you are suspended, such a digest stays until staff lift the suspension, so that it applies to a new account. Mail already sent stays with its recipients.`,
+          `This erases your account, profile, documents, timetable and notifications at once. Classes stay in other instructors’ history with their venue, time and pay, but without your name, contact details, titles or notes. The times of your latest posts stay for ${kept.posts} under a digest of your e-mail address, so that the limit on posting holds. If you are suspended, such a digest stays with no time limit: a new account at that address starts suspended, until staff restore it. Mail already sent stays with its recipients.`,
         ],
       },
     },
@@ -122,7 +125,7 @@ const fr: typeof en = (kept) => ({
         ],
         contact: [
           'Adresse e-mail et téléphone',
-          'Une fois un remplacement pourvu, chacun des deux coachs voit ceux de l’autre, sauf annulation ou désistement. L’équipe voit votre adresse e-mail. Si vous avez un mot de passe, seule son empreinte est enregistrée.',
+          'Une fois un remplacement pourvu, chacun des deux coachs voit ceux de l’autre, jusqu’à une annulation ou un désistement. Le coach remplaçant reçoit aussi ceux de l’auteur par e-mail. L’équipe voit votre adresse e-mail. Si vous avez un mot de passe, seule son empreinte est enregistrée.',
         ],
         base: [
           'Adresse de départ, rayon, disponibilités et planning',
@@ -130,7 +133,7 @@ const fr: typeof en = (kept) => ({
         ],
         certifications: [
           'Certifications',
-          'Le justificatif, son numéro, son organisme, son échéance et la décision\u00a0: vous et l’équipe.',
+          'Le justificatif, son numéro, son organisme, son échéance et la décision\u00a0: vous et l’équipe. Vous pouvez supprimer un justificatif, sauf si un remplacement non terminé en dépend.',
         ],
         requests: [
           'Cours publiés ou assurés',
@@ -177,7 +180,10 @@ const fr: typeof en = (kept) => ({
           'L’exploitant du serveur',
           'Il détient la base de données et les sauvegardes qu’il en fait. Les journaux de Relève ne contiennent ni nom, ni adresse e-mail, ni adresse IP.',
         ],
-        mail: ['Son service de messagerie', 'Il achemine les e-mails que Relève vous envoie.'],
+        mail: [
+          'Son service de messagerie',
+          'Il achemine les e-mails que Relève vous envoie. Un serveur qui n’en a pas affiche chaque e-mail à son exploitant, et en garde une copie jusqu’à la suppression de votre compte.',
+        ],
         map: [
           'Google',
           'Quand l’application mobile montre un lieu sur une carte, votre téléphone charge cette carte auprès de Google. Les adresses ne sont recherchées que sur ce serveur.',
@@ -190,11 +196,11 @@ const fr: typeof en = (kept) => ({
         correct: ['Corriger', 'Modifiez votre profil et coupez les bannières et les e-mails d’alerte.'],
         download: [
           'Télécharger mes données',
-          'Un fichier de ce qui est conservé à votre sujet. Il liste votre photo et vos justificatifs, sans leur contenu.',
+          'Un fichier de ce qui est conservé à votre sujet, photo et justificatifs compris. Il omet les secrets de connexion et ce qui peut appartenir à autrui\u00a0: ses signalements, ses blocages et les adresses IP des tentatives de connexion.',
         ],
         erase: [
           'Supprimer le compte',
-          `Votre compte, votre profil, vos justificatifs, votre planning et vos notifications sont effacés aussitôt. Les cours restent dans l’historique des autres coachs avec leur lieu, leur horaire et leur tarif, mais sans votre nom, vos coordonnées, vos titres ni vos notes. L’heure de vos dernières publications reste ${kept.posts} sous une empreinte de votre adresse e-mail, pour faire respecter la limite de publication. En cas de suspension, une telle empreinte reste jusqu’à sa levée par l’équipe, pour qu’elle s’applique à un nouveau compte. Les e-mails déjà envoyés restent chez leurs destinataires.`,
+          `Votre compte, votre profil, vos justificatifs, votre planning et vos notifications sont effacés aussitôt. Les cours restent dans l’historique des autres coachs avec leur lieu, leur horaire et leur tarif, mais sans votre nom, vos coordonnées, vos titres ni vos notes. L’heure de vos dernières publications reste ${kept.posts} sous une empreinte de votre adresse e-mail, pour faire respecter la limite de publication. En cas de suspension, une telle empreinte reste sans limite de durée\u00a0: un nouveau compte à cette adresse est suspendu d’emblée, jusqu’à ce que l’équipe le rétablisse. Les e-mails déjà envoyés restent chez leurs destinataires.`,
         ],
       },
     },
