@@ -17,4 +17,4 @@ export const resolvedPlaceQuery = (address: string) =>
   });
 
 /** Through the cache, where the address field finds the answer's corrections. */
-export const resolvePlace = (address: string) => queryClient.fetchQuery(resolvedPlaceQuery(address));
+export const resolvePlace = (address: string) => queryClient.query(resolvedPlaceQuery(address));

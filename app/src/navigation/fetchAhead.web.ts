@@ -9,6 +9,7 @@ import { fetchDeferredScreens } from './deferred.web';
  */
 export function fetchAhead(isSignedIn: boolean) {
   const [, id] = window.location.pathname.split(requestPagePath(''));
-  if (isSignedIn && id && !id.includes('/')) void queryClient.prefetchQuery(detailQuery(id));
+  // The request's screen shows a failure itself.
+  if (isSignedIn && id && !id.includes('/')) queryClient.query(detailQuery(id)).catch(() => undefined);
   else fetchDeferredScreens();
 }

@@ -3,7 +3,6 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
 import { accounts } from '../database/tables/accounts';
-import { certifications } from '../database/tables/certifications';
 import { availabilitySlots, profiles, type ProfileRow } from '../database/tables/profiles';
 import { Refusal } from '../refusal';
 
