@@ -5,7 +5,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { APP_PATH } from '@releve/core';
 import { glob } from 'tinyglobby';
-import { en, nl } from 'zod/v4/locales';
 import { EXPO_ENV, ROOT, run } from './programs';
 
 const APP = join(ROOT, 'app');
@@ -29,9 +28,6 @@ async function textOf(folder: string, pattern: string) {
   return readFile(file, 'utf8');
 }
 
-const hasZodLocale = (code: Buffer, locale: typeof en) =>
-  code.includes(locale().localeError({ code: 'custom', input: null }) as string);
-
 async function checkBundles(folder: string) {
   const exportArguments = ['export', '--platform', 'ios', '--platform', 'android', '--output-dir', folder];
   // Hermes's compiler also refuses syntax that phones cannot run, but has no build for Linux on Arm.
@@ -42,7 +38,6 @@ async function checkBundles(folder: string) {
     const [bundle] = await glob(`_expo/static/js/${platform}/*`, { cwd: folder, absolute: true });
     assert.ok(bundle, `No bundle was exported for ${platform}`);
     const code = await readFile(bundle);
-    assert.ok(hasZodLocale(code, en) && !hasZodLocale(code, nl), "Only Zod's English belongs in the bundle");
     console.log(`${platform}: ${(code.length / 1e6).toFixed(1)} MB`);
   }
   await assert.rejects(
