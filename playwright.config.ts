@@ -4,6 +4,7 @@ import { findChromium, PHONE_VIEWPORT } from './e2e/support/chromium';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: process.env.CI === 'true',
   timeout: 180_000,
   expect: { timeout: 20_000 },

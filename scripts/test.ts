@@ -14,10 +14,13 @@ const typeChecks = ['core', 'server', 'app', 'scripts', 'bench'].map((folder) =>
   command: ['tsc', '-p', folder],
 }));
 
-const SUITES: Suite[] = [
+const CHECKS: Suite[] = [
   { name: 'format', command: ['prettier', '--check', '.'] },
   { name: 'lint', command: ['eslint', '--max-warnings=0', '.'] },
   ...typeChecks,
+];
+
+const TESTS: Suite[] = [
   { name: 'core', command: ['vitest', 'run', '--project', 'core'] },
   { name: 'server:embedded', command: ['vitest', 'run', '--project', 'embedded'] },
   {
@@ -39,16 +42,22 @@ async function outcomeOf({ name, command, lacks }: Suite) {
 }
 
 const asked = process.argv.slice(2);
-const names = SUITES.map(({ name }) => name);
+const names = [...CHECKS, ...TESTS].map(({ name }) => name);
 const unknown = asked.find((word) => !names.some((name) => name.startsWith(word)));
 if (unknown) {
   console.error(`There is no suite "${unknown}". Choose among ${names.join(', ')}.`);
   process.exit(1);
 }
-const chosen = SUITES.filter(({ name }) => asked.length === 0 || asked.some((word) => name.startsWith(word)));
+const isChosen = ({ name }: Suite) => asked.length === 0 || asked.some((word) => name.startsWith(word));
 
-const outcomes = [];
-for (const suite of chosen) outcomes.push(await outcomeOf(suite));
+async function inTurn(suites: Suite[]) {
+  const outcomes = [];
+  for (const suite of suites.filter(isChosen)) outcomes.push(await outcomeOf(suite));
+  return outcomes;
+}
+
+// The checks use a single core, so they run beside the tests.
+const outcomes = (await Promise.all([inTurn(CHECKS), inTurn(TESTS)])).flat();
 
 console.log();
 for (const { name, result, why } of outcomes) console.log(`${result.padEnd(8)}${name}${why && ` (${why})`}`);
