@@ -16,6 +16,8 @@ Settings, as environment variables:
   DATA_DIR                   The embedded database and the outbox (./data)
   DATABASE_URL               A PostgreSQL server to use instead
   SMTP_URL, MAIL_FROM        How to send mail; without them it is printed and kept in the outbox
+  OPERATOR_NAME              Who runs the service, for the privacy page (from MAIL_FROM)
+  OPERATOR_EMAIL             Where users write to them (from MAIL_FROM)
   PUBLIC_URL                 Where links in mails lead
   IOS_APP_ID                 The iOS app that opens those links, as TEAM.BUNDLE
   ANDROID_APP_ID             The Android app that opens them
