@@ -47,7 +47,10 @@ const en = (kept: Periods) => ({
           'Only you see the list, and they are not told. The number of blocks that you last made in a day is kept, to limit them.',
         ],
         paid: ['Earnings', 'Only you see your totals and what you tick as paid.'],
-        views: ['Classes you open', 'Their author learns how many instructors opened them, never who.'],
+        views: [
+          'Classes you open',
+          'Their author learns how many instructors opened them, never who. If a class’s terms change, which version you received is kept until it starts.',
+        ],
       },
     },
     passing: {
@@ -148,7 +151,10 @@ const fr: typeof en = (kept) => ({
           'La liste n’est montrée qu’à vous, et elles ne sont pas prévenues. Le nombre de vos derniers blocages en une journée est conservé, pour les limiter.',
         ],
         paid: ['Revenus', 'Vos totaux et ce que vous cochez comme payé ne sont montrés qu’à vous.'],
-        views: ['Cours consultés', 'Leur auteur sait combien de coachs les ont ouverts, jamais lesquels.'],
+        views: [
+          'Cours consultés',
+          'Leur auteur sait combien de coachs les ont ouverts, jamais lesquels. Si les conditions d’un cours changent, la version que vous avez reçue est notée jusqu’à son début.',
+        ],
       },
     },
     passing: {
