@@ -37,10 +37,14 @@ function selectStreets(db: DbClient, number: HouseNumber | undefined) {
   return db.select({ commune, city, postcode, name, terms, lat, lng, house: houseOf(number) }).from(streets);
 }
 
+/** The longest rules out the most streets, so that the others are seldom tested. */
+const longestFirst = (terms: string[]) => terms.toSorted((a, b) => b.length - a.length);
+
+const beginsWord = (letters: string) =>
+  or(like(streets.terms, `${letters}%`), like(streets.terms, `% ${letters}%`));
+
 const hasTerms = ({ terms, loosely }: StreetSearch) =>
-  loosely
-    ? and(...terms.map((term) => sql`' ' || ${streets.terms} like ${`% ${term}%`}`))
-    : eq(streets.terms, terms.join(' '));
+  loosely ? and(...longestFirst(terms).map(beginsWord)) : eq(streets.terms, terms.join(' '));
 
 const communesOf = (towns: SearchedTown[]) => towns.map(({ town }) => town.commune);
 
@@ -92,7 +96,7 @@ function hasHalfOf(term: string) {
   const [head, tail] = halvesOf(term);
   // A letter or two are found everywhere, unless they must begin or end a word.
   return term.length < SHORTEST_BEGINNING
-    ? sql`(' ' || ${streets.terms} like ${`% ${head}%`} or ${streets.terms} || ' ' like ${`%${tail} %`})`
+    ? or(beginsWord(head), like(streets.terms, `%${tail} %`), like(streets.terms, `%${tail}`))
     : or(like(streets.terms, `%${head}%`), like(streets.terms, `%${tail}%`));
 }
 
@@ -111,7 +115,10 @@ export function namesResembling(
     .select({ name: streets.name, terms: streets.terms })
     .from(streets)
     .where(
-      and(inArray(streets.commune, communesOf(towns)), or(and(...typed.terms.map(hasHalfOf)), hasFirstTerm)),
+      and(
+        inArray(streets.commune, communesOf(towns)),
+        or(and(...longestFirst(typed.terms).map(hasHalfOf)), hasFirstTerm),
+      ),
     )
     .orderBy(sql`abs(length(${streets.terms}) - ${typed.terms.join(' ').length})`, streets.terms)
     .limit(count);

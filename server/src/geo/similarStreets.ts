@@ -5,7 +5,7 @@ import { streetTermsOf, withoutRoadNumber, type StreetPhrase } from './streetPhr
 import { FIRST_NAMES, NAME_SEQUELS, RANKS, STREET_TYPES } from './vocabulary';
 import { isSignificant, keyOfName, type Word } from './words';
 
-const NAMES_COMPARED = 150;
+const NAMES_COMPARED = 100;
 const LONGEST_NAME_WORDS = 12;
 
 const termsOf = (words: Word[]) => streetTermsOf(words).join(' ');

@@ -11,29 +11,45 @@ const WELL_KNOWN = 20_000;
 /** A name that is one town's is corrected only to a town this many times likelier. */
 const ODDS_AGAINST_SLIP = 5;
 
-function indexSpellings() {
-  const spellings = searchedTowns().flatMap((town) =>
-    Array.from(new Set([lettersOf(town.name), town.key.replaceAll(' ', '')]), (letters) => ({
-      letters,
-      town,
-    })),
-  );
-  const byLength: (typeof spellings)[] = [];
-  for (const spelling of spellings) (byLength[spelling.letters.length] ??= []).push(spelling);
-  return { byLength, wellKnown: spellings.filter(({ town }) => town.population >= WELL_KNOWN) };
+interface Spelling {
+  letters: string;
+  name: string;
 }
 
-let index: ReturnType<typeof indexSpellings> | undefined;
+/** A name is filed by its length under each of its ends, since a slip leaves one of them intact. */
+function endKeysOf(letters: string, length: number) {
+  const kept = length > 5 ? 2 : 1;
+  return [`${letters.slice(0, kept)}-${length}`, `${length}-${letters.slice(-kept)}`];
+}
+
+function indexSpellings() {
+  const filed = new Map<string, Spelling[]>();
+  for (const { name, key, population } of searchedTowns()) {
+    for (const letters of new Set([lettersOf(name), key.replaceAll(' ', '')])) {
+      const spelling = { letters, name };
+      const initial = population >= WELL_KNOWN ? letters.charAt(0) : [];
+      for (const under of endKeysOf(letters, letters.length).concat(initial)) {
+        if (!filed.has(under)) filed.set(under, []);
+        filed.get(under)?.push(spelling);
+      }
+    }
+  }
+  return filed;
+}
+
+let index: Map<string, Spelling[]> | undefined;
+
+const namesUnder = (key: string, fits: (letters: string) => boolean) =>
+  ((index ??= indexSpellings()).get(key) ?? [])
+    .filter(({ letters }) => fits(letters))
+    .map(({ name }) => name);
 
 function namesLike(typed: string): string[] {
   if (typed.length < SHORTEST_NAME) return [];
-  const { byLength, wellKnown } = (index ??= indexSpellings());
-  const [isClose, beginsClose] = [withinOneSlipOf(typed), beginningLike(typed)];
-  return byLength
-    .slice(typed.length - 1, typed.length + 2)
-    .flatMap((spellings) => spellings.filter(({ letters }) => isClose(letters)))
-    .concat(wellKnown.filter(({ letters }) => beginsClose(letters)))
-    .map(({ town }) => town.name);
+  return [-1, 0, 1]
+    .flatMap((more) => endKeysOf(typed, typed.length + more))
+    .flatMap((key) => namesUnder(key, withinOneSlipOf(typed)))
+    .concat(namesUnder(typed.charAt(0), beginningLike(typed)));
 }
 
 const isNumber = ({ text }: Word) => /^\d/.test(text);

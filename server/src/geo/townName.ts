@@ -1,7 +1,7 @@
 import { metresBetween, type Point } from '@releve/core';
 import { readAddress } from './address';
 import { candidatesOf } from './townChoice';
-import { allTowns, districtsOf } from './towns';
+import { districtsOf, townsAtLatitude } from './towns';
 import type { Town } from './townTable';
 
 const WITHIN_M = 20_000;
@@ -12,10 +12,8 @@ const names = new Intl.Collator('fr', { sensitivity: 'base', ignorePunctuation: 
 
 /** Towns and arrondissements, the nearest first. */
 const townsAround = (point: Point) =>
-  allTowns()
-    .filter(
-      (town) => Math.abs(town.lat - point.lat) < WITHIN_DEGREES && metresBetween(town, point) < WITHIN_M,
-    )
+  townsAtLatitude(point.lat, WITHIN_DEGREES)
+    .filter((town) => metresBetween(town, point) < WITHIN_M)
     .flatMap((town) => [town, ...districtsOf(town)])
     .map((town) => ({ town, metres: metresBetween(town, point) }))
     .sort((a, b) => a.metres - b.metres)

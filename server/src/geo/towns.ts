@@ -5,6 +5,9 @@ import type { Town, TownTable } from './townTable';
 
 const CITY_POPULATION = 200_000;
 
+/** A tenth of a degree of latitude. */
+const bandOf = (lat: number) => Math.floor(lat * 10);
+
 function readIndex() {
   const table = JSON.parse(readFileSync(TOWNS_FILE, 'utf8')) as TownTable;
   const { communes, districts, formerCommunes } = table;
@@ -13,8 +16,11 @@ function readIndex() {
     for (const postcode of town.postcodes)
       byPostcode.set(postcode, [...(byPostcode.get(postcode) ?? []), town]);
   }
+  const byBand: Record<number, Town[]> = {};
+  for (const town of communes) (byBand[bandOf(town.lat)] ??= []).push(town);
   return {
     ...table,
+    byBand,
     byPostcode,
     cities: communes.filter(({ population }) => population > CITY_POPULATION),
     // A former commune often shares its code with the one that it joined, which must win.
@@ -29,6 +35,16 @@ const index = () => (cached ??= readIndex());
 
 /** Today's communes. */
 export const allTowns = (): readonly Town[] => index().communes;
+
+/** The communes within at least that many degrees of this latitude, which spares measuring them all. */
+export function townsAtLatitude(lat: number, degrees: number): Town[] {
+  const first = bandOf(lat - degrees);
+  const bands = Array.from(
+    { length: bandOf(lat + degrees) - first + 1 },
+    (_, step) => index().byBand[first + step] ?? [],
+  );
+  return new Array<Town>().concat(...bands);
+}
 
 /** Today's communes, and the former ones whose names live on. */
 export const searchedTowns = (): readonly Town[] => index().byKey;
@@ -89,7 +105,10 @@ const isAround = (town: Town, { lat, lng }: Point) =>
 
 /** Where to look first for a street typed without its town. */
 export const likeliestTowns = (near: Point | undefined, count: number): Town[] =>
-  (near ? allTowns().filter((town) => isAround(town, near)) : index().cities)
+  (near
+    ? townsAtLatitude(near.lat, NEIGHBOURHOOD_DEGREES).filter((town) => isAround(town, near))
+    : index().cities
+  )
     .map((town) => ({ town, prominence: prominenceOf(town, near) }))
     .sort((a, b) => b.prominence - a.prominence)
     .slice(0, count)
