@@ -100,6 +100,26 @@ it('names the departments whose addresses fell back to a town', async () => {
   ]);
 });
 
+it('names the very town and department that an address resolved to', async () => {
+  const towns = [
+    ['2B', 'Bastia'],
+    ['33', 'Pineuilh'],
+    ['93', 'Pierrefitte-sur-Seine'],
+    ['972', 'Fort-de-France'],
+    ['976', 'Mamoudzou'],
+    ['988', 'Nouméa'],
+  ];
+  const person = await app.account();
+  for (const [, name] of towns) {
+    const { lat, lng, city, precision } = (
+      await person.get(`/geo/resolve?address=${encodeURIComponent(name)}`)
+    ).body;
+    await add({ lat, lng, city, precision });
+  }
+  const { townFallbacks } = await read();
+  expect(townFallbacks.map((row) => [row.department, ...row.towns]).sort()).toEqual(towns);
+});
+
 it('counts the documents that wait, and the mail that waits or fails', async () => {
   const applicant = await app.verified();
   const { fileId } = await app.certify(applicant, { status: 'pending' });

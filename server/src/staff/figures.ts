@@ -51,14 +51,14 @@ async function tallyRequests({ database: { db }, now }: Services, since: Date) {
   const waits: number[] = [];
   for await (const slice of slicesByAge(db, requests, { since })) {
     for (const request of await requestsToCount(db, slice, ZONE, now())) {
-      const { status, minutesToCover, lat, lng } = request;
+      const { status, minutesToCover, lat, lng, city } = request;
       addOutcome(weeks, request.monday, status);
       addOutcome(towns, request.city, status);
       addOutcome(disciplines, request.discipline, status);
       if (status === 'covered' && minutesToCover !== null) waits.push(minutesToCover);
       if (request.precision !== 'town') continue;
-      const key = `${lat} ${lng}`;
-      centres.set(key, { lat, lng, requestCount: (centres.get(key)?.requestCount ?? 0) + 1 });
+      const key = `${lat} ${lng} ${city}`;
+      centres.set(key, { lat, lng, city, requestCount: (centres.get(key)?.requestCount ?? 0) + 1 });
     }
   }
   return { weeks, towns, disciplines, centres, waits };
