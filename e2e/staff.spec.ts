@@ -76,6 +76,9 @@ test('staff at a desk read the figures, then revoke, suspend and restore a membe
     staffActions: [{}, {}],
     files: [{ contentBase64: expect.stringMatching(/./) }],
   });
+  const [privacy] = await Promise.all([member.context().waitForEvent('page'), openRow(member, 'Privacy')]);
+  await expect(privacy.getByRole('heading', { name: 'Whom to write to' })).toBeVisible();
+  await privacy.close();
   await expect(button(member, 'Delete account')).toBeVisible();
 
   await giveReason(reviewer, 'Restore account', 'Yes, restore', 'A mistake');
