@@ -12,17 +12,12 @@ export interface Position {
 const cursorSchema = z
   .string()
   .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([z.string().regex(/^\d{1,13}$/), z.string().regex(/^\d{1,15}$/), idSchema]));
+  .pipe(z.tuple([z.string().regex(/^\d{1,13}$/), z.string().regex(/^\d{1,9}$/), idSchema]));
 
-const MAX_SQL_INTEGER = 2 ** 31 - 1;
-
-export function positionOf(
-  cursor: string | undefined,
-  maxRank = MAX_SQL_INTEGER,
-): Required<Position> | undefined {
+export function positionOf(cursor: string | undefined): Required<Position> | undefined {
   if (cursor === undefined) return undefined;
   const parsed = cursorSchema.safeParse(cursor);
-  if (!parsed.success || Number(parsed.data[1]) > maxRank) throw invalidField('cursor', 'invalid');
+  if (!parsed.success) throw invalidField('cursor', 'invalid');
   const [epochMs, rank, id] = parsed.data;
   return { at: new Date(Number(epochMs)), rank: Number(rank), id };
 }

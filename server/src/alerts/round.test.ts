@@ -68,11 +68,8 @@ describe('one alert per person, class and day', () => {
 
   it('leaves a reader who was paging no repeat when it comes back', async () => {
     const [author, reader] = [await app.instructor(), await app.verified()];
-    const [oldest, middle] = [
-      await app.postRequest(author),
-      await app.postRequest(author),
-      await app.postRequest(author),
-    ];
+    const post = () => app.postRequest(author).finally(() => app.clock.advance(1));
+    const [oldest, middle] = [await post(), await post(), await post()];
     const { nextCursor } = (await reader.get('/me/notifications?limit=2')).body;
     await reopen(middle);
     expect((await reader.get(`/me/notifications?cursor=${nextCursor}`)).body.items).toMatchObject([

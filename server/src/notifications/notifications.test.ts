@@ -28,6 +28,15 @@ it('pages newest first, without gap or repeat, while more arrive in the same mil
   expect(listed).toEqual(posted);
 });
 
+it('gives a cursor that does not tell how many others were alerted', async () => {
+  const [author, reader] = [await app.instructor(), await app.verified()];
+  for (let count = 0; count < 2; count++) await app.postRequest(author);
+
+  const { items, nextCursor } = (await reader.get('/me/notifications?limit=1')).body;
+
+  expect(nextCursor).toBe(`${Date.parse(items[0].createdAt)}_0_${items[0].id}`);
+});
+
 it('marks as read one’s own alone, and keeps the first time of reading', async () => {
   const [author, reader, other] = [await app.verified(), await app.verified(), await app.verified()];
   await app.postRequest(author);

@@ -10,15 +10,9 @@ export async function listNotifications(
   caller: Caller,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Notification>> {
-  const rows = await notificationsOf(
-    database.db,
-    requireProfile(caller).id,
-    positionOf(cursor, Infinity)?.rank,
-    limit + 1,
-  );
+  const rows = await notificationsOf(database.db, requireProfile(caller).id, positionOf(cursor), limit + 1);
   const page = pageOf(rows, limit, ({ notification }) => ({
     at: notification.createdAt,
-    rank: notification.position,
     id: notification.id,
   }));
   return { ...page, items: page.items.map((row) => notificationOf(row, now())) };

@@ -1,8 +1,9 @@
-import { and, desc, eq, inArray, isNull, lt, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
 import { notifications, type NotificationRow } from '../database/tables/notifications';
 import { requests, type CommonCard } from '../database/tables/requests';
+import type { Position } from '../paging';
 
 /** What `notificationOf` needs, from notifications left-joined to their requests. */
 export const NOTIFICATION_ROWS = {
@@ -48,18 +49,22 @@ export const insertNotification = async (tx: DbClient, values: NewNotification) 
 
 export const countUnread = (db: DbClient, profileId: string) => db.$count(notifications, unreadOf(profileId));
 
-/** Newest first. Pages go by position, since the last row of a page may be revived or deleted meanwhile. */
-export function notificationsOf(db: DbClient, profileId: string, before: number | undefined, count: number) {
+/**
+ * A cursor never holds `position`: the gap between two would tell an author how many people a class alerted.
+ * If its row has been revived or deleted since, the list goes on from that row's time.
+ */
+const listedAfter = (profileId: string, { id, at }: Position) => sql`${notifications.position} <= coalesce(
+  (select position - 1 from notifications
+    where profile_id = ${profileId} and id = ${id} and created_at = ${at.toISOString()}),
+  (select max(position) from notifications where profile_id = ${profileId} and created_at <= ${at.toISOString()}))`;
+
+/** Newest first. */
+export function notificationsOf(db: DbClient, profileId: string, after: Position | undefined, count: number) {
   return db
     .select(NOTIFICATION_ROWS)
     .from(notifications)
     .leftJoin(requests, eq(requests.id, notifications.requestId))
-    .where(
-      and(
-        eq(notifications.profileId, profileId),
-        before === undefined ? undefined : lt(notifications.position, before),
-      ),
-    )
+    .where(and(eq(notifications.profileId, profileId), after && listedAfter(profileId, after)))
     .orderBy(desc(notifications.position))
     .limit(count);
 }
