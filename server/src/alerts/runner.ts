@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { SECOND_MS } from '@releve/core';
+import { inBackground } from '../database/batches';
 import type { AlertJob } from '../database/tables/notifications';
 import type { Services } from '../services';
 import { ALERT_CHANNEL, recordFailure, takeNextJob } from './jobRepository';
@@ -12,13 +13,13 @@ const LOOK_EVERY_MS = 2 * SECOND_MS;
 export async function sendAlerts({ database, now }: Pick<Services, 'database' | 'now'>, stop?: AbortSignal) {
   let job: AlertJob | undefined;
   let turn = 0;
+  // The embedded engine blocks the process, so the post's author is answered first.
+  await setImmediate();
   do {
     // By turns, so that a large round holds up no new one, and a stream of new ones starves none.
     const first = turn++ % 2 === 0 ? 'nearest' : 'oldest';
-    // The embedded engine answers without yielding: this gives callers their turn, the post's author first.
-    await setImmediate();
     try {
-      await database.transaction(async (tx) => {
+      await inBackground(database, async (tx) => {
         job = await takeNextJob(tx, first);
         if (job) await runJob(tx, job, now());
       });
