@@ -1,8 +1,9 @@
 import { LIMITS, weekPositionIn } from '@releve/core';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { blockedWith } from '../blocks/repository';
 import { rowsOf, type DbClient } from '../database/database';
 import { metresFrom } from '../database/distance';
+import { preparedRows } from '../database/prepared';
 import { radiusBoxContains } from '../database/radiusBox';
 import type { RequestRow } from '../database/tables/requests';
 
@@ -36,66 +37,80 @@ export interface Match {
   distanceM: number;
   /** They saw it arrive in Browse, and opened it before the round reached them. */
   hasOpened: boolean;
+  wantsMail: boolean;
 }
 
-const holdsOverlapAs = (party: SQL, now: Date) => sql`exists (
-  select from requests held
-  where ${party} = p.id and held.starts_at < r.ends_at and held.ends_at > r.starts_at
+// Each rule about a request `r` gives an array of profile ids, so that its index is read once and in order.
+const ASKED = sql`(table asked)::uuid[]`;
+
+const certifiedAmong = (profileIds: SQL) => sql`array(
+  select profile_id from certifications
+  where profile_id = any(${profileIds}) and discipline = r.discipline and status = 'approved'
+    and expires_on >= r.starts_on)`;
+
+const freeAmong = (profileIds: SQL) => sql`array(
+  select profile_id from availability_slots
+  where profile_id = any(${profileIds}) and weekday = r.weekday
+    and start_min <= r."minuteOfDay" and end_min > r."minuteOfDay")`;
+
+const holdingOverlapAs = (party: SQL, now: Placeholder) => sql`array(
+  select ${party} from requests held
+  where ${party} = any(${ASKED}) and held.starts_at < r.ends_at and held.ends_at > r.starts_at
     and held.starts_at > r.starts_at - ${LIMITS.durationMin.max} * interval '1 minute'
-    and (held.status = 'covered' or held.status = 'open' and held.starts_at > ${now.toISOString()}))`;
+    and (held.status = 'covered' or held.status = 'open' and held.starts_at > ${now}))`;
 
-/** Who is alerted: all that must hold of a profile `p` and a request `r`. Whatever refuses a claim belongs here. */
-const conditionsAt = (now: Date) => [
-  sql`p.id <> r.requester_id and p.available and p.verification_status = 'verified'`,
-  sql`p.suspended_at is null`,
-  sql`distance_m <= p.radius_km * 1000`,
-  sql`r.discipline = any(p.disciplines)`,
-  sql`p.id <> all(r.blocked_ids)`,
-  sql`exists (
-    select from certifications c
-    where c.profile_id = p.id and c.discipline = r.discipline and c.status = 'approved'
-      and c.expires_on >= r.starts_on)`,
-  sql`exists (
-    select from availability_slots s
-    where s.profile_id = p.id and s.weekday = r.weekday
-      and s.start_min <= r."minuteOfDay" and s.end_min > r."minuteOfDay")`,
-  sql`not ${holdsOverlapAs(sql`held.requester_id`, now)}`,
-  sql`not ${holdsOverlapAs(sql`held.substitute_id`, now)}`,
-  sql`not exists (
-    select from withdrawals w
-    where w.profile_id = p.id and w.request_id = r.id
-      and (w.version >= r.terms_version or w.times >= ${LIMITS.handBacksPerRequest}))`,
-];
+/** Whatever else refuses a claim belongs here. */
+const barredAt = (now: Placeholder) => sql`r.requester_id
+  || array(${blockedWith(sql`r.requester_id`)})
+  || ${holdingOverlapAs(sql`held.requester_id`, now)}
+  || ${holdingOverlapAs(sql`held.substitute_id`, now)}
+  || array(
+    select w.profile_id from withdrawals w
+    where w.profile_id = any(${ASKED}) and w.request_id = r.id
+      and (w.version >= r.terms_version or w.times >= ${LIMITS.handBacksPerRequest}))`;
 
-/** Soonest request first, then nearest person. Their profiles cannot be deleted until `tx` ends. */
-export async function matchesAmong(tx: DbClient, profileIds: string[], requests: RequestRow[], now: Date) {
-  const starts = requests.map(({ id, startsAt, timeZone }) => ({
-    id,
-    ...weekPositionIn(startsAt, timeZone),
-  }));
-  const [found] = await rowsOf<{ matches: Match[] | null }>(
-    tx,
-    sql`
-      with r as materialized (
-        select *, array(${blockedWith(sql`requester_id`)}) as blocked_ids
-        from json_to_recordset(${JSON.stringify(starts)}::text::json)
-          as start(id uuid, weekday int, "minuteOfDay" int)
-        join requests using (id)
-        limit ${requests.length} -- tells the planner how few they are
-      ), p as materialized (
-        -- Locked apart, since a query that locks cannot read its other tables from their indexes alone.
-        select * from profiles where id = any(${sql.param(profileIds)}::uuid[]) order by id for key share
-      ), matched as (
-        select p.id as profile_id, r.id as request_id, r.starts_at, r.alert_round, distance_m
-        from p, r, lateral (select ${metresFromBase({ lat: sql`r.lat`, lng: sql`r.lng` })} as distance_m) d
-        where ${sql.join(conditionsAt(now), sql` and `)}
+function matching(name: string, locking: SQL) {
+  const select = preparedRows<
+    { profileIds: string[]; starts: string; now: string },
+    { matches: Match[] | null }
+  >(
+    name,
+    (value) => sql`
+      with asked as materialized (
+        select ${value('profileIds')}::uuid[]
+      ), r as materialized (
+        select r.*, weekday, "minuteOfDay", ${barredAt(value('now'))} as barred_ids,
+          array(select profile_id from request_views where request_id = r.id and alert_round = r.alert_round) as viewer_ids
+        from json_to_recordset(${value('starts')}::text::json) as start(id uuid, weekday int, "minuteOfDay" int),
+          lateral (select * from requests where id = start.id limit 1) r
       )
       select json_agg(
         json_build_object(
-          'profileId', profile_id, 'requestId', request_id, 'distanceM', distance_m,
-          'hasOpened', v.alert_round is not null)
-        order by starts_at, request_id, distance_m) as matches
-      from matched left join request_views v using (request_id, profile_id, alert_round)`,
+          'profileId', p.id, 'requestId', r.id, 'distanceM', distance_m,
+          'hasOpened', p.id = any(r.viewer_ids), 'wantsMail', alert_emails)
+        order by r.starts_at, r.id, distance_m) as matches
+      from r, lateral (
+        select id, alert_emails, radius_km, ${metresFromBase({ lat: sql`r.lat`, lng: sql`r.lng` })}::int as distance_m
+        from profiles
+        where id = any(${freeAmong(certifiedAmong(ASKED))}) and id <> all(r.barred_ids)
+          and available and verification_status = 'verified' and suspended_at is null
+          and r.discipline = any(disciplines)
+        ${locking}
+      ) p
+      where distance_m <= radius_km * 1000`,
   );
-  return found?.matches ?? [];
+  return async (db: DbClient, profileIds: string[], requests: RequestRow[], now: Date) => {
+    const starts = requests.map(({ id, startsAt, timeZone }) => ({
+      id,
+      ...weekPositionIn(startsAt, timeZone),
+    }));
+    const [found] = await select(db, { profileIds, starts: JSON.stringify(starts), now: now.toISOString() });
+    return found?.matches ?? [];
+  };
 }
+
+/** Which of these requests would alert which of these people: soonest request first, then nearest person. */
+export const matchesAmong = matching('matches_among', sql``);
+
+/** The same, and their profiles cannot be deleted until the transaction ends. */
+export const lockMatchesAmong = matching('lock_matches_among', sql`for key share`);

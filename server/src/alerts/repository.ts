@@ -4,6 +4,7 @@ import { rowsOf, type DbClient } from '../database/database';
 import { alertCounts, notifications } from '../database/tables/notifications';
 import type { RequestRow } from '../database/tables/requests';
 import type { AlertsSent } from '../events/events';
+import type { Match } from './audienceRepository';
 
 /** These people's alerts that may have told of these requests, which a batch's does under another's name. */
 export function earlierAlerts(db: DbClient, profileIds: string[], requests: RequestRow[]) {
@@ -23,12 +24,9 @@ export function earlierAlerts(db: DbClient, profileIds: string[], requests: Requ
 }
 export type EarlierAlert = Awaited<ReturnType<typeof earlierAlerts>>[number];
 
-export interface Alert {
+export interface Alert extends Omit<Match, 'requestId'> {
   id: string;
-  profileId: string;
-  distanceM: number;
   otherRequestIds: string[];
-  hasOpened: boolean;
 }
 
 /** What the alerts that name one request have in common. */
@@ -42,9 +40,10 @@ export interface AlertHeading {
 }
 
 const recordsOf = (alerts: Alert[]) => sql`json_to_recordset(${JSON.stringify(alerts)}::text::json)
-  as a(id uuid, "profileId" uuid, "distanceM" int, "otherRequestIds" uuid[], "hasOpened" boolean)`;
+  as a(id uuid, "profileId" uuid, "distanceM" int, "otherRequestIds" uuid[], "hasOpened" boolean, "wantsMail" boolean)`;
 
 const readAtOf = (now: Date) => sql`case when a."hasOpened" then ${now.toISOString()}::timestamptz end`;
+const mailDueAtOf = (due: Date) => sql`case when a."wantsMail" then ${due.toISOString()}::timestamptz end`;
 
 async function unreadAmong(tx: DbClient, steps: SQL) {
   const [found] = await rowsOf<{ recipients: AlertsSent['recipients'] | null }>(
@@ -56,7 +55,7 @@ async function unreadAmong(tx: DbClient, steps: SQL) {
   return found?.recipients ?? [];
 }
 
-/** Writes the alerts that the cap allows, in order, and counts them. Returns those that need a banner. */
+/** Writes the alerts that the cap allows, nearest first, and counts them. Returns those that need a banner. */
 export const insertAlerts = (
   tx: DbClient,
   { request, day, cap, mailDueAt, now }: AlertHeading,
@@ -65,20 +64,22 @@ export const insertAlerts = (
   unreadAmong(
     tx,
     sql`
-      written as (
+      a as materialized (
+        select * from ${recordsOf(alerts)}
+      ), counted as (
+        insert into alert_counts (profile_id, day, sent) select "profileId", ${day}::date, 1 from a order by 1
+        on conflict (profile_id, day) do update set sent = alert_counts.sent + 1 where alert_counts.sent < ${cap}
+        returning profile_id
+      ), written as (
         insert into notifications (id, profile_id, kind, request_id, request_version, alert_round, alerted_on,
           distance_m, class_count, other_request_ids, read_at, mail_due_at, created_at)
         select a.id, a."profileId", 'new_nearby', ${request.id}::uuid, ${request.version}::int,
           ${request.alertRound}::int, ${day}::date, a."distanceM", 1 + cardinality(a."otherRequestIds"),
-          nullif(a."otherRequestIds", '{}'), ${readAtOf(now)}, ${mailDueAt.toISOString()}::timestamptz,
+          nullif(a."otherRequestIds", '{}'), ${readAtOf(now)}, ${mailDueAtOf(mailDueAt)},
           ${now.toISOString()}::timestamptz
-        from ${recordsOf(alerts)}
-        where coalesce((select sent from alert_counts where profile_id = a."profileId" and day = ${day}), 0) < ${cap}
-        on conflict (request_id, profile_id, alerted_on) where kind = 'new_nearby' do nothing
-        returning *
-      ), counted as (
-        insert into alert_counts (profile_id, day, sent) select profile_id, alerted_on, 1 from written
-        on conflict (profile_id, day) do update set sent = alert_counts.sent + 1
+        from a where a."profileId" in (table counted)
+        order by a."distanceM"
+        returning profile_id, id, distance_m, class_count, read_at
       )`,
   );
 
@@ -97,7 +98,7 @@ export const reviveAlerts = (tx: DbClient, { request, mailDueAt, now }: AlertHea
           class_count = greatest(1, (
             select count(*) from requests r
             where r.id = any(n.other_request_ids || n.request_id) and r.status = 'open')),
-          distance_m = a."distanceM", read_at = ${readAtOf(now)}, mail_due_at = ${mailDueAt.toISOString()},
+          distance_m = a."distanceM", read_at = ${readAtOf(now)}, mail_due_at = ${mailDueAtOf(mailDueAt)},
           created_at = ${now.toISOString()}, position = default
         from ${recordsOf(alerts)} where n.id = a.id
         returning n.*

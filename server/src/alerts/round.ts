@@ -5,7 +5,7 @@ import type { AlertJob } from '../database/tables/notifications';
 import { publishAll, RECIPIENTS_PER_EVENT, type AlertsSent } from '../events/events';
 import type { Services } from '../services';
 import { requestSummaryOf } from '../views/requestSummary';
-import { candidatesFor, matchesAmong, type Match } from './audienceRepository';
+import { candidatesFor, lockMatchesAmong, type Match } from './audienceRepository';
 import { offersOf, queueSlices, type Offer } from './jobRepository';
 import {
   deleteCountsBefore,
@@ -18,7 +18,7 @@ import {
 } from './repository';
 
 /** In pairs of a person and a request. The first is quick; a later one is as long as callers can wait for it. */
-const PAIRS_PER_SLICE = { first: 500, later: 1500 };
+const PAIRS_PER_SLICE = { first: 500, later: 1000 };
 const MIN_PEOPLE_PER_SLICE = 50;
 
 const MAIL_AT_ONCE_WITHIN_MS = 12 * HOUR_MS;
@@ -121,7 +121,7 @@ export async function runJob(tx: DbClient, job: AlertJob, now: Date) {
   if (profileIds.length === 0) return;
 
   const groups = offers.map((request) => emptyGroupFor(request, now));
-  const matches = await matchesAmong(tx, profileIds, offers, now);
+  const matches = await lockMatchesAmong(tx, profileIds, offers, now);
   fillGroups(groups, job.cause, matches, await earlierAlerts(tx, profileIds, offers));
   for (const group of groups) await send(tx, group);
 }

@@ -91,6 +91,16 @@ describe('a new class', () => {
     expect((await app.takeMails()).map(({ to }) => parseInt(to))).toEqual([1, 2, 4]);
   });
 
+  it('takes no place in the queue for a reader who wants no such mail', async () => {
+    const reader = await app.verified({ alertEmails: false });
+    await app.postRequest(await app.instructor());
+    app.clock.advance(MINUTE_MS);
+    await app.housekeep();
+
+    expect(await notificationsOf(reader, 'new_nearby')).toHaveLength(1);
+    expect(await sendNextMail(app.services)).toBe(false);
+  });
+
   it('is mailed again when it reopens, but not twice if the first mail had not left', async () => {
     const [reader, first, second] = [await app.verified(), await app.verified(), await app.verified()];
     const { id } = await app.postRequest(await app.verified());
