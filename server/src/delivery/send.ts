@@ -1,7 +1,7 @@
 import { hasStarted, HOUR_MS, MINUTE_MS, SECOND_MS } from '@releve/core';
 import type { QueuedMailRow } from '../database/tables/mail';
 import { rankOf, type Priority } from '../mail/queue';
-import { deleteExpiredMails, deleteMail, leaseMails, postponeMail } from '../mail/repository';
+import { deleteExpiredMails, deleteMails, leaseMails, postponeMail } from '../mail/repository';
 import { MailRefused, type Message } from '../mailers/mailer';
 import { notificationMail } from '../notifications/mails';
 import { notificationOf } from '../notifications/view';
@@ -85,6 +85,7 @@ async function sendUnderLease(
   }
 }
 
+/** Returns the mail's id if it can leave the queue. */
 async function send(services: Services, mail: QueuedMailRow, write: Writer) {
   const { database, log, now } = services;
   const { id, attempts } = mail;
@@ -95,11 +96,12 @@ async function send(services: Services, mail: QueuedMailRow, write: Writer) {
     if (!(err instanceof MailRefused) || attempts < err.maxAttempts) {
       log.warn({ err, attempts }, 'A mail could not be sent, and will be tried again');
       const delayMs = Math.min(FIRST_RETRY_MS * 2 ** (attempts - 1), LONGEST_RETRY_MS);
-      return postponeMail(database.db, id, new Date(now().getTime() + delayMs));
+      await postponeMail(database.db, id, new Date(now().getTime() + delayMs));
+      return null;
     }
     log.warn({ err }, 'A mail was refused for good');
   }
-  await deleteMail(database.db, id);
+  return id;
 }
 
 /** Starts the most urgent mails that are due, down to the priority `lowest`. Returns the sends under way. */
@@ -118,7 +120,8 @@ export async function startSends(services: Services, lowest: Priority, count: nu
 /** Tries the most urgent mail that is due. Returns false when there is none. */
 export async function sendNextMail(services: Services) {
   const sends = await startSends(services, 'alert', 1);
-  await Promise.all(sends);
+  const [finishedId] = await Promise.all(sends);
+  if (finishedId) await deleteMails(services.database.db, [finishedId]);
   return sends.length > 0;
 }
 

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { SECOND_MS } from '@releve/core';
 import type { Priority } from '../mail/queue';
-import { MAIL_CHANNEL } from '../mail/repository';
+import { deleteMails, MAIL_CHANNEL } from '../mail/repository';
 import type { Services } from '../services';
 import { startSends } from './send';
 
@@ -13,22 +13,30 @@ const CONNECTIONS_FOR_CODES = 2;
 /** Keeps up to `size` sends under way, of the mail whose priority is `lowest` or higher. */
 function createLane(services: Services, lowest: Priority, size: number) {
   const sends = new Set<Promise<void>>();
+  const finishedIds: string[] = [];
   let filling: Promise<void> | undefined;
   let isWoken = false;
   let stopped = false;
 
   const warn = (err: unknown) => services.log.warn({ err }, 'The mail queue could not be read');
+  const deleteFinished = () => deleteMails(services.database.db, finishedIds.splice(0));
 
   async function fill() {
-    // Sends that end together are replaced by one query, and on the embedded engine callers get their turn.
+    // Sends that end together share their queries, and on the embedded engine callers get their turn.
     await setImmediate();
     isWoken = false;
+    await deleteFinished();
     if (stopped || sends.size === size) return;
     for (const started of await startSends(services, lowest, size - sends.size)) {
-      const send = started.catch(warn).finally(() => {
-        sends.delete(send);
-        wake();
-      });
+      const send = started
+        .then((id) => {
+          if (id) finishedIds.push(id);
+        })
+        .catch(warn)
+        .finally(() => {
+          sends.delete(send);
+          wake();
+        });
       sends.add(send);
     }
   }
@@ -47,6 +55,7 @@ function createLane(services: Services, lowest: Priority, size: number) {
     stopped = true;
     await filling;
     await Promise.all(sends);
+    while (filling) await filling;
   }
   return { wake, stop };
 }

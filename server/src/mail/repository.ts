@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { preparedQuery } from '../database/prepared';
 import { queuedMails, type MailContent } from '../database/tables/mail';
@@ -46,8 +46,8 @@ export async function postponeMail(db: DbClient, id: string, dueAt: Date) {
   await db.update(queuedMails).set({ dueAt }).where(eq(queuedMails.id, id));
 }
 
-export async function deleteMail(db: DbClient, id: string) {
-  await db.delete(queuedMails).where(eq(queuedMails.id, id));
+export async function deleteMails(db: DbClient, ids: string[]) {
+  if (ids.length > 0) await db.delete(queuedMails).where(inArray(queuedMails.id, ids));
 }
 
 export async function deleteMailsTo(db: DbClient, email: string) {
