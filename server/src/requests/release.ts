@@ -1,4 +1,5 @@
 import { canWithdraw, isStillToCome, LIMITS } from '@releve/core';
+import { requireVisible } from '../blocks/operations';
 import type { CallerProfile } from '../caller';
 import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
@@ -38,6 +39,7 @@ const leaving =
   (decide: (request: RequestRow, now: Date) => Move | null) =>
   (services: Services, substitute: CallerProfile, id: string, seenVersion = Infinity) =>
     actOnRequest(services, substitute, id, async (request, now, tx) => {
+      await requireVisible(tx, request, substitute.id);
       const holdsIt = request.substituteId === substitute.id;
       const withdrawnAt = await withdrawalVersion(tx, id, substitute.id);
       if (withdrawnAt !== undefined && (!holdsIt || seenVersion < withdrawnAt)) return null;
