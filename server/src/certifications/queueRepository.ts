@@ -1,7 +1,6 @@
 import type { PendingDocument } from '@releve/core';
-import { and, countDistinct, desc, eq, getTableColumns, gt, lte, ne, not, sql } from 'drizzle-orm';
+import { and, countDistinct, desc, eq, getTableColumns, gt, gte, lte, not, sql } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
-import { accounts } from '../database/tables/accounts';
 import { certifications, reviewMailing } from '../database/tables/certifications';
 import { files } from '../database/tables/files';
 import { profiles } from '../database/tables/profiles';
@@ -18,7 +17,12 @@ const { id, fileId, profileId, discipline, number, issuer, expiresOn, status, cr
 const applicant = { firstName: profiles.firstName, lastName: profiles.lastName };
 
 /** A reviewer's own certifications wait in the others' queues. */
-const awaits = (reviewerEmail: string) => and(eq(status, 'pending'), ne(accounts.email, reviewerEmail));
+const awaits = (reviewerEmail: string) =>
+  and(
+    eq(status, 'pending'),
+    sql`${profileId} is distinct from (
+      select own.id from profiles own join users on users.id = own.user_id where users.email = ${reviewerEmail})`,
+  );
 
 const tupleOf = (position: Position) =>
   sql`(${position.at.toISOString()}::timestamptz, ${position.id}::uuid)`;
@@ -30,13 +34,26 @@ export const pendingCertifications = (db: DbClient, { reviewerEmail, after, coun
     .from(certifications)
     .innerJoin(files, eq(files.id, fileId))
     .innerJoin(profiles, eq(profiles.id, profileId))
-    .innerJoin(accounts, eq(accounts.id, profiles.accountId))
     .where(and(awaits(reviewerEmail), after && sql`(${createdAt}, ${id}) > ${tupleOf(after)}`))
     .orderBy(createdAt, id)
     .limit(count);
 
+/** A document stands where its oldest pending certification does, so a page is found without grouping the queue. */
+function documentIdsIn(db: DbClient, { reviewerEmail, after, count }: QueueSlice) {
+  const isOldest = sql`(${createdAt}, ${id}) <= all(
+    select sibling.created_at, sibling.id from certifications sibling
+    where sibling.file_id = ${fileId} and sibling.status = 'pending')`;
+  const isAfter = after && and(gte(createdAt, after.at), sql`(${createdAt}, ${fileId}) > ${tupleOf(after)}`);
+  return db
+    .select({ fileId })
+    .from(certifications)
+    .where(and(awaits(reviewerEmail), isOldest, isAfter))
+    .orderBy(createdAt, fileId)
+    .limit(count);
+}
+
 /** Oldest first. The certifications of one document all have the same number, issuer and expiry date. */
-export function pendingDocuments(db: DbClient, { reviewerEmail, after, count }: QueueSlice) {
+export function pendingDocuments(db: DbClient, slice: QueueSlice) {
   const sentAt = sql`min(${createdAt})`.mapWith(createdAt);
   return db
     .select({
@@ -54,20 +71,15 @@ export function pendingDocuments(db: DbClient, { reviewerEmail, after, count }: 
     .from(certifications)
     .innerJoin(files, eq(files.id, fileId))
     .innerJoin(profiles, eq(profiles.id, profileId))
-    .innerJoin(accounts, eq(accounts.id, profiles.accountId))
-    .where(awaits(reviewerEmail))
+    .where(and(eq(status, 'pending'), sql`${fileId} = any(array${documentIdsIn(db, slice)})`))
     .groupBy(fileId, profileId, number, issuer, expiresOn, files.id, profiles.id)
-    .having(after && sql`(${sentAt}, ${fileId}) > ${tupleOf(after)}`)
-    .orderBy(sentAt, fileId)
-    .limit(count);
+    .orderBy(sentAt, fileId);
 }
 
 export async function countPendingDocuments(db: DbClient, reviewerEmail: string) {
   const [row] = await db
     .select({ count: countDistinct(fileId) })
     .from(certifications)
-    .innerJoin(profiles, eq(profiles.id, profileId))
-    .innerJoin(accounts, eq(accounts.id, profiles.accountId))
     .where(awaits(reviewerEmail));
   return row?.count ?? 0;
 }
