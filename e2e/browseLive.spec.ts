@@ -71,8 +71,14 @@ test('on a small phone, the filters stay in view and a double tap removes one', 
   await button(page, 'Filtres').click();
   await page.getByRole('radio', { name: '100 km' }).click();
   await button(page, 'Voir les cours').click();
-  const { y } = await removable.boundingBox();
-  for (const name of ['Plus', 'Effacer']) expect((await button(page, name).boundingBox()).y).toBe(y);
+  const rows = [
+    [removable, page.getByRole('checkbox', { name: 'Je peux prendre', exact: true })],
+    [button(page, 'Plus'), button(page, 'Effacer')],
+  ];
+  for (const [left, right] of rows) {
+    await expect(right).toBeInViewport({ ratio: 1 });
+    expect((await right.boundingBox()).y).toBe((await left.boundingBox()).y);
+  }
 
   await button(page, 'Plus').click();
   for (const name of ['Yoga', 'Zumba', 'Pilates']) await page.getByRole('checkbox', { name }).click();
