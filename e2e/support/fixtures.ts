@@ -1,8 +1,13 @@
 import { cpSync, rmSync } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { scratchFolder, spawnServer } from '../../server/test/processes';
-import { launchService, type Service } from './service';
+import { launchService, parisTime, type Service } from './service';
 import { stringsIn } from './strings';
+
+/** What ships, which also starts in half the time that the sources take. */
+const BUILT_SERVER = fileURLToPath(new URL('../../dist/cli.js', import.meta.url));
 
 interface PhoneOptions extends Pick<
   BrowserContextOptions,
@@ -14,6 +19,8 @@ interface PhoneOptions extends Pick<
 }
 
 interface Fixtures {
+  /** Holds back a test that could run across midnight in Paris, when "tomorrow" would change under it. */
+  withinOneDay: undefined;
   /** The empty database, which a test may fill before `service` opens it. */
   dataDir: string;
   /** A real server on an empty database. */
@@ -40,11 +47,21 @@ export const test = base.extend<Fixtures, { emptyDataDir: string }>({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
       const folder = scratchFolder();
-      await (await spawnServer({ DATA_DIR: folder })).stop();
+      await (await spawnServer({ DATA_DIR: folder }, BUILT_SERVER)).stop();
       await use(folder);
       rmSync(folder, { recursive: true });
     },
     { scope: 'worker' },
+  ],
+
+  withinOneDay: [
+    // eslint-disable-next-line no-empty-pattern -- as above
+    async ({}, use, { timeout }) => {
+      const untilMidnight = Date.parse(parisTime(1, '00:00')) - Date.now();
+      if (untilMidnight < timeout) await setTimeout(untilMidnight + 1000);
+      await use(undefined);
+    },
+    { auto: true, timeout: 0 },
   ],
 
   dataDir: async ({ emptyDataDir }, use) => {
@@ -55,7 +72,7 @@ export const test = base.extend<Fixtures, { emptyDataDir: string }>({
   },
 
   service: async ({ dataDir }, use) => {
-    const service = await launchService({ DATA_DIR: dataDir });
+    const service = await launchService({ DATA_DIR: dataDir }, BUILT_SERVER);
     await use(service);
     await service.stop('SIGKILL');
   },
