@@ -4,6 +4,9 @@ import { preparedQuery } from '../database/prepared';
 import { accessTokens, accounts, sessions } from '../database/tables/accounts';
 import { profiles } from '../database/tables/profiles';
 
+/** Not a join, because the embedded engine plans every call and would weigh more join orders. */
+const tokenAccountId = sql`(select ${sessions.accountId} from ${sessions} where ${sessions.id} = ${accessTokens.sessionId})`;
+
 const selectTokenHolder = preparedQuery('token_holder', (db) =>
   db
     .select({
@@ -15,8 +18,7 @@ const selectTokenHolder = preparedQuery('token_holder', (db) =>
       profile: { id: profiles.id, lat: profiles.baseLat, lng: profiles.baseLng, radiusKm: profiles.radiusKm },
     })
     .from(accessTokens)
-    .innerJoin(sessions, eq(sessions.id, accessTokens.sessionId))
-    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
+    .innerJoin(accounts, eq(accounts.id, tokenAccountId))
     .leftJoin(profiles, eq(profiles.accountId, accounts.id))
     .where(eq(accessTokens.tokenHash, sql.placeholder('tokenHash'))),
 );

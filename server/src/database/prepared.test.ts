@@ -22,6 +22,14 @@ test('a hand-written statement runs inside the transaction given, and PostgreSQL
   });
 });
 
+test('repeated placeholders and fixed values each keep their place', async () => {
+  const select = preparedRows<{ a: number; b: number }, unknown>(
+    'sample_repeats',
+    (value) => sql`select array[${value('a')}, ${7}, ${value('a')}, ${value('b')}, ${8}]::int[] as list`,
+  );
+  expect(await select(app.database.db, { a: 1, b: 2 })).toEqual([{ list: [1, 7, 1, 2, 8] }]);
+});
+
 test.runIf(engine.name === 'postgres')(
   "a query is built once for all of a connection's transactions",
   async () => {

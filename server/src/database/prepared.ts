@@ -1,4 +1,4 @@
-import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { is, Placeholder, sql, type Query, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { DbClient } from './database';
 
@@ -6,6 +6,19 @@ import type { DbClient } from './database';
 // hand-written SQL or reuse a query across transactions, which halves Browse's speed and takes a third off claims'.
 
 const dialect = new PgDialect({ casing: 'snake_case' });
+
+/** Drizzle binds each use of a placeholder apart. Bound once, a value has the same SQL type in all its uses. */
+function bindingEachOnce({ sql: text, params }: Query): Query {
+  const keys = params.map((param, index) => (is(param, Placeholder) ? param.name : index));
+  const distinct = [...new Set(keys)];
+  return {
+    sql: text.replace(
+      /\$(\d+)/g,
+      (_, position) => `$${distinct.findIndex((key) => key === keys[Number(position) - 1]) + 1}`,
+    ),
+    params: distinct.map((key) => params[keys.indexOf(key)]),
+  };
+}
 
 /**
  * A hand-written statement for a hot path: built once, and planned once per connection. Unlike one from
@@ -15,7 +28,7 @@ export function preparedRows<Values extends object, Row>(
   name: string,
   write: (value: (key: keyof Values & string) => Placeholder) => SQL,
 ): (db: DbClient, values: Values) => Promise<Row[]> {
-  const statement = dialect.sqlToQuery(write((key) => sql.placeholder(key)));
+  const statement = bindingEachOnce(dialect.sqlToQuery(write((key) => sql.placeholder(key))));
   return async (db, values) => {
     const prepared = db._.session.prepareQuery(statement, undefined, name, false);
     return ((await prepared.execute(values as Record<string, unknown>)) as { rows: Row[] }).rows;
