@@ -31,10 +31,7 @@ export function DayList<Item extends { day: Day }>({ items, today, renderRow, he
         const rows = items.filter((item) => item.day === day).map(renderRow);
         return (
           <View style={styles.stack}>
-            <SectionTitle
-              title={dayName(day)}
-              aside={t('timetable.classes', { count: rows.length })}
-            />
+            <SectionTitle title={dayName(day)} aside={t('timetable.classes', { count: rows.length })} />
             <RowGroup>{rows}</RowGroup>
           </View>
         );
