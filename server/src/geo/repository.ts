@@ -124,12 +124,12 @@ export function namesResembling(
     .limit(count);
 }
 
-/** Whether any street is loaded: in this commune, or else at all. */
-export async function hasStreets(db: DbClient, commune?: string): Promise<boolean> {
+/** Whether any street is loaded: in these communes, or else at all. */
+export async function hasStreets(db: DbClient, communes?: string[]): Promise<boolean> {
   const rows = await db
     .select({ commune: streets.commune })
     .from(streets)
-    .where(commune === undefined ? undefined : eq(streets.commune, commune))
+    .where(communes && inArray(streets.commune, communes))
     // In the key's order, or the planner may scan the table in the hope of an early match.
     .orderBy(streets.commune, streets.name)
     .limit(1);

@@ -158,7 +158,7 @@ async function inTownOfBase(db: DbClient, address: Address, base: Base): Promise
   const search = searchFor(address.words);
   const isStreet = search && (search.number !== undefined || search.words.some(isStreetType));
   const town = isStreet && !hasTownApart(address) && !endsWithTown(address) && townOfBase(base);
-  if (!town || (await hasStreets(db, town.commune))) return undefined;
+  if (!town || (await hasStreets(db, [town.commune]))) return undefined;
   return centreOf(address, { town, from: address.words.length });
 }
 

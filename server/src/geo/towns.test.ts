@@ -5,6 +5,7 @@ import { readAddress } from './address';
 import { townLabel } from './places';
 import { timeZoneAt } from './timeZone';
 import { candidatesOf, clearChoiceOf } from './townChoice';
+import { townNameOf } from './townName';
 import { allTowns, townWithCode } from './towns';
 
 const official = createRequire(import.meta.url)('@etalab/decoupage-administratif/data/communes.json').filter(
@@ -33,6 +34,14 @@ describe('the bundled towns', () => {
     });
     expect(lost.map(({ name }) => name)).toEqual([]);
   });
+
+  it.each(['Lomme', 'Pierrefitte-sur-Seine', 'Lyon 3e', 'Pineuilh'])(
+    'give a venue in %s that name',
+    (city) => {
+      const { lat, lng } = choiceFor(city).town;
+      expect(townNameOf({ lat: lat + 0.01, lng, city })).toBe(city);
+    },
+  );
 
   it('of the mainland all lie in its time zone', () => {
     const zones = new Set(

@@ -5,8 +5,7 @@ import type { Town, TownTable } from './townTable';
 
 const CITY_POPULATION = 200_000;
 
-/** A tenth of a degree of latitude. */
-const bandOf = (lat: number) => Math.floor(lat * 10);
+const tenthsOf = (degrees: number) => Math.floor(degrees * 10);
 
 function readIndex() {
   const table = JSON.parse(readFileSync(TOWNS_FILE, 'utf8')) as TownTable;
@@ -16,11 +15,12 @@ function readIndex() {
     for (const postcode of town.postcodes)
       byPostcode.set(postcode, [...(byPostcode.get(postcode) ?? []), town]);
   }
-  const byBand: Record<number, Town[]> = {};
-  for (const town of communes) (byBand[bandOf(town.lat)] ??= []).push(town);
+  const byCell: Record<string, Town[]> = {};
+  for (const town of [...communes, ...districts, ...formerCommunes])
+    (byCell[`${tenthsOf(town.lat)} ${tenthsOf(town.lng)}`] ??= []).push(town);
   return {
     ...table,
-    byBand,
+    byCell,
     byPostcode,
     cities: communes.filter(({ population }) => population > CITY_POPULATION),
     // A former commune often shares its code with the one that it joined, which must win.
@@ -36,14 +36,14 @@ const index = () => (cached ??= readIndex());
 /** Today's communes. */
 export const allTowns = (): readonly Town[] => index().communes;
 
-/** The communes within at least that many degrees of this latitude, which spares measuring them all. */
-export function townsAtLatitude(lat: number, degrees: number): Town[] {
-  const first = bandOf(lat - degrees);
-  const bands = Array.from(
-    { length: bandOf(lat + degrees) - first + 1 },
-    (_, step) => index().byBand[first + step] ?? [],
-  );
-  return new Array<Town>().concat(...bands);
+/** The towns of every kind within at least that many degrees of a point, which spares measuring them all. */
+export function townsAround({ lat, lng }: Point, degrees: number): Town[] {
+  const towns: Town[] = [];
+  for (let row = tenthsOf(lat - degrees); row <= tenthsOf(lat + degrees); row++) {
+    for (let column = tenthsOf(lng - degrees); column <= tenthsOf(lng + degrees); column++)
+      towns.push(...(index().byCell[`${row} ${column}`] ?? []));
+  }
+  return towns;
 }
 
 /** Today's communes, and the former ones whose names live on. */
@@ -100,15 +100,16 @@ export function prominenceOf(town: Town, near: Point | undefined): number {
 
 const NEIGHBOURHOOD_DEGREES = 0.3;
 
-const isAround = (town: Town, { lat, lng }: Point) =>
-  (town.lat - lat) ** 2 + (town.lng - lng) ** 2 < NEIGHBOURHOOD_DEGREES ** 2;
+const communesAround = (point: Point) =>
+  townsAround(point, NEIGHBOURHOOD_DEGREES).filter(
+    (town) =>
+      town === townWithCode(town.commune) &&
+      Math.hypot(town.lat - point.lat, town.lng - point.lng) < NEIGHBOURHOOD_DEGREES,
+  );
 
 /** Where to look first for a street typed without its town. */
 export const likeliestTowns = (near: Point | undefined, count: number): Town[] =>
-  (near
-    ? townsAtLatitude(near.lat, NEIGHBOURHOOD_DEGREES).filter((town) => isAround(town, near))
-    : index().cities
-  )
+  (near ? communesAround(near) : index().cities)
     .map((town) => ({ town, prominence: prominenceOf(town, near) }))
     .sort((a, b) => b.prominence - a.prominence)
     .slice(0, count)

@@ -42,13 +42,3 @@ export async function countBacklogs(db: DbClient, now: Date) {
   );
   return counted as Backlogs;
 }
-
-export async function anyHasStreets(db: DbClient, communes: string[]) {
-  const rows = await rowsOf(
-    db,
-    sql`
-      select code from unnest(${sql.param(communes)}::text[]) code,
-        lateral (select from streets where commune = code limit 1) street limit 1`,
-  );
-  return rows.length > 0;
-}
