@@ -2,6 +2,8 @@ import { eq } from 'drizzle-orm';
 import type { DbClient } from '../database/database';
 import { accounts } from '../database/tables/accounts';
 import { profiles } from '../database/tables/profiles';
+import { suspendedMailboxes } from '../database/tables/staff';
+import { mailboxDigestOf } from './mailbox';
 
 /** The id of the account with this address, which is created if there is none. */
 export async function ensureAccount(tx: DbClient, email: string, now: Date) {
@@ -27,6 +29,9 @@ export async function findAccount(db: DbClient, email: string) {
     .where(eq(accounts.email, email));
   return account;
 }
+
+export const isMailboxSuspended = async (db: DbClient, email: string) =>
+  (await db.$count(suspendedMailboxes, eq(suspendedMailboxes.mailboxDigest, mailboxDigestOf(email)))) > 0;
 
 /** Sign-ins and changes of password take turns on this lock. */
 export async function lockAccount(tx: DbClient, id: string) {

@@ -1,5 +1,6 @@
 import { REVIEW_PAGE_PATH } from '@releve/core';
 import { findAccount } from '../accounts/accountRepository';
+import { isReviewer } from '../accounts/authenticate';
 import { queueLength } from '../certifications/queue';
 import { layOut } from '../mail/letter';
 import type { Services } from '../services';
@@ -19,7 +20,7 @@ const WORDING = {
 
 /** Null once the queue is empty, or its addressee is no longer a reviewer. It names no applicant. */
 export async function reviewQueueMail(services: Services, to: string) {
-  const count = services.reviewerEmails.has(to) ? await queueLength(services, to) : 0;
+  const count = (await isReviewer(services, to)) ? await queueLength(services, to) : 0;
   if (count === 0) return null;
   // A language is part of a profile, which a reviewer may lack.
   const locale = (await findAccount(services.database.db, to))?.locale ?? 'fr';

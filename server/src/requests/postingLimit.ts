@@ -1,10 +1,9 @@
 import { DAY_MS, LIMITS, SECOND_MS } from '@releve/core';
 import { lockAttempts } from '../accounts/attemptRepository';
-import { mailboxOf } from '../accounts/mailbox';
+import { mailboxDigestOf } from '../accounts/mailbox';
 import type { DbClient } from '../database/database';
 import type { ProfileRow } from '../database/tables/profiles';
 import { Refusal } from '../refusal';
-import { digestOf } from '../secrets';
 import type { Services } from '../services';
 import { deletePostsUntil, emailOf, insertPosts, nthLatestPostAt } from './postingLimitRepository';
 
@@ -16,7 +15,7 @@ export async function countPosts(tx: DbClient, author: ProfileRow, count: number
   const message = `This account may post ${limit} classes in 24 hours.`;
   if (count > limit) throw new Refusal('rate_limited', message);
 
-  const mailboxDigest = digestOf(mailboxOf(await emailOf(tx, author.accountId)));
+  const mailboxDigest = mailboxDigestOf(await emailOf(tx, author.accountId));
   await lockAttempts(tx, mailboxDigest);
   const inTheWay = await nthLatestPostAt(tx, mailboxDigest, limit - count + 1);
   const waitMs = inTheWay ? inTheWay.getTime() + POSTS_COUNTED_MS - now.getTime() : 0;

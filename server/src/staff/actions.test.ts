@@ -7,7 +7,9 @@ import { alertedTo, notificationsOf } from '../../test/notifications';
 import { REVIEWER_EMAIL, SAMPLE_PROFILE } from '../../test/people';
 import { notificationKindsOf } from '../../test/requests';
 import { heardSoFar, socketOf } from '../../test/socket';
+import { authenticate } from '../accounts/authenticate';
 import { readRequest } from '../requests/repository';
+import { suspendMember } from './suspension';
 
 const app = useTestApp();
 
@@ -156,11 +158,24 @@ describe('suspending', () => {
     for (const person of [returning, alias, later]) expect(await tryPosting(person)).toBe('201');
   });
 
-  it("takes away a reviewer's role", async () => {
-    await app.instructor({ email: REVIEWER_EMAIL, suspendedAt: app.clock.now() });
+  it("takes away a reviewer's role, which deleting the account does not bring back", async () => {
+    const { profileId } = await app.instructor({ email: REVIEWER_EMAIL });
+    await suspendMember(
+      app.services,
+      await authenticate(app.services, await other.token()),
+      profileId,
+      reason,
+    );
     const { fileId } = await app.certify(member);
     expect(outcomeOf(await suspend())).toBe('403 suspended');
     expect(outcomeOf(await reviewer.get(`/files/${fileId}`))).toBe('403 forbidden');
+
+    await reviewer.delete('/account');
+    reviewer = await app.reviewer();
+    expect(outcomeOf(await suspend())).toBe('403 forbidden');
+    expect(outcomeOf(await reviewer.get(`/files/${fileId}`))).toBe('403 forbidden');
+    await app.certify(member, { status: 'pending' });
+    expect(await takeMails()).toEqual([]);
   });
 });
 

@@ -83,9 +83,6 @@ export async function lockRequesterOf(tx: DbClient, requestId: string) {
 
 const hasDigest = (mailboxDigest: string) => eq(suspendedMailboxes.mailboxDigest, mailboxDigest);
 
-export const isMailboxSuspended = async (db: DbClient, mailboxDigest: string) =>
-  (await db.$count(suspendedMailboxes, hasDigest(mailboxDigest))) > 0;
-
 export async function setMailboxSuspended(tx: DbClient, mailboxDigest: string, suspended: boolean) {
   if (suspended) await tx.insert(suspendedMailboxes).values({ mailboxDigest }).onConflictDoNothing();
   else await tx.delete(suspendedMailboxes).where(hasDigest(mailboxDigest));

@@ -1,5 +1,6 @@
+import { isMailboxSuspended } from '../accounts/accountRepository';
 import { lockAttempts } from '../accounts/attemptRepository';
-import { mailboxOf } from '../accounts/mailbox';
+import { mailboxDigestOf, mailboxOf } from '../accounts/mailbox';
 import type { Caller } from '../caller';
 import type { DbClient } from '../database/database';
 import { publish } from '../events/events';
@@ -8,15 +9,8 @@ import { updateProfile } from '../profiles/repository';
 import { Refusal } from '../refusal';
 import { cancellation, UNASSIGNMENT } from '../requests/move';
 import { moveRequestsToCome } from '../requests/release';
-import { digestOf } from '../secrets';
 import type { Services } from '../services';
-import {
-  insertAction,
-  isMailboxSuspended,
-  lockProfilesAt,
-  readMemberRow,
-  setMailboxSuspended,
-} from './memberRepository';
+import { insertAction, lockProfilesAt, readMemberRow, setMailboxSuspended } from './memberRepository';
 import { readMember } from './members';
 
 /** Taken before any profile's lock, so that no profile is created at a mailbox while it is being suspended. */
@@ -24,9 +18,8 @@ const lockMailbox = (tx: DbClient, mailbox: string) => lockAttempts(tx, `suspens
 
 /** Whether a profile created in `tx` for this address must start suspended. */
 export async function inheritsSuspension(tx: DbClient, email: string) {
-  const mailbox = mailboxOf(email);
-  await lockMailbox(tx, mailbox);
-  return isMailboxSuspended(tx, digestOf(mailbox));
+  await lockMailbox(tx, mailboxOf(email));
+  return isMailboxSuspended(tx, email);
 }
 
 /** Applies to every account of the member's mailbox, since a `+tag` would otherwise be a way round. */
@@ -40,7 +33,7 @@ const changeSuspension =
 
     await services.database.transaction(async (tx) => {
       await lockMailbox(tx, mailbox);
-      await setMailboxSuspended(tx, digestOf(mailbox), suspends);
+      await setMailboxSuspended(tx, mailboxDigestOf(mailbox), suspends);
       for (const { id: profileId, accountId, suspendedAt } of await lockProfilesAt(tx, mailbox)) {
         if (suspends === (suspendedAt !== null)) continue;
         const now = services.now();
