@@ -220,6 +220,13 @@ describe('a posted batch', () => {
     ]);
   });
 
+  it('leaves news of a cover unread when its list is opened', async () => {
+    await author.post(`/requests/${ids[1]}/cancel`);
+    for (const person of [substitute, author]) await person.post(`/requests/batch/${batch.id}/seen`);
+    expect(await notificationsOf(substitute, 'cancelled')).toMatchObject([{ readAt: null }]);
+    expect(await notificationsOf(author, 'covered')).toMatchObject([{ readAt: null }]);
+  });
+
   it('shows its author how far it has got, until its last class starts', async () => {
     await author.post(`/requests/${ids[4]}/cancel`);
     app.clock.advance(DAY_MS);

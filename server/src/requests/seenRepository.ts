@@ -4,7 +4,14 @@ import { preparedRows } from '../database/prepared';
 import type { RequestRow } from '../database/tables/requests';
 
 const writeOpening = preparedRows<
-  { profileId: string; openedIds: string[]; coverableIds: string[]; alertRounds: number[]; now: Date },
+  {
+    profileId: string;
+    openedIds: string[];
+    coverableIds: string[];
+    alertRounds: number[];
+    alertsOnly: boolean;
+    now: Date;
+  },
   unknown
 >(
   'record_opening',
@@ -13,6 +20,7 @@ const writeOpening = preparedRows<
       update notifications set read_at = ${value('now')}
       where profile_id = ${value('profileId')} and read_at is null
         and ${value('openedIds')}::uuid[] && (other_request_ids || request_id)
+        and (kind = 'new_nearby' or not ${value('alertsOnly')})
     )
     insert into request_views (profile_id, request_id, alert_round)
     select ${value('profileId')}::uuid, * from unnest(${value('coverableIds')}::uuid[], ${value('alertRounds')}::int[])
@@ -24,7 +32,11 @@ const writeOpening = preparedRows<
 export async function recordOpening(
   tx: DbClient,
   profileId: string,
-  { opened, coverable }: Record<'opened' | 'coverable', RequestRow[]>,
+  {
+    opened,
+    coverable,
+    alertsOnly = false,
+  }: { opened: RequestRow[]; coverable: RequestRow[]; alertsOnly?: boolean },
   now: Date,
 ) {
   await writeOpening(tx, {
@@ -32,6 +44,7 @@ export async function recordOpening(
     openedIds: opened.map(({ id }) => id),
     coverableIds: coverable.map(({ id }) => id),
     alertRounds: coverable.map(({ alertRound }) => alertRound),
+    alertsOnly,
     now,
   });
 }
