@@ -66,7 +66,7 @@ const namedMemberSchema = memberSchema.pick({ id: true, firstName: true, lastNam
 export const reportSchema = z.object({
   id: z.string(),
   kind: z.enum(REPORT_KINDS),
-  /** For a change of name, "Former Name → New Name". */
+  /** For a change of name, "Former Name → New Name". After several, the original name leads. */
   reason: z.string(),
   reporter: namedMemberSchema.nullable(),
   /** Null for a class whose author has deleted their account. */

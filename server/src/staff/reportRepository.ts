@@ -11,9 +11,28 @@ const isOpen = isNull(reports.closedAt);
 const isNotAbout = (profileId: string | undefined) =>
   profileId === undefined ? undefined : sql`${reports.reportedId} is distinct from ${profileId}`;
 
-/** A change of name adds nothing while an earlier one is open. */
 export async function insertReport(tx: DbClient, report: typeof reports.$inferInsert) {
-  await tx.insert(reports).values(report).onConflictDoNothing();
+  await tx.insert(reports).values(report);
+}
+
+const ARROW = ' → ';
+
+/**
+ * Replaces this person's open report of that kind, and keeps the name that it began with. The id changes, so that
+ * a reviewer who closes the one that they read does not dismiss the new name unseen.
+ */
+export async function saveNameChange(tx: DbClient, reportedId: string, names: string[], createdAt: Date) {
+  await tx
+    .insert(reports)
+    .values({ kind: 'name_change', reportedId, reason: names.join(ARROW), createdAt })
+    .onConflictDoUpdate({
+      target: reports.reportedId,
+      targetWhere: sql`kind = 'name_change' and closed_at is null`,
+      set: {
+        id: sql`excluded.id`,
+        reason: sql`split_part(${reports.reason}, ${ARROW}, 1) || ${ARROW} || excluded.reason`,
+      },
+    });
 }
 
 /** Oldest first. The limits and the year of keeping bound their number. */

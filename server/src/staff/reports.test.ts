@@ -93,18 +93,21 @@ it('is limited by the day and by the number open, even when sent at once', async
   expect(await report(reporter, 'One more')).toBe('204');
 });
 
-it("is filed by a verified instructor's change of name, one at a time", async () => {
+it("is filed by a verified instructor's change of name, and replaced by the next", async () => {
   const rename = (person, lastName) => person.put('/me/profile', { ...SAMPLE_PROFILE, lastName });
   await rename(requester, 'Unverified');
   await rename(reporter, SAMPLE_PROFILE.lastName);
   expect(await listed()).toEqual([]);
 
   await rename(reporter, 'Second');
+  const [asRead] = await listed();
+  expect(asRead.reason).toBe('Sample Instructor → Sample Second');
   await rename(reporter, 'Third');
+  expect(await close(asRead)).toBe('404 not_found');
   expect(await listed()).toMatchObject([
     {
       kind: 'name_change',
-      reason: 'Sample Instructor → Sample Second',
+      reason: 'Sample Instructor → Sample Second → Sample Third',
       reporter: null,
       reported: { lastName: 'Third' },
     },

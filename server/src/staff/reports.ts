@@ -27,6 +27,7 @@ import {
   recordClosing,
   reportExists,
   reportsBy,
+  saveNameChange,
   type OpenReport,
 } from './reportRepository';
 
@@ -84,12 +85,7 @@ export async function reportNameChange(
 ) {
   const names = [profile, edit].map(({ firstName, lastName }) => `${firstName} ${lastName}`);
   if (profile.verificationStatus !== 'verified' || names[0] === names[1]) return;
-  await insertReport(tx, {
-    kind: 'name_change',
-    reportedId: profile.id,
-    reason: names.join(' → '),
-    createdAt,
-  });
+  await saveNameChange(tx, profile.id, names, createdAt);
   await publish(tx, { type: 'review.changed' });
 }
 
