@@ -3,7 +3,7 @@ import { matchesAmong } from '../alerts/audienceRepository';
 import type { MailContent } from '../database/tables/mail';
 import { townNameOf } from '../geo/townName';
 import { layOut, type Panel } from '../mail/letter';
-import { requestLetter, requestPanel, type Wording } from '../notifications/mails';
+import { requestLetter, requestPanel, type Wording } from '../mail/requestLetter';
 import type { Services } from '../services';
 import { requestSummaryOf } from '../views/requestSummary';
 import { offersToMail, type OfferToMail } from './repository';

@@ -1,22 +1,26 @@
-import { hasStarted, LIMITS, phoneText } from '@releve/core';
+import { canWithdraw, hasStarted, LIMITS, phoneText } from '@releve/core';
 import type { MailContent } from '../database/tables/mail';
 import { layOut } from '../mail/letter';
-import { requestLetter, requestPanel, type Wording } from '../notifications/mails';
+import { requestLetter, requestPanel, type Wording } from '../mail/requestLetter';
 import { partiesById } from '../requests/partiesRepository';
 import type { Services } from '../services';
 import { requestSummaryOf } from '../views/requestSummary';
 import { coverToConfirm } from './repository';
 
-const CONFIRMED: Wording = {
+const wordingFor = (mayWithdraw: boolean): Wording => ({
   en: {
     subject: 'Cover confirmed',
-    lead: `You are covering this class. If your plans change, you can withdraw in the app until ${LIMITS.withdrawalHours} hours before it starts.`,
+    lead: mayWithdraw
+      ? `You are covering this class. If your plans change, you can withdraw in the app until ${LIMITS.withdrawalHours} hours before it starts.`
+      : 'You are covering this class, which starts soon. If you cannot make it, ask in the app to be released.',
   },
   fr: {
     subject: 'Remplacement confirmé',
-    lead: `Vous assurez ce cours. En cas d’empêchement, vous pouvez vous désister dans l’application jusqu’à ${LIMITS.withdrawalHours}\u00a0heures avant le début.`,
+    lead: mayWithdraw
+      ? `Vous assurez ce cours. En cas d’empêchement, vous pouvez vous désister dans l’application jusqu’à ${LIMITS.withdrawalHours}\u00a0heures avant le début.`
+      : 'Vous assurez ce cours, qui commence bientôt. En cas d’empêchement, demandez à vous désister dans l’application.',
   },
-};
+});
 
 const STANDING_IN_FOR = { en: 'You stand in for', fr: 'Vous remplacez' };
 
@@ -33,7 +37,7 @@ export async function confirmationMail(
   const { request, locale } = cover;
   const summary = requestSummaryOf(request);
   return layOut({
-    ...requestLetter(summary, { locale, publicUrl: publicUrl() }, CONFIRMED),
+    ...requestLetter(summary, { locale, publicUrl: publicUrl() }, wordingFor(canWithdraw(request, now()))),
     panels: [
       requestPanel(summary, locale, [request.venueName, request.venueAddress]),
       {

@@ -209,6 +209,14 @@ describe('a cover', () => {
     expect(JSON.stringify(mails)).not.toMatch(/Door code|unsubscribe/i);
   });
 
+  it.each([
+    [13, 'you can withdraw'],
+    [12, 'ask in the app to be released'],
+  ])('%i hours ahead is confirmed with the way out that is left: %s', async (hoursAhead, advice) => {
+    const { substitute } = await claimed(hoursAhead);
+    expect(await mailsAfter(0, substitute)).toMatchObject([{ text: expect.stringContaining(advice) }]);
+  });
+
   it('is not confirmed once it is cancelled', async () => {
     const { author, substitute, id } = await claimed();
     await app.housekeep();

@@ -1,14 +1,12 @@
-import { hasStarted, HOUR_MS, MINUTE_MS, SECOND_MS } from '@releve/core';
+import { MINUTE_MS, SECOND_MS } from '@releve/core';
 import type { QueuedMailRow } from '../database/tables/mail';
 import { rankOf, type Priority } from '../mail/queue';
 import { deleteExpiredMails, deleteMails, leaseMails, postponeMail } from '../mail/repository';
 import { MailRefused, type Message } from '../mailers/mailer';
-import { notificationMail } from '../notifications/mails';
-import { notificationOf } from '../notifications/view';
 import type { Services } from '../services';
 import { alertsWriter } from './alertsMail';
 import { confirmationMail } from './confirmationMail';
-import { followsUnreadChange, notificationToMail } from './repository';
+import { newsMail } from './newsMail';
 import { reviewQueueMail } from './reviewQueueMail';
 
 /** How long a mail is hidden from other senders. If its sender dies, another takes it after this. */
@@ -17,26 +15,6 @@ const FIRST_RETRY_MS = 5 * SECOND_MS;
 const LONGEST_RETRY_MS = 5 * MINUTE_MS;
 
 const leaseEnd = (now: Date) => new Date(now.getTime() + LEASE_MS);
-
-/** Edits that keep the substitute and come closer together than this share a mail, which points to the app. */
-const RUN_OF_EDITS_MS = HOUR_MS;
-
-/** News stays true, but a reminder does not. */
-async function newsMail({ database, now, publicUrl }: Services, id: string) {
-  const rows = await notificationToMail(database.db, id);
-  if (!rows) return null;
-  const { notification, request, locale } = rows;
-  const coming = request && !hasStarted(request, now()) ? request : undefined;
-  const isOwnCover = coming?.status === 'covered' && coming.substituteId === notification.profileId;
-  if (notification.kind === 'still_open' && coming?.status !== 'open') return null;
-  if (notification.kind === 'cover_reminder' && !isOwnCover) return null;
-  const news = notificationOf(rows, now());
-  if (news.kind === 'changed' && !news.reopened) {
-    const since = new Date(notification.createdAt.getTime() - RUN_OF_EDITS_MS);
-    if (await followsUnreadChange(database.db, notification, since)) return null;
-  }
-  return notificationMail(news, { locale, publicUrl: publicUrl() });
-}
 
 /** Gives null when there is no longer anything to say. */
 type Writer = (mail: QueuedMailRow) => Promise<Message | null>;

@@ -6,56 +6,17 @@ import {
   dayText,
   DISCIPLINE_NAMES,
   disciplinesText,
-  hoursText,
   LIMITS,
-  payText,
-  requestPagePath,
   reviewedDisciplines,
   type ByKind,
-  type Locale,
   type Notification,
   type RequestSummary,
 } from '@releve/core';
-import { layOut, type Panel } from '../mail/letter';
+import { layOut } from '../mail/letter';
+import { requestLetter, type Addressee, type Wording } from '../mail/requestLetter';
 import type { Message } from '../mailers/mailer';
 
-export type Wording = Record<Locale, { subject: string; lead: string }>;
-
-interface Addressee {
-  locale: Locale;
-  publicUrl: string;
-}
-
-const SEE_CLASS = { en: 'See the class', fr: 'Voir le cours' };
 const OPEN_APP = { en: 'Open Relève', fr: 'Ouvrir Relève' };
-
-/** What users typed goes in the body alone. */
-function subjectNaming(request: RequestSummary, opening: string, locale: Locale) {
-  const { discipline, startsAt, timeZone } = request;
-  const when = `${dateText(startsAt, timeZone, locale, 'short')}, ${clockText(startsAt, timeZone, locale)}`;
-  return `${opening} – ${DISCIPLINE_NAMES[locale][discipline]}, ${when}`;
-}
-
-export const requestPanel = (request: RequestSummary, locale: Locale, place: Panel['lines']): Panel => ({
-  title: `${DISCIPLINE_NAMES[locale][request.discipline]}, ${payText(request.payCents, locale)}`,
-  lines: [
-    `${dateText(request.startsAt, request.timeZone, locale, 'long')}, ${hoursText(request, locale)}`,
-    ...place,
-  ],
-});
-
-export const requestLetter = (
-  request: RequestSummary,
-  { locale, publicUrl }: Addressee,
-  { [locale]: words }: Wording,
-) => ({
-  locale,
-  subject: subjectNaming(request, words.subject, locale),
-  heading: words.subject,
-  lead: words.lead,
-  panels: [requestPanel(request, locale, [`${request.venueName}, ${request.city}`])],
-  button: { label: SEE_CLASS[locale], url: publicUrl + requestPagePath(request.id) },
-});
 
 const requestMail = (request: RequestSummary, to: Addressee, wording: Wording) =>
   layOut(requestLetter(request, to, wording));
@@ -260,27 +221,33 @@ const MAILS: ByKind<Addressee, Message | null> = {
       });
     }
     if (approved) {
-      return accountMail(to, {
+      return accountMail(
+        to,
+        giving(reason, {
+          en: {
+            subject: 'Certification partly approved',
+            lead: `You can now cover classes in: ${approved}.\n\nRejected: ${rejected}. You can send another document from Settings.`,
+          },
+          fr: {
+            subject: 'Certification validée en partie',
+            lead: `Vous pouvez assurer des remplacements en\u00a0: ${approved}.\n\nRefusée pour\u00a0: ${rejected}. Vous pouvez envoyer un autre document depuis les réglages.`,
+          },
+        }),
+      );
+    }
+    return accountMail(
+      to,
+      giving(reason, {
         en: {
-          subject: 'Certification partly approved',
-          lead: `You can now cover classes in: ${approved}.\n\nRejected: ${rejected}. You can send another document from Settings.\n\nReason: ${reason}`,
+          subject: `${rejected} certification rejected`,
+          lead: 'Your certification was rejected. You can send another document from Settings.',
         },
         fr: {
-          subject: 'Certification validée en partie',
-          lead: `Vous pouvez assurer des remplacements en\u00a0: ${approved}.\n\nRefusée pour\u00a0: ${rejected}. Vous pouvez envoyer un autre document depuis les réglages.\n\nMotif\u00a0: ${reason}`,
+          subject: `Certification ${rejected} refusée`,
+          lead: 'Votre certification a été refusée. Vous pouvez envoyer un autre document depuis les réglages.',
         },
-      });
-    }
-    return accountMail(to, {
-      en: {
-        subject: `${rejected} certification rejected`,
-        lead: `Your certification was rejected. You can send another document from Settings.\n\nReason: ${reason}`,
-      },
-      fr: {
-        subject: `Certification ${rejected} refusée`,
-        lead: `Votre certification a été refusée. Vous pouvez envoyer un autre document depuis les réglages.\n\nMotif\u00a0: ${reason}`,
-      },
-    });
+      }),
+    );
   },
   certification_expiring({ certification }, to) {
     const discipline = DISCIPLINE_NAMES[to.locale][certification.discipline];
