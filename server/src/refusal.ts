@@ -1,4 +1,4 @@
-import type { ErrorCode, FieldCode } from '@releve/core';
+import { SECOND_MS, type ErrorCode, type FieldCode } from '@releve/core';
 
 interface RefusalDetails {
   fields?: Record<string, FieldCode>;
@@ -22,5 +22,8 @@ export function invalidFields(fields: Record<string, FieldCode>) {
 }
 
 export const invalidField = (field: string, code: FieldCode) => invalidFields({ [field]: code });
+
+export const rateLimited = (message: string, waitMs: number) =>
+  new Refusal('rate_limited', message, { retryAfterSeconds: Math.ceil(waitMs / SECOND_MS) });
 
 export const noSuchRequest = () => new Refusal('not_found', 'There is no such request.');

@@ -6,8 +6,8 @@ import { mailboxOf } from './mailbox';
 type AttemptRow = typeof signInAttempts.$inferSelect;
 export type AttemptKind = AttemptRow['kind'];
 
-/** Makes simultaneous attempts take turns, so that together they cannot pass a limit. */
-export async function lockAttempts(tx: DbClient, key: string) {
+/** Makes transactions take turns on something that has no row to lock, such as a mailbox. */
+export async function lockKey(tx: DbClient, key: string) {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
 }
 

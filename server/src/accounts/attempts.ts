@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@releve/core';
+import { DAY_MS, MINUTE_MS } from '@releve/core';
 import ipaddr from 'ipaddr.js';
 import type { DbClient } from '../database/database';
-import { Refusal } from '../refusal';
+import { rateLimited } from '../refusal';
 import type { Services } from '../services';
 import {
   deleteAttemptsUntil,
   insertAttempt,
-  lockAttempts,
+  lockKey,
   nthLatestAttempt,
   type AttemptKind,
 } from './attemptRepository';
@@ -43,10 +43,7 @@ export function networkOf(ip: string) {
   return ipaddr.IPv6.networkAddressFromCIDR(`${address.toString()}/64`).toString();
 }
 
-export const tooManyAttempts = (waitMs: number) =>
-  new Refusal('rate_limited', 'Too many attempts. Try again later.', {
-    retryAfterSeconds: Math.ceil(waitMs / SECOND_MS),
-  });
+export const tooManyAttempts = (waitMs: number) => rateLimited('Too many attempts. Try again later.', waitMs);
 
 /** Records an attempt and returns its id, or refuses it if a limit is reached. */
 export async function countAttempt(
@@ -54,7 +51,7 @@ export async function countAttempt(
   attempt: { kind: AttemptKind; email?: string; network: string },
   now: Date,
 ) {
-  await lockAttempts(tx, attempt.email ?? attempt.network);
+  await lockKey(tx, attempt.email ?? attempt.network);
   let waitMs = 0;
   for (const { max, withinMs, anyNetwork } of LIMITS_BY_KIND[attempt.kind]) {
     const since = new Date(now.getTime() - withinMs);

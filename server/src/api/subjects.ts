@@ -5,7 +5,7 @@ import { earningsRoutes } from '../earnings/routes';
 import { fileRoutes } from '../files/routes';
 import { geoRoutes } from '../geo/routes';
 import type { Routes } from '../http/routes';
-import { erasureRoutes, meRoutes } from '../me/routes';
+import { meRoutes } from '../me/routes';
 import { notificationRoutes } from '../notifications/routes';
 import { privacyRoutes } from '../privacy/routes';
 import { requestRoutes } from '../requests/routes';
@@ -18,7 +18,6 @@ export const SUBJECTS: Routes[] = [
   healthRoutes,
   signInRoutes,
   accountRoutes,
-  erasureRoutes,
   privacyRoutes,
   meRoutes,
   certificationRoutes,

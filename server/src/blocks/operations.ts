@@ -1,9 +1,9 @@
-import { DAY_MS, dayIn, epochMs, LIMITS, SECOND_MS } from '@releve/core';
+import { DAY_MS, dayIn, epochMs, LIMITS } from '@releve/core';
 import type { CallerProfile } from '../caller';
 import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
 import { publishAll, requestChanged } from '../events/events';
-import { noSuchRequest, Refusal } from '../refusal';
+import { noSuchRequest, rateLimited, Refusal } from '../refusal';
 import type { Services } from '../services';
 import {
   areBlocked,
@@ -46,9 +46,7 @@ async function requireWithinLimits(tx: DbClient, blockerId: string, count: numbe
   if (count >= atOnce) throw new Refusal('too_many_blocks', `You may block ${atOnce} people at most.`);
   const day = dayIn(now, 'UTC');
   if ((await countBlock(tx, blockerId, day)) > perDay) {
-    throw new Refusal('rate_limited', `You may block ${perDay} people a day.`, {
-      retryAfterSeconds: Math.ceil((epochMs(day) + DAY_MS - now.getTime()) / SECOND_MS),
-    });
+    throw rateLimited(`You may block ${perDay} people a day.`, epochMs(day) + DAY_MS - now.getTime());
   }
 }
 

@@ -1,17 +1,16 @@
 import { API } from '@releve/core';
-import { requireProfile } from '../caller';
 import { serve, type Routes } from '../http/routes';
 import { blockOtherParty, liftBlock, listBlocks } from './operations';
 
 export const blockRoutes: Routes = (app, { services }, done) => {
-  serve(app, API.block, ({ caller, params }) => blockOtherParty(services, requireProfile(caller), params.id));
+  serve(app, API.block, ({ caller, params }) => blockOtherParty(services, caller.profile, params.id));
 
   serve(app, API.listBlocks, async ({ caller }) => ({
-    items: await listBlocks(services, requireProfile(caller)),
+    items: await listBlocks(services, caller.profile),
     nextCursor: null,
   }));
 
-  serve(app, API.unblock, ({ caller, params }) => liftBlock(services, requireProfile(caller), params.id));
+  serve(app, API.unblock, ({ caller, params }) => liftBlock(services, caller.profile, params.id));
 
   done();
 };

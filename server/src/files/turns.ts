@@ -1,8 +1,8 @@
 import { finished } from 'node:stream';
-import { LIMITS } from '@releve/core';
+import { LIMITS, SECOND_MS } from '@releve/core';
 import type { FastifyReply } from 'fastify';
 import pLimit, { type LimitFunction } from 'p-limit';
-import { Refusal } from '../refusal';
+import { rateLimited } from '../refusal';
 
 /** Runs `concurrency` jobs at once, but only one for each account, so that a backlog delays only its owner. */
 export function fairQueue(concurrency: number) {
@@ -28,9 +28,7 @@ export function admitTransfer({ request, raw }: FastifyReply): void {
   const { accountId } = request.caller;
   const count = () => transfersByAccount.get(accountId) ?? 0;
   if (count() >= LIMITS.transfersAtOnce) {
-    throw new Refusal('rate_limited', `Send or fetch at most ${LIMITS.transfersAtOnce} files at once.`, {
-      retryAfterSeconds: 5,
-    });
+    throw rateLimited(`Send or fetch at most ${LIMITS.transfersAtOnce} files at once.`, 5 * SECOND_MS);
   }
   transfersByAccount.set(accountId, count() + 1);
   finished(raw, () => {

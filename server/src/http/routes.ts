@@ -1,7 +1,7 @@
 import type { Parsed, Route } from '@releve/core';
 import type { FastifyInstance, FastifyPluginCallback, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Caller } from '../caller';
+import type { Caller, CallerProfile } from '../caller';
 import type { Services } from '../services';
 
 declare module 'fastify' {
@@ -26,11 +26,13 @@ export const asDownload = (fileName: string) => ({
   'content-disposition': `attachment; filename="${fileName}"`,
 });
 
+/** A route that names no `access` is only reached with a profile. */
 type RequestOf<R extends Route> = FastifyRequest<{
   Params: Parsed<R, 'params'>;
   Querystring: Parsed<R, 'query'>;
   Body: Parsed<R, 'body'>;
-}>;
+}> &
+  (R extends { access: string } ? unknown : { caller: { profile: CallerProfile } });
 type AnswerOf<R extends Route> = R extends { response: unknown } ? Parsed<R, 'response'> : unknown;
 
 function answerSchemaOf({ response = z.undefined(), produces }: Route) {

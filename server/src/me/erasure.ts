@@ -6,15 +6,21 @@ import { erasePaidMarksOf } from '../earnings/repository';
 import { publish } from '../events/events';
 import { deleteMailsTo } from '../mail/repository';
 import { eraseFromOutbox } from '../mailers/outbox';
-import { releaseRequestsOf } from '../requests/release';
+import { lockProfile } from '../profiles/repository';
+import { cancellation, moveRequestsToCome, WITHDRAWAL } from '../requests/move';
+import { eraseTextsOf } from '../requests/repository';
 import type { Services } from '../services';
 
-/** Hands back the person's classes, then removes all that is theirs or names them. */
+/** Cancels or hands back the person's classes, however soon they start, then erases all that names them. */
 export const deleteAccount = ({ database, dataDir, now }: Services, { accountId, email }: Caller) =>
   database.transaction(async (tx) => {
     const profileId = (await findAccount(tx, email))?.profileId;
     if (profileId) {
-      await releaseRequestsOf(tx, profileId, now());
+      await lockProfile(tx, profileId);
+      await moveRequestsToCome(tx, profileId, now(), ({ requesterId }) =>
+        requesterId === profileId ? cancellation(now()) : WITHDRAWAL,
+      );
+      await eraseTextsOf(tx, profileId);
       await erasePaidMarksOf(tx, profileId);
     }
     await deleteAccountRow(tx, accountId);

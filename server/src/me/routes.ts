@@ -22,10 +22,6 @@ export const meRoutes: Routes = (app, { services }, done) => {
 
   serve(app, API.deletePhoto, ({ caller }) => deletePhoto(services, caller));
 
-  done();
-};
-
-export const erasureRoutes: Routes = (app, { services }, done) => {
   serve(app, API.deleteAccount, ({ caller }) => deleteAccount(services, caller));
 
   done();

@@ -1,5 +1,5 @@
 import type { Notification, Page, PageQuery } from '@releve/core';
-import { requireProfile, type Caller } from '../caller';
+import type { CallerProfile } from '../caller';
 import { pageOf, positionOf } from '../paging';
 import type { Services } from '../services';
 import { notificationsOf, recordAllRead, recordRead } from './repository';
@@ -7,10 +7,10 @@ import { notificationOf } from './view';
 
 export async function listNotifications(
   { database, now }: Services,
-  caller: Caller,
+  caller: CallerProfile,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Notification>> {
-  const rows = await notificationsOf(database.db, requireProfile(caller).id, positionOf(cursor), limit + 1);
+  const rows = await notificationsOf(database.db, caller.id, positionOf(cursor), limit + 1);
   const page = pageOf(rows, limit, ({ notification }) => ({
     at: notification.createdAt,
     id: notification.id,
@@ -19,8 +19,8 @@ export async function listNotifications(
 }
 
 /** Ids that are unknown, someone else's or already read are passed over. */
-export const readNotifications = ({ database, now }: Services, caller: Caller, ids: string[]) =>
-  database.transaction((tx) => recordRead(tx, requireProfile(caller).id, ids, now()));
+export const readNotifications = ({ database, now }: Services, caller: CallerProfile, ids: string[]) =>
+  database.transaction((tx) => recordRead(tx, caller.id, ids, now()));
 
-export const readAllNotifications = ({ database, now }: Services, caller: Caller, until?: string) =>
-  database.transaction((tx) => recordAllRead(tx, requireProfile(caller).id, new Date(until ?? now()), now()));
+export const readAllNotifications = ({ database, now }: Services, caller: CallerProfile, until?: string) =>
+  database.transaction((tx) => recordAllRead(tx, caller.id, new Date(until ?? now()), now()));

@@ -1,4 +1,3 @@
-import { requireVisible } from '../blocks/operations';
 import type { CallerProfile } from '../caller';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -11,14 +10,16 @@ import { recordOpening } from './seenRepository';
 /** The request's lock gives a class one winner, and the profile's stops one person from winning two that overlap. */
 export const claimRequest = (services: Services, claimant: CallerProfile, id: string, seenVersion?: number) =>
   actOnRequest(services, claimant, id, async (request, now, tx) => {
-    await requireVisible(tx, request, claimant.id);
     const block = await readCoverBlock(tx, request, claimant.id, now);
     if (block) throw coverRefusal(block);
     if (request.substituteId === claimant.id) return null;
     if (request.termsVersion > 1) {
       const knownVersion = seenVersion ?? (await fetchedVersion(tx, id, claimant.id));
       if (knownVersion < request.termsVersion)
-        throw new Refusal('outdated', 'The terms of this class have changed. Read it again.');
+        throw new Refusal(
+          'outdated',
+          'The terms have changed. Read the class again, and claim with its version.',
+        );
     }
     if (seenVersion !== undefined && seenVersion < request.version) {
       const withdrawnAt = (await withdrawalVersion(tx, id, claimant.id)) ?? 0;

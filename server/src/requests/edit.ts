@@ -1,22 +1,19 @@
-import { DAY_MS, hasNewTerms, LIMITS, SECOND_MS, startFault, type RequestEdit } from '@releve/core';
+import { DAY_MS, hasNewTerms, LIMITS, startFault, type RequestEdit } from '@releve/core';
 import type { CallerProfile } from '../caller';
 import type { RequestRow } from '../database/tables/requests';
 import { timeZoneAt } from '../geo/timeZone';
-import { invalidField, Refusal } from '../refusal';
+import { invalidField, rateLimited, Refusal } from '../refusal';
 import type { Services } from '../services';
-import { actOnRequest, REOPENED } from './move';
+import { actOnRequest, REOPENED, requireRequester, requireStillToCome } from './move';
 import { storedFormOf } from './post';
 import { digestOfPost } from './postDigest';
-import { requireRequester, requireStillToCome } from './release';
 
 /** The request's count with one more edit, or a refusal. Each edit reaches the substitute or every list nearby. */
 function countEdit({ editCount, editsSince }: RequestRow, now: Date) {
   const waitMs = editsSince ? editsSince.getTime() + DAY_MS - now.getTime() : 0;
   if (waitMs <= 0) return { editCount: 1, editsSince: now };
   if (editCount < LIMITS.editsPerDay) return { editCount: editCount + 1 };
-  throw new Refusal('rate_limited', `A class may be edited ${LIMITS.editsPerDay} times in 24 hours.`, {
-    retryAfterSeconds: Math.ceil(waitMs / SECOND_MS),
-  });
+  throw rateLimited(`A class may be edited ${LIMITS.editsPerDay} times in 24 hours.`, waitMs);
 }
 
 /** New terms reopen a covered class. An edit that the class already reflects changes nothing, however late. */

@@ -1,20 +1,24 @@
 import { isDeepStrictEqual } from 'node:util';
-import { hasNewTerms } from '@releve/core';
+import { hasNewTerms, isStillToCome } from '@releve/core';
 import { queueRound } from '../alerts/jobRepository';
+import { requireVisible } from '../blocks/operations';
 import type { CallerProfile } from '../caller';
 import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
 import { publish, requestChanged, type RequestChanged } from '../events/events';
 import { notify, type RequestFacts } from '../notifications/notify';
 import { lockProfile } from '../profiles/repository';
+import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { commonCardOf } from '../views/requestSummary';
+import { coverRefusal } from './coverBlock';
 import { detailOf } from './detail';
 import { digestAsPosted } from './postDigest';
 import {
   deleteRevisions,
   insertRevision,
   lockRequest,
+  lockRequestsInvolving,
   recordWithdrawal,
   saveNextVersion,
 } from './repository';
@@ -81,6 +85,27 @@ function roundCauseOf(before: RequestRow, after: RequestRow) {
 const cardsDiffer = (before: RequestRow, after: RequestRow) =>
   !isDeepStrictEqual(commonCardOf(before), commonCardOf({ ...after, version: before.version }));
 
+/** Moves the classes to come that someone has posted or covers. Their profile is already locked. */
+export async function moveRequestsToCome(
+  tx: DbClient,
+  profileId: string,
+  now: Date,
+  decide: (request: RequestRow) => Move | null,
+) {
+  for (const request of await lockRequestsInvolving(tx, profileId)) {
+    const move = isStillToCome(request, now) && decide(request);
+    if (move) await moveRequest(tx, request, move, now);
+  }
+}
+
+export function requireStillToCome(request: RequestRow, now: Date) {
+  if (!isStillToCome(request, now)) throw coverRefusal('request_closed');
+}
+
+export function requireRequester(request: RequestRow, caller: CallerProfile) {
+  if (request.requesterId !== caller.id) throw new Refusal('forbidden', 'This is not your request.');
+}
+
 /**
  * One person's action on one request. `decide` throws a refusal, or returns the move: null for a repeated call.
  * It runs after both locks, since a statement that waited for a lock still sees the state from before the wait.
@@ -94,6 +119,7 @@ export async function actOnRequest(
   const request = await services.database.transaction(async (tx) => {
     await lockProfile(tx, caller.id);
     const locked = await lockRequest(tx, id);
+    await requireVisible(tx, locked, caller.id);
     const now = services.now();
     const move = await decide(locked, now, tx);
     return move ? moveRequest(tx, locked, move, now) : locked;

@@ -1,9 +1,9 @@
-import { DAY_MS, LIMITS, SECOND_MS } from '@releve/core';
-import { lockAttempts } from '../accounts/attemptRepository';
+import { DAY_MS, LIMITS } from '@releve/core';
+import { lockKey } from '../accounts/attemptRepository';
 import { mailboxDigestOf } from '../accounts/mailbox';
 import type { DbClient } from '../database/database';
 import type { ProfileRow } from '../database/tables/profiles';
-import { Refusal } from '../refusal';
+import { rateLimited, Refusal } from '../refusal';
 import type { Services } from '../services';
 import { deletePostsUntil, emailOf, insertPosts, nthLatestPostAt } from './postingLimitRepository';
 
@@ -16,11 +16,10 @@ export async function countPosts(tx: DbClient, author: ProfileRow, count: number
   if (count > limit) throw new Refusal('rate_limited', message);
 
   const mailboxDigest = mailboxDigestOf(await emailOf(tx, author.accountId));
-  await lockAttempts(tx, mailboxDigest);
-  const inTheWay = await nthLatestPostAt(tx, mailboxDigest, limit - count + 1);
-  const waitMs = inTheWay ? inTheWay.getTime() + POSTS_COUNTED_MS - now.getTime() : 0;
-  if (waitMs > 0)
-    throw new Refusal('rate_limited', message, { retryAfterSeconds: Math.ceil(waitMs / SECOND_MS) });
+  await lockKey(tx, mailboxDigest);
+  const oldestCounted = await nthLatestPostAt(tx, mailboxDigest, limit - count + 1);
+  const waitMs = oldestCounted ? oldestCounted.getTime() + POSTS_COUNTED_MS - now.getTime() : 0;
+  if (waitMs > 0) throw rateLimited(message, waitMs);
   await insertPosts(tx, mailboxDigest, count, now);
 }
 

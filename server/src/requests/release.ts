@@ -1,22 +1,18 @@
-import { canWithdraw, isStillToCome, LIMITS } from '@releve/core';
-import { requireVisible } from '../blocks/operations';
+import { canWithdraw, LIMITS } from '@releve/core';
 import type { CallerProfile } from '../caller';
-import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
-import { lockProfile } from '../profiles/repository';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
-import { coverRefusal } from './coverBlock';
-import { actOnRequest, cancellation, moveRequest, REOPENED, WITHDRAWAL, type Move } from './move';
-import { eraseTextsOf, lockRequestsInvolving, withdrawalVersion } from './repository';
-
-export function requireStillToCome(request: RequestRow, now: Date) {
-  if (!isStillToCome(request, now)) throw coverRefusal('request_closed');
-}
-
-export function requireRequester(request: RequestRow, caller: CallerProfile) {
-  if (request.requesterId !== caller.id) throw new Refusal('forbidden', 'This is not your request.');
-}
+import {
+  actOnRequest,
+  cancellation,
+  REOPENED,
+  requireRequester,
+  requireStillToCome,
+  WITHDRAWAL,
+  type Move,
+} from './move';
+import { withdrawalVersion } from './repository';
 
 export const cancelRequest = (
   services: Services,
@@ -39,7 +35,6 @@ const leaving =
   (decide: (request: RequestRow, now: Date) => Move | null) =>
   (services: Services, substitute: CallerProfile, id: string, seenVersion = Infinity) =>
     actOnRequest(services, substitute, id, async (request, now, tx) => {
-      await requireVisible(tx, request, substitute.id);
       const holdsIt = request.substituteId === substitute.id;
       const withdrawnAt = await withdrawalVersion(tx, id, substitute.id);
       if (withdrawnAt !== undefined && (!holdsIt || seenVersion < withdrawnAt)) return null;
@@ -75,25 +70,3 @@ export const reopenRequest = (
       throw new Refusal('outdated', 'The class has changed since that version.');
     return { change: REOPENED, toSubstitute: { kind: 'released' }, handedBack: true };
   });
-
-/** Moves the classes to come that someone has posted or covers. Their profile is already locked. */
-export async function moveRequestsToCome(
-  tx: DbClient,
-  profileId: string,
-  now: Date,
-  decide: (request: RequestRow) => Move | null,
-) {
-  for (const request of await lockRequestsInvolving(tx, profileId)) {
-    const move = isStillToCome(request, now) && decide(request);
-    if (move) await moveRequest(tx, request, move, now);
-  }
-}
-
-/** Before an account is deleted: its classes to come are cancelled or handed back, however soon they start. */
-export async function releaseRequestsOf(tx: DbClient, profileId: string, now: Date) {
-  await lockProfile(tx, profileId);
-  await moveRequestsToCome(tx, profileId, now, ({ requesterId }) =>
-    requesterId === profileId ? cancellation(now) : WITHDRAWAL,
-  );
-  await eraseTextsOf(tx, profileId);
-}

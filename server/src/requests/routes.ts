@@ -1,5 +1,4 @@
 import { API } from '@releve/core';
-import { requireProfile } from '../caller';
 import { serve, type Routes } from '../http/routes';
 import { browseRequests } from './browse';
 import { claimRequest } from './claim';
@@ -13,72 +12,66 @@ import { askRelease, cancelRequest, reopenRequest, withdrawFromRequest } from '.
 import { markBatchSeen, markRequestSeen } from './seen';
 
 export const requestRoutes: Routes = (app, { services }, done) => {
-  serve(app, API.browseRequests, ({ caller, query }) =>
-    browseRequests(services, requireProfile(caller), query),
-  );
+  serve(app, API.browseRequests, ({ caller, query }) => browseRequests(services, caller.profile, query));
 
   serve(app, API.postRequest, async ({ caller, body }, reply) => {
-    const { created, request } = await postRequest(services, requireProfile(caller), body);
+    const { created, request } = await postRequest(services, caller.profile, body);
     reply.code(created ? 201 : 200);
     return request;
   });
 
   serve(app, API.postBatch, async ({ caller, body }, reply) => {
-    const { created, items } = await postBatch(services, requireProfile(caller), body);
+    const { created, items } = await postBatch(services, caller.profile, body);
     reply.code(created ? 201 : 200);
     return { items };
   });
 
-  serve(app, API.markBatchSeen, ({ caller, params }) =>
-    markBatchSeen(services, requireProfile(caller), params.id),
-  );
+  serve(app, API.markBatchSeen, ({ caller, params }) => markBatchSeen(services, caller.profile, params.id));
 
   serve(app, API.listMyBatches, async ({ caller }) => ({
-    items: await listMyBatches(services, requireProfile(caller)),
+    items: await listMyBatches(services, caller.profile),
   }));
 
   serve(app, API.cancelBatch, ({ caller, params, body }) =>
-    cancelOpenRequests(services, requireProfile(caller), params.id, body.requestIds),
+    cancelOpenRequests(services, caller.profile, params.id, body.requestIds),
   );
 
-  serve(app, API.readRequest, ({ caller, params }) =>
-    showRequest(services, requireProfile(caller), params.id),
-  );
+  serve(app, API.readRequest, ({ caller, params }) => showRequest(services, caller.profile, params.id));
 
   serve(app, API.markRequestSeen, ({ caller, params }) =>
-    markRequestSeen(services, requireProfile(caller), params.id),
+    markRequestSeen(services, caller.profile, params.id),
   );
 
   serve(app, API.editRequest, ({ caller, params, query, body }) =>
-    editRequest(services, requireProfile(caller), params.id, body, query.version),
+    editRequest(services, caller.profile, params.id, body, query.version),
   );
 
   serve(app, API.claimRequest, ({ caller, params, query }) =>
-    claimRequest(services, requireProfile(caller), params.id, query.version),
+    claimRequest(services, caller.profile, params.id, query.version),
   );
 
   serve(app, API.withdrawFromRequest, ({ caller, params, query }) =>
-    withdrawFromRequest(services, requireProfile(caller), params.id, query.version),
+    withdrawFromRequest(services, caller.profile, params.id, query.version),
   );
 
   serve(app, API.askRelease, ({ caller, params, query }) =>
-    askRelease(services, requireProfile(caller), params.id, query.version),
+    askRelease(services, caller.profile, params.id, query.version),
   );
 
   serve(app, API.reopenRequest, ({ caller, params, query }) =>
-    reopenRequest(services, requireProfile(caller), params.id, query.version),
+    reopenRequest(services, caller.profile, params.id, query.version),
   );
 
   serve(app, API.cancelRequest, ({ caller, params, query }) =>
-    cancelRequest(services, requireProfile(caller), params.id, query.ifVersion),
+    cancelRequest(services, caller.profile, params.id, query.ifVersion),
   );
 
   serve(app, API.listMyRequests, ({ caller, query }) =>
-    listMyRequests(services, requireProfile(caller), LISTS[`${query.segment} requests`], query),
+    listMyRequests(services, caller.profile, LISTS[`${query.segment} requests`], query),
   );
 
   serve(app, API.listMyCovers, ({ caller, query }) =>
-    listMyRequests(services, requireProfile(caller), coverListOf(query), query),
+    listMyRequests(services, caller.profile, coverListOf(query), query),
   );
 
   done();

@@ -2,7 +2,6 @@ import {
   DAY_MS,
   LIMITS,
   requestTextSchema,
-  SECOND_MS,
   type Page,
   type PageQuery,
   type ProfileEdit,
@@ -15,7 +14,7 @@ import type { RequestRow } from '../database/tables/requests';
 import { publish } from '../events/events';
 import { pageOf, positionOf } from '../paging';
 import { lockProfile } from '../profiles/repository';
-import { Refusal } from '../refusal';
+import { rateLimited, Refusal } from '../refusal';
 import { coverRefusal } from '../requests/coverBlock';
 import { lockRequest } from '../requests/repository';
 import type { Services } from '../services';
@@ -41,12 +40,10 @@ function subjectOf({ requesterId, substituteId }: RequestRow, reporterId: string
 
 function checkLimits(earlier: { createdAt: Date; closedAt: Date | null }[], now: Date) {
   const { open, perDay } = LIMITS.reports;
-  const inTheWay = earlier.at(-perDay);
-  const waitMs = inTheWay ? inTheWay.createdAt.getTime() + DAY_MS - now.getTime() : 0;
+  const oldestCounted = earlier.at(-perDay);
+  const waitMs = oldestCounted ? oldestCounted.createdAt.getTime() + DAY_MS - now.getTime() : 0;
   if (waitMs > 0) {
-    throw new Refusal('rate_limited', `An account may send ${perDay} reports in 24 hours.`, {
-      retryAfterSeconds: Math.ceil(waitMs / SECOND_MS),
-    });
+    throw rateLimited(`An account may send ${perDay} reports in 24 hours.`, waitMs);
   }
   if (earlier.filter(({ closedAt }) => !closedAt).length >= open) {
     throw new Refusal('too_many_reports', `${open} of your reports are still waiting for staff.`);

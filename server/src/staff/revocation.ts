@@ -10,8 +10,7 @@ import { settleVerification } from '../certifications/verification';
 import { certificationOf } from '../certifications/view';
 import { notify } from '../notifications/notify';
 import { Refusal } from '../refusal';
-import { UNASSIGNMENT } from '../requests/move';
-import { moveRequestsToCome } from '../requests/release';
+import { moveRequestsToCome, UNASSIGNMENT } from '../requests/move';
 import type { Services } from '../services';
 import { insertAction } from './memberRepository';
 

@@ -1,5 +1,4 @@
 import { API } from '@releve/core';
-import { requireProfile } from '../caller';
 import { serve, type Routes } from '../http/routes';
 import { readFigures } from './figures';
 import { listMembers, readMember } from './members';
@@ -10,7 +9,7 @@ import { restoreMember, suspendMember } from './suspension';
 
 export const staffRoutes: Routes = (app, { services }, done) => {
   serve(app, API.reportRequest, ({ caller, params, body }) =>
-    reportRequest(services, requireProfile(caller), params.id, body.reason),
+    reportRequest(services, caller.profile, params.id, body.reason),
   );
   serve(app, API.listReports, ({ caller, query }) => listReports(services, caller, query));
   serve(app, API.closeReport, ({ caller, params }) => closeReport(services, caller, params.id));

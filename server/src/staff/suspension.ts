@@ -1,5 +1,5 @@
 import { isMailboxSuspended } from '../accounts/accountRepository';
-import { lockAttempts } from '../accounts/attemptRepository';
+import { lockKey } from '../accounts/attemptRepository';
 import { mailboxDigestOf, mailboxOf } from '../accounts/mailbox';
 import type { Caller } from '../caller';
 import type { DbClient } from '../database/database';
@@ -7,14 +7,13 @@ import { publish } from '../events/events';
 import { notify } from '../notifications/notify';
 import { updateProfile } from '../profiles/repository';
 import { Refusal } from '../refusal';
-import { cancellation, UNASSIGNMENT } from '../requests/move';
-import { moveRequestsToCome } from '../requests/release';
+import { cancellation, moveRequestsToCome, UNASSIGNMENT } from '../requests/move';
 import type { Services } from '../services';
 import { insertAction, lockProfilesAt, readMemberRow, setMailboxSuspended } from './memberRepository';
 import { readMember } from './members';
 
 /** Taken before any profile's lock, so that no profile is created at a mailbox while it is being suspended. */
-const lockMailbox = (tx: DbClient, mailbox: string) => lockAttempts(tx, `suspension of ${mailbox}`);
+const lockMailbox = (tx: DbClient, mailbox: string) => lockKey(tx, `suspension of ${mailbox}`);
 
 /** Whether a profile created in `tx` for this address must start suspended. */
 export async function inheritsSuspension(tx: DbClient, email: string) {
