@@ -18,7 +18,7 @@ export const LIMITS = {
   pageSize: { initial: 30, max: 100 },
   suggestions: 8,
   alertsPerDay: 20,
-  /** The last of a day's alerts are kept for classes this near, from verified authors. */
+  /** The last of a day's alerts are kept for classes this near, from verified requesters. */
   alertReserve: { alerts: 5, withinHours: 24 },
   handBacksPerRequest: 2,
   blocks: { atOnce: 100, perDay: 20 },

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 
-export interface Html {
+interface Html {
   readonly markup: string;
 }
 

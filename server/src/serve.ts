@@ -59,7 +59,7 @@ export async function startService(
     stops.push(() => drain(server));
     extend?.(server, services);
     url = await listen(server, settings);
-    // Mails link to that address. They stop after the calls, which may still queue some.
+    // Mail starts once its links' address is known, and stops after the calls, which may still queue some.
     stops.splice(1, 0, await startMailDelivery(services));
     stops.push(startHousekeeping(services, JOBS));
     return { url, services, close };

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { idSchema, orRequired } from './fields';
 import { newRequestSchema } from './requests';
 
-/** Without this, a huge list would be checked item by item before being refused. */
+/** Lets a huge list be refused without checking each of its items. */
 const cutPastLimit = (items: unknown): unknown =>
   Array.isArray(items) ? items.slice(0, LIMITS.batchSize + 1) : items;
 
@@ -26,7 +26,7 @@ export type NewBatch = z.infer<typeof newBatchSchema>;
 /** Naming the requests keeps a late copy of the call from cancelling one that has reopened since. */
 export const batchCancellationSchema = z.object({ requestIds: batchOf(idSchema) });
 
-/** How far a batch has got, for its author. Cancelled requests count for nothing. */
+/** How far a batch has got, for its requester. Cancelled requests count for nothing. */
 export const batchProgressSchema = z.object({
   id: z.string(),
   firstDay: z.string(),

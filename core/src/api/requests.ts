@@ -81,7 +81,7 @@ export const requestDetailSchema = cardSchema.extend({
   /** Null once the requester has deleted their account. */
   requester: z.object({ firstName: z.string(), photoUrl: z.string().nullable() }).nullable(),
   coverBlock: z.enum(COVER_BLOCKS).nullable(),
-  /** For the author: how many instructors who could cover the class have opened it. */
+  /** For the requester: how many instructors who could cover the class have opened it. */
   seenCount: z.number().nullable().default(null),
   /** The caller is the substitute, or was when the class was cancelled. */
   myCover: z.boolean(),

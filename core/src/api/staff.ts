@@ -51,7 +51,7 @@ export type MemberDetail = z.infer<typeof memberDetailSchema>;
 /** What is reported: a class by anyone, one of its parties by the other, or a verified instructor's new name. */
 export const REPORT_KINDS = ['request', 'requester', 'substitute', 'name_change'] as const;
 
-/** What a class's author typed for everyone to read. */
+/** What a class's requester typed for everyone to read. */
 export const requestTextSchema = requestDetailSchema.pick({
   venueName: true,
   venueAddress: true,
@@ -69,7 +69,7 @@ export const reportSchema = z.object({
   /** For a change of name, "Former Name → New Name". After several, the original name leads. */
   reason: z.string(),
   reporter: namedMemberSchema.nullable(),
-  /** Null for a class whose author has deleted their account. */
+  /** Null for a class whose requester has deleted their account. */
   reported: namedMemberSchema.nullable(),
   requestId: z.string().nullable(),
   /** Its text is as it was when reported, unless the class has been removed. */

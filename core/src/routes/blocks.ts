@@ -7,7 +7,7 @@ export const BLOCK_ROUTES = {
   block: {
     method: 'POST',
     path: '/requests/:id/block',
-    summary: "Block a class's author or, for its author, the substitute",
+    summary: "Block a class's requester or, for its requester, the substitute",
     params: idParamsSchema,
   },
   listBlocks: {

@@ -19,7 +19,7 @@ type Credential = Pick<Certification, 'discipline' | 'status' | 'expiresOn'>;
 export interface Claimant {
   verificationStatus: VerificationStatus;
   available: boolean;
-  /** The app shows no class to someone who is. */
+  /** The app leaves it out, since it shows no class to a suspended account. */
   suspended?: boolean;
   certifications: readonly Credential[];
   commitments: readonly TimeSpan[];

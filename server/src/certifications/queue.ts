@@ -80,7 +80,7 @@ export const mailReviewers = ({ database, now, reviewerEmails }: Services) =>
     if (arrivals.length === 0) return;
     if (!(await claimMailing(tx, now(), new Date(now().getTime() - HOUR_MS)))) return;
     await markAnnounced(tx, arrivals);
-    // Or those held up by an outage of the mail server would all arrive together.
+    // Drops those still waiting, which would all arrive together after an outage of the mail server.
     await deleteMailsOfType(tx, 'review_queue');
     await queueMail(
       tx,

@@ -38,7 +38,7 @@ async function tellApplicant(tx: DbClient, decided: CertificationRow[], now: Dat
   );
 }
 
-/** One that outlasts its replacement stays, since a cover may rest on it. */
+/** A certification that expires later than its replacement stays, since a cover may rest on it. */
 async function deleteReplacedBy(tx: DbClient, approved: CertificationRow) {
   if (!approved.replacesFileId || approved.replacesFileId === approved.fileId) return;
   const replaced = (await certificationsOf(tx, approved.profileId)).filter(

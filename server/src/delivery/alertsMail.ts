@@ -37,10 +37,10 @@ const several = (count: number) => ({
   },
 });
 
-/** Anyone can sign up and post, so what an unverified author typed is never mailed to strangers. */
-function panelOf({ request, authorStatus, distanceM }: Offer, locale: Locale): Panel {
+/** Anyone can sign up and post, so what an unverified requester typed is never mailed to strangers. */
+function panelOf({ request, requesterStatus, distanceM }: Offer, locale: Locale): Panel {
   const away = (request.precision === 'town' ? '≈\u00a0' : '') + distanceText(distanceM, locale);
-  const isTrusted = authorStatus === 'verified';
+  const isTrusted = requesterStatus === 'verified';
   const place = isTrusted ? `${request.venueName}, ${request.city}` : townNameOf(request);
   const lines = [place ? `${place} · ${away}` : away, isTrusted ? request.title : null];
   return requestPanel(requestSummaryOf(request), locale, lines);

@@ -7,14 +7,14 @@ import { profiles } from '../database/tables/profiles';
 import { requests } from '../database/tables/requests';
 import { NOTIFICATION_ROWS } from '../notifications/repository';
 
-const authors = alias(profiles, 'authors');
+const requesters = alias(profiles, 'requesters');
 
 const selectOffers = preparedQuery('offers_to_mail', (db) =>
   db
     .select({
       alert: { id: notifications.id, position: notifications.position },
       request: requests,
-      authorStatus: authors.verificationStatus,
+      requesterStatus: requesters.verificationStatus,
       reader: { id: profiles.id, locale: profiles.locale, unsubscribeToken: profiles.unsubscribeToken },
     })
     .from(notifications)
@@ -23,7 +23,7 @@ const selectOffers = preparedQuery('offers_to_mail', (db) =>
       requests,
       sql`${requests.id} = any(${notifications.otherRequestIds} || ${notifications.requestId})`,
     )
-    .innerJoin(authors, eq(authors.id, requests.requesterId))
+    .innerJoin(requesters, eq(requesters.id, requests.requesterId))
     .where(
       and(
         sql`${notifications.id} = any((select ${sql.placeholder('ids')}::uuid[])::uuid[])`,

@@ -7,7 +7,7 @@ import { startSends } from './send';
 
 const LOOK_EVERY_MS = 5 * SECOND_MS;
 const STOP_WITHIN_MS = 3 * SECOND_MS;
-/** These carry nothing else, so that other mail never holds up a sign-in code. */
+/** Kept for sign-in codes, so that other mail never holds one up. */
 const CONNECTIONS_FOR_CODES = 2;
 
 /** Keeps up to `size` sends under way, of the mail whose priority is `lowest` or higher. */

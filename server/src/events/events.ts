@@ -15,7 +15,7 @@ export interface RequestChanged {
   formerVenue?: Point;
   requesterId: string | null;
   substituteId: string | null;
-  /** Another event of the same batch follows, so its author refetches their lists once, after the last. */
+  /** Another event of the same batch follows, so its requester refetches their lists once, after the last. */
   moreFollow?: boolean;
 }
 

@@ -15,7 +15,7 @@ import { admitTransfer, fairQueue } from './turns';
 const uploadQueue = fairQueue(2);
 
 /** An uploaded file. It waits on disk, so that a slow sender holds neither memory nor a turn. */
-export class ReceivedFile {
+class ReceivedFile {
   constructor(
     private readonly scratch: FileHandle,
     private readonly reply: FastifyReply,

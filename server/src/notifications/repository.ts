@@ -50,7 +50,7 @@ export const insertNotification = async (tx: DbClient, values: NewNotification) 
 export const countUnread = (db: DbClient, profileId: string) => db.$count(notifications, unreadOf(profileId));
 
 /**
- * A cursor never holds `position`: the gap between two would tell an author how many people a class alerted.
+ * A cursor never holds `position`: the gap between two would tell a requester how many people a class alerted.
  * If its row has been revived or deleted since, the list goes on from that row's time.
  */
 const listedAfter = (profileId: string, { id, at }: Position) => sql`${notifications.position} <= coalesce(

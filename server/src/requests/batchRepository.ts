@@ -18,7 +18,7 @@ export const requestsInBatch = (db: DbClient, id: string) =>
   db.select().from(requests).where(eq(batchId, id));
 
 /** This person's open and covered requests that may overlap one of these spans. */
-export function standingRequestsOf(
+export function openOrCoveredDuring(
   db: DbClient,
   profileId: string,
   spans: Pick<RequestRow, 'startsAt' | 'endsAt'>[],

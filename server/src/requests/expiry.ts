@@ -3,7 +3,7 @@ import type { Services } from '../services';
 import { deleteFetchesOfStarted } from './fetchedRepository';
 import { markExpired } from './repository';
 
-/** Only tidying: every rule and query compares a class's start with the clock. */
+/** No rule waits for this job: each compares a class's start with the clock. */
 export const expireStartedRequests = ({ database, now }: Services) =>
   database.transaction(async (tx) => {
     for (const accountId of await markExpired(tx, now()))

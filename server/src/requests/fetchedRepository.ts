@@ -37,7 +37,7 @@ export async function deleteFetchesOfStarted(db: DbClient, now: Date) {
     .where(sql`(select starts_at from requests where id = request_id) <= ${now.toISOString()}`);
 }
 
-/** Fetches are recorded only once the terms have changed, so the first version stands for all before. */
+/** The version that a claim is taken to mean when it names none: the last one fetched, or else the post's. */
 export async function fetchedVersion(db: DbClient, id: string, profileId: string) {
   const [fetched] = await db
     .select({ version: fetchedVersions.version })

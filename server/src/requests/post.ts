@@ -10,7 +10,7 @@ import { lockProfile } from '../profiles/repository';
 import { invalidFields, Refusal } from '../refusal';
 import { digestOf } from '../secrets';
 import type { Services } from '../services';
-import { findBatch, insertBatch, standingRequestsOf } from './batchRepository';
+import { findBatch, insertBatch, openOrCoveredDuring } from './batchRepository';
 import { detailOf, detailsOf } from './detail';
 import { cellOf } from './grid';
 import { digestAsPosted, digestOfPost } from './postDigest';
@@ -45,19 +45,20 @@ function requestAmong(rows: RequestRow[], id: string) {
   return request;
 }
 
-async function lockAuthor(tx: DbClient, { id }: CallerProfile) {
-  const author = await lockProfile(tx, id);
-  if (author.suspendedAt) throw accountSuspended();
-  return author;
+async function lockRequester(tx: DbClient, { id }: CallerProfile) {
+  const requester = await lockProfile(tx, id);
+  if (requester.suspendedAt) throw accountSuspended();
+  return requester;
 }
 
 /** The requests that these very posts have already made. An id that was used for anything else is refused. */
-async function findRepeats(tx: DbClient, author: ProfileRow, forms: StoredForm[]) {
+async function findRepeats(tx: DbClient, requester: ProfileRow, forms: StoredForm[]) {
   const byId = new Map(forms.map((form) => [form.id, form]));
   const rows = await findRequests(tx, [...byId.keys()]);
   for (const row of rows) {
     const form = byId.get(row.id);
-    if (!form || row.requesterId !== author.id || digestAsPosted(row) !== digestOfPost(form)) throw idInUse();
+    if (!form || row.requesterId !== requester.id || digestAsPosted(row) !== digestOfPost(form))
+      throw idInUse();
   }
   return rows;
 }
@@ -70,7 +71,7 @@ interface Posting {
 
 async function createRequests(
   tx: DbClient,
-  author: ProfileRow,
+  requester: ProfileRow,
   { forms, batchId, startFieldOf }: Posting,
   now: Date,
 ) {
@@ -79,9 +80,9 @@ async function createRequests(
     return fault ? [[startFieldOf(form), fault] as const] : [];
   });
   if (faults.length > 0) throw invalidFields(Object.fromEntries(faults));
-  await countPosts(tx, author, forms.length, now);
+  await countPosts(tx, requester, forms.length, now);
 
-  const values = forms.map((form) => ({ ...form, batchId, requesterId: author.id, createdAt: now }));
+  const values = forms.map((form) => ({ ...form, batchId, requesterId: requester.id, createdAt: now }));
   const inserted = await insertPosted(tx, values);
   if (inserted.length < forms.length) throw idInUse();
   const rows = forms.map(({ id }) => requestAmong(inserted, id));
@@ -97,25 +98,25 @@ async function createRequests(
 export async function postRequest(services: Services, caller: CallerProfile, post: NewRequest) {
   const posting = { forms: storedFormsOf([post]), batchId: null, startFieldOf: () => 'startsAt' };
   const { created, rows } = await services.database.transaction(async (tx) => {
-    const author = await lockAuthor(tx, caller);
-    const repeats = await findRepeats(tx, author, posting.forms);
+    const requester = await lockRequester(tx, caller);
+    const repeats = await findRepeats(tx, requester, posting.forms);
     if (repeats.length > 0) return { created: false, rows: repeats };
-    return { created: true, rows: await createRequests(tx, author, posting, services.now()) };
+    return { created: true, rows: await createRequests(tx, requester, posting, services.now()) };
   });
   return { created, request: await detailOf(services, caller, requestAmong(rows, post.id)) };
 }
 
-/** An overlap alone is not proof: the start must be the same, or have been moved by an edit. */
-const standsFor = (request: RequestRow, form: StoredForm) =>
+/** The request is this very class: it has the same start, or was posted just so and has moved since. */
+const isPostOf = (request: RequestRow, form: StoredForm) =>
   isSameClass(request, form) &&
   (request.startsAt.getTime() === form.startsAt.getTime() || digestAsPosted(request) === digestOfPost(form));
 
-/** By the id of each post, the request that the author already has for that class. */
-async function findAlreadyPosted(tx: DbClient, author: ProfileRow, forms: StoredForm[]) {
-  const posted = new Map((await findRepeats(tx, author, forms)).map((row) => [row.id, row]));
-  let candidates = (await standingRequestsOf(tx, author.id, forms)).filter(({ id }) => !posted.has(id));
+/** By the id of each post, the request that the requester already has for that class. */
+async function findAlreadyPosted(tx: DbClient, requester: ProfileRow, forms: StoredForm[]) {
+  const posted = new Map((await findRepeats(tx, requester, forms)).map((row) => [row.id, row]));
+  let candidates = (await openOrCoveredDuring(tx, requester.id, forms)).filter(({ id }) => !posted.has(id));
   for (const form of forms.filter(({ id }) => !posted.has(id))) {
-    const request = candidates.find((candidate) => standsFor(candidate, form));
+    const request = candidates.find((candidate) => isPostOf(candidate, form));
     if (!request) continue;
     posted.set(form.id, request);
     candidates = candidates.filter((candidate) => candidate !== request);
@@ -123,28 +124,28 @@ async function findAlreadyPosted(tx: DbClient, author: ProfileRow, forms: Stored
   return posted;
 }
 
-/** Posts the classes that are not posted yet, all or none. The author's lock makes two devices take turns. */
+/** Posts the classes that are not posted yet, all or none. The requester's lock makes two devices take turns. */
 export async function postBatch(services: Services, caller: CallerProfile, { id, requests }: NewBatch) {
   const forms = storedFormsOf(requests);
   const digest = digestOf(forms.map((form) => form.id + digestOfPost(form)).join());
   const startFieldOf = (form: StoredForm) => `requests.${forms.indexOf(form)}.startsAt`;
 
   const { created, rows, requestIds } = await services.database.transaction(async (tx) => {
-    const author = await lockAuthor(tx, caller);
+    const requester = await lockRequester(tx, caller);
     const earlier = await findBatch(tx, id);
-    if (earlier?.profileId === author.id && earlier.digest === digest)
+    if (earlier?.profileId === requester.id && earlier.digest === digest)
       return {
         created: false,
         rows: await findRequests(tx, earlier.requestIds),
         requestIds: earlier.requestIds,
       };
 
-    const posted = await findAlreadyPosted(tx, author, forms);
+    const posted = await findAlreadyPosted(tx, requester, forms);
     const requestIds = forms.map((form) => (posted.get(form.id) ?? form).id);
-    if (!(await insertBatch(tx, { id, profileId: author.id, digest, requestIds }))) throw idInUse();
+    if (!(await insertBatch(tx, { id, profileId: requester.id, digest, requestIds }))) throw idInUse();
     const posting = { forms: forms.filter((form) => !posted.has(form.id)), batchId: id, startFieldOf };
     const created = posting.forms.length > 0;
-    const added = created ? await createRequests(tx, author, posting, services.now()) : [];
+    const added = created ? await createRequests(tx, requester, posting, services.now()) : [];
     return { created, rows: [...posted.values(), ...added], requestIds };
   });
   const inOrder = requestIds.map((requestId) => requestAmong(rows, requestId));

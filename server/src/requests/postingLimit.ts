@@ -9,13 +9,13 @@ import { deletePostsUntil, emailOf, insertPosts, nthLatestPostAt } from './posti
 
 export const POSTS_COUNTED_MS = DAY_MS;
 
-/** Counts posts against their author's mailbox, or refuses them all. A new account there starts from the same count. */
-export async function countPosts(tx: DbClient, author: ProfileRow, count: number, now: Date) {
-  const limit = LIMITS.postsPerDay[author.verificationStatus === 'verified' ? 'verified' : 'unverified'];
+/** Counts posts against their requester's mailbox, or refuses them all. A new account there starts from the same count. */
+export async function countPosts(tx: DbClient, requester: ProfileRow, count: number, now: Date) {
+  const limit = LIMITS.postsPerDay[requester.verificationStatus === 'verified' ? 'verified' : 'unverified'];
   const message = `This account may post ${limit} classes in 24 hours.`;
   if (count > limit) throw new Refusal('rate_limited', message);
 
-  const mailboxDigest = mailboxDigestOf(await emailOf(tx, author.accountId));
+  const mailboxDigest = mailboxDigestOf(await emailOf(tx, requester.accountId));
   await lockKey(tx, mailboxDigest);
   const oldestCounted = await nthLatestPostAt(tx, mailboxDigest, limit - count + 1);
   const waitMs = oldestCounted ? oldestCounted.getTime() + POSTS_COUNTED_MS - now.getTime() : 0;
