@@ -85,7 +85,7 @@ export const requestDetailSchema = cardSchema.extend({
   seenCount: z.number().nullable().default(null),
   /** The caller is the substitute, or was when the class was cancelled. */
   myCover: z.boolean(),
-  /** The caller was the substitute, gave the class up, and has not claimed it again. */
+  /** The caller gave the class up on its present terms, and has not claimed it again. */
   handedBack: z.boolean().default(false),
   substitute: z
     .object({
@@ -123,14 +123,18 @@ export type NewRequest = z.infer<typeof newRequestSchema>;
 export const requestEditSchema = newRequestSchema.omit({ id: true });
 export type RequestEdit = z.infer<typeof requestEditSchema>;
 
+const versionSchema = queryInteger(z.int().min(1)).optional();
+
 /**
  * A claim or a withdrawal may name the version of the class that its sender was looking at. A copy held up
  * on the network then cannot undo what the sender has done since.
  */
-export const seenVersionSchema = z.object({ version: queryInteger(z.int().min(1)).optional() });
+export const seenVersionSchema = z.object({ version: versionSchema });
+
+export const editQuerySchema = z.object({ version: versionSchema.nonoptional('required') });
 
 /** Not `version`, which 0.1's app sends with a cancellation and expects to be ignored. */
-export const cancellationQuerySchema = z.object({ ifVersion: seenVersionSchema.shape.version });
+export const cancellationQuerySchema = z.object({ ifVersion: versionSchema });
 
 export const browseQuerySchema = pageQuerySchema
   .extend({

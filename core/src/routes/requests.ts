@@ -4,6 +4,7 @@ import {
   browseQuerySchema,
   cancellationQuerySchema,
   cardSchema,
+  editQuerySchema,
   myCoversQuerySchema,
   myRequestsQuerySchema,
   newRequestSchema,
@@ -49,7 +50,7 @@ export const REQUEST_ROUTES = {
     method: 'PUT',
     path: '/requests/:id',
     summary: 'Edit my request',
-    query: seenVersionSchema.required(),
+    query: editQuerySchema,
     body: requestEditSchema,
   },
   claimRequest: {

@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 import { useTestApp } from '../../test/app';
+import { sendEdit } from '../../test/requests';
 
 const app = useTestApp();
 let requester, substitute, stranger, request;
@@ -58,7 +59,7 @@ it.each(['cancel', 'withdraw'])('takes the contacts back after "%s"', async (act
   expect([(await seenBy(requester)).contact, (await seenBy(substitute)).contact]).toEqual([null, null]);
 });
 
-it('remembers who handed a class back, until they claim it again', async () => {
+it('remembers who handed a class back, until they claim it again or its terms change', async () => {
   const whoHandedBack = () =>
     Promise.all([requester, substitute, stranger].map(async (person) => (await seenBy(person)).handedBack));
   await act(substitute, 'claim');
@@ -69,6 +70,8 @@ it('remembers who handed a class back, until they claim it again', async () => {
   await act(stranger, 'withdraw');
   await act(substitute, 'claim');
   expect(await whoHandedBack()).toEqual([false, false, true]);
+  await sendEdit(requester, await seenBy(requester), { durationMin: 45 });
+  expect(await whoHandedBack()).toEqual([false, false, false]);
 });
 
 it('calls an uncovered class expired from its start, before any sweep', async () => {

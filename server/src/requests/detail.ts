@@ -58,7 +58,8 @@ async function describe(
   return {
     ...commonCardOf(request),
     ...people,
-    handedBack: !isParty && (await withdrawalVersion(db, request.id, caller.id)) !== undefined,
+    handedBack:
+      !isParty && ((await withdrawalVersion(db, request.id, caller.id)) ?? 0) >= request.termsVersion,
     seenCount: people.mine ? await seenCountOf(db, request.id) : null,
     distanceM: metresBetween(caller.base, request),
     status: statusAt(request, now),
