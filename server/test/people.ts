@@ -5,6 +5,7 @@ import { accounts } from '../src/database/tables/accounts';
 import { certifications } from '../src/database/tables/certifications';
 import { files } from '../src/database/tables/files';
 import { availabilitySlots, profiles } from '../src/database/tables/profiles';
+import { searchTextOf } from '../src/profiles/searchText';
 import type { Services } from '../src/services';
 import { bearer, clientOf } from './client';
 
@@ -85,6 +86,7 @@ export function peopleOf({ database, now }: Pick<Services, 'database' | 'now'>, 
       .values({
         accountId: person.userId,
         ...SAMPLE_PROFILE,
+        searchText: searchTextOf({ ...SAMPLE_PROFILE, ...values }, person.email),
         createdAt: now(),
         ...values,
       })

@@ -68,6 +68,12 @@ function useRelease(version: string) {
     expect(await itemsOf(reviewer, '/review/certifications')).toMatchObject([{ discipline: 'aqua' }]);
   });
 
+  test('staff find a member by name and address', async () => {
+    expect(await itemsOf(reviewer, '/review/members?q=SAMPLE+substitute@')).toMatchObject([
+      { firstName: 'Substitute' },
+    ]);
+  });
+
   test('imported streets are still found', async () => {
     const { body } = await requester.get(
       `/geo/resolve?address=${encodeURIComponent('12 rue des Exemples, St Etienne')}`,

@@ -11,6 +11,7 @@ import {
   replaceSlots,
   updateProfile,
 } from '../profiles/repository';
+import { searchTextOf } from '../profiles/searchText';
 import { mergeSlots } from '../profiles/slots';
 import type { Services } from '../services';
 import { reportNameChange } from '../staff/reports';
@@ -33,7 +34,8 @@ async function changeMe(
 /** False if a copy of the same call created it first. */
 async function createProfile(tx: DbClient, { accountId, email }: Caller, edit: ProfileEdit, now: Date) {
   const suspendedAt = (await inheritsSuspension(tx, email)) ? now : null;
-  const id = await insertProfile(tx, { ...edit, accountId, suspendedAt, createdAt: now });
+  const searchText = searchTextOf(edit, email);
+  const id = await insertProfile(tx, { ...edit, searchText, accountId, suspendedAt, createdAt: now });
   if (id) await replaceSlots(tx, id, WHOLE_WEEK);
   return id !== undefined;
 }
@@ -44,7 +46,7 @@ export const saveProfile = (services: Services, caller: Caller, edit: ProfileEdi
     if (!caller.profile && (await createProfile(tx, caller, edit, now))) return;
     const { profile } = await accountWithProfile(tx, caller.accountId);
     if (profile) await reportNameChange(tx, await lockProfile(tx, profile.id), edit, now);
-    await updateProfile(tx, caller.accountId, edit);
+    await updateProfile(tx, caller.accountId, { ...edit, searchText: searchTextOf(edit, caller.email) });
   });
 
 export const saveAvailability = (services: Services, caller: Caller, { available, slots }: Availability) =>

@@ -25,7 +25,7 @@ const WITHHELD = {
   sessions: ['refresh_token_hash'],
   sign_in_codes: ['code_hash', 'network'],
   sign_in_attempts: ['network'],
-  profiles: ['push_token', 'unsubscribe_token'],
+  profiles: ['push_token', 'unsubscribe_token', 'search_text'],
   certifications: ['reviewed_by', 'announced'],
   blocks: ['blocker_id', 'blocked_id'],
   batches: ['digest'],

@@ -3,7 +3,6 @@ import { expect, it } from 'vitest';
 import { START, useTestApp } from '../../test/app';
 import { PARIS } from '../../test/people';
 import { insertRequests, requestRow } from '../../test/requests';
-import { SLICE_ROWS } from '../database/slices';
 import { queuedMails } from '../database/tables/mail';
 import { streets } from '../database/tables/streets';
 
@@ -72,12 +71,12 @@ it('counts classes by their week of posting in Paris, and where they go uncovere
   });
 });
 
-it('counts each class once when there are more than a slice holds', async () => {
-  await add(...Array(SLICE_ROWS).fill({}));
+it('takes the median of covered classes only, halfway between two', async () => {
+  await add(...Array(3).fill({}));
   await add({ coveredAfter: 10 }, { coveredAfter: 20 });
   expect(await read()).toMatchObject({
     medianMinutesToCover: 15,
-    uncoveredTowns: [{ posted: SLICE_ROWS + 2, uncovered: SLICE_ROWS }],
+    uncoveredTowns: [{ posted: 5, uncovered: 3 }],
   });
 });
 

@@ -1,9 +1,10 @@
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { mailboxOf } from '../accounts/mailbox';
 import type { DbClient } from '../database/database';
 import { accounts } from '../database/tables/accounts';
 import { profiles } from '../database/tables/profiles';
 import { staffActions, suspendedMailboxes } from '../database/tables/staff';
+import type { Position } from '../paging';
 import { Refusal } from '../refusal';
 
 /** Staff see no other column of a profile: neither the base nor the phone. */
@@ -19,26 +20,21 @@ const MEMBER = {
 };
 const withItsAccount = eq(accounts.id, profiles.accountId);
 
-/** Without accents, capitals, hyphens or curly apostrophes. */
-const folded = (text: SQL) =>
-  sql`replace(replace(lower(regexp_replace(normalize(${text}, nfd), '[\u0300-\u036f]', '', 'g')), '’', ''''), '-', ' ')`;
-
-/** Those of a slice of profiles whose name or address holds each word, newest first. No character is a wildcard. */
-export function membersMatching(db: DbClient, slice: SQL, words: string[], count: number) {
-  const holdsEach = and(...words.map((word) => sql`strpos(searched, ${folded(sql`${word}::text`)}) > 0`));
-  // An address is stored in lower-case ASCII. `offset 0` has each row folded once, however many words there are.
-  const ids = sql`array(
-    select id from (
-      select id, created_at, ${folded(sql`first_name || ' ' || last_name`)} || ' '
-        || (select replace(email, '-', ' ') from users where users.id = user_id) as searched
-      from ${slice} slice offset 0
-    ) member where ${holdsEach ?? sql`true`} order by created_at desc, id desc limit ${count})`;
+/** Those whose name or address holds each word, newest first. No character is a wildcard. */
+export function membersMatching(db: DbClient, words: string[], after: Position | undefined, count: number) {
+  const { searchText, createdAt, id } = profiles;
   return db
     .select(MEMBER)
     .from(profiles)
     .innerJoin(accounts, withItsAccount)
-    .where(sql`${profiles.id} = any(${ids})`)
-    .orderBy(desc(profiles.createdAt), desc(profiles.id));
+    .where(
+      and(
+        ...words.map((word) => sql`strpos(${searchText}, ${word}) > 0`),
+        after && sql`(${createdAt}, ${id}) < (${after.at.toISOString()}, ${after.id})`,
+      ),
+    )
+    .orderBy(desc(createdAt), desc(id))
+    .limit(count);
 }
 
 export async function readMemberRow(db: DbClient, id: string) {

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { useTestApp } from '../../test/app';
+import { SAMPLE_PROFILE } from '../../test/people';
 import { idsOf } from '../../test/requests';
-import { SLICE_ROWS } from '../database/slices';
 
 const app = useTestApp();
 
@@ -28,19 +28,28 @@ it('finds members as their names are typed, and reads no character as a pattern'
   }
 });
 
-it('pages through every match once, across slices and among members of the same instant', async () => {
+it('finds a member by the name that they last saved', async () => {
+  const [reviewer, member] = [await app.reviewer(), await app.account('member@example.org')];
+  const countOf = async (q: string) => (await reviewer.get(`/review/members?q=${q}`)).body.items.length;
+  await member.put('/me/profile', { ...SAMPLE_PROFILE, lastName: 'Former' });
+  expect(await countOf('former+member@')).toBe(1);
+  await member.put('/me/profile', { ...SAMPLE_PROFILE, lastName: 'Øther' });
+  expect([await countOf('former'), await countOf('øther+member@')]).toEqual([0, 1]);
+});
+
+it('pages through every match once, even among members of the same instant', async () => {
   const reviewer = await app.reviewer();
   await app.database.db.execute(sql`
     with added as (
       insert into users (email, created_at)
-      select n || '@example.org', '2027-01-01'::date + n % 3 from generate_series(1, ${2.1 * SLICE_ROWS}::int) n
+      select n || '@example.org', '2027-01-01'::date + n % 3 from generate_series(1, 2100) n
       returning *
     )
-    insert into profiles (user_id, first_name, last_name, disciplines, base_label, base_lat, base_lng, radius_km, locale, created_at)
-    select id, 'Sample', 'Member', '{yoga}', 'Paris', 48, 2, 5, 'en', created_at from added`);
+    insert into profiles (user_id, first_name, last_name, search_text, disciplines, base_label, base_lat, base_lng, radius_km, locale, created_at)
+    select id, 'Sample', 'Member', email, '{yoga}', 'Paris', 48, 2, 5, 'en', created_at from added`);
 
   for (const [q, count] of [
-    ['', 2.1 * SLICE_ROWS],
+    ['', 2100],
     ['00@', 21],
   ] as const) {
     const found = [];

@@ -14,7 +14,7 @@ export const staffRoutes: Routes = (app, { services }, done) => {
   serve(app, API.listReports, ({ caller, query }) => listReports(services, caller, query));
   serve(app, API.closeReport, ({ caller, params }) => closeReport(services, caller, params.id));
 
-  serve(app, API.listMembers, ({ query, signal }) => listMembers(services, query, signal));
+  serve(app, API.listMembers, ({ query }) => listMembers(services, query));
   serve(app, API.readMember, ({ params }) => readMember(services, params.id));
   serve(app, API.readFigures, () => readFigures(services));
 

@@ -1,12 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Point } from '@releve/core';
 import type { DbClient } from '../database/database';
 import { hasStreets } from '../geo/repository';
 import { townOf } from '../geo/townName';
 import { departmentOf, type Town } from '../geo/townTable';
-
-/** A town's centre, where venues were placed for want of their street. */
-export type Centre = Point & { city: string; requestCount: number };
+import type { Centre } from './figuresRepository';
 
 const TOWNS_NAMED = 3;
 

@@ -16,6 +16,8 @@ export const profiles = pgTable(
       .references(() => accounts.id, { onDelete: 'cascade' }),
     firstName: text().notNull(),
     lastName: text().notNull(),
+    /** From the names and the account's address: see `searchTextOf`. */
+    searchText: text().notNull(),
     phone: text(),
     photoId: uuid().references(() => files.id, { onDelete: 'set null' }),
     disciplines: text({ enum: DISCIPLINES }).array().notNull(),
