@@ -17,6 +17,8 @@ export interface Upload {
   uri: string;
   /** The multipart value: phones stream a file from its address, browsers take a blob. */
   part: Blob | { uri: string; name: string; type: string };
+  /** Stops its sending. */
+  transfer: AbortController;
 }
 
 const SLOWEST_BYTES_PER_SECOND = 20_000;
@@ -32,6 +34,7 @@ export type ProgressListener = (share: number) => void;
 /** The options that make a call carry this file. */
 export const attach = (upload: Upload, onProgress: ProgressListener): CallOptions => ({
   file: upload.part,
+  signal: upload.transfer.signal,
   timeout: transferTimeout(upload.size),
   onUploadProgress: ({ progress = 0 }) => onProgress(progress),
 });

@@ -67,6 +67,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlatList
       tabIndex={0}
+      keyboardShouldPersistTaps="handled"
       data={data}
       renderItem={renderItem}
       onEndReached={() => setLengthAtEnd(data?.length)}

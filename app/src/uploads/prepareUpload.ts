@@ -28,7 +28,7 @@ async function shrinkPicture({ uri, mimeType = '' }: PickedAsset) {
   return { uri: saved.uri, type: `image/${format}` };
 }
 
-export async function prepareUpload(asset: PickedAsset): Promise<Upload> {
+export async function prepareUpload(asset: PickedAsset): Promise<Omit<Upload, 'transfer'>> {
   const { name, mimeType = 'application/octet-stream' } = asset;
   const { uri, type } = mimeType.startsWith('image/')
     ? await shrinkPicture(asset).finally(() => discardCopy(asset.uri))

@@ -11,17 +11,23 @@ const fits = (upload: Upload) => upload.size <= LIMITS.fileBytes;
 
 /**
  * Lets the user choose a file, and turns down at once one that could not be sent.
- * The app's copy of the chosen file is erased when it is replaced or its form closes.
+ * When the chosen file is replaced or its form closes, its sending stops and the app's copy is erased.
  */
 export function usePicking(chosen: Upload | null, onPicked: (upload: Upload) => void) {
   const { t } = useTranslation();
-  const uri = chosen?.uri;
-  useEffect(() => (uri === undefined ? undefined : () => discardCopy(uri)), [uri]);
+  const { uri, transfer } = chosen ?? {};
+  useEffect(
+    () => () => {
+      transfer?.abort();
+      if (uri) discardCopy(uri);
+    },
+    [uri, transfer],
+  );
 
   const { mutate, data, isError, isPending } = useMutation({
     mutationFn: async (picker: Picker) => {
       const asset = await picker();
-      return asset && prepareUpload(asset);
+      return asset && { ...(await prepareUpload(asset)), transfer: new AbortController() };
     },
     onSuccess: (upload) => {
       if (!upload) return;

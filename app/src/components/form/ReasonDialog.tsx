@@ -28,8 +28,6 @@ export function ReasonDialog({ confirmLabel, tone = 'danger', send, onClose, ...
   });
 
   function dismiss() {
-    // Closing now would look like calling it off, which it no longer can.
-    if (isSaving) return;
     dismissFailure();
     onClose();
   }

@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { deleteDocument } from '@/api/certifications';
 import { useMe } from '@/api/me';
+import { DeletionDialog } from '@/components/DeletionDialog';
 import { EmptyView } from '@/components/EmptyView';
 import { MainButton } from '@/components/MainButton';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackProps } from '@/navigation/routes';
 import { DocumentCard } from './DocumentCard';
-import { DeleteDialog, ReplaceDialog } from './DocumentDialogs';
+import { ReplaceDialog } from './ReplaceDialog';
 import { ownDocuments, type OwnDocument } from './ownDocuments';
 
 export function CertificationsScreen({ navigation }: StackProps<'Certifications'>) {
@@ -39,7 +41,19 @@ export function CertificationsScreen({ navigation }: StackProps<'Certifications'
         />
       ))}
       {toReplace && <ReplaceDialog document={toReplace} onClose={() => setToReplace(null)} />}
-      {toDelete && <DeleteDialog document={toDelete} onClose={() => setToDelete(null)} />}
+      {toDelete && (
+        <DeletionDialog
+          title={t('certifications.delete.title')}
+          message={t(
+            toDelete.certifications.some(({ status }) => status === 'approved')
+              ? 'certifications.delete.approvedMessage'
+              : 'certifications.delete.message',
+          )}
+          confirmLabel={t('certifications.delete.confirm')}
+          send={() => deleteDocument(toDelete.id)}
+          onClose={() => setToDelete(null)}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -1,8 +1,8 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { Settings } from 'luxon';
 import { VerificationBanner } from '@/certifications/VerificationBanner';
 import { useClock } from '@/stores/clock';
-import { refusal, server, unreachable } from '../../../test/fakeServer';
+import { heldAnswer, refusal, server, unreachable } from '../../../test/fakeServer';
 import { offerDocument } from '../../../test/files';
 import { AWKWARD_TEXT, press, sees } from '../../../test/gestures';
 import { pickDay } from '../../../test/pickers';
@@ -99,6 +99,32 @@ describe('the list', () => {
       disciplines: 'yoga',
       replaces: 'document-1',
     });
+  });
+
+  it('stops sending a replacement when it is cancelled', async () => {
+    const route = 'POST /me/certifications';
+    server.on(route, heldAnswer().answer);
+    await renderScreen(CertificationsScreen);
+    offerDocument();
+    await press('Replace');
+    await press('Choose a file');
+    await waitFor(() => expect(server.calls(route)).toMatchObject([{ config: { signal: { aborted: false } } }]));
+    await press('Cancel');
+    expect(screen.queryByText('Replace the document')).toBeNull();
+    expect(server.calls(route)[0].config.signal.aborted).toBe(true);
+  });
+
+  it('offers no Cancel once a deletion has been sent', async () => {
+    const deletion = heldAnswer();
+    server.on('DELETE /me/documents/document-1', deletion.answer);
+    await renderScreen(CertificationsScreen);
+    await press('Delete the document');
+    await press('Yes, delete');
+    await screen.findByRole('button', { name: 'Cancel', disabled: true });
+    await fireEventAsync(screen.getByText('Delete this document?'), 'requestClose');
+    await sees('Delete this document?');
+    deletion.give(undefined);
+    await waitFor(() => expect(screen.queryByText('Delete this document?')).toBeNull());
   });
 
   it('says why a document that a cover rests on cannot be deleted', async () => {

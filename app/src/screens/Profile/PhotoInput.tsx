@@ -1,17 +1,37 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMe } from '@/api/me';
+import { deletePhoto, useMe } from '@/api/me';
 import type { Upload } from '@/api/upload';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
+import { DeletionDialog } from '@/components/DeletionDialog';
 import { InputFrame, type InputProps } from '@/components/form/InputFrame';
 import { corners, space } from '@/theme';
 import { pickPhoto } from '@/uploads/pickers';
 import { usePicking } from '@/uploads/usePicking';
-import { RemovePhotoButton } from './RemovePhotoButton';
 
 const SIZE = 64;
+
+/** Erases the saved photo at once, without the form's Save. */
+function RemovePhotoButton() {
+  const { t } = useTranslation();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Button kind="text" tone="danger" label={t('profile.removePhoto')} onPress={() => setIsAsking(true)} />
+      {isAsking && (
+        <DeletionDialog
+          title={t('profile.removePhotoTitle')}
+          confirmLabel={t('profile.confirmPhotoRemoval')}
+          send={deletePhoto}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}
 
 /** The value is a new photo, or null to keep the profile's. */
 export function PhotoInput({ value, onChange, error, ...frame }: InputProps<Upload | null>) {

@@ -64,7 +64,7 @@ function CertificationStep({ onDone }: Props) {
         <SubmitBar
           label={t('certifications.form.submit')}
           submission={submission}
-          alternative={<Button label={t('profile.later')} disabled={submission.isSaving} onPress={onDone} />}
+          alternative={<Button label={t('profile.later')} onPress={onDone} />}
         />
       }
     >

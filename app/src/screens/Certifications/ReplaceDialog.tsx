@@ -3,7 +3,7 @@ import { disciplinesText } from '@releve/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteDocument, submitCertification } from '@/api/certifications';
+import { submitCertification } from '@/api/certifications';
 import { failureOf } from '@/api/failure';
 import type { Upload } from '@/api/upload';
 import { Banner } from '@/components/Banner';
@@ -50,8 +50,7 @@ export function ReplaceDialog({ document, onClose }: Props) {
       visible
       title={t('certifications.replace.title')}
       message={t('certifications.replace.message', { disciplines: disciplinesText(disciplines, locale) })}
-      // Closing would erase the file that is being sent.
-      onDismiss={() => !sending.isPending && onClose()}
+      onDismiss={onClose}
     >
       {replaced[0]?.status === 'approved' && (
         <IconNote icon="info" ink="muted" text={t('certifications.replace.staysValid')} />
@@ -79,28 +78,6 @@ export function ReplaceDialog({ document, onClose }: Props) {
           <Button icon="edit" label={t('certifications.replace.withDetails')} onPress={openForm} />
         </>
       )}
-    </Dialog>
-  );
-}
-
-export function DeleteDialog({ document, onClose }: Props) {
-  const { t } = useTranslation();
-  const deletion = useMutation({ mutationFn: deleteDocument });
-  const isApproved = document.certifications.some(({ status }) => status === 'approved');
-  return (
-    <Dialog
-      visible
-      title={t('certifications.delete.title')}
-      message={t(isApproved ? 'certifications.delete.approvedMessage' : 'certifications.delete.message')}
-      confirm={{
-        label: t('certifications.delete.confirm'),
-        tone: 'danger',
-        busy: deletion.isPending,
-        onPress: () => deletion.mutate(document.id, { onSuccess: onClose }),
-      }}
-      onDismiss={onClose}
-    >
-      <FailureBanner error={deletion.error} />
     </Dialog>
   );
 }
