@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
 import { Banner } from '@/components/Banner';
-import { newestFirst } from './newestFirst';
+import { newestFirst } from './documents';
 import { useVerification } from './useVerification';
 import { useWaitText } from './useWaitText';
 

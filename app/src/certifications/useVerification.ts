@@ -1,6 +1,6 @@
 import type { Certification, VerificationStatus } from '@releve/core';
 import { useMe, useToday } from '@/api/me';
-import { newestFirst } from './newestFirst';
+import { newestFirst } from './documents';
 
 interface Verification {
   status: VerificationStatus | 'expired' | undefined;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { failureText } from '@/api/failure';
-import { Banner } from '@/components/Banner';
 import { useOnline } from '@/stores/connection';
+import { Banner } from './Banner';
 
 interface Props {
   error: unknown;

@@ -7,7 +7,7 @@ import { useMorePages } from '@/api/useMorePages';
 import { useOnline } from '@/stores/connection';
 import { space } from '@/theme';
 import { Banner } from './Banner';
-import { Failure } from './Failure';
+import { LoadingOrFailure } from './Failure';
 import { Loading } from './Loading';
 import { OfflineBanner } from './OfflineBanner';
 import { useBottomClearance } from './Screen';
@@ -49,8 +49,6 @@ export function PagedList<Item extends { id: string }>({
   const failureRetriedBy = (onPress: () => void) => (
     <Banner tone="danger" message={failureText(error)} action={{ label: t('common.retry'), onPress }} />
   );
-  const placeholder =
-    error && !query.isFetching ? <Failure error={error} onRetry={query.refetch} /> : <Loading />;
 
   function renderItem({ item, index }: { item: Item; index: number }) {
     const previous = data?.[index - 1];
@@ -81,7 +79,7 @@ export function PagedList<Item extends { id: string }>({
           {query.isRefetchError && isOnline && failureRetriedBy(refresh)}
         </View>
       }
-      ListEmptyComponent={data ? empty : placeholder}
+      ListEmptyComponent={data ? empty : <LoadingOrFailure query={query} />}
       ListFooterComponent={
         query.isFetchNextPageError ? (
           failureRetriedBy(() => void fetchNextPage())

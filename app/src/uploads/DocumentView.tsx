@@ -8,8 +8,7 @@ import { downloadDocument } from '@/api/files';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
-import { Failure } from '@/components/Failure';
-import { Loading } from '@/components/Loading';
+import { LoadingOrFailure } from '@/components/Failure';
 import { corners, themedStyles } from '@/theme';
 import { discardCopy, keepCopy } from './localCopy';
 import { documentViewer } from './documentViewer';
@@ -34,12 +33,12 @@ export function useDocument({ fileUrl, fileType }: StoredFile) {
   return { fileType, uri, error, isFetching, refetch };
 }
 
-export function DocumentView({ fileType, uri, error, isFetching, refetch }: ReturnType<typeof useDocument>) {
+export function DocumentView({ fileType, uri, ...query }: ReturnType<typeof useDocument>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { Frame, openOutside } = documentViewer;
   const opening = useMutation({ mutationFn: openOutside });
-  if (uri === undefined) return isFetching ? <Loading /> : <Failure error={error} onRetry={refetch} />;
+  if (uri === undefined) return <LoadingOrFailure query={query} />;
 
   const label = t('uploads.document');
   // Where no other app can enlarge a picture, the frame does.
@@ -73,6 +72,8 @@ export function DocumentView({ fileType, uri, error, isFetching, refetch }: Retu
     </>
   );
 }
+
+export const StoredDocument = ({ file }: { file: StoredFile }) => <DocumentView {...useDocument(file)} />;
 
 const useStyles = themedStyles((palette) => ({
   page: {

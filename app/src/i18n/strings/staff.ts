@@ -19,7 +19,7 @@ export const en = {
     search: 'Search by name or e-mail',
     empty: 'No member found',
     emptyHint: 'Try part of a name or of an e-mail address.',
-    standings: {
+    statuses: {
       none: 'Not verified',
       pending: 'Pending',
       verified: 'Verified',
@@ -93,7 +93,7 @@ export const fr: typeof en = {
     search: 'Chercher un nom ou un e-mail',
     empty: 'Aucun membre trouvé',
     emptyHint: 'Essayez avec une partie du nom ou de l’adresse e-mail.',
-    standings: {
+    statuses: {
       none: 'Non vérifié',
       pending: 'En attente',
       verified: 'Vérifié',

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteDocument } from '@/api/certifications';
 import { useMe } from '@/api/me';
+import { documentsOf, type HeldDocument } from '@/certifications/documents';
 import { DeletionDialog } from '@/components/DeletionDialog';
 import { EmptyView } from '@/components/EmptyView';
 import { MainButton } from '@/components/MainButton';
@@ -10,13 +11,12 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackProps } from '@/navigation/routes';
 import { DocumentCard } from './DocumentCard';
 import { ReplaceDialog } from './ReplaceDialog';
-import { ownDocuments, type OwnDocument } from './ownDocuments';
 
 export function CertificationsScreen({ navigation }: StackProps<'Certifications'>) {
   const { t } = useTranslation();
-  const documents = ownDocuments(useMe().certifications);
-  const [toReplace, setToReplace] = useState<OwnDocument | null>(null);
-  const [toDelete, setToDelete] = useState<OwnDocument | null>(null);
+  const documents = documentsOf(useMe().certifications);
+  const [toReplace, setToReplace] = useState<HeldDocument | null>(null);
+  const [toDelete, setToDelete] = useState<HeldDocument | null>(null);
   return (
     <ScrollScreen
       title={t('certifications.title')}

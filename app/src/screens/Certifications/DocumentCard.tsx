@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { CERTIFICATION_STATUSES, dayText, disciplinesText, type Certification } from '@releve/core';
+import { CERTIFICATION_STATUSES, disciplinesText, type Certification } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/api/me';
+import { replaceableOf, type HeldDocument } from '@/certifications/documents';
+import { expiryText, STATUS_TONES, statusOn } from '@/certifications/status';
 import { useWaitText } from '@/certifications/useWaitText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -11,9 +13,6 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/stores/language';
 import { space, usePalette } from '@/theme';
-import { replaceableOf, type OwnDocument } from './ownDocuments';
-
-const TONES = { pending: 'warning', approved: 'success', rejected: 'danger', expired: 'neutral' } as const;
 
 function Wait({ since }: { since: string }) {
   return (
@@ -24,12 +23,13 @@ function Wait({ since }: { since: string }) {
 }
 
 /** A document's disciplines that share a status. */
-function Standing({ certifications, hasExpired }: { certifications: Certification[]; hasExpired: boolean }) {
+function StatusGroup({ certifications }: { certifications: Certification[] }) {
   const { t } = useTranslation();
   const locale = useLocale();
+  const today = useToday();
   const [first] = certifications;
   if (!first) return null;
-  const status = first.status === 'approved' && hasExpired ? 'expired' : first.status;
+  const status = statusOn(today, first);
   const disciplines = certifications.map(({ discipline }) => discipline);
   const reasons = new Set(certifications.flatMap(({ rejectReason }) => rejectReason ?? []));
   return (
@@ -38,7 +38,7 @@ function Standing({ certifications, hasExpired }: { certifications: Certificatio
         <Text variant="subheading" style={styles.disciplines}>
           {disciplinesText(disciplines, locale)}
         </Text>
-        <Pill label={t(`certifications.status.${status}`)} tone={TONES[status]} />
+        <Pill label={t(`certifications.status.${status}`)} tone={STATUS_TONES[status]} />
       </View>
       {status === 'pending' && <Wait since={first.createdAt} />}
       {[...reasons].map((reason) => (
@@ -51,7 +51,7 @@ function Standing({ certifications, hasExpired }: { certifications: Certificatio
 }
 
 interface Props {
-  document: OwnDocument;
+  document: HeldDocument;
   onReplace: () => void;
   onDelete: () => void;
 }
@@ -62,8 +62,8 @@ export function DocumentCard({ document, onReplace, onDelete }: Props) {
   const palette = usePalette();
   const navigation = useNavigation();
   const { id, issuer, number, expiresOn, certifications, current } = document;
-  const hasExpired = expiresOn < useToday();
-  const day = dayText(expiresOn, locale, 'withYear');
+  const today = useToday();
+  const hasExpired = expiresOn < today;
   const [replaceable] = replaceableOf(document);
   const needsRenewal = hasExpired && replaceable?.status === 'approved';
   const approved = current.find(({ status }) => status === 'approved');
@@ -73,10 +73,9 @@ export function DocumentCard({ document, onReplace, onDelete }: Props) {
   return (
     <Card testID="certification" edge={palette.disciplines[certifications[0]?.discipline ?? 'other']}>
       {CERTIFICATION_STATUSES.map((status) => (
-        <Standing
+        <StatusGroup
           key={status}
           certifications={certifications.filter((certification) => certification.status === status)}
-          hasExpired={hasExpired}
         />
       ))}
       <View style={styles.details}>
@@ -84,7 +83,7 @@ export function DocumentCard({ document, onReplace, onDelete }: Props) {
           <Text variant="small">{issuer}</Text>
           <Text variant="small">{t('certifications.number', { number })}</Text>
           <Text variant="small" ink="muted">
-            {t(hasExpired ? 'certifications.expiredOn' : 'certifications.validUntil', { day })}
+            {expiryText(expiresOn, today, locale)}
           </Text>
         </View>
         <IconAction

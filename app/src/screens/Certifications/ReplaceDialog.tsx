@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { submitCertification } from '@/api/certifications';
 import { failureOf } from '@/api/failure';
 import type { Upload } from '@/api/upload';
+import { replaceableOf, type HeldDocument } from '@/certifications/documents';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
@@ -15,10 +16,9 @@ import { IconNote } from '@/components/IconNote';
 import { useLocale } from '@/stores/language';
 import { pickDocument, pickPhoto } from '@/uploads/pickers';
 import { usePicking } from '@/uploads/usePicking';
-import { replaceableOf, type OwnDocument } from './ownDocuments';
 
 interface Props {
-  document: OwnDocument;
+  document: HeldDocument;
   onClose: () => void;
 }
 

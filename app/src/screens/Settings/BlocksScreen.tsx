@@ -6,10 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { blocksQuery, liftBlock } from '@/api/blocks';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
-import { Failure } from '@/components/Failure';
+import { LoadingOrFailure } from '@/components/Failure';
 import { FailureBanner } from '@/components/FailureBanner';
 import { IconNote } from '@/components/IconNote';
-import { Loading } from '@/components/Loading';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { RowGroup } from '@/components/Rows';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -39,8 +38,9 @@ function BlockRow({ id, firstName, createdAt }: { id: string; firstName: string;
 
 function BlockedPeople() {
   const { t } = useTranslation();
-  const { data, error, isFetching, refetch } = useQuery({ ...blocksQuery, staleTime: 0 });
-  if (!data) return isFetching ? <Loading /> : <Failure error={error} onRetry={refetch} />;
+  const query = useQuery(blocksQuery);
+  const { data } = query;
+  if (!data) return <LoadingOrFailure query={query} />;
   if (data.items.length === 0)
     return <EmptyView icon="blocked" title={t('blocks.empty')} message={t('blocks.emptyHint')} />;
   return (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '@/api/me';
+import { STATUS_TONES } from '@/certifications/status';
 import { useVerification } from '@/certifications/useVerification';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
@@ -8,14 +9,6 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { space } from '@/theme';
 import { fullName } from '@/utils/fullName';
-
-const TONES = {
-  none: 'neutral',
-  pending: 'warning',
-  verified: 'success',
-  rejected: 'danger',
-  expired: 'warning',
-} as const;
 
 export function IdentityCard() {
   const { t } = useTranslation();
@@ -29,7 +22,7 @@ export function IdentityCard() {
         <Text variant="small" ink="muted">
           {email}
         </Text>
-        {status && <Pill label={t(`certifications.verification.${status}`)} tone={TONES[status]} />}
+        {status && <Pill label={t(`certifications.verification.${status}`)} tone={STATUS_TONES[status]} />}
       </View>
     </Card>
   );

@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Failure } from '@/components/Failure';
+import { LoadingOrFailure } from '@/components/Failure';
 import { LoadFailure } from '@/components/LoadFailure';
-import { Loading } from '@/components/Loading';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SectionTitle } from '@/components/SectionTitle';
@@ -21,22 +20,20 @@ interface Props<Data> {
 /** A screen that shows one query, and widens at a desk. The parts below lay it out. */
 export function DeskScreen<Data>({
   title,
-  query: { data, error, isFetching, refetch },
+  query,
   children,
 }: Props<Data>) {
   useDeskWidth();
   return (
     <ScrollScreen title={title}>
-      {data !== undefined ? (
+      {query.data !== undefined ? (
         <>
           <OfflineBanner />
-          <LoadFailure error={error} hasData onRetry={refetch} />
-          {children(data)}
+          <LoadFailure error={query.error} hasData onRetry={query.refetch} />
+          {children(query.data)}
         </>
-      ) : error && !isFetching ? (
-        <Failure error={error} onRetry={refetch} />
       ) : (
-        <Loading />
+<LoadingOrFailure query={query} />
       )}
     </ScrollScreen>
   );

@@ -1,23 +1,16 @@
 import type { Member } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { STATUS_TONES } from '@/certifications/status';
 import { Avatar } from '@/components/Avatar';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { space } from '@/theme';
 import { fullName } from '@/utils/fullName';
 
-const TONES = {
-  none: 'neutral',
-  pending: 'warning',
-  verified: 'success',
-  rejected: 'neutral',
-  suspended: 'danger',
-} as const;
-
 export function MemberIdentity({ member }: { member: Member & { photoUrl?: string | null } }) {
   const { t } = useTranslation();
-  const standing = member.suspended ? 'suspended' : member.verificationStatus;
+  const status = member.suspended ? 'suspended' : member.verificationStatus;
   return (
     <View style={styles.row}>
       <Avatar name={member.firstName} photoUrl={member.photoUrl ?? null} />
@@ -26,7 +19,7 @@ export function MemberIdentity({ member }: { member: Member & { photoUrl?: strin
           <Text variant="subheading" style={styles.name}>
             {fullName(member)}
           </Text>
-          <Pill tone={TONES[standing]} label={t(`staff.members.standings.${standing}`)} />
+          <Pill tone={STATUS_TONES[status]} label={t(`staff.members.statuses.${status}`)} />
         </View>
         <Text variant="small" ink="muted">
           {member.email}

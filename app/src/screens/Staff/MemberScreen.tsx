@@ -1,5 +1,4 @@
 import {
-  dayText,
   DISCIPLINE_NAMES,
   type Certification,
   type MemberDetail,
@@ -10,8 +9,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { useMe } from '@/api/me';
+import { useMe, useToday } from '@/api/me';
 import { memberQuery } from '@/api/staff';
+import { documentsOf, type HeldDocument } from '@/certifications/documents';
+import { expiryText, STATUS_TONES, statusOn } from '@/certifications/status';
 import { Card } from '@/components/Card';
 import { LinkRow, RowGroup } from '@/components/Rows';
 import { Sheet } from '@/components/Sheet';
@@ -19,57 +20,46 @@ import { Text } from '@/components/Text';
 import type { StackProps } from '@/navigation/routes';
 import { useLocale } from '@/stores/language';
 import { space } from '@/theme';
-import { DocumentView, useDocument } from '@/uploads/DocumentView';
+import { StoredDocument } from '@/uploads/DocumentView';
 import { fullName } from '@/utils/fullName';
 import { momentText } from '@/utils/timeText';
 import { ActionButton } from './ActionButton';
 import { Columns, DeskScreen, Section, Totals } from './DeskScreen';
 import { MemberIdentity } from './MemberIdentity';
 
-const TONES = { pending: 'warning', approved: 'success', rejected: 'danger' } as const;
-
-const Document = ({ certification }: { certification: Certification }) => (
-  <DocumentView {...useDocument(certification)} />
-);
-
-function HeldDiscipline({
-  id,
-  discipline,
-  status,
-  rejectReason,
-  mayAct,
-}: Certification & { mayAct: boolean }) {
+function HeldDiscipline({ certification, mayAct }: { certification: Certification; mayAct: boolean }) {
   const { t } = useTranslation();
+  const { id, discipline, rejectReason } = certification;
+  const status = statusOn(useToday(), certification);
   const name = DISCIPLINE_NAMES[useLocale()][discipline];
   return (
     <View style={styles.row}>
       <View style={styles.words}>
         <Text variant="subheading">{name}</Text>
-        <Text variant="small" ink={TONES[status]}>
+        <Text variant="small" ink={STATUS_TONES[status]}>
           {t(`certifications.status.${status}`)}
           {rejectReason !== null && ` · ${rejectReason}`}
         </Text>
       </View>
-      {mayAct && status === 'approved' && <ActionButton kind="revoke" id={id} name={name} />}
+      {mayAct && certification.status === 'approved' && <ActionButton kind="revoke" id={id} name={name} />}
     </View>
   );
 }
 
-/** The certifications of one document share its issuer, number and expiry. */
-function DocumentRow({ certification }: { certification: Certification }) {
+function DocumentRow({ document }: { document: HeldDocument }) {
   const { t } = useTranslation();
-  const day = dayText(certification.expiresOn, useLocale(), 'withYear');
+  const expiry = expiryText(document.expiresOn, useToday(), useLocale());
   const [isShown, setShown] = useState(false);
   return (
     <>
       <LinkRow
         icon="document"
-        label={`${certification.issuer} · ${certification.number}`}
-        detail={t('certifications.validUntil', { day })}
+        label={`${document.issuer} · ${document.number}`}
+        detail={expiry}
         onPress={() => setShown(true)}
       />
       <Sheet visible={isShown} title={t('staff.member.document')} onDismiss={() => setShown(false)}>
-        <Document certification={certification} />
+        <StoredDocument file={document} />
       </Sheet>
     </>
   );
@@ -97,7 +87,6 @@ function PastAction({ kind, discipline, reason, reviewerEmail, createdAt }: Staf
 function MemberFile({ member }: { member: MemberDetail }) {
   const { t } = useTranslation();
   const mayAct = useMe().profile?.id !== member.id;
-  const byFile = new Map(member.certifications.map((held) => [held.fileUrl, held]));
   return (
     <>
       <Card style={styles.summary}>
@@ -124,14 +113,12 @@ function MemberFile({ member }: { member: MemberDetail }) {
           ))}
         </Section>
         <Section title={t('certifications.title')} ifEmpty={t('staff.member.noCertification')}>
-          {[...byFile].map(([fileUrl, certification]) => (
-            <RowGroup key={fileUrl}>
-              <DocumentRow certification={certification} />
-              {member.certifications
-                .filter((held) => held.fileUrl === fileUrl)
-                .map((held) => (
-                  <HeldDiscipline key={held.id} {...held} mayAct={mayAct} />
-                ))}
+          {documentsOf(member.certifications).map((document) => (
+            <RowGroup key={document.id}>
+              <DocumentRow document={document} />
+              {document.certifications.map((held) => (
+                <HeldDiscipline key={held.id} certification={held} mayAct={mayAct} />
+              ))}
             </RowGroup>
           ))}
         </Section>

@@ -58,6 +58,12 @@ it('does not turn a suspension into its opposite when a colleague gets there fir
   await sees(`Suspend ${AWKWARD_TEXT} B?`);
 });
 
+it('does not call an expired certification approved or valid', async () => {
+  await openMember({ ...member, certifications: [sampleCertification({ expiresOn: '2020-06-30' })] });
+  await sees('Expired');
+  await sees('Expired on 30 June 2020');
+});
+
 it('offers a reviewer no action on themselves', async () => {
   await openMember({ ...member, id: me.profile.id });
   expect(screen.queryByRole('button', { name: /Revoke|Suspend/ })).toBeNull();

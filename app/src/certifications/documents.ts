@@ -1,29 +1,31 @@
-import type { Certification } from '@releve/core';
+import { epochMs, type Certification } from '@releve/core';
 import { fileIdOf } from '@/api/files';
-import { newestFirst } from '@/certifications/newestFirst';
 
-export interface OwnDocument extends Pick<
+export interface HeldDocument extends Pick<
   Certification,
   'fileUrl' | 'fileType' | 'number' | 'issuer' | 'expiresOn'
 > {
   id: string;
   certifications: Certification[];
-  /** Those of its certifications whose place no later one has taken. */
+  /** Its certifications that no later one supersedes. */
   current: Certification[];
 }
 
-/** One that waits for review can always be replaced. */
+export const newestFirst = (certifications: readonly Certification[]) =>
+  [...certifications].sort((a, b) => epochMs(b.createdAt) - epochMs(a.createdAt));
+
+/** Nothing supersedes a pending certification, and a rejected one does not supersede an approved one. */
 const supersedes = (later: Certification, earlier: Certification) =>
   later.discipline === earlier.discipline &&
   earlier.status !== 'pending' &&
   (later.status !== 'rejected' || earlier.status === 'rejected');
 
 /** Groups certifications by the file that they share, newest first. */
-export function ownDocuments(held: Certification[]): OwnDocument[] {
-  const documents = new Map<string, OwnDocument>();
+export function documentsOf(held: Certification[]): HeldDocument[] {
+  const documents = new Map<string, HeldDocument>();
   newestFirst(held).forEach((certification, index, all) => {
     const id = fileIdOf(certification.fileUrl);
-    const document: OwnDocument = documents.get(id) ?? {
+    const document: HeldDocument = documents.get(id) ?? {
       ...certification,
       id,
       certifications: [],
@@ -38,7 +40,7 @@ export function ownDocuments(held: Certification[]): OwnDocument[] {
 }
 
 /** What a new file would take the place of. Of a document approved in part, that is the rest. */
-export function replaceableOf({ current }: OwnDocument) {
+export function replaceableOf({ current }: HeldDocument) {
   const unapproved = current.filter(({ status }) => status !== 'approved');
   return unapproved.length > 0 ? unapproved : current;
 }
