@@ -64,7 +64,7 @@ test('a password is set, changed, and then signs in', async ({ service, openAs }
     await openRow(page, 'Password');
     await field(page, 'New password').fill('second sample password');
     const code = await service.codeAfter(person.email, () => button(page, 'Save').click());
-    await field(page, 'Code').fill(code);
+    await field(page, 'Six-digit code').fill(code);
     await button(page, 'Confirm').click();
     await button(page, 'Done').click();
   });

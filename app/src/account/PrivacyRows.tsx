@@ -4,35 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { operatorQuery } from '@/api/account';
 import { withFreshToken } from '@/api/client';
 import { serverUrl } from '@/api/serverUrl';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { FailureBanner } from '@/components/FailureBanner';
 import { LinkRow, RowGroup } from '@/components/Rows';
-import { useLocale } from '@/stores/language';
 import { downloadToShare } from '@/uploads/shareFile';
-import { openLink } from '@/utils/openLink';
-
-function useOutsideLinks() {
-  const { t } = useTranslation();
-  const locale = useLocale();
-  const { mutate: open, isError } = useMutation({ mutationFn: (url: string) => openLink(url) });
-  return {
-    open,
-    openPrivacyPage: () => open(`${new URL(serverUrl).origin}${API.readPrivacyPage.path}?lang=${locale}`),
-    failure: isError && <Banner tone="danger" message={t('request.cannotOpen')} />,
-  };
-}
-
-export function PrivacyLink() {
-  const { t } = useTranslation();
-  const { openPrivacyPage, failure } = useOutsideLinks();
-  return (
-    <>
-      <Button kind="text" role="link" label={t('settings.privacy')} onPress={openPrivacyPage} />
-      {failure}
-    </>
-  );
-}
+import { useOutsideLinks } from './PrivacyLink';
 
 async function shareMyData() {
   const share = await withFreshToken((headers) =>

@@ -1,17 +1,12 @@
-import {
-  API,
-  SECOND_MS,
-  type CodeRequest,
-  type CodeVerification,
-  type PasswordSignIn,
-  type Tokens,
-} from '@releve/core';
+import { API, SECOND_MS, type CodeVerification, type PasswordSignIn, type Tokens } from '@releve/core';
+import { currentLocale } from '@/stores/language';
 import { endSession, setTokens, useSession } from '@/stores/session';
 import { bearer, callApi, callWithoutSession, exchangeRefreshToken, isUnauthenticated } from './client';
 import { isOutage } from './failure';
 import { atNextChance } from './reachability';
 
-export const requestCode = (body: CodeRequest) => callApi(API.requestCode, { body });
+export const requestCode = (email: string) =>
+  callApi(API.requestCode, { body: { email, locale: currentLocale() } });
 
 export const signInWithCode = (body: CodeVerification) => callApi(API.verifyCode, { body }).then(setTokens);
 

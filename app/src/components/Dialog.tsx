@@ -23,7 +23,12 @@ export function Dialog({ visible, title, message, confirm, cancelLabel, onDismis
   // Closing would look like calling off what has already been sent.
   const isLocked = confirm?.busy === true;
   return (
-    <Overlay visible={visible} title={title} onDismiss={() => !isLocked && onDismiss()} style={styles.centred}>
+    <Overlay
+      visible={visible}
+      title={title}
+      onDismiss={() => !isLocked && onDismiss()}
+      style={styles.centred}
+    >
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.panel}
@@ -36,7 +41,12 @@ export function Dialog({ visible, title, message, confirm, cancelLabel, onDismis
         {children}
         <View style={styles.actions}>
           {confirm && <Button {...confirm} />}
-          <Button kind="text" label={cancelLabel ?? t('common.cancel')} disabled={isLocked} onPress={onDismiss} />
+          <Button
+            kind="text"
+            label={cancelLabel ?? t('common.cancel')}
+            disabled={isLocked}
+            onPress={onDismiss}
+          />
         </View>
       </ScrollView>
     </Overlay>

@@ -1,12 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { BatchScreen } from '@/screens/Batch/BatchScreen';
 import { RequestScreen } from '@/screens/Request/RequestScreen';
 import { deferred } from './deferred';
-import { HIDDEN_SCREEN_STYLE } from './hiddenScreenStyle';
 import type { StackRoutes } from './routes';
+import { Scene } from './Scene';
 
 const Stack = createStackNavigator<StackRoutes>();
 
@@ -17,10 +15,6 @@ const SCREEN_OPTIONS = {
   // On the web a detached screen has no size, so Browse would seem scrolled to its end and load every page.
   detachPreviousScreen: Platform.OS === 'web' ? false : undefined,
 };
-
-function Scene({ children }: { children: ReactNode }) {
-  return <View style={[{ flex: 1 }, !useIsFocused() && HIDDEN_SCREEN_STYLE]}>{children}</View>;
-}
 
 export function AccountStack() {
   return (

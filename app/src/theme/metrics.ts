@@ -1,4 +1,4 @@
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const corners = { control: 12, panel: 16, card: 20, hero: 24, round: 999 } as const;
 

@@ -28,10 +28,10 @@ async function shrinkPicture({ uri, mimeType = '' }: PickedAsset) {
   return { uri: saved.uri, type: `image/${format}` };
 }
 
-export async function prepareUpload(asset: PickedAsset): Promise<Omit<Upload, 'transfer'>> {
+export async function prepareUpload(asset: PickedAsset): Promise<Upload> {
   const { name, mimeType = 'application/octet-stream' } = asset;
   const { uri, type } = mimeType.startsWith('image/')
     ? await shrinkPicture(asset).finally(() => discardCopy(asset.uri))
     : { uri: asset.uri, type: mimeType };
-  return { name, uri, size: new File(uri).size, part: { uri, name, type } };
+  return { name, uri, size: new File(uri).size, part: { uri, name, type }, transfer: new AbortController() };
 }

@@ -27,7 +27,7 @@ export function usePicking(chosen: Upload | null, onPicked: (upload: Upload) => 
   const { mutate, data, isError, isPending } = useMutation({
     mutationFn: async (picker: Picker) => {
       const asset = await picker();
-      return asset && { ...(await prepareUpload(asset)), transfer: new AbortController() };
+      return asset && prepareUpload(asset);
     },
     onSuccess: (upload) => {
       if (!upload) return;

@@ -14,9 +14,6 @@ export const en = {
   saved: 'Password saved',
   codeTitle: 'Confirm it is you',
   codeMessage: 'Enter the six-digit code sent to {{email}}.',
-  code: 'Code',
-  wrongCode: 'This code is wrong or has expired.',
-  resend: 'Send a new code',
   confirm: 'Confirm',
 };
 
@@ -32,8 +29,5 @@ export const fr: typeof en = {
   saved: 'Mot de passe enregistré',
   codeTitle: 'Confirmez votre identité',
   codeMessage: 'Saisissez le code à six chiffres envoyé à {{email}}.',
-  code: 'Code',
-  wrongCode: 'Ce code est incorrect ou a expiré.',
-  resend: 'Envoyer un nouveau code',
   confirm: 'Confirmer',
 };

@@ -1,3 +1,5 @@
+import { LIMITS } from '@releve/core';
+
 export const en = {
   promise: 'Post a class you cannot teach. The first certified instructor nearby to accept is confirmed.',
   method: 'Sign in with',
@@ -8,7 +10,7 @@ export const en = {
   code: 'Six-digit code',
   newHere: 'New here? Your first code creates your account.',
   sendCode: 'Send me a code',
-  codeSent: 'We sent a code to {{email}}. It is valid for 10 minutes.',
+  codeSent: `We sent a code to {{email}}. It is valid for ${LIMITS.codeMinutes} minutes.`,
   codeSentAgain: 'We sent a new code to {{email}}.',
   sendAgain: 'Send a new code',
   changeEmail: 'Use another e-mail',
@@ -29,7 +31,7 @@ export const fr: typeof en = {
   code: 'Code à six chiffres',
   newHere: 'Première visite\u00a0? Votre premier code crée votre compte.',
   sendCode: 'Recevoir un code',
-  codeSent: 'Nous avons envoyé un code à {{email}}. Il est valable 10 minutes.',
+  codeSent: `Nous avons envoyé un code à {{email}}. Il est valable ${LIMITS.codeMinutes} minutes.`,
   codeSentAgain: 'Nous avons envoyé un nouveau code à {{email}}.',
   sendAgain: 'Renvoyer un code',
   changeEmail: 'Changer d’adresse e-mail',

@@ -108,7 +108,9 @@ describe('the list', () => {
     offerDocument();
     await press('Replace');
     await press('Choose a file');
-    await waitFor(() => expect(server.calls(route)).toMatchObject([{ config: { signal: { aborted: false } } }]));
+    await waitFor(() =>
+      expect(server.calls(route)).toMatchObject([{ config: { signal: { aborted: false } } }]),
+    );
     await press('Cancel');
     expect(screen.queryByText('Replace the document')).toBeNull();
     expect(server.calls(route)[0].config.signal.aborted).toBe(true);

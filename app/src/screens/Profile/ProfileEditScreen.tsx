@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
 import { FormExit } from '@/components/form/FormExit';
 import { ScrollScreen } from '@/components/ScrollScreen';
-import { ProfileFields } from './ProfileFields';
-import { ProfileFooter } from './ProfileFooter';
+import { ProfileFields, ProfileFooter } from './ProfileFields';
 import { useProfileForm } from './useProfileForm';
 
 export function ProfileEditScreen() {

@@ -3,8 +3,10 @@ import { AddressField } from '@/components/form/AddressField';
 import { DisciplinePicker } from '@/components/form/DisciplinePicker';
 import { Field } from '@/components/form/Field';
 import { RadiusSlider } from '@/components/form/RadiusSlider';
+import { SubmitBar } from '@/components/form/SubmitBar';
 import { TextField } from '@/components/form/TextField';
 import { SectionTitle } from '@/components/SectionTitle';
+import { Text } from '@/components/Text';
 import { PhotoInput } from './PhotoInput';
 import type { ProfileForm } from './useProfileForm';
 
@@ -51,6 +53,16 @@ export function ProfileFields({ control }: Pick<ProfileForm, 'control'>) {
       <Field control={control} name="radiusKm">
         {(input) => <RadiusSlider label={t('profile.radius')} {...input} />}
       </Field>
+    </>
+  );
+}
+
+export function ProfileFooter({ label, form }: { label: string; form: ProfileForm }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {form.isPartlySaved && <Text variant="small">{t('profile.partlySaved')}</Text>}
+      <SubmitBar label={label} submission={form.submission} />
     </>
   );
 }

@@ -13,8 +13,7 @@ import { LinkRow, RowGroup } from '@/components/Rows';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
-import { ProfileFields } from './ProfileFields';
-import { ProfileFooter } from './ProfileFooter';
+import { ProfileFields, ProfileFooter } from './ProfileFields';
 import { useProfileForm, type ProfileForm } from './useProfileForm';
 
 interface Props {

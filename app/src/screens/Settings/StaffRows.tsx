@@ -21,7 +21,6 @@ export function StaffRows() {
           detail={reviewCount > 0 ? t('review.count', { number: reviewCount }) : undefined}
           onPress={() => navigation.navigate('ReviewQueue')}
         />
-
         <LinkRow
           icon="report"
           label={t('staff.reports.title')}

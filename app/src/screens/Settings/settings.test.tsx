@@ -147,14 +147,16 @@ describe('the password', () => {
     await fill('New password', password);
     await press('Save');
 
-    await fill('Code', '000000');
+    await fill('Six-digit code', '000000');
     await press('Confirm');
     await sees('This code is wrong or has expired.');
-    await fill('Code', '123 456');
+    await press('Send a new code');
+    await waitFor(() => expect(screen.queryByText('This code is wrong or has expired.')).toBeNull());
+    await fill('Six-digit code', '123 456');
     await press('Confirm');
 
     await sees('Password saved');
-    expect(server.calls('POST /auth/code/request')).toHaveLength(1);
+    expect(server.calls('POST /auth/code/request')).toHaveLength(2);
     expect(server.calls('PUT /account/password').at(-1).body).toEqual({ password });
   });
 });

@@ -18,11 +18,7 @@ interface Props<Data> {
 }
 
 /** A screen that shows one query, and widens at a desk. The parts below lay it out. */
-export function DeskScreen<Data>({
-  title,
-  query,
-  children,
-}: Props<Data>) {
+export function DeskScreen<Data>({ title, query, children }: Props<Data>) {
   useDeskWidth();
   return (
     <ScrollScreen title={title}>
@@ -33,7 +29,7 @@ export function DeskScreen<Data>({
           {children(query.data)}
         </>
       ) : (
-<LoadingOrFailure query={query} />
+        <LoadingOrFailure query={query} />
       )}
     </ScrollScreen>
   );

@@ -1,9 +1,4 @@
-import {
-  DISCIPLINE_NAMES,
-  type Certification,
-  type MemberDetail,
-  type StaffAction,
-} from '@releve/core';
+import { DISCIPLINE_NAMES, type Certification, type MemberDetail, type StaffAction } from '@releve/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -73,7 +73,7 @@ function ReportCard({
   return (
     <Card>
       <View style={[styles.row, styles.apart]}>
-        <Pill tone="accent" label={t(`staff.reports.kinds.${kind}`)} />
+        <Pill label={t(`staff.reports.kinds.${kind}`)} />
         <Text variant="caption" ink="muted">
           {momentText(createdAt, locale)}
         </Text>

@@ -10,7 +10,6 @@ import { TextField } from '@/components/form/TextField';
 import { useSubmission } from '@/components/form/useSubmission';
 import { MainButton } from '@/components/MainButton';
 import { Segments } from '@/components/Segments';
-import { currentLocale } from '@/stores/language';
 
 const signInSchema = z.discriminatedUnion('method', [
   codeRequestSchema.extend({ method: z.literal('code'), password: z.string() }),
@@ -31,7 +30,7 @@ export function SignInForm({ email, onCodeSent }: { email: string; onCodeSent: (
 
   const attempt = useSubmission(form, async ({ method, email, password }) => {
     if (method === 'password') return signInWithPassword({ email, password });
-    await requestCode({ email, locale: currentLocale() });
+    await requestCode(email);
     onCodeSent(email);
   });
   const switchTo = (chosen: SignIn['method']) => {

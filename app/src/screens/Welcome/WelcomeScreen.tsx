@@ -2,15 +2,17 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PrivacyLink } from '@/account/PrivacyRows';
+import { CodeField, useCodeForm } from '@/account/CodeField';
+import { PrivacyLink } from '@/account/PrivacyLink';
 import { useDeletionOutcome } from '@/api/account';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { LanguagePicker } from '@/components/LanguagePicker';
+import { MainButton } from '@/components/MainButton';
 import { KeyboardAwareScrollView } from '@/components/nativeViews';
 import { useBottomClearance } from '@/components/Screen';
 import { space } from '@/theme';
 import { emailAwaitingCode, forgetAwaitedCode, rememberAwaitedCode } from './awaitedCode';
-import { CodeForm } from './CodeForm';
 import { SignInForm } from './SignInForm';
 import { WelcomeHeader } from './WelcomeHeader';
 
@@ -26,6 +28,26 @@ function DeletionBanner() {
   if (!outcome) return null;
   const tone = outcome === 'deleted' ? 'success' : 'danger';
   return <Banner tone={tone} message={t(`settings.deletion.${outcome}`)} onDismiss={forgetDeletion} />;
+}
+
+function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
+  const { t } = useTranslation();
+  const form = useCodeForm(email, forgetAwaitedCode);
+  const { attempt, mailing } = form;
+  const sendAgain = () => mailing.mutate(undefined, { onSuccess: () => rememberAwaitedCode(email) });
+  return (
+    <>
+      <Banner
+        tone="accent"
+        icon="mail"
+        message={t(mailing.isSuccess ? 'welcome.codeSentAgain' : 'welcome.codeSent', { email })}
+      />
+      <CodeField {...form} />
+      <MainButton label={t('welcome.signIn')} busy={attempt.isSaving} onPress={attempt.submit} />
+      <Button label={t('welcome.sendAgain')} busy={mailing.isPending} onPress={sendAgain} />
+      <Button kind="text" label={t('welcome.changeEmail')} onPress={onChangeEmail} />
+    </>
+  );
 }
 
 function Forms() {
