@@ -14,6 +14,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** A link or the browser's Back can bring another screen forward. An overlay then hides with its own. */
+export const IsScreenInFront = createContext(true);
+
 const ParentOverlayId = createContext<string | null>(null);
 const useQueue = create<{ overlays: { id: string; parentId: string | null }[] }>(() => ({ overlays: [] }));
 
@@ -37,10 +40,11 @@ export function Overlay({ visible, title, onDismiss, style, children }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const id = useId();
-  const isFirstInLine = useIsFirstInLine(id, visible);
+  const isWanted = use(IsScreenInFront) && visible;
+  const isFirstInLine = useIsFirstInLine(id, isWanted);
   return (
     <Modal
-      visible={visible && isFirstInLine}
+      visible={isWanted && isFirstInLine}
       aria-label={title}
       onRequestClose={onDismiss}
       animationType="fade"

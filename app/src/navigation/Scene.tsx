@@ -1,11 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { IsScreenInFront } from '@/components/Overlay';
 
-// Unlike `display: none`, this keeps the scroll position. On a phone the navigator detaches the screen.
+// Takes a page out of the tab order and, unlike `display: none`, keeps its scroll position.
 const HIDDEN = Platform.select<object>({ web: { visibility: 'hidden' } });
 
-/** Around every screen and tab, to take those that are not showing out of the tab order. */
+/** Around every screen and tab, to hide it while another is in front. */
 export function Scene({ children }: { children: ReactNode }) {
-  return <View style={[{ flex: 1 }, !useIsFocused() && HIDDEN]}>{children}</View>;
+  const isFocused = useIsFocused();
+  return (
+    <IsScreenInFront value={isFocused}>
+      <View style={[{ flex: 1 }, !isFocused && HIDDEN]}>{children}</View>
+    </IsScreenInFront>
+  );
 }

@@ -134,6 +134,18 @@ it('forgets the open page at sign-out', async () => {
   expect(clearInitialURL).toHaveBeenCalled();
 });
 
+it('leaves no dialog over another screen', async () => {
+  getLinkingURL.mockReturnValue('releve://app/settings');
+  await storeSession(sampleMe());
+  await launch();
+  await press(settings.deletion.action);
+  const question = () => screen.queryByText(settings.deletion.title, { includeHiddenElements: true });
+  expect(question()).not.toBeNull();
+
+  await act(async () => navigationRef.navigate('Credits'));
+  expect(question()).toBeNull();
+});
+
 describe('a French account on an English device', () => {
   beforeEach(async () => {
     getLinkingURL.mockReturnValue('releve://app/settings');

@@ -111,6 +111,7 @@ describe('the list', () => {
     await waitFor(() =>
       expect(server.calls(route)).toMatchObject([{ config: { signal: { aborted: false } } }]),
     );
+    await sees(/^Sending/);
     await press('Cancel');
     expect(screen.queryByText('Replace the document')).toBeNull();
     expect(server.calls(route)[0].config.signal.aborted).toBe(true);
