@@ -1,13 +1,10 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { failureText } from '@/api/failure';
 import { useMorePages } from '@/api/useMorePages';
-import { useOnline } from '@/stores/connection';
 import { space } from '@/theme';
-import { Banner } from './Banner';
 import { LoadingOrFailure } from './Failure';
+import { LoadFailure } from './LoadFailure';
 import { Loading } from './Loading';
 import { OfflineBanner } from './OfflineBanner';
 import { useBottomClearance } from './Screen';
@@ -35,8 +32,6 @@ export function PagedList<Item extends { id: string }>({
   header,
   empty,
 }: Props<Item>) {
-  const { t } = useTranslation();
-  const isOnline = useOnline();
   const [isPulled, setIsPulled] = useState(false);
   const [lengthAtEnd, setLengthAtEnd] = useState<number>();
   const { data, error, fetchNextPage } = query;
@@ -46,9 +41,6 @@ export function PagedList<Item extends { id: string }>({
     setIsPulled(true);
     void query.refetch().finally(() => setIsPulled(false));
   };
-  const failureRetriedBy = (onPress: () => void) => (
-    <Banner tone="danger" message={failureText(error)} action={{ label: t('common.retry'), onPress }} />
-  );
 
   function renderItem({ item, index }: { item: Item; index: number }) {
     const previous = data?.[index - 1];
@@ -76,13 +68,13 @@ export function PagedList<Item extends { id: string }>({
         <View style={styles.stack}>
           {header}
           {data && <OfflineBanner />}
-          {query.isRefetchError && isOnline && failureRetriedBy(refresh)}
+          {query.isRefetchError && <LoadFailure error={error} hasData onRetry={refresh} />}
         </View>
       }
       ListEmptyComponent={data ? empty : <LoadingOrFailure query={query} />}
       ListFooterComponent={
         query.isFetchNextPageError ? (
-          failureRetriedBy(() => void fetchNextPage())
+          <LoadFailure error={error} hasData={false} onRetry={fetchNextPage} />
         ) : query.isFetchingNextPage ? (
           <Loading />
         ) : null

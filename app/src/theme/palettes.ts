@@ -8,7 +8,7 @@ type Gradient = readonly [string, string, ...string[]];
 
 export interface Palette extends Record<Ink, string> {
   isDark: boolean;
-  /** Behind everything; `surface` is a card on it and `raised` a control on either. */
+  /** Behind everything. `surface` is a card on it, and `raised` a floating banner or a wide window's margins. */
   ground: string;
   surface: string;
   raised: string;

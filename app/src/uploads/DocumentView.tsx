@@ -15,6 +15,8 @@ import { documentViewer } from './documentViewer';
 
 type StoredFile = Pick<Certification, 'fileUrl' | 'fileType'>;
 
+const A4_RATIO = 210 / 297;
+
 // The server turns every picture into a JPEG.
 const MIME_TYPES = { image: 'image/jpeg', pdf: 'application/pdf' };
 
@@ -51,6 +53,7 @@ export function DocumentView({ fileType, uri, ...query }: ReturnType<typeof useD
           source={{ uri }}
           cachePolicy="none"
           contentFit="contain"
+          contentPosition="top"
           style={styles.page}
         />
       ) : Frame ? (
@@ -77,8 +80,8 @@ export const StoredDocument = ({ file }: { file: StoredFile }) => <DocumentView 
 
 const useStyles = themedStyles((palette) => ({
   page: {
-    flexGrow: 1,
-    minHeight: 320,
+    width: '100%',
+    aspectRatio: A4_RATIO,
     overflow: 'hidden',
     borderRadius: corners.control,
     backgroundColor: palette.surface,

@@ -1,8 +1,14 @@
 import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
+import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
-import type { DocumentViewer } from './documentViewerTypes';
+
+/** A platform's means of showing a local PDF or picture at a size that can be read. It has one or both. */
+export interface DocumentViewer {
+  Frame?: ComponentType<{ uri: string; label: string }>;
+  openOutside?: (file: { uri: string; mimeType: string }) => Promise<unknown>;
+}
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 

@@ -1,4 +1,4 @@
-import type { DocumentViewer } from './documentViewerTypes';
+import type { DocumentViewer } from './documentViewer';
 
 export const documentViewer: DocumentViewer = {
   Frame: ({ uri, label }) => <iframe src={uri} title={label} style={{ flex: 1, border: 0 }} />,

@@ -12,7 +12,7 @@ import { IconAction } from '@/components/IconAction';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/stores/language';
-import { space, usePalette } from '@/theme';
+import { space } from '@/theme';
 
 function Wait({ since }: { since: string }) {
   return (
@@ -59,7 +59,6 @@ interface Props {
 export function DocumentCard({ document, onReplace, onDelete }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
-  const palette = usePalette();
   const navigation = useNavigation();
   const { id, issuer, number, expiresOn, certifications, current } = document;
   const today = useToday();
@@ -71,7 +70,7 @@ export function DocumentCard({ document, onReplace, onDelete }: Props) {
     navigation.navigate('CertificationNew', { replacedId: replaced.id });
 
   return (
-    <Card testID="certification" edge={palette.disciplines[certifications[0]?.discipline ?? 'other']}>
+    <Card testID="certification">
       {CERTIFICATION_STATUSES.map((status) => (
         <StatusGroup
           key={status}

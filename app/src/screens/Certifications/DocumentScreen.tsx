@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '@/api/me';
 import { documentsOf } from '@/certifications/documents';
 import { EmptyView } from '@/components/EmptyView';
-import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackProps } from '@/navigation/routes';
 import { StoredDocument } from '@/uploads/DocumentView';
@@ -12,7 +11,6 @@ export function DocumentScreen({ route }: StackProps<'Document'>) {
   const document = documentsOf(useMe().certifications).find(({ id }) => id === route.params.id);
   return (
     <ScrollScreen title={t('certifications.documentTitle')}>
-      <OfflineBanner />
       {document ? (
         <StoredDocument file={document} />
       ) : (

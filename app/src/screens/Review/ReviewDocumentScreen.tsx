@@ -3,7 +3,7 @@ import { dayText, DISCIPLINE_NAMES, type PendingDocument } from '@releve/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { reviewQueueQuery } from '@/api/certifications';
 import { useMorePages } from '@/api/useMorePages';
 import { Button } from '@/components/Button';
@@ -15,11 +15,13 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { FactRow, LinkRow, RowGroup } from '@/components/Rows';
 import { Screen } from '@/components/Screen';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { SideBySide } from '@/components/SideBySide';
 import { Text } from '@/components/Text';
 import { useDeskWidth } from '@/components/useDeskWidth';
 import type { StackProps } from '@/navigation/routes';
 import { LinkButton } from '@/requests/LinkButton';
 import { useLocale } from '@/stores/language';
+import { space } from '@/theme';
 import { DocumentView, useDocument } from '@/uploads/DocumentView';
 import { fullName } from '@/utils/fullName';
 import { ReviewActions } from './ReviewActions';
@@ -51,34 +53,40 @@ function Application({ pending, onReviewed }: { pending: PendingDocument; onRevi
       }
     >
       <OfflineBanner />
-      <Text variant="small" ink="muted">
-        {t('review.ticksHint')}
-      </Text>
-      <ChipRow>
-        {pending.certifications.map(({ id, discipline }) => (
-          <Chip
-            key={id}
-            icon={tickedIds.includes(id) ? 'ticked' : 'unticked'}
-            label={DISCIPLINE_NAMES[locale][discipline]}
-            selected={tickedIds.includes(id)}
-            onPress={() => toggle(id)}
-          />
-        ))}
-      </ChipRow>
-      <RowGroup>
-        <FactRow label={t('review.number')}>{pending.number}</FactRow>
-        <FactRow label={t('certifications.form.issuer')}>{pending.issuer}</FactRow>
-        <FactRow label={t('review.expiry')}>{dayText(pending.expiresOn, locale, 'withYear')}</FactRow>
-        <LinkRow
-          icon="person"
-          label={t('review.history')}
-          onPress={() => navigation.navigate('Member', { id: pending.profileId })}
-        />
-      </RowGroup>
-      <View>
-        <LinkButton icon="verified" label={t('review.register')} url={REGISTER_URL} />
-      </View>
-      <DocumentView {...file} />
+      <SideBySide minWidth={320}>
+        <View style={styles.column}>
+          <Text variant="small" ink="muted">
+            {t('review.ticksHint')}
+          </Text>
+          <ChipRow>
+            {pending.certifications.map(({ id, discipline }) => (
+              <Chip
+                key={id}
+                icon={tickedIds.includes(id) ? 'ticked' : 'unticked'}
+                label={DISCIPLINE_NAMES[locale][discipline]}
+                selected={tickedIds.includes(id)}
+                onPress={() => toggle(id)}
+              />
+            ))}
+          </ChipRow>
+          <RowGroup>
+            <FactRow label={t('review.number')}>{pending.number}</FactRow>
+            <FactRow label={t('certifications.form.issuer')}>{pending.issuer}</FactRow>
+            <FactRow label={t('review.expiry')}>{dayText(pending.expiresOn, locale, 'withYear')}</FactRow>
+            <LinkRow
+              icon="person"
+              label={t('review.history')}
+              onPress={() => navigation.navigate('Member', { id: pending.profileId })}
+            />
+          </RowGroup>
+          <View>
+            <LinkButton icon="verified" label={t('review.register')} url={REGISTER_URL} />
+          </View>
+        </View>
+        <View style={styles.column}>
+          <DocumentView {...file} />
+        </View>
+      </SideBySide>
     </ScrollScreen>
   );
 }
@@ -112,3 +120,5 @@ export function ReviewDocumentScreen({ navigation, route }: StackProps<'ReviewDo
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ column: { gap: space.md } });

@@ -13,18 +13,13 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useDeskWidth } from '@/components/useDeskWidth';
-import { usePalette } from '@/theme';
 import { fullName } from '@/utils/fullName';
 
 function PendingRow({ item }: { item: PendingDocument }) {
   const { id, applicant, certifications, issuer, createdAt } = item;
-  const palette = usePalette();
   const navigation = useNavigation();
   return (
-    <Card
-      edge={palette.disciplines[certifications[0]?.discipline ?? 'other']}
-      onPress={() => navigation.navigate('ReviewDocument', { id })}
-    >
+    <Card onPress={() => navigation.navigate('ReviewDocument', { id })}>
       <Text variant="subheading">{fullName(applicant)}</Text>
       <ChipRow>
         {certifications.map(({ discipline }) => (
