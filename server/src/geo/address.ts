@@ -2,7 +2,7 @@ import type { Point } from '@releve/core';
 import { prominenceOf } from './towns';
 import { townsByName, type TownMatch } from './townsByName';
 import { townsByPostcode, townsByUnfinishedPostcode } from './townsByPostcode';
-import { wordsOf, type Word } from './words';
+import { isPostcode, wordsOf, type Word } from './words';
 
 export type RankedMatch = TownMatch & { weight: number };
 
@@ -34,7 +34,7 @@ export function readAddress(text: string, near: Point | undefined): Address {
   const words = wordsOf(
     text.replace(POST_BOX, blankOut).replace(COUNTRY, blankOut).replace(ROMAN_DISTRICT, inDigits),
   );
-  const postcode = words.findLast((word) => /^\d{5}$/.test(word.text));
+  const postcode = words.findLast(isPostcode);
   const matches = postcode
     ? townsByPostcode(words, words.indexOf(postcode), postcode.text)
     : [...townsByName(words), ...townsByUnfinishedPostcode(words)];

@@ -1,20 +1,24 @@
-import { LIMITS, type Place, type Point, type ResolvedPlace } from '@releve/core';
+import { LIMITS, type Place, type ResolvedPlace } from '@releve/core';
 import type { DbClient } from '../database/database';
 import { Refusal } from '../refusal';
 import { readAddress, type Address, type RankedMatch } from './address';
 import { streetPlace, townLabel, townPlace } from './places';
 import {
   communesHaving,
+  hasStreets,
   MOST_STRETCHES,
   streetsAnywhere,
   streetsIn,
   type Street,
   type StreetSearch,
 } from './repository';
-import { endsBeforeDirections, isShortFor, leadingStreets, misspeltStreets } from './similarStreets';
+import { isSurelyMeant, misspeltStreets, streetsWithin } from './similarStreets';
+import { misspeltTowns, outweighs } from './similarTowns';
 import { isTelling, streetPhraseOf, streetTermsOf, type StreetPhrase } from './streetPhrase';
 import { candidatesOf, clearChoiceOf } from './townChoice';
 import { isSurelyTown } from './townEvidence';
+import { townOfBase, type Base } from './townName';
+import { isNear } from './towns';
 import { spelledAs, type Word } from './words';
 
 const KNOWN_STREET_WEIGHT = 80;
@@ -53,12 +57,19 @@ const notFound = () =>
 const ambiguous = () =>
   new Refusal('address_ambiguous', 'Several towns match: give the postcode with the town.');
 
-/** The loaded street whose name runs to the end of the text. If several towns have it, none is guessed. */
-async function withoutTown(db: DbClient, words: Word[]): Promise<Place | undefined> {
+/** People leave out the town of a street near home, and their own may have one of that name, not yet loaded. */
+async function mayBeNearer(db: DbClient, street: Street, base: Base) {
+  const home = townOfBase(base);
+  return !isNear(base, street) || (home !== undefined && !(await hasStreets(db, [home.commune])));
+}
+
+/** The loaded street whose name runs to the end of the text. If several towns may have it, none is guessed. */
+async function withoutTown(db: DbClient, words: Word[], base: Base | undefined): Promise<Place | undefined> {
   const phrase = streetPhraseOf(words);
   if (phrase.words.length === 0 || phrase.words.at(-1) !== words.at(-1)) return undefined;
   const streets = await streetsAnywhere(db, exactly(phrase), MOST_STRETCHES);
   if (new Set(streets.map(({ commune }) => commune)).size > 1) throw notFound();
+  if (base && streets[0] && (await mayBeNearer(db, streets[0], base))) throw notFound();
   const withHouse = streets.filter(({ house }) => house !== null);
   return closestOf(withHouse.length > 0 ? withHouse : streets, phrase);
 }
@@ -75,16 +86,16 @@ async function readStreet(db: DbClient, town: RankedMatch, phrase: StreetPhrase)
   const exact = await streetsIn(db, [town], search, MOST_STRETCHES);
   if (exact.length > 0 || !isTelling(search.terms)) return { street: closestOf(exact, phrase) };
 
-  const longer = await streetsIn(db, [town], { ...search, loosely: true }, MOST_STRETCHES);
-  const misspelt = await misspeltStreets(db, [town], phrase);
-  const leading = await leadingStreets(db, [town], phrase);
-  const isSure =
-    longer.length > 0
-      ? longer.every((street) => street.terms === longer[0]?.terms && isShortFor(street, phrase))
-      : misspelt.length === 0 && leading.some((street) => endsBeforeDirections(street, phrase));
-  if (isSure) return { street: closestOf(longer.length > 0 ? longer : leading, phrase) };
+  const alike = [
+    ...(await streetsIn(db, [town], { ...search, loosely: true }, MOST_STRETCHES)),
+    ...(await misspeltStreets(db, [town], phrase)),
+    ...(await streetsWithin(db, [town], phrase)),
+  ];
+  const isOneName = alike.every(({ terms }) => terms === alike[0]?.terms);
+  const sure = isOneName ? alike.filter((street) => isSurelyMeant(street, phrase, town)) : [];
+  if (sure.length > 0) return { street: closestOf(sure, phrase) };
 
-  const places = [...misspelt, ...longer, ...leading].map((street) => streetPlace(street, phrase.number));
+  const places = alike.map((street) => streetPlace(street, phrase.number));
   const distinct = [...new Map(places.map((place) => [place.label, place])).values()];
   return distinct.length > 0 ? { corrections: distinct.slice(0, LIMITS.suggestions) } : {};
 }
@@ -103,20 +114,20 @@ async function inTown(
   return { towns, ...(match && (await readStreet(db, match, phrase))) };
 }
 
-/** The one place that this text means to someone based at `near`. In doubt, it is refused. */
-export async function resolveAddress(db: DbClient, text: string, near?: Point): Promise<ResolvedPlace> {
-  const address = readAddress(text, near);
+/** The one place that this text means to someone with this base. In doubt, it is refused. */
+export async function resolveAddress(db: DbClient, text: string, base?: Base): Promise<ResolvedPlace> {
+  const address = readAddress(text, base);
   const { towns, street, corrections } = await inTown(db, address, candidatesOf(address));
   if (street) return street;
 
   const [likeliest] = towns;
   const mayLackTown = !address.hasPostcode && !likeliest?.setApart;
-  const bareStreet = mayLackTown ? await withoutTown(db, address.words) : undefined;
+  const bareStreet = mayLackTown ? await withoutTown(db, address.words, base) : undefined;
   if (bareStreet) return bareStreet;
 
   if (!likeliest || !isSurelyTown(address, likeliest)) throw notFound();
   const match = clearChoiceOf(towns);
-  if (!match) throw ambiguous();
+  if (!match || misspeltTowns(address, base).some((town) => outweighs(town, match))) throw ambiguous();
   // With its street unknown, the text stays as typed and stands at the town's centre.
   return { ...townPlace(match, match.from === 0 ? townLabel(match) : text), corrections };
 }

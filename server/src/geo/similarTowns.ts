@@ -3,13 +3,15 @@ import { readAddress, type Address, type RankedMatch } from './address';
 import { beginningLike, lettersOf, spellingsOf, withinOneSlipOf } from './slips';
 import { searchedTowns, townsStartingWith } from './towns';
 import { LONGEST_NAME_WORDS } from './townsByName';
-import { keyOfName, type Word } from './words';
+import { isPostcode, keyOfName, type Word } from './words';
 
 const SHORTEST_NAME = 3;
 /** A town of this size is recognised before its misspelt name is finished. */
 const WELL_KNOWN = 20_000;
 /** A name that is one town's is corrected only to a town this many times likelier. */
-const ODDS_AGAINST_SLIP = 5;
+const ODDS_TO_SUGGEST = 5;
+/** At these odds, the name is no longer taken as typed. */
+const ODDS_TO_DOUBT = 5_000;
 
 interface Spelling {
   letters: string;
@@ -58,7 +60,7 @@ const isNumber = ({ text }: Word) => /^\d/.test(text);
 function endingsOf(words: Word[]): Word[][] {
   const named = words.slice(0, words.findLastIndex((word) => !isNumber(word)) + 1);
   const apart = named.findLastIndex(
-    ({ afterPause }, position) => afterPause || /^\d{5}$/.test(named[position - 1]?.text ?? ''),
+    ({ afterPause }, position) => afterPause || isPostcode(named[position - 1]),
   );
   const tail = named.slice(Math.max(apart, named.findLastIndex(isNumber) + 1)).slice(-LONGEST_NAME_WORDS);
   return apart > 0 && tail[0] === named[apart] ? [tail] : tail.map((_, start) => tail.slice(start));
@@ -67,7 +69,7 @@ function endingsOf(words: Word[]): Word[][] {
 /** The towns that the address would end with, but for one slip. The likeliest come first. */
 export function misspeltTowns({ text, words, towns }: Address, near: Point | undefined): RankedMatch[] {
   const isOutdone = ({ from, weight }: RankedMatch) =>
-    towns.some((own) => own.fit === 'whole' && own.from <= from && own.weight * ODDS_AGAINST_SLIP > weight);
+    towns.some((own) => own.fit === 'whole' && own.from <= from && own.weight * ODDS_TO_SUGGEST > weight);
   return endingsOf(words)
     .flatMap((ending) => {
       const last = ending.at(-1);
@@ -84,6 +86,10 @@ export function misspeltTowns({ text, words, towns }: Address, near: Point | und
     .sort((a, b) => a.from - b.from || b.weight - a.weight);
 }
 
+/** Whether a slip is likelier than the town that was typed: "Marseilles" is seldom Marseilles-lès-Aubigny. */
+export const outweighs = (correction: RankedMatch, typed: RankedMatch) =>
+  !typed.isQualified && correction.from === typed.from && correction.weight > typed.weight * ODDS_TO_DOUBT;
+
 /** The text with a space put back before its town, if that was run into the street: "rue HauteNantes". */
 export function withTownDetached({ text, words }: Address): string | undefined {
   const cut = words
@@ -95,4 +101,10 @@ export function withTownDetached({ text, words }: Address): string | undefined {
       return key.length >= SHORTEST_NAME && townsStartingWith(key)[0]?.key === key;
     });
   return cut === undefined ? undefined : `${text.slice(0, cut)} ${text.slice(cut)}`;
+}
+
+/** The text with a comma for its postcode, whose digits may hold the slip: "57011 Paris". */
+export function withoutPostcode({ text, words }: Address): string | undefined {
+  const postcode = words.findLast(isPostcode);
+  return postcode && text.replace(postcode.typed, ',');
 }

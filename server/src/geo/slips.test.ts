@@ -31,9 +31,25 @@ describe('with no street loaded', () => {
     ['3 rue Haute, Tuolouse', '3 rue Haute, Toulouse (31)'],
     ['3 rue des Lilas Tuolouse', '3 rue des Lilas, Toulouse (31)'],
     ['3 rue Haute, 01500 Ambronnay', '3 rue Haute, Ambronay (01500)'],
+    ['3 rue Haute, 96003 Lyon', '3 rue Haute, Lyon (69)'],
+    ['Marseilles', 'Marseille (13)'],
   ])('suggests for %j the town %s, and does not take it', async (text, label) => {
     expect((await labelsFor(text))[0]).toBe(label);
     expect(outcomeOf(await resolve(text))).toBe('404 address_not_found');
+  });
+
+  it("asks before taking a village whose name is one slip from a far likelier town's", async () => {
+    const coach = await app.instructor({ baseLabel: 'Rennes', baseLat: 48.11, baseLng: -1.68 });
+    for (const [town, person, meant] of [
+      ['Marseilles', newcomer, 'Marseille (13)'],
+      ['Lyons', newcomer, 'Lyon (69)'],
+      ['Vennes', coach, 'Rennes (35)'],
+    ]) {
+      expect(outcomeOf(await resolve(`3 rue Haute, ${town}`, person)), town).toBe('422 address_ambiguous');
+      expect((await labelsFor(`3 rue Haute, ${town}`, person))[0]).toBe(`3 rue Haute, ${meant}`);
+    }
+    expect((await resolve('3 rue Haute, Vennes')).body.city).toBe('Vennes');
+    expect((await resolve('3 rue Haute, 25390 Vennes', coach)).body.city).toBe('Vennes');
   });
 
   it('takes, among the towns of a postcode, the one whose name begins as typed', async () => {
@@ -123,12 +139,40 @@ describe('with streets loaded', () => {
       '8 rue Oberkampf au fond de la cour, 75011 Paris',
       '8 rue Oberkampf Club Forme Plus, 75011 Paris',
       '8 rue Oberkampf Gymnasia 75011 Paris',
+      '8 rue Oberkampf angle avenue du Général Leclerc, Paris',
+      '8 rue Oberkampf 2ème étage, Paris',
       '8rue Oberkampf, 75011Paris',
       '8 rue Oberkampf75011 Paris',
     ]) {
       expect((await resolve(text)).body, text).toMatchObject({ label: OBERKAMPF, precision: 'number' });
       expect((await labelsFor(text))[0], text).toBe(OBERKAMPF);
     }
+  });
+
+  it('takes a street followed by one word if its arrondissement confirms it, for want of the house', async () => {
+    const label = '90 Rue Oberkampf, 75011 Paris 11e';
+    expect((await resolve('90 rue Oberkampf Gymnasia, 75011 Paris')).body.label).toBe(label);
+    expect((await resolve('90 rue Oberkampf 2e étage, Paris')).body.label).toBe(label);
+    expect(await correctionsOf('90 rue Oberkampf Gymnasia, Paris')).toEqual([label]);
+  });
+
+  it("offers a street that follows a club's name with no comma or number", async () => {
+    const [text, label] = ['Gymnasia rue Oberkampf, 75011 Paris', 'Rue Oberkampf, 75011 Paris 11e'];
+    expect((await labelsFor(text))[0]).toBe(label);
+    expect(await correctionsOf(text)).toEqual([label]);
+  });
+
+  it('only offers an inexact name that lies outside the arrondissement typed', async () => {
+    expect(await correctionsOf('12 av. Leclerc, 75019 Paris')).toEqual([LECLERC]);
+    expect(await correctionsOf('8 rue Oberkampf Club Forme, Paris 19')).toEqual([OBERKAMPF]);
+  });
+
+  it("only offers a name without its rank when that is one slip from another street's", async () => {
+    await load([addressLine('12', 'Avenue Leclert', 'paris14', 48.82, 2.33)]);
+    expect(await correctionsOf('12 av. Leclerc, 75014 Paris')).toEqual([
+      LECLERC,
+      expect.stringContaining('Leclert'),
+    ]);
   });
 
   it('only offers a street when what follows may be the rest of a name', async () => {
@@ -143,10 +187,19 @@ describe('with streets loaded', () => {
     expect(await correctionsOf(text)).toEqual([LECLERC, expect.stringContaining('Maréchal')]);
   });
 
-  it("suggests the base's town beside streets elsewhere, until its own are loaded", async () => {
+  it("suggests the base's town before streets far away, until its own are loaded", async () => {
     const coach = await app.instructor(SOUTH_NANTES);
-    expect(await labelsFor('3 rue de la Paix', coach)).toEqual([PAIX, '3 rue de la Paix, Nantes (44)']);
+    expect(await labelsFor('3 rue de la Paix', coach)).toEqual(['3 rue de la Paix, Nantes (44)', PAIX]);
     await load([addressLine('1', 'Rue du Sud', 'nantes', 47.19, -1.55)]);
     expect(await labelsFor('3 rue de la Paix', coach)).toEqual([PAIX]);
+    expect(outcomeOf(await resolve('3 rue de la Paix', coach))).toBe('404 address_not_found');
+  });
+
+  it("takes a nearby street typed alone only once the base's town is known to lack it", async () => {
+    const coach = await app.instructor({ baseLabel: '93200 Saint-Denis', baseLat: 48.93, baseLng: 2.35 });
+    expect(await labelsFor('3 rue de la Paix', coach)).toEqual([PAIX, '3 rue de la Paix, Saint-Denis (93)']);
+    expect(outcomeOf(await resolve('3 rue de la Paix', coach))).toBe('404 address_not_found');
+    await load([addressLine('1', 'Rue du Canal', 'saintDenis', 48.93, 2.35)]);
+    expect((await resolve('3 rue de la Paix', coach)).body.label).toBe(PAIX);
   });
 });

@@ -53,12 +53,17 @@ function locate(words: Word[]): { number?: HouseNumber; start: number } {
   return { start: typed >= 0 ? typed : words.findLastIndex(({ afterPause }) => afterPause) };
 }
 
+/** "Bâtiment C", "2e étage". */
+const opensComplement = (word: Word, next: Word | undefined) =>
+  COMPLEMENTS.has(next && /^\d+e$/.test(word.text) ? next.text : word.text);
+
 export function streetPhraseOf(words: Word[]): StreetPhrase {
   const { number, start } = locate(words);
   const rest = words.slice(start);
   const hasName = (count: number) => rest.slice(0, count).filter(isSignificant).length > 1;
   const end = rest.findIndex(
-    (word, index) => index > 0 && (word.afterPause || (COMPLEMENTS.has(word.text) && hasName(index))),
+    (word, index) =>
+      index > 0 && (word.afterPause || (opensComplement(word, rest[index + 1]) && hasName(index))),
   );
   return { number, words: end < 0 ? rest : rest.slice(0, end) };
 }

@@ -10,13 +10,13 @@ import {
   type Street,
   type StreetSearch,
 } from './repository';
-import { leadingStreets, misspeltStreets } from './similarStreets';
-import { misspeltTowns, withTownDetached } from './similarTowns';
+import { misspeltStreets, streetsWithin } from './similarStreets';
+import { misspeltTowns, outweighs, withoutPostcode, withTownDetached } from './similarTowns';
 import { isTelling, streetPhraseOf, streetTermsOf, type StreetPhrase } from './streetPhrase';
 import { candidatesOf, contendersOf } from './townChoice';
 import { isSurelyTown } from './townEvidence';
 import { townOfBase, type Base } from './townName';
-import { likeliestTowns, prominenceOf, townWithCode } from './towns';
+import { isNear, likeliestTowns, prominenceOf, townWithCode } from './towns';
 import { STREET_TYPES } from './vocabulary';
 import { isStreetType, type Word } from './words';
 
@@ -45,7 +45,7 @@ const followsStreet = ({ setApart, from }: RankedMatch) => setApart && from > 0;
 async function correctedStreets(db: DbClient, towns: SearchedTown[], search: Search) {
   if (towns.length === 0) return [];
   const misspelt = await misspeltStreets(db, towns, search);
-  return misspelt.length > 0 ? misspelt : leadingStreets(db, towns, search);
+  return misspelt.length > 0 ? misspelt : streetsWithin(db, towns, search);
 }
 
 /** Each town alone, or the words before it read as a street, once for each word at which a town may start. */
@@ -97,60 +97,70 @@ const hasTownApart = ({ hasPostcode, towns }: Address) => hasPostcode || towns.s
 const endsWithTown = (address: Address) =>
   candidatesOf(address).some((match) => isSurelyTown(address, match));
 
-/**
- * Places from the likeliest down, each sought only when those before it have been taken.
- * What fits the text as it was typed comes before any correction of it.
- */
-async function* placesFor(db: DbClient, address: Address, base: Base | undefined, hasAny: () => boolean) {
-  const { words, towns, hasPostcode } = address;
-  const setApart = towns.filter((match) => match.setApart);
-  const runOn = towns.filter((match) => !match.setApart);
-  // A name that fits none of a postcode's villages brings up all of them, in no useful order.
-  const isNameUnknown = hasPostcode && candidatesOf(address).length === 0;
-  if (!isNameUnknown) yield* placesIn(db, address, setApart);
-  const misspelt = misspeltTowns(address, base);
-  yield* placesIn(
-    db,
-    address,
-    misspelt.filter((match) => hasPostcode || followsStreet(match)),
-  );
-  if (isNameUnknown) yield* placesIn(db, address, setApart);
-  if (hasTownApart(address)) return;
+const townsToSearch = (base: Base | undefined) =>
+  likeliestTowns(base, TOWNS_SEARCHED)
+    .concat((base && townOfBase(base)) ?? [])
+    .map((town) => ({ town }));
 
-  const search = searchFor(words);
-  const home = search && base && townOfBase(base);
-  const nearby = search
-    ? likeliestTowns(base, TOWNS_SEARCHED)
-        .concat(home ?? [])
-        .map((town) => ({ town }))
-    : [];
+async function* onceMended(db: DbClient, text: string | undefined, base: Base | undefined) {
+  if (text === undefined) return;
+  const address = readAddress(text, base);
+  yield* placesIn(db, address, candidatesOf(address));
+}
+
+/** The town is typed alone, or a comma or a postcode sets it apart from the street. */
+async function* inTownApart(db: DbClient, address: Address, misspelt: RankedMatch[]) {
+  const asTyped = address.towns.filter((match) => match.setApart);
+  const corrected = misspelt.filter((match) => address.hasPostcode || followsStreet(match));
+  // A name that fits none of a postcode's villages brings up all of them, in no useful order.
+  const isNameUnknown = address.hasPostcode && candidatesOf(address).length === 0;
+  const likelier = isNameUnknown
+    ? corrected
+    : misspelt.filter((match) => asTyped[0] && outweighs(match, asTyped[0]));
+  const lessLikely = corrected.filter((match) => !likelier.includes(match));
+  for (const towns of [likelier, asTyped, lessLikely]) yield* placesIn(db, address, towns);
+}
+
+/** The text may be a street alone, a street that runs on into its town, or a misspelt town. */
+async function* withNoTownApart(
+  db: DbClient,
+  address: Address,
+  { base, misspelt, hasAny }: { base: Base | undefined; misspelt: RankedMatch[]; hasAny: () => boolean },
+) {
+  const search = searchFor(address.words);
+  const nearby = search ? townsToSearch(base) : [];
+  const runOn = address.towns.filter((match) => !match.setApart);
+  const misspeltRunOn = misspelt.filter((match) => !match.setApart);
+  const misspeltAlone = misspelt.filter(({ from }) => from === 0);
+
   if (search) {
     yield* placesOf(await streetsIn(db, nearby, search, LIMITS.suggestions), search);
     yield* placesOf(await streetsFarAway(db, search, base), search);
   }
   yield* placesIn(db, address, runOn);
   const fitsAsTyped = hasAny();
-  yield* placesIn(
-    db,
-    address,
-    misspelt.filter(({ from }) => from === 0),
-  );
+  yield* placesIn(db, address, misspeltAlone);
   if (fitsAsTyped) return;
 
+  // The slip is sought in the street, then in the town, then between them.
   const mayLackTown = search && !hasAny() && !endsWithTown(address);
   if (mayLackTown) yield* placesOf(await misspeltStreets(db, nearby, search), search);
-  const misspeltRunOn = misspelt.filter((match) => !match.setApart);
   if (!hasAny()) yield* placesIn(db, address, misspeltRunOn);
-  const detached = mayLackTown && !hasAny() && withTownDetached(address);
-  if (detached) {
-    const mended = readAddress(detached, base);
-    yield* placesIn(db, mended, candidatesOf(mended));
-  }
+  if (mayLackTown && !hasAny()) yield* onceMended(db, withTownDetached(address), base);
 
+  // The street is not loaded, or has directions around it.
   for (const match of runOn) if (match.fit === 'whole') yield centreOf(address, match);
   if (hasAny()) return;
   for (const match of misspeltRunOn) if (isSurelyTown(address, match)) yield centreOf(address, match);
-  if (mayLackTown) yield* placesOf(await leadingStreets(db, nearby, search), search);
+  if (mayLackTown) yield* placesOf(await streetsWithin(db, nearby, search), search);
+}
+
+/** Places from the likeliest down, each sought only when those before it have been taken. */
+async function* placesFor(db: DbClient, address: Address, base: Base | undefined, hasAny: () => boolean) {
+  const misspelt = misspeltTowns(address, base);
+  yield* inTownApart(db, address, misspelt);
+  if (!hasTownApart(address)) yield* withNoTownApart(db, address, { base, misspelt, hasAny });
+  else if (!hasAny()) yield* onceMended(db, withoutPostcode(address), base);
 }
 
 /** A street typed without a town may be in the base's, which cannot be checked while its streets are not loaded. */
@@ -171,6 +181,8 @@ export async function suggestPlaces(db: DbClient, text: string, base?: Base): Pr
     if (places.length === LIMITS.suggestions) break;
   }
   const atHome = base && (await inTownOfBase(db, address, base));
-  // Second at most: behind the best loaded street, and never out of sight.
-  return atHome ? places.toSpliced(1, 0, atHome).slice(0, LIMITS.suggestions) : places;
+  if (!atHome) return places;
+  // Only the best of the others may come before it, if that one is near.
+  const rank = places[0] && isNear(base, places[0]) ? 1 : 0;
+  return places.toSpliced(rank, 0, atHome).slice(0, LIMITS.suggestions);
 }

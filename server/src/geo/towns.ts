@@ -86,6 +86,9 @@ export const communesBearing = (key: string) =>
   allTowns().filter((town) => town.key.includes(key) && ` ${town.key} `.includes(` ${key} `)).length;
 
 const NEIGHBOURHOOD_M = 100_000;
+
+export const isNear = (base: Point, point: Point) => metresBetween(base, point) < NEIGHBOURHOOD_M;
+
 /** Added to every population, so that no village is far likelier than another, or than one of unknown size. */
 const LEAST_SIZE = 200;
 
@@ -98,13 +101,13 @@ export function prominenceOf(town: Town, near: Point | undefined): number {
   return town.code >= '97' ? size / 10 : size;
 }
 
-const NEIGHBOURHOOD_DEGREES = 0.3;
+const SEARCHED_DEGREES = 0.3;
 
 const communesAround = (point: Point) =>
-  townsAround(point, NEIGHBOURHOOD_DEGREES).filter(
+  townsAround(point, SEARCHED_DEGREES).filter(
     (town) =>
       town === townWithCode(town.commune) &&
-      Math.hypot(town.lat - point.lat, town.lng - point.lng) < NEIGHBOURHOOD_DEGREES,
+      Math.hypot(town.lat - point.lat, town.lng - point.lng) < SEARCHED_DEGREES,
   );
 
 /** Where to look first for a street typed without its town. */

@@ -45,6 +45,8 @@ export function wordsOf(text: string): Word[] {
 
 export const isSignificant = (word: Word) => !LITTLE_WORDS.has(word.text);
 
+export const isPostcode = (word: Word | undefined) => /^\d{5}$/.test(word?.text ?? '');
+
 export const isStreetType = (word: Word | undefined) => word !== undefined && STREET_TYPES.has(word.text);
 
 /** What two spellings of one name have in common. */
