@@ -95,7 +95,8 @@ describe('the web app', () => {
   let server: Awaited<ReturnType<typeof buildServer>>;
 
   beforeAll(async () => {
-    const web = join(folder, 'web');
+    // A release's folder may be named like a hashed file.
+    const web = join(folder, 'releve-20270301.1');
     mkdirSync(web);
     writeFileSync(join(folder, 'private.txt'), 'private');
     writeFileSync(join(web, 'index.html'), 'page');
@@ -112,6 +113,7 @@ describe('the web app', () => {
     'answers %s with its page, never from a cache',
     async (url) => {
       const { body, headers } = await server.inject(url);
+      expect([headers.etag, headers['last-modified']]).toEqual([undefined, undefined]);
       expect([body, headers['cache-control']]).toEqual(['page', 'no-cache']);
       expect(headers['content-security-policy']).toContain("script-src 'self';");
     },

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import { APP_PATH } from '@releve/core';
@@ -29,11 +29,14 @@ export const webApp: FastifyPluginAsync<{ folder: string }> = async (app, { fold
     index: false,
     preCompressed: true,
     cacheControl: false,
+    // These go by size and date, which two releases' pages can share. Hashed files need neither.
+    etag: false,
+    lastModified: false,
     suppressWarning: true,
     setHeaders(reply, path) {
       reply.header(
         'cache-control',
-        HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        HASHED_NAME.test(basename(path)) ? 'public, max-age=31536000, immutable' : 'no-cache',
       );
     },
   });
