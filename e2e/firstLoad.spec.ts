@@ -7,12 +7,15 @@ import { expectLegible } from './support/legibility';
 const MAX_FIRST_LOAD_BYTES = 510_000;
 const DEFERRED_SCREENS = /\/deferredScreens-/;
 
-test('Welcome needs few bytes, fonts included, and the page names every script that it needs', async ({
+test('Welcome recovers from a lost script and needs few bytes, and the page names every script that it needs', async ({
   service,
   page,
 }) => {
   await page.route(DEFERRED_SCREENS, (route) => route.abort());
+  await page.route(/\/static\/app-/, (route) => route.abort(), { times: 1 });
   await page.goto(service.url);
+  await page.evaluate('document.getAnimations().forEach((wait) => wait.finish())');
+  await page.getByRole('link', { name: 'Try again' }).click();
   await expect(button(page, 'Send me a code')).toBeEnabled();
   await page.waitForLoadState('networkidle');
 

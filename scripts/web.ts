@@ -3,7 +3,7 @@ import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
-import { build, type Plugin } from 'esbuild';
+import { build } from 'esbuild';
 import { glob } from 'tinyglobby';
 import { LIGHT } from '../app/src/theme/palettes';
 import { ROOT } from './programs';
@@ -13,16 +13,6 @@ const APP = join(ROOT, 'app');
 const ENTRIES = { core: '@releve/core', views: 'react-native-web', app: './index.ts' };
 const STATIC = '/static';
 const EXTENSIONS = ['.tsx', '.ts', '.js'];
-
-/** Each Phosphor icon comes in six weights, and `Icon` offers four. */
-const withoutUnusedIconWeights: Plugin = {
-  name: 'icon-weights',
-  setup: ({ onLoad }) =>
-    onLoad({ filter: /phosphor-react-native.src.defs./ }, async ({ path }) => ({
-      contents: (await readFile(path, 'utf8')).replace(/\[\s*'(thin|light)',[^\]]*\],/g, ''),
-      loader: 'tsx',
-    })),
-};
 
 const bundle = (folder: string) =>
   build({
@@ -39,7 +29,6 @@ const bundle = (folder: string) =>
     target: ['chrome100', 'firefox100', 'safari15'],
     jsx: 'automatic',
     mainFields: ['browser', 'module', 'main'],
-    plugins: [withoutUnusedIconWeights],
     alias: { 'react-native': 'react-native-web' },
     resolveExtensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS],
     loader: { '.js': 'jsx', '.png': 'file', '.ttf': 'file', '.woff2': 'file' },
@@ -52,6 +41,12 @@ const bundle = (folder: string) =>
       'process.env.NODE_ENV': '"production"',
     },
   });
+
+/** The app replaces this. It shows after a while if a script never arrives, which would leave a blank page. */
+const STALLED = `<p id="stalled">
+  <span lang="fr">Relève tarde à s’ouvrir.</span><br />Relève is slow to open.
+  <a href=""><span lang="fr">Réessayer</span> · Try again</a>
+</p>`;
 
 /** The scripts' imports are named too, so that the browser fetches them all at once. */
 const page = (scripts: string[], imports: string[]) => `<!doctype html>
@@ -67,11 +62,14 @@ const page = (scripts: string[], imports: string[]) => `<!doctype html>
       html, body, #root { height: 100%; }
       body { overflow: hidden; }
       #root { display: flex; }
+      #stalled { margin: auto; padding: 24px; font: 17px/1.5 sans-serif; text-align: center; animation: wait 10s step-end; }
+      #stalled a { display: block; padding: 12px; }
+      @keyframes wait { from { visibility: hidden; } }
     </style>
   </head>
   <body>
     <noscript>Relève needs JavaScript. <span lang="fr">Relève a besoin de JavaScript.</span></noscript>
-    <div id="root"></div>
+    <div id="root">${STALLED}</div>
   </body>
 </html>
 `;
