@@ -74,6 +74,7 @@ for (const target of TARGETS.filter(({ name }) => asked.length === 0 || asked.in
   if (isFresh) continue;
   // On standard error, because `npm pack` runs this and its callers read the file's name from standard output.
   console.error(`Building the ${target.name} bundle…`);
+  await rm(stamp, { force: true });
   await target.build();
   await writeFile(stamp, current);
 }
