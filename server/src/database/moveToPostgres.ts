@@ -31,7 +31,9 @@ interface Move {
 async function requireEmpty(target: DbClient) {
   for (const { name } of await tablesOf(target)) {
     if ((await rowsOf(target, sql.raw(`select 1 from ${name} limit 1`))).length === 0) continue;
-    throw new OperatorError(`The database at DATABASE_URL is not empty: ${name} already holds data.`);
+    throw new OperatorError(
+      `The database at DATABASE_URL is not empty: ${name} already holds data. Unless the move is already done, create a new database.`,
+    );
   }
 }
 
