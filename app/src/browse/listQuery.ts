@@ -27,7 +27,7 @@ export const queryKeyOf = (query: ListQuery | null) => JSON.stringify(query);
 
 const verdicts = new WeakMap<Card, { claimant: Claimant; canCover: boolean }>();
 
-/** Remembered, since every event filters the whole list again. The list itself drops a class when it starts. */
+/** Cached, since every event filters the whole list again. It ignores the time: `listedCards` drops what has started. */
 function canCover(card: Card, claimant: Claimant) {
   let verdict = verdicts.get(card);
   if (verdict?.claimant !== claimant) {

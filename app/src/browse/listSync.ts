@@ -75,7 +75,7 @@ export function createListSync(store: StoreApi<ListState>, fetchPage: FetchPage)
     if (!reached) return false;
     const listed = listedCards(before, new Date());
     const hasPassed = (place: BrowsePosition | null) => !place || compareCards(reached, place) > 0;
-    // A first answer must reach a reader who scrolled offline. The count bounds it where few cards were known.
+    // A first answer goes down to where the reader scrolled offline, but stops once it is longer than that list.
     if (!before.answered) return !hasPassed(lastInView) && items.length <= listed.length;
     return compareCards(reached, listed.at(-1) ?? reached) < 0 || !hasPassed(wantedAfter);
   }

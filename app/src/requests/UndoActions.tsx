@@ -12,7 +12,7 @@ import { MainButton } from '@/components/MainButton';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useNow } from '@/stores/clock';
 import { outcomeOf } from './outcome';
-import { canChange, isReleaseAsked, shownStatusOf } from './shownStatus';
+import { canChange, isReleaseAsked, otherPartyName, shownStatusOf } from './shownStatus';
 
 interface Question {
   action: Exclude<RequestAction, 'claim'>;
@@ -76,15 +76,13 @@ function UndoDialog({ action, asked, onClose }: Question & { onClose: () => void
   const { data: fetched } = useQuery(detailQuery(asked.id));
   const request = fetched && fetched.version > asked.version ? fetched : asked;
   const undoing = useRequestAction(action);
-  const name = (request.mine ? request.substitute : request.requester)?.firstName;
+  const name = otherPartyName(request);
   const cover = request.substitute ? 'covered' : 'open';
 
   function whyNoLonger() {
     if (undoing.isPending) return undefined;
     if (!STILL_APPLIES[action](request, now))
-      return hasStarted(request, now)
-        ? t('request.outcome.started')
-        : outcomeOf(request, shownStatusOf(request, now), now).title;
+      return hasStarted(request, now) ? t('request.outcome.started') : outcomeOf(request, now).title;
     if (action === 'withdraw' && !canWithdraw(request, now)) return t('request.withdraw.tooLate', { name });
   }
 

@@ -2,7 +2,7 @@ import { endOf } from '@releve/core';
 import { t } from 'i18next';
 import type { IconName } from '@/components/icons';
 import type { Tone } from '@/theme';
-import { isDetailed, isReleaseAsked, type KnownRequest, type ShownStatus } from './shownStatus';
+import { isDetailed, isReleaseAsked, otherPartyName, shownStatusOf, type KnownRequest } from './shownStatus';
 
 export interface Outcome {
   tone: Tone;
@@ -12,7 +12,11 @@ export interface Outcome {
 }
 
 /** What has become of a request, in words for the signed-in instructor. */
-export function outcomeOf(request: KnownRequest, shownStatus: ShownStatus, now: Date): Outcome {
+export function outcomeOf(
+  request: KnownRequest,
+  now: Date,
+  shownStatus = shownStatusOf(request, now),
+): Outcome {
   const detail = isDetailed(request) ? request : null;
   if (detail?.handedBack && shownStatus !== 'cancelled') {
     return {
@@ -22,9 +26,9 @@ export function outcomeOf(request: KnownRequest, shownStatus: ShownStatus, now: 
       hint: shownStatus === 'covered' ? t('request.outcome.handedBackHint') : undefined,
     };
   }
-  if (isReleaseAsked(request, now)) {
+  if (detail && isReleaseAsked(detail, now)) {
     const side = request.mine ? 'requester' : 'substitute';
-    const name = (request.mine ? detail?.substitute : detail?.requester)?.firstName;
+    const name = otherPartyName(detail);
     return {
       tone: 'warning',
       icon: 'warning',

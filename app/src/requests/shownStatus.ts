@@ -17,5 +17,9 @@ export function shownStatusOf(request: KnownRequest, now: Date): ShownStatus {
 export const isReleaseAsked = (request: KnownRequest, now: Date) =>
   isDetailed(request) && request.releaseAskedAt !== null && !hasStarted(request, now);
 
+/** The substitute of one's own class, or else who posted it. */
+export const otherPartyName = ({ mine, substitute, requester }: RequestDetail) =>
+  (mine ? substitute : requester)?.firstName;
+
 /** The reader can edit or cancel it. */
 export const canChange = (request: RequestDetail, now: Date) => request.mine && isStillToCome(request, now);

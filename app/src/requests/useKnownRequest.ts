@@ -24,6 +24,6 @@ export function useKnownRequest(id: string) {
   });
   const copies = query.data ? [query.data, ...listed] : [...listed];
   const [request] = copies.sort((a, b) => b.version - a.version);
-  // Copies outlast a request that has since been hidden.
+  // A list may still hold a request that a block has since hidden.
   return { request: isUnknownRequest(query.error) ? undefined : request, query };
 }

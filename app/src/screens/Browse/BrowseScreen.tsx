@@ -1,19 +1,44 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { DISCIPLINE_NAMES } from '@releve/core';
+import { t } from 'i18next';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { refreshMe } from '@/api/me';
+import type { ListedCard } from '@/browse/listReducer';
 import { listSync, useBrowseList } from '@/browse/listStore';
-import type { ReadingView } from '@/browse/readingView';
+import { createReadingView, type ReadingView } from '@/browse/readingView';
 import { VerificationBanner } from '@/certifications/VerificationBanner';
 import { IconAction } from '@/components/IconAction';
 import { Screen } from '@/components/Screen';
+import { useClock } from '@/stores/clock';
+import { currentLocale } from '@/stores/language';
 import { space } from '@/theme';
+import { announce } from '@/utils/announce';
+import { awayText, whenText } from '@/utils/requestText';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 import { GreetingCard } from './GreetingCard';
 import { RequestFeed } from './RequestFeed';
-import { useReadingView } from './useReadingView';
+
+function arrivalText([card, ...others]: ListedCard[]) {
+  if (!card || others.length > 0) return t('browse.newClasses', { count: others.length + 1 });
+  const locale = currentLocale();
+  const line = [DISCIPLINE_NAMES[locale][card.discipline], whenText(card, locale), awayText(card, locale)];
+  return t('browse.newClass', { line: line.join(', ') });
+}
+
+function useReadingView() {
+  const navigation = useNavigation();
+  const [view] = useState(() =>
+    createReadingView(useBrowseList, (cards) => {
+      if (navigation.isFocused()) announce(arrivalText(cards));
+    }),
+  );
+  useEffect(() => view.follow(), [view]);
+  useEffect(() => useClock.subscribe(() => view.redraw()), [view]);
+  return view;
+}
 
 function Head({ view, onEditFilters }: { view: ReadingView; onEditFilters: () => void }) {
   return (

@@ -16,7 +16,7 @@ export function FilterChips({ onEdit }: { onEdit: () => void }) {
   const profile = useProfile();
   const filters = useFilters();
   const { radiusKm, disciplines, period, minPayCents, coverable } = filters;
-  // The tick is meant to stay on, and should not cost a second row.
+  // Many leave "I can cover" on for good, and Reset would then always take a second row.
   const canReset = hasFilters({ ...filters, coverable: false });
 
   const periodLabel =

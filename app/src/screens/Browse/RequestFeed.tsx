@@ -5,7 +5,8 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Platform,
   StyleSheet,
@@ -19,14 +20,15 @@ import { queryKeyOf } from '@/browse/listQuery';
 import { listSync } from '@/browse/listStore';
 import type { ReadingView } from '@/browse/readingView';
 import { useBottomClearance } from '@/components/Screen';
+import { SectionTitle } from '@/components/SectionTitle';
+import { useDayName } from '@/requests/useDayName';
 import { corners, space } from '@/theme';
 import { BrowseCard } from './BrowseCard';
-import { DayTitle } from './DayTitle';
 import { ListEnd } from './ListEnd';
 import { ListWarning } from './ListWarning';
 import { NewRequestsPill } from './NewRequestsPill';
 import { orderCells, ROW_ID_PREFIX } from './orderCells';
-import { cardAt, rowsOf, type Row } from './rows';
+import { cardAt, countText, rowsOf, type DayRow, type Row } from './rows';
 
 /** A reader this close to the top has not started down the list. */
 const TOP_POINTS = 40;
@@ -50,6 +52,17 @@ function FeedCell({ index, onLayout, ...view }: ViewProps & { index: number }) {
   return <View {...view} onLayout={(event) => list?.getRef()?.getLayout(index) && onLayout?.(event)} />;
 }
 
+const DayTitle = memo(function DayTitle({ day, count, isPartial }: Omit<DayRow, 'type' | 'key'>) {
+  const { t } = useTranslation();
+  const dayName = useDayName();
+  return (
+    <SectionTitle
+      title={dayName(day)}
+      aside={count > 0 ? t('browse.classes', { count, figure: countText(count, isPartial) }) : undefined}
+    />
+  );
+});
+
 export function RequestFeed({ view, head, isRefreshing, onRefresh }: Props) {
   const list = useRef<FlashListRef<Row>>(null);
   const scrollTargetId = useRef<string>(undefined);
@@ -61,7 +74,7 @@ export function RequestFeed({ view, head, isRefreshing, onRefresh }: Props) {
   const answered = useStore(view.store, (state) => state.answered);
   const rows = useMemo(() => rowsOf(shown, isPartial, answered), [shown, isPartial, answered]);
   const status = { isEmpty: shown.length === 0, isPartial, isRefreshing, onRetry: onRefresh };
-  // Never given back, or the cards would move under a reader at the end of the list.
+  // The padding outlasts the warning, or the cards would move under a reader at the end of the list.
   const [roomForWarning, setRoomForWarning] = useState(0);
 
   useScrollToTop(list);

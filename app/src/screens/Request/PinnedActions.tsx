@@ -69,7 +69,7 @@ export function PinnedActions({ request, readAt }: { request: KnownRequest; read
     return isStillToCome(request, now) ? <ShareAction request={request} Control={Button} /> : null;
   }
 
-  return <Pair first={<OutcomeLine {...outcomeOf(request, shownStatus, now)} />} second={nextStep()} />;
+  return <Pair first={<OutcomeLine {...outcomeOf(request, now, shownStatus)} />} second={nextStep()} />;
 }
 
 const styles = StyleSheet.create({

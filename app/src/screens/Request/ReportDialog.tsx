@@ -5,8 +5,6 @@ import { reportRequest } from '@/api/staff';
 import { Dialog } from '@/components/Dialog';
 import { ReasonDialog } from '@/components/form/ReasonDialog';
 
-export const canReport = ({ mine, substitute }: RequestDetail) => !mine || substitute !== null;
-
 /** Each party reports the other, and anyone else the class. */
 export function reportLabel({ mine, myCover, requester, substitute }: RequestDetail) {
   const person = mine ? substitute : myCover && requester;

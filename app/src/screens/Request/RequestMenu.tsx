@@ -6,8 +6,10 @@ import { IconAction } from '@/components/IconAction';
 import type { IconName } from '@/components/icons';
 import { LinkRow, RowGroup } from '@/components/Rows';
 import { Sheet } from '@/components/Sheet';
+import { hasOtherParty } from '@/requests/OtherParty';
+import { otherPartyName } from '@/requests/shownStatus';
 import { BlockDialog } from './BlockDialog';
-import { canReport, ReportDialog, reportLabel } from './ReportDialog';
+import { ReportDialog, reportLabel } from './ReportDialog';
 
 interface MenuItem {
   icon: IconName;
@@ -23,7 +25,7 @@ export function RequestMenu({ request }: { request: RequestDetail }) {
   const [isOpen, setOpen] = useState(false);
   const [isReporting, setReporting] = useState(false);
   const [blockedName, setBlockedName] = useState<string>();
-  const otherName = (request.mine ? request.substitute : request.requester)?.firstName;
+  const otherName = otherPartyName(request);
 
   const everyItem: MenuItem[] = [
     {
@@ -36,7 +38,7 @@ export function RequestMenu({ request }: { request: RequestDetail }) {
     {
       icon: 'report',
       label: reportLabel(request),
-      applies: canReport(request),
+      applies: hasOtherParty(request),
       onPress: () => setReporting(true),
     },
     {

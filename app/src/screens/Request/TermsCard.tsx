@@ -7,7 +7,7 @@ import { DisciplinePill } from '@/components/DisciplinePill';
 import { Text } from '@/components/Text';
 import { fullAddress } from '@/requests/links';
 import { outcomeOf } from '@/requests/outcome';
-import { isDetailed, shownStatusOf, type KnownRequest } from '@/requests/shownStatus';
+import { isDetailed, type KnownRequest } from '@/requests/shownStatus';
 import { StatusPill } from '@/requests/StatusPill';
 import { useNow } from '@/stores/clock';
 import { useLocale } from '@/stores/language';
@@ -28,7 +28,7 @@ export function TermsCard({ request }: { request: KnownRequest }) {
   const { t } = useTranslation();
   const locale = useLocale();
   const now = useNow();
-  const { hint } = outcomeOf(request, shownStatusOf(request, now), now);
+  const { hint } = outcomeOf(request, now);
   return (
     <Card edge={usePalette().disciplines[request.discipline]}>
       <View>
