@@ -94,6 +94,8 @@ test('four whole cards fit above the tab bar, even on four different days', asyn
     expect(card.y + card.height).toBeLessThanOrEqual(tabBar.y);
   }).toPass({ timeout: 20_000 });
 
-  await page.getByRole('checkbox', { name: 'I can cover' }).click();
+  const onlyCoverable = page.getByRole('checkbox', { name: 'I can cover' });
+  await onlyCoverable.press('Enter');
   await expect(page.getByTestId('class-card')).toHaveText([/Studio 2/, /Studio 3/, /Studio 4/]);
+  await expect(onlyCoverable).toBeFocused();
 });

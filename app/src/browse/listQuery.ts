@@ -23,8 +23,6 @@ export const listQuerySchema = z.object({
 });
 export type ListQuery = z.infer<typeof listQuerySchema>;
 
-export const queryKeyOf = (query: ListQuery | null) => JSON.stringify(query);
-
 const verdicts = new WeakMap<Card, { claimant: Claimant; canCover: boolean }>();
 
 /** Cached, since every event filters the whole list again. It ignores the time: `listedCards` drops what has started. */

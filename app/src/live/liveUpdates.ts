@@ -7,7 +7,6 @@ import { checkConnection } from '@/api/reachability';
 import { refreshEverySubject } from '@/api/subject';
 import { overdueChange, queryFor } from '@/browse/filters';
 import { changeFilters, readStoredFilters, useFilters } from '@/browse/filtersStore';
-import { queryKeyOf } from '@/browse/listQuery';
 import { listSync, useBrowseList } from '@/browse/listStore';
 import { POLL_MS } from '@/browse/listSync';
 import { readStoredList, storeList } from '@/browse/storedList';
@@ -54,7 +53,7 @@ export function startLiveUpdates(openSocket: OpenSocket) {
     const overdue = overdueChange(useFilters.getState(), profile.radiusKm, today);
     if (overdue) changeFilters(overdue);
     const query = queryFor(useFilters.getState(), profile.radiusKm, today);
-    if (queryKeyOf(query) === queryKeyOf(useBrowseList.getState().list.query)) return;
+    if (JSON.stringify(query) === JSON.stringify(useBrowseList.getState().list.query)) return;
     link.watch(query.radiusKm);
     listSync.setQuery(query);
   }

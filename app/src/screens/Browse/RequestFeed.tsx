@@ -16,7 +16,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { useStore } from 'zustand';
-import { queryKeyOf } from '@/browse/listQuery';
+import type { ListQuery } from '@/browse/listQuery';
 import { listSync } from '@/browse/listStore';
 import type { ReadingView } from '@/browse/readingView';
 import { useBottomClearance } from '@/components/Screen';
@@ -63,13 +63,27 @@ const DayTitle = memo(function DayTitle({ day, count, isPartial }: Omit<DayRow, 
   );
 });
 
+/**
+ * A new query starts at the top. Scrolling there races with FlashList's position keeping, so a scrolled list is
+ * mounted again. One that is at its top stays, and the filter chip that was just used keeps the focus.
+ */
+function useListKey(query: ListQuery | null) {
+  const [list, setList] = useState({ key: 0, query });
+  const [isScrolled, setScrolled] = useState(false);
+  if (list.query !== query) {
+    setList({ key: isScrolled ? list.key + 1 : list.key, query });
+    setScrolled(false);
+  }
+  return { listKey: list.key, setScrolled };
+}
+
 export function RequestFeed({ view, head, isRefreshing, onRefresh }: Props) {
   const list = useRef<FlashListRef<Row>>(null);
   const scrollTargetId = useRef<string>(undefined);
   const clearance = useBottomClearance();
   const shown = useStore(view.store, (state) => state.shown);
   const waiting = useStore(view.store, (state) => state.waiting);
-  const query = useStore(view.store, (state) => state.query);
+  const { listKey, setScrolled } = useListKey(useStore(view.store, (state) => state.query));
   const isPartial = useStore(view.store, (state) => state.isPartial);
   const answered = useStore(view.store, (state) => state.answered);
   const rows = useMemo(() => rowsOf(shown, isPartial, answered), [shown, isPartial, answered]);
@@ -91,7 +105,9 @@ export function RequestFeed({ view, head, isRefreshing, onRefresh }: Props) {
   }
 
   function noteReadingPlace({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const inView = nativeEvent.contentOffset.y > TOP_POINTS && list.current?.computeVisibleIndices();
+    const isScrolled = nativeEvent.contentOffset.y > TOP_POINTS;
+    setScrolled(isScrolled);
+    const inView = isScrolled && list.current?.computeVisibleIndices();
     const lastInView = inView ? cardAt(rows, inView.endIndex) : null;
     view.readDownTo(lastInView);
     listSync.readDownTo(lastInView);
@@ -123,8 +139,7 @@ export function RequestFeed({ view, head, isRefreshing, onRefresh }: Props) {
         onPointerUp={view.release}
       >
         <FlashList
-          // A new list starts at its top. Scrolling the old one there races with FlashList's position keeping.
-          key={queryKeyOf(query)}
+          key={listKey}
           ref={list}
           testID="class-list"
           data={rows}
