@@ -1,4 +1,4 @@
-import type { WebSocketRoute } from '@playwright/test';
+import type { Locator, WebSocketRoute } from '@playwright/test';
 import { HEARTBEAT_MS } from '@releve/core';
 import { expect, test } from './support/fixtures';
 import { button, requestCard, field, shown } from './support/journeys';
@@ -8,6 +8,11 @@ const OFFLINE = 'Offline – may be outdated';
 
 const kmNorth = (km: number) => ({ lat: PARIS.lat + km / 111.195 });
 const isListFetch = (url: URL) => url.pathname === '/requests';
+
+async function expectOneRow(left: Locator, right: Locator) {
+  await expect(right).toBeInViewport({ ratio: 1 });
+  expect((await right.boundingBox()).y).toBe((await left.boundingBox()).y);
+}
 
 test('a silently dead socket is replaced, and the list catches up with no gesture', async ({
   service,
@@ -71,22 +76,17 @@ test('on a small phone, the filters stay in view and a double tap removes one', 
   await button(page, 'Filtres').click();
   await page.getByRole('radio', { name: '100 km' }).click();
   await button(page, 'Voir les cours').click();
-  const rows = [
-    [removable, page.getByRole('checkbox', { name: 'Je peux prendre', exact: true })],
-    [button(page, 'Plus'), button(page, 'Effacer')],
-  ];
-  for (const [left, right] of rows) {
-    await expect(right).toBeInViewport({ ratio: 1 });
-    expect((await right.boundingBox()).y).toBe((await left.boundingBox()).y);
-  }
+  await expectOneRow(removable, page.getByRole('checkbox', { name: 'Je peux prendre', exact: true }));
+  await expect(button(page, 'Effacer')).toBeHidden();
 
-  await button(page, 'Plus').click();
+  await button(page, 'Filtres').click();
   for (const name of ['Yoga', 'Zumba', 'Pilates']) await page.getByRole('checkbox', { name }).click();
   await page.getByRole('radio', { name: 'Choisir les dates' }).click();
   for (const label of ['Du', 'Au']) await expect(field(page, label)).toBeInViewport({ ratio: 1 });
   await button(page, 'Voir les cours').click();
 
   await expect(removable).toHaveCount(5);
+  await expectOneRow(removable.last(), button(page, 'Effacer'));
   await removable.nth(1).dblclick({ delay: 50 });
   await expect(removable).toHaveCount(4);
 });

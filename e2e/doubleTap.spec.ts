@@ -41,7 +41,7 @@ test('a double tap skips no step of signing up', async ({ service, page }) => {
   await button(page, 'Add it later').click();
 
   await test.step('and removes one filter', async () => {
-    await button(page, 'More').click();
+    await button(page, 'Filters').click();
     for (const name of ['Yoga', 'Pilates']) await page.getByRole('checkbox', { name }).click();
     await button(page, 'Close').click();
     const chips = page.getByRole('button', { name: /^Remove/ });

@@ -40,7 +40,6 @@ export const en = {
     chosenDays: 'Choose days',
     from: 'From',
     to: 'To',
-    more: 'More',
     alertsHint:
       'Filters change only this list. Alerts follow your profile: your disciplines, within {{km}}\u00a0km.',
     editProfile: 'Edit my profile',
@@ -93,7 +92,6 @@ export const fr: typeof en = {
     chosenDays: 'Choisir les dates',
     from: 'Du',
     to: 'Au',
-    more: 'Plus',
     alertsHint:
       'Les filtres ne changent que cette liste. Les alertes suivent votre profil\u00a0: vos disciplines, dans un rayon de {{km}}\u00a0km.',
     editProfile: 'Modifier mon profil',

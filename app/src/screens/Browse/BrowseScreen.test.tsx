@@ -208,11 +208,13 @@ test('the next cover leads on its day, one tap from directions, until it ends', 
   server.on('GET /me/covers', pageOf([cover]));
   await browse(pageOf([]), { me: covering(cover, TOMORROW) });
   expect(card('Studio Mine')).toBeTruthy();
+  expect(screen.queryByText('classes nearby')).toBeNull();
   await tap('link', 'Directions');
   expect(openURL).toHaveBeenLastCalledWith(expect.stringContaining('48.863,2.368'));
 
   await pass(MINUTE_MS);
   expect(screen.queryByText('Your cover today')).toBeNull();
+  expect(screen.getByText('classes nearby')).toBeTruthy();
 });
 
 test('an empty list offers a wider radius', async () => {
@@ -276,7 +278,7 @@ test('offline, filters what was loaded, and says when that is only part', async 
   expect(screen.getAllByText('1+ class')).toHaveLength(2);
   expect(screen.getByText(PARTIAL)).toBeTruthy();
 
-  await tap('button', 'Reset');
+  await tap('button', 'Remove 30 km');
   expect(card('Studio One')).toBeTruthy();
   expect(screen.queryByText(PARTIAL)).toBeNull();
 });

@@ -52,18 +52,33 @@ function Freshness() {
   );
 }
 
-export function GreetingCard({ view }: { view: ReadingView }) {
+function Figures({ view, coverCount }: { view: ReadingView; coverCount: number }) {
   const { t } = useTranslation();
-  const { heroGradient } = usePalette();
-  const greeting = useNow().getHours() < EVENING_HOUR ? 'browse.greeting.day' : 'browse.greeting.evening';
-  const { firstName } = useProfile();
-  const covers = useUpcomingCovers();
   const nearby = useStore(
     view.store,
     ({ shown, waiting }) => [...shown, ...waiting].filter(({ mine }) => !mine).length,
   );
   const isPartial = useStore(view.store, (state) => state.isPartial);
   const isKnown = nearby > 0 || !isPartial;
+  return (
+    <View style={styles.figures}>
+      <Figure
+        value={isKnown ? countText(nearby, isPartial) : '–'}
+        label={t('browse.nearby', { count: nearby })}
+      />
+      <View style={styles.rule} />
+      <Figure value={String(coverCount)} label={t('browse.upcoming', { count: coverCount })} />
+    </View>
+  );
+}
+
+/** Today's cover takes the place of the figures: with both, a small phone has no room left for a class. */
+export function GreetingCard({ view }: { view: ReadingView }) {
+  const { t } = useTranslation();
+  const { heroGradient } = usePalette();
+  const greeting = useNow().getHours() < EVENING_HOUR ? 'browse.greeting.day' : 'browse.greeting.evening';
+  const { firstName } = useProfile();
+  const covers = useUpcomingCovers();
 
   return (
     <LinearGradient colors={heroGradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
@@ -73,15 +88,7 @@ export function GreetingCard({ view }: { view: ReadingView }) {
         </Text>
         <Freshness />
       </View>
-      {covers.today && <NextCover cover={covers.today} />}
-      <View style={styles.figures}>
-        <Figure
-          value={isKnown ? countText(nearby, isPartial) : '–'}
-          label={t('browse.nearby', { count: nearby })}
-        />
-        <View style={styles.rule} />
-        <Figure value={String(covers.count)} label={t('browse.upcoming', { count: covers.count })} />
-      </View>
+      {covers.today ? <NextCover cover={covers.today} /> : <Figures view={view} coverCount={covers.count} />}
     </LinearGradient>
   );
 }
