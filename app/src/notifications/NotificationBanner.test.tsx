@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { endSession } from '@/stores/session';
+import { navigationRef } from '@/utils/navigationRef';
 import { server } from '../../test/fakeServer';
 import { pass, stageLiveTests, startLive } from '../../test/liveStage';
 import { renderScreen, signInAs } from '../../test/render';
@@ -79,6 +80,17 @@ test('when denied, shows a banner of its own for a while, and does not ask again
   expect(currentRoute()).toMatchObject(OPENED);
   expect(phone.scheduleNotificationAsync).not.toHaveBeenCalled();
   expect(phone.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('its own banner goes when that class is opened another way', async () => {
+  const { notify } = await listen('denied');
+  const banner = () => screen.queryByTestId('alert-banner', { includeHiddenElements: true });
+  await notify();
+  await act(async () => navigationRef.navigate('Request', { id: 'another' }));
+  expect(banner()).toBeTruthy();
+
+  await act(async () => navigationRef.navigate(OPENED.name, OPENED.params));
+  expect(banner()).toBeNull();
 });
 
 test("the switch silences new classes, never news of one's own", async () => {

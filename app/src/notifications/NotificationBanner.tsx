@@ -13,6 +13,7 @@ import { useAnnouncement } from '@/components/useAnnouncement';
 import { useLocale } from '@/stores/language';
 import { onSignOut } from '@/stores/session';
 import { corners, space, themedStyles } from '@/theme';
+import { navigationRef } from '@/utils/navigationRef';
 import { localChannel } from './localChannel';
 import { openNotification } from './openNotification';
 import { presentationOf } from './presentation';
@@ -36,7 +37,15 @@ export function NotificationBanner() {
   useEffect(() => {
     if (!notification) return;
     const timer = setTimeout(() => setNotification(null), BANNER_MS);
-    return () => clearTimeout(timer);
+    // Once its class is open, the banner would only hide the date and the pay.
+    const stopListening = navigationRef.addListener('state', () => {
+      const route = navigationRef.getCurrentRoute();
+      if (route?.name === 'Request' && route.params.id === notification.requestId) setNotification(null);
+    });
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+    };
   }, [notification]);
   useAnnouncement(shown ? `${shown.title}. ${shown.body}` : undefined);
 
