@@ -9,11 +9,11 @@ import {
   type ByKind,
   type Locale,
   type ReceivedNotification,
-  type RequestStatus,
   type RequestSummary,
 } from '@releve/core';
 import { t } from 'i18next';
 import type { IconName } from '@/components/icons';
+import type { ShownStatus } from '@/requests/shownStatus';
 import type { Tone } from '@/theme';
 import { requestLine } from '@/utils/requestText';
 
@@ -28,8 +28,8 @@ interface Presentation {
   body: string;
   /** What the list adds under the class. */
   note?: string;
-  /** The status that the title already tells, which the list then does not repeat. */
-  implies?: RequestStatus;
+  /** Where the title says that the class stands, if not open. The list marks a class that stands otherwise. */
+  implies?: ShownStatus;
   link: Link;
 }
 
@@ -57,7 +57,7 @@ const PRESENTATIONS: ByKind<Locale, Presentation> = {
     icon: 'clock',
     tone: 'success',
     title: t('notificationText.titles.cover_reminder'),
-    implies: 'covered',
+    implies: 'myCover',
   }),
   covered: ({ request }, locale) => ({
     ...naming(request, locale),
@@ -86,7 +86,7 @@ const PRESENTATIONS: ByKind<Locale, Presentation> = {
       icon: 'edit',
       tone: reopened ? 'warning' : 'accent',
       title: t(`notificationText.titles.changed.${reopened ? 'terms' : change}`),
-      implies: reopened ? undefined : 'covered',
+      implies: reopened ? 'open' : 'myCover',
       body: `${requestLine(request, locale)} · ${payText(request.payCents, locale)}`,
     };
   },

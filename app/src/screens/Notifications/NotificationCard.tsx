@@ -7,12 +7,12 @@ import {
   type Locale,
   type Notification,
   type ReceivedNotification,
-  type RequestStatus,
   type RequestSummary,
 } from '@releve/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFromMe } from '@/api/me';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
@@ -25,14 +25,15 @@ import { corners, space, usePalette } from '@/theme';
 import { awayText } from '@/utils/requestText';
 import { agoText, dateLabel } from '@/utils/timeText';
 
-/** What has become of the class since the notification, if it is gone. */
-function fateOf(notification: Notification | undefined, implied: RequestStatus | undefined, now: Date) {
+/** Where the class stands for the reader now. */
+function statusOf(notification: Notification | undefined, isMyCover: boolean, now: Date) {
   if (!notification?.request) return null;
   const { kind, request } = notification;
   if (kind === 'new_nearby' && notification.classCount > 1)
-    return notification.openCount === 0 ? 'noneLeft' : null;
-  if (request.status === 'open') return hasStarted(request, now) ? 'expired' : null;
-  return request.status === implied ? null : request.status;
+    return notification.openCount === 0 ? 'noneLeft' : 'open';
+  if (request.status === 'cancelled') return 'cancelled';
+  if (isMyCover) return 'myCover';
+  return hasStarted(request, now) ? 'expired' : request.status;
 }
 
 const headingOf = ({ discipline, startsAt, timeZone }: RequestSummary, locale: Locale) =>
@@ -44,13 +45,18 @@ export function NotificationCard({ item: notification }: { item: ReceivedNotific
   const locale = useLocale();
   const palette = usePalette();
   const known = useMemo(() => notificationSchema.safeParse(notification).data, [notification]);
-  const { icon, title, body, note, implies, link, ...presentation } = presentationOf(notification, locale);
-  const fate = useClock(({ now }) => fateOf(known, implies, now));
+  const { id, request, readAt } = notification;
+  const presentation = presentationOf(notification, locale);
+  const { icon, title, body, note, implies = 'open', link } = presentation;
+  const isMyCover = useFromMe(
+    (me) => me?.commitments.find((held) => held.id === request?.id)?.kind === 'cover',
+  );
+  const status = useClock(({ now }) => statusOf(known, isMyCover, now));
   const ago = useClock(({ now }) => agoText(notification.createdAt, now, locale));
 
-  const { id, request, readAt } = notification;
+  const newStatus = status === implies ? null : status;
   const offer = known?.kind === 'new_nearby' ? known : undefined;
-  const tone = fate ? 'neutral' : presentation.tone;
+  const tone = newStatus ? 'neutral' : presentation.tone;
   const details = [request?.venueName ?? body];
   if (note) details.push(note);
   if (offer) {
@@ -68,7 +74,7 @@ export function NotificationCard({ item: notification }: { item: ReceivedNotific
         <Icon name={icon} ink={tone} weight="duotone" />
       </View>
       <View style={styles.words}>
-        <Text variant="subheading" ink={fate ? 'muted' : 'text'}>
+        <Text variant="subheading" ink={newStatus ? 'muted' : 'text'}>
           {request ? headingOf(request, locale) : title}
         </Text>
         {request && offer?.classCount !== 1 && (
@@ -76,14 +82,19 @@ export function NotificationCard({ item: notification }: { item: ReceivedNotific
             {title}
           </Text>
         )}
-        <Text variant="small" ink={fate ? 'muted' : 'text'}>
+        <Text variant="small" ink={newStatus ? 'muted' : 'text'}>
           {details.join(' · ')}
         </Text>
         <View style={styles.footnote}>
           <Text variant="small" ink="muted" style={styles.ago}>
             {ago}
           </Text>
-          {fate && <Pill tone="neutral" label={t(`notifications.gone.${fate}`)} />}
+          {newStatus && (
+            <Pill
+              tone={newStatus === 'myCover' ? 'success' : 'neutral'}
+              label={t(`notifications.status.${newStatus}`)}
+            />
+          )}
           {readAt === null && (
             <Text variant="label" ink="accent">
               {t('notifications.unread')}

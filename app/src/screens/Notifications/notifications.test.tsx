@@ -1,4 +1,4 @@
-import { certificationSummarySchema, receivedNotificationSchema } from '@releve/core';
+import { certificationSummarySchema, receivedNotificationSchema, requestSummarySchema } from '@releve/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { getPermissionsAsync } from 'expo-notifications';
@@ -81,6 +81,31 @@ it('leads with the class, and says which ones are gone', async () => {
   await renderScreen(NotificationsScreen);
   const cards = await screen.findAllByTestId('notification');
   lines.forEach(([, text], index) => expect(cards[index]).toHaveTextContent(text));
+});
+
+it.each([
+  ['an alert for a class that I won', {}, 'covered', true, /€35.*Your cover/],
+  [
+    'a reminder of my cover',
+    { kind: 'cover_reminder' },
+    'covered',
+    true,
+    /coming up(?!.*(Covered|Your cover))/,
+  ],
+  [
+    'a reminder of what another now covers',
+    { kind: 'cover_reminder' },
+    'covered',
+    false,
+    /coming up.*Covered/,
+  ],
+  ['news of a substitute who then withdrew', { kind: 'covered' }, 'open', false, /is covered.*Open again/],
+])('%s says where the class stands for me now', async (_, fields, status, isMyCover, text) => {
+  const sample = sampleNotification(fields);
+  const cover = { ...requestSummarySchema.parse(sample.request), kind: 'cover', version: 2 };
+  server.on('GET /me/notifications', lastPage({ ...sample, request: { ...sample.request, status } }));
+  await renderScreen(NotificationsScreen, { me: sampleMe({ commitments: isMyCover ? [cover] : [] }) });
+  expect(await screen.findByTestId('notification')).toHaveTextContent(text);
 });
 
 it('marks all as read in one call, up to the newest on show', async () => {
