@@ -30,7 +30,7 @@ export const fr: typeof en = {
   earned: 'Gagné',
   paid: 'Payé',
   unpaid: 'Reste à percevoir',
-  upcoming: 'À venir',
+  upcoming: 'À\u00a0venir',
   figure: '{{label}}\u00a0: {{amount}}',
   twelveMonths: 'Gagné sur 12 mois',
   export: 'Exporter {{year}}',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { DISCIPLINE_NAMES, payText, type RequestDetail } from '@releve/core';
+import { DISCIPLINE_NAMES, endOf, payText, type RequestDetail } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePaidMark } from '@/api/earnings';
@@ -7,6 +7,7 @@ import { FailureBanner } from '@/components/FailureBanner';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useNow } from '@/stores/clock';
 import { useLocale } from '@/stores/language';
 import { corners, space, usePalette } from '@/theme';
 import { capitalised, requestLine } from '@/utils/requestText';
@@ -25,6 +26,7 @@ export function CoverRow({ cover, onMark }: Props) {
   const navigation = useNavigation();
   const mark = usePaidMark(cover.id, onMark);
   const isPaid = mark.isPending ? mark.variables : cover.paidAt !== null;
+  const isUpcoming = useNow() < endOf(cover);
   const day = capitalised(dateLabel(cover.startsAt, cover.timeZone, locale, 'short'));
 
   const toggle = () => {
@@ -41,6 +43,7 @@ export function CoverRow({ cover, onMark }: Props) {
             <Text variant="subheading">{cover.venueName}</Text>
             <Text variant="small" ink="muted">
               {day} · {DISCIPLINE_NAMES[locale][cover.discipline]}
+              {isUpcoming && ` · ${t('earnings.upcoming')}`}
             </Text>
           </View>
         </Touchable>

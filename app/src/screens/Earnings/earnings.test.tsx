@@ -73,6 +73,15 @@ it("shows this month's figures, and twelve bars that lead to their covers", asyn
   expect(currentRoute()).toMatchObject({ name: 'Request', params: { id: cover.id } });
 });
 
+it('tells a cover to come from one that is owed', async () => {
+  const ended = { ...cover, id: 'ended', startsAt: '2027-01-31T23:00:00Z', durationMin: 30 };
+  const underWay = { ...ended, id: 'under way', discipline: 'aqua', durationMin: 45 };
+  server.on('GET /me/covers', ({ params }) => (params.month ? lastPage(ended, underWay) : lastPage()));
+  await renderScreen(EarningsScreen);
+  await sees('Mon 1 Feb · Aqua · Upcoming');
+  await sees('Mon 1 Feb · Yoga');
+});
+
 it('keeps an earlier cover in place once ticked, so that the tick can be undone', async () => {
   await renderScreen(EarningsScreen);
   await press(/^Paid/, 'checkbox');
