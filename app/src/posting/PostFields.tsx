@@ -45,7 +45,7 @@ function CountedField<Parsed>({
   );
 }
 
-/** They show once they are asked for or one holds text, and then stay. */
+/** Private notes and the title wait behind a chip, unless one already holds text. */
 function ExtraFields<Parsed>({ control }: FormProps<Parsed>) {
   const { t } = useTranslation();
   const hasText = useWatch({ control, name: EXTRAS }).some(Boolean);

@@ -13,7 +13,7 @@ const FILLED = {
 };
 
 const check = (changes, mayBePosted = false) =>
-  postFormSchema({ mayBePosted }).safeParse({ ...FILLED, ...changes });
+  postFormSchema(() => mayBePosted).safeParse({ ...FILLED, ...changes });
 const faultsOf = (changes) =>
   Object.fromEntries(
     check(changes)
@@ -65,9 +65,16 @@ it.each([
     { day: '2027-03-01', minute: 12 * 60 + 10, payCents: '' },
     { minute: 'starts_too_soon', payCents: 'required' },
   ],
-  [{ address: { text: 'zzzz qqqq', place: null } }, { address: 'address_not_found' }],
+  [
+    { address: { text: 'zzzz qqqq', place: null, fault: 'address_not_found' } },
+    { address: 'address_not_found' },
+  ],
 ])('refuses %j beside the field at fault', (changes, faults) => {
   expect(faultsOf(changes)).toEqual(faults);
+});
+
+it('holds back an address that has yet to be looked up, without marking it', () => {
+  expect(faultsOf({ address: { text: '3 rue de Lyon Paris', place: null } })).toEqual({ place: 'required' });
 });
 
 it('reads the time on the venue’s clock', () => {

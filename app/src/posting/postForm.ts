@@ -57,16 +57,6 @@ export const BLANK_FORM: PostForm = {
   privateNotes: '',
 };
 
-/** The form's field for each of the API's that has another name. */
-export const FIELD_OF = {
-  venueAddress: 'address',
-  city: 'address',
-  lat: 'address',
-  lng: 'address',
-  discipline: 'disciplines',
-  startsAt: 'minute',
-} as const;
-
 // "45", "45 min", "1h", "1 h 30" or "1:30".
 const TYPED_DURATION = /^(?:(\d+)\s*[h:]\s*)?(?:(\d+)\s*(?:m|mn|min|minutes?)?)?$/i;
 
@@ -118,7 +108,10 @@ function checkSharedFields(form: PostForm, context: z.RefinementCtx) {
 
   const { text, place, fault } = form.address;
   const [discipline] = form.disciplines;
-  if (!place && fields.success) refuse(context, 'address', fault ?? 'address_not_found');
+  if (fault) refuse(context, 'address', fault);
+  // An address that has yet to be looked up holds the form back, but is not marked as wrong.
+  else if (!place && fields.success)
+    context.addIssue({ code: 'custom', path: ['place'], message: 'required' });
   if (!fields.success || !place || !discipline) return undefined;
 
   const { address, disciplines, minute, ...typed } = fields.data;
@@ -126,11 +119,8 @@ function checkSharedFields(form: PostForm, context: z.RefinementCtx) {
   return { ...typed, venueAddress: searchTextSchema.parse(text), city, lat, lng, precision, discipline };
 }
 
-/**
- * Turns the form into a request. A post that may already have reached the server is spared
- * the rules on how soon it starts, since sending it again is the way to find out.
- */
-export const postFormSchema = ({ mayBePosted }: { mayBePosted: boolean }) =>
+/** Turns the form into a request. A start that the server may already hold is not checked for being too near. */
+export const postFormSchema = (mayHoldStart: (form: PostForm) => boolean) =>
   z.custom<PostForm>().transform((form, context): CheckedPost => {
     const shared = checkSharedFields(form, context);
     for (const { message } of daySchema.safeParse(form.day).error?.issues ?? [])
@@ -138,7 +128,7 @@ export const postFormSchema = ({ mayBePosted }: { mayBePosted: boolean }) =>
 
     const start = startOf(form);
     if (start === null) refuse(context, 'minute', 'time_does_not_exist');
-    const fault = mayBePosted ? null : leadFaultOf(form, start);
+    const fault = mayHoldStart(form) ? null : leadFaultOf(form, start);
     if (fault) refuse(context, fault === 'starts_too_soon' ? 'minute' : 'day', fault);
     // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- zod's way to leave a transform that has refused
     return shared && start ? { ...shared, startsAt: start.toISOString() } : z.NEVER;

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { ProgressListener } from '@/api/upload';
 import { showRefusedFields } from './refusedFields';
 
@@ -8,6 +8,7 @@ import { showRefusedFields } from './refusedFields';
 export function useSubmission<Values extends FieldValues, Parsed>(
   form: UseFormReturn<Values, unknown, Parsed>,
   save: (values: Parsed, onProgress: ProgressListener) => Promise<unknown>,
+  renamedFields?: Record<string, FieldPath<NoInfer<Values>>>,
 ) {
   const [failure, setFailure] = useState<unknown>(null);
   const [sentShare, setSentShare] = useState<number | null>(null);
@@ -15,7 +16,7 @@ export function useSubmission<Values extends FieldValues, Parsed>(
   const isSubmitting = useRef(false);
   const saving = useMutation({
     mutationFn: (values: Parsed) => save(values, setSentShare),
-    onError: (error) => setFailure(showRefusedFields(form, error) ? null : error),
+    onError: (error) => setFailure(showRefusedFields(form, error, renamedFields) ? null : error),
     onSettled: () => setSentShare(null),
   });
   const { isDirty, isSubmitted, errors } = form.formState;

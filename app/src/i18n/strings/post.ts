@@ -28,12 +28,15 @@ export const en = {
   later: 'Show later classes',
   filled: 'Filled in: check it, then post',
   fromEarlier: 'These are the details of your earlier request. Check the date.',
+  changedSince: 'You have changed it below.',
   pickAnother: 'Choose another class',
   submit: 'Post the request',
   offline: 'You are offline, so you cannot post yet. What you type is kept.',
   dailyLimit: `An account can post ${unverified} classes in 24 hours, or ${verified} once it is verified. Post this one later.`,
   unconfirmed:
     'The server did not answer, so the request may have been posted. Post it again: it will not appear twice.',
+  unconfirmedOffline:
+    'You are offline, and this may not have been posted. Try again once you are back online.',
   duplicate: 'This class is already posted',
   duplicateDetail:
     '{{line}}\n\nA second request leaves that one as it is, and two substitutes could turn up.',
@@ -72,12 +75,15 @@ export const fr: typeof en = {
   later: 'Voir les cours suivants',
   filled: 'C’est rempli\u00a0: vérifiez, puis publiez',
   fromEarlier: 'Ce sont les détails de votre demande précédente. Vérifiez la date.',
+  changedSince: 'Vous l’avez modifié ci-dessous.',
   pickAnother: 'Choisir un autre cours',
   submit: 'Publier la demande',
   offline: 'Vous êtes hors ligne\u00a0: impossible de publier pour le moment. Votre saisie est conservée.',
   dailyLimit: `Un compte peut publier ${unverified} cours en 24 heures, ou ${verified} une fois vérifié. Publiez celui-ci plus tard.`,
   unconfirmed:
     'Le serveur n’a pas répondu\u00a0: la demande a peut-être été publiée. Publiez-la de nouveau, elle ne sera pas en double.',
+  unconfirmedOffline:
+    'Hors ligne\u00a0: la publication n’a peut-être pas abouti. Réessayez au retour du réseau.',
   duplicate: 'Ce cours est déjà publié',
   duplicateDetail:
     '{{line}}\n\nUne seconde demande ne modifie pas la première, et deux coachs pourraient se présenter.',

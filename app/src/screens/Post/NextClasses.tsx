@@ -1,7 +1,9 @@
-import { dayText, shiftDay, type TimetableEntry } from '@releve/core';
+import { dayText, distinctEntries, shiftDay, type TimetableEntry } from '@releve/core';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe, useToday } from '@/api/me';
+import { suggestedEntriesQuery, timetableQuery } from '@/api/timetable';
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Rows';
 import { ScheduleRow } from '@/components/ScheduleRow';
@@ -12,9 +14,21 @@ import { useLocale } from '@/stores/language';
 import { capitalised } from '@/utils/requestText';
 import { minuteText } from '@/utils/timeText';
 
+const ENOUGH_ENTRIES = 3;
 const DAYS_AHEAD = 14;
 const FIRST_ROWS = 3;
 const MORE_ROWS = 7;
+
+/** The timetable, filled out with past posts while it holds only a few classes. A newcomer has none. */
+export function useUsualClasses() {
+  const { data: timetable } = useQuery(timetableQuery);
+  const isSparse = timetable !== undefined && timetable.length < ENOUGH_ENTRIES;
+  const { data: suggested } = useQuery({ ...suggestedEntriesQuery, enabled: isSparse });
+  return useMemo(
+    () => distinctEntries([...(timetable ?? []), ...(isSparse && suggested ? suggested : [])]),
+    [timetable, isSparse, suggested],
+  );
+}
 
 function useNextPosts(entries: TimetableEntry[]) {
   const { commitments } = useMe();

@@ -1,5 +1,7 @@
 import { dayIn, instantOfWallTime, shiftDay } from '@releve/core';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '@/api/queryClient';
+import { myRequestsQuery } from '@/api/requests';
 import { en as post } from '@/i18n/strings/post';
 import { writeForAccount } from '@/stores/accountStorage';
 import { setOnline } from '@/stores/connection';
@@ -8,7 +10,7 @@ import { refusal, server, timedOut, unreachable } from '../../../test/fakeServer
 import { fill, press, sees } from '../../../test/gestures';
 import { pickDay, pickTime } from '../../../test/pickers';
 import { renderScreen, signInAs } from '../../../test/render';
-import { sampleDetail, sampleMe, samplePlace } from '../../../test/samples';
+import { lastPage, sampleDetail, sampleMe, samplePlace } from '../../../test/samples';
 import { postedCommitment } from '../../../test/timetable';
 import { PostScreen } from './PostScreen';
 
@@ -173,18 +175,19 @@ it('has a draft from before an update added fields to the form', async () => {
 });
 
 describe('after a lost answer', () => {
-  async function loseAnswer(failure) {
+  async function loseAnswer(failure, message = post.unconfirmed) {
     server.on('POST /requests', failure);
     const stage = await renderScreen(PostScreen);
     await fillIn();
     await postUntil(1);
-    await sees(post.unconfirmed);
+    await sees(message);
     await act(async () => setOnline(true));
+    await sees(post.unconfirmed);
     return stage;
   }
 
   it('sends the same post again, and a new form as another', async () => {
-    const { currentRoute } = await loseAnswer(unreachable());
+    const { currentRoute } = await loseAnswer(unreachable(), post.unconfirmedOffline);
     accept();
     await postUntil(2);
     await waitFor(() => expect(currentRoute().name).toBe('MyRequests'));
@@ -199,7 +202,7 @@ describe('after a lost answer', () => {
   });
 
   it('sends the same post again after a restart', async () => {
-    await loseAnswer(unreachable());
+    await loseAnswer(unreachable(), post.unconfirmedOffline);
     await restart();
     await screen.findByDisplayValue('Sample studio');
     accept();
@@ -256,6 +259,15 @@ describe('posting again', () => {
     await postUntil(1);
 
     expect(posts()).toMatchObject([{ id: expect.not.stringMatching('request-1'), payCents: 3500 }]);
+  });
+
+  it('fills the form offline, from the list that showed the request', async () => {
+    server.on('GET /me/requests', lastPage(sampleDetail({ venueName: 'Listed studio' })));
+    server.on('GET /requests/request-1', unreachable());
+    await renderScreen(PostScreen);
+    await queryClient.fetchInfiniteQuery(myRequestsQuery('cancelled'));
+    await askToRepeat();
+    expect(await screen.findByDisplayValue('Listed studio')).toBeOnTheScreen();
   });
 
   it('warns that a class still to come is already posted, and posts it twice only if told to', async () => {

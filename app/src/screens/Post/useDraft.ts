@@ -27,7 +27,7 @@ export function useDraft() {
   const [draft, setDraft] = useState(newDraft);
   const [isRestored, setRestored] = useState(false);
   const form = useForm<PostForm, unknown, CheckedPost>({
-    resolver: zodResolver(postFormSchema(draft)),
+    resolver: zodResolver(postFormSchema(() => draft.mayBePosted)),
     defaultValues: BLANK_FORM,
     mode: 'onTouched',
   });
@@ -49,19 +49,6 @@ export function useDraft() {
     store(form.getValues());
     return form.subscribe({ formState: { values: true }, callback: ({ values }) => store(values) });
   }, [form, draft, isRestored]);
-
-  // The day, the time and the venue's zone make the start together, so a change to one checks it afresh.
-  useEffect(
-    () =>
-      form.subscribe({
-        name: ['address', 'day', 'minute'],
-        formState: { values: true },
-        callback: ({ values: { day, minute } }) => {
-          if (day !== '' && minute !== null) void form.trigger(['day', 'minute']);
-        },
-      }),
-    [form],
-  );
 
   return { form, draft, setDraft, isRestored };
 }

@@ -1,8 +1,10 @@
+import { dayIn, shiftDay } from '@releve/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { refreshMeAndRequests } from '@/api/requests';
 import { useClock } from '@/stores/clock';
 import { refusal, server, unreachable } from '../../../test/fakeServer';
 import { fill, press, sees } from '../../../test/gestures';
+import { pickDay } from '../../../test/pickers';
 import { renderScreen } from '../../../test/render';
 import { DETAIL, substitute } from '../../../test/requestPage';
 import { sampleDetail } from '../../../test/samples';
@@ -51,6 +53,30 @@ it('names a substitute who claimed meanwhile before taking the class from them',
   expect(server.calls(EDIT)[1]).toMatchObject({ params: { version: 2 }, body: { payCents: 2000 } });
 });
 
+it('saves nothing when the reopening is declined, and asks again next time', async () => {
+  await open(COVERED);
+  await fill(PAY, '20');
+  await press(SAVE);
+  await press('Back to the form');
+  await waitFor(() => expect(screen.getByRole('button', { name: SAVE })).toBeEnabled());
+  await press(SAVE);
+  await sees('Sample B will no longer cover this class');
+  expect(server.calls(EDIT)).toEqual([]);
+});
+
+it('marks a date that has passed, until it is put right', async () => {
+  const today = dayIn(new Date(), OPEN.timeZone);
+  await open(COVERED);
+  await sees(SAVE);
+  await pickDay('Date', shiftDay(today, -2));
+  await press(SAVE);
+  await sees('This date has already passed');
+  expect(screen.queryByText('Save and reopen')).toBeNull();
+
+  await pickDay('Date', shiftDay(today, 5));
+  await waitFor(() => expect(screen.queryByText('This date has already passed')).toBeNull());
+});
+
 it('does not undo an edit made on another phone', async () => {
   const { hasLeft } = await open(OPEN);
   await fill(PAY, '45');
@@ -64,12 +90,15 @@ it('does not undo an edit made on another phone', async () => {
   ]);
 });
 
-it('keeps what was typed when the save fails, and asks before leaving', async () => {
+it.each([
+  [unreachable(), /cannot be reached/],
+  [refusal('rate_limited'), /edited 30 times in 24 hours/],
+])('says why a save failed, keeps what was typed, and asks before leaving (%#)', async (answer, message) => {
   await open(OPEN);
   await fill(PAY, '45');
-  server.on(EDIT, unreachable());
+  server.on(EDIT, answer);
   await press(SAVE);
-  await sees(/cannot be reached/);
+  await sees(message);
   await press('Back');
   expect(screen.getByDisplayValue('45')).toBeTruthy();
 });

@@ -1,5 +1,6 @@
 import type { RequestDetail } from '@releve/core';
 import { useTranslation } from 'react-i18next';
+import { refusalCodeOf } from '@/api/failure';
 import { Banner } from '@/components/Banner';
 import { Dialog } from '@/components/Dialog';
 import { EmptyView } from '@/components/EmptyView';
@@ -20,20 +21,20 @@ import { useEditing } from './useEditing';
 function EditForm({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const isEditable = canChange(request, useNow());
-  const { form, submission, reopening, confirm, dismissReopening } = useEditing(request);
+  const { form, submission, reopening } = useEditing(request);
   const timeZone = form.getValues('address.place')?.timeZone ?? request.timeZone;
-  const name = reopening?.seen.substitute && fullName(reopening.seen.substitute);
+  const substitute = reopening?.about.seen.substitute;
+  const name = substitute && fullName(substitute);
+
+  function footer() {
+    if (!isEditable) return <Banner tone="warning" message={t('edit.closed')} />;
+    if (refusalCodeOf(submission.failure) === 'rate_limited')
+      return <Banner tone="danger" message={t('edit.dailyLimit')} onDismiss={submission.dismissFailure} />;
+    return <SubmitBar label={t('edit.submit')} submission={submission} />;
+  }
+
   return (
-    <ScrollScreen
-      title={t('edit.title')}
-      footer={
-        isEditable ? (
-          <SubmitBar label={t('edit.submit')} submission={submission} />
-        ) : (
-          <Banner tone="warning" message={t('edit.closed')} />
-        )
-      }
-    >
+    <ScrollScreen title={t('edit.title')} footer={footer()}>
       {isEditable && request.substitute && (
         <Banner tone="accent" message={t('edit.covered', { name: request.substitute.firstName })} />
       )}
@@ -46,13 +47,15 @@ function EditForm({ request }: { request: RequestDetail }) {
           confirm={{
             label: t('edit.reopening.confirm'),
             tone: 'danger',
-            busy: submission.isSaving,
-            onPress: () => confirm(reopening),
+            onPress: () => reopening.answer(true),
           }}
           cancelLabel={t('edit.reopening.keep')}
-          onDismiss={dismissReopening}
+          onDismiss={() => reopening.answer(false)}
         >
-          <TermChanges before={reopening.seen} after={{ ...reopening.edit, id: request.id, timeZone }} />
+          <TermChanges
+            before={reopening.about.seen}
+            after={{ ...reopening.about.edit, id: request.id, timeZone }}
+          />
         </Dialog>
       )}
       <FormExit submission={submission} />

@@ -49,7 +49,10 @@ function EntryForm({ timetable, id }: { timetable: TimetableEntry[]; id: string 
             busy: removal.isPending,
             onPress: () => removal.mutate(edited.id),
           }}
-          onDismiss={() => setAsking(false)}
+          onDismiss={() => {
+            setAsking(false);
+            removal.reset();
+          }}
         >
           <FailureBanner error={removal.error} />
         </Dialog>

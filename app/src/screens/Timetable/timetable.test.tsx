@@ -98,6 +98,19 @@ it('fills Post from the next class not yet posted, asking before it replaces any
   );
 });
 
+it('empties Post of a class that was picked by mistake, but not of what was typed', async () => {
+  await renderScreen(PostScreen);
+  await press(/22 Mar · 18:00/);
+  await press(post.pickAnother);
+  expect(screen.queryByDisplayValue('Door 1234')).toBeNull();
+
+  await press(/22 Mar · 18:00/);
+  await fill(post.venueName, 'Typed');
+  await sees(post.changedSince);
+  await press(post.pickAnother);
+  expect(screen.getByLabelText(post.venueName)).toHaveDisplayValue('Typed');
+});
+
 it('shows a newcomer only the form on Post, from which the timetable and private notes can be reached', async () => {
   serveTimetable();
   server.on('GET /me/timetable/suggestions', { items: [] });

@@ -1,11 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { entryKeyOf, LIMITS, type TimetableEntry } from '@releve/core';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { ApiError } from '@/api/failure';
 import { deleteEntry, saveEntry } from '@/api/timetable';
-import { useSubmission, type Submission } from '@/components/form/useSubmission';
-import { placeVenue } from '@/posting/placeVenue';
 import {
   BLANK_FORM,
   entryFormSchema,
@@ -13,6 +10,7 @@ import {
   type CheckedEntry,
   type PostForm,
 } from '@/posting/postForm';
+import { useClassSubmission } from '@/posting/useClassSubmission';
 import { useStableIds } from '@/posting/useStableIds';
 import { currentLocale } from '@/stores/language';
 
@@ -25,7 +23,7 @@ export function useEntryForm(timetable: TimetableEntry[], edited: TimetableEntry
     mode: 'onTouched',
   });
 
-  const saving = useSubmission(form, async ({ weekdays, ...fields }) => {
+  const submission = useClassSubmission(form, async ({ weekdays, ...fields }) => {
     const editedWeekday = edited && (weekdays.includes(edited.weekday) ? edited.weekday : weekdays[0]);
     const writes = weekdays.map((weekday) => {
       const edit = { ...fields, weekday };
@@ -41,12 +39,5 @@ export function useEntryForm(timetable: TimetableEntry[], edited: TimetableEntry
     if (edited && !writes.some(({ id }) => id === edited.id)) await deleteEntry(edited.id);
   });
 
-  const placing = useMutation({ mutationFn: () => placeVenue(form), onSuccess: saving.submit });
-  const submission: Submission = {
-    ...saving,
-    submit: () => placing.mutate(),
-    isSaving: placing.isPending || saving.isSaving,
-    failure: placing.error ?? saving.failure,
-  };
   return { form, submission };
 }
