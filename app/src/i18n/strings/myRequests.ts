@@ -20,9 +20,9 @@ export const en = {
   notSeen: 'Not seen yet',
   posted: {
     title: 'Request posted',
-    listed: 'It is listed for instructors nearby.',
+    message:
+      'It is listed for instructors nearby. The class is not covered yet: you will be told as soon as it is.',
     also: 'Your earlier request went through too: {{line}}.',
-    notCovered: 'The class is not covered yet: you will be told as soon as it is.',
   },
 };
 
@@ -48,8 +48,8 @@ export const fr: typeof en = {
   notSeen: 'Pas encore vue',
   posted: {
     title: 'Demande publiée',
-    listed: 'Elle est visible par les coachs des environs.',
+    message:
+      'Elle est visible par les coachs des environs. Le remplacement n’est pas encore pourvu\u00a0: nous vous prévenons dès qu’il l’est.',
     also: 'Votre demande précédente a bien été publiée, elle aussi\u00a0: {{line}}.',
-    notCovered: 'Le remplacement n’est pas encore pourvu\u00a0: nous vous prévenons dès qu’il l’est.',
   },
 };

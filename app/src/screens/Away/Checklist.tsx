@@ -2,9 +2,10 @@ import { dayIn, hoursText, LIMITS, payText, type TimetableEntry } from '@releve/
 import { SystemZone } from 'luxon';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { refusalCodeOf } from '@/api/failure';
+import { failureOf, refusalCodeOf } from '@/api/failure';
 import { Banner } from '@/components/Banner';
 import { EmptyView } from '@/components/EmptyView';
+import { FailureBanner } from '@/components/FailureBanner';
 import { FormExit } from '@/components/form/FormExit';
 import { IconNote } from '@/components/IconNote';
 import { MainButton } from '@/components/MainButton';
@@ -18,9 +19,25 @@ import { useOnline } from '@/stores/connection';
 import { useLocale } from '@/stores/language';
 import { PayDialog } from './PayDialog';
 import { PeriodPicker, type Period } from './PeriodPicker';
-import { PostingFailure } from './PostingFailure';
 import { useBatchPosting } from './useBatchPosting';
 import { useChecklist } from './useChecklist';
+
+function PostingFailure({ error, sent }: { error: unknown; sent: ReadyPost[] }) {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const failure = failureOf(error);
+  if (failure.kind !== 'refused') return <Banner tone="warning" message={t('away.unconfirmed')} />;
+  if (failure.code === 'id_in_use') return <Banner tone="warning" message={t('away.postedEarlier')} />;
+  if (failure.code === 'rate_limited')
+    return <Banner tone="danger" title={t('away.nothingPosted')} message={t('away.dailyLimit')} />;
+
+  // A field is named by its class's place in the batch: `requests.3.startsAt`.
+  const [field, code] = Object.entries(failure.fields ?? {})[0] ?? [];
+  const row = sent[Number(field?.split('.')[1])];
+  if (!row || !code) return <FailureBanner error={error} />;
+  const message = `${plannedLine(row, locale)}\n${t(`fields.${code}`)}`;
+  return <Banner tone="danger" title={t('away.nothingPosted')} message={message} />;
+}
 
 interface Props extends Pick<ScreenProps, 'title' | 'actions'> {
   timetable: TimetableEntry[];
@@ -39,14 +56,14 @@ export function Checklist({ timetable, onDone, ...frame }: Props) {
   const [repriced, setRepriced] = useState<ReadyPost>();
   const posting = useBatchPosting();
 
-  // After the render, by when `FormExit` has stopped guarding the screen.
+  // Leaving any sooner would make `FormExit` ask about discarding the changed pays.
   const leave = useEffectEvent(onDone);
   useEffect(() => {
     if (posting.data) leave(posting.data);
   }, [posting.data]);
 
   const isAllPosted =
-    ready.length === 0 && rows.some(({ hindrance }) => hindrance === 'posted') && !posting.isPending;
+    ticked.length === 0 && rows.some(({ hindrance }) => hindrance === 'posted') && !posting.isPending;
   const phoneZone = SystemZone.instance.name;
   const elsewhere = rows.find(({ entry }) => entry.timeZone !== phoneZone)?.entry;
 
@@ -101,7 +118,8 @@ export function Checklist({ timetable, onDone, ...frame }: Props) {
           </>
         ) : (
           <>
-            {failure ?? <OfflineBanner message={t('away.offline')} />}
+            {isOnline && failure}
+            <OfflineBanner message={t(failure ? 'post.unconfirmedOffline' : 'away.offline')} />
             {ticked.length > limit && (
               <IconNote
                 icon="warning"

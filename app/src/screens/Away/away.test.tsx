@@ -112,6 +112,16 @@ it('keeps each class’s id when the ticks change after a lost answer', async ()
   expect(again.id).not.toBe(lost.id);
 });
 
+it('leads to My requests when the ticked classes went through despite a lost answer', async () => {
+  server.on(BATCH, timedOut());
+  await beAway('2027-03-22', '2027-03-29');
+  await fireEventAsync.press(screen.getAllByRole('checkbox').at(-1));
+  server.on('GET /me', havingPosted(MONDAYS[0]));
+  await press('Post 1 class');
+  await sees(away.seeRequests);
+  expect(screen.queryByText(away.unconfirmed)).toBeNull();
+});
+
 it('posts anew a class that an earlier attempt posted and that was cancelled since', async () => {
   await beAway('2027-03-22', '2027-03-29');
   server.on(BATCH, ({ body: { requests } }) => {

@@ -4,10 +4,7 @@ import { ApiError, refusalCodeOf } from '@/api/failure';
 import type { ReadyPost } from '@/posting/plannedPosts';
 import { useStableIds } from '@/posting/useStableIds';
 
-/**
- * Posts the chosen classes, and gives the ids of their requests. The server posts none twice: it answers with
- * the request that a class already has. One that has another pay fails as `id_in_use`.
- */
+/** Posts the chosen classes, and gives the ids of their requests. */
 export function useBatchPosting() {
   const ids = useStableIds();
   const sending = useMutation({
@@ -27,14 +24,12 @@ export function useBatchPosting() {
     if (cancelled.length > 0) ids.renew();
     const repostedIds = cancelled.length > 0 ? await post(cancelled) : [];
 
+    // For a class that was already posted, the server answers with that request, whose pay may differ.
     const standing = items.filter(({ status }) => status !== 'cancelled');
     if (standing.some((item) => item.payCents !== rows[items.indexOf(item)]?.post.payCents))
       throw new ApiError({ kind: 'refused', code: 'id_in_use' });
     return [...standing.map(({ id }) => id), ...repostedIds];
   }
 
-  /** A refusal names a class by its place in `sent`. */
   return { ...useMutation({ mutationFn: post }), sent: sending.variables ?? [] };
 }
-
-export type BatchPosting = ReturnType<typeof useBatchPosting>;

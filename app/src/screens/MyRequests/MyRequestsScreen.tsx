@@ -75,7 +75,7 @@ export function MyRequestsScreen({ navigation, route }: TabProps<'MyRequests'>) 
                   onDismiss={forgetPost}
                 />
               )}
-              {(segment === 'open' || segment === 'covered') && <Absences />}
+              {segment === 'open' && <Absences />}
             </>
           }
           empty={

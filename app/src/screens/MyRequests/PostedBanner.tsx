@@ -1,13 +1,37 @@
-import { useQuery } from '@tanstack/react-query';
+import { entryFrom, entryKeyOf, type RequestDetail, type TimetableEntry } from '@releve/core';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { failureText } from '@/api/failure';
 import { useMe } from '@/api/me';
 import { detailQuery } from '@/api/requests';
+import { saveEntry, timetableQuery } from '@/api/timetable';
 import { Banner } from '@/components/Banner';
 import { shownStatusOf } from '@/requests/shownStatus';
 import { useNow } from '@/stores/clock';
 import { useLocale } from '@/stores/language';
 import { requestLine } from '@/utils/requestText';
-import { useSaveAsWeekly } from './useSaveAsWeekly';
+
+/** The offer to put a request in the timetable, unless it is there, and then what came of it. */
+function useSaveAsWeekly(request: RequestDetail | undefined) {
+  const { t } = useTranslation();
+  const { data: timetable } = useQuery(timetableQuery);
+  // The entry takes the request's id, so a second tap saves the same one.
+  const saving = useMutation({
+    mutationFn: ({ id, timeZone, ...edit }: TimetableEntry) => saveEntry(id, edit),
+  });
+
+  if (saving.isSuccess) return { outcome: t('timetable.savedAsWeekly') };
+  if (!request || !timetable) return {};
+  const entry = entryFrom(request);
+  if (timetable.map(entryKeyOf).includes(entryKeyOf(entry))) return {};
+  return {
+    outcome: saving.error ? failureText(saving.error) : undefined,
+    action: {
+      label: t(saving.isPending ? 'timetable.saving' : 'timetable.saveAsWeekly'),
+      onPress: () => saving.mutate(entry),
+    },
+  };
+}
 
 interface Props {
   postedId: string;
@@ -18,7 +42,7 @@ interface Props {
   onDismiss: () => void;
 }
 
-/** Says that a new post is listed, and that this is not a cover yet, for as long as that is true. */
+/** Confirms a post for as long as it is open. */
 export function PostedBanner({ postedId, postedCount = 1, alsoPostedId, onDismiss }: Props) {
   const { t } = useTranslation();
   const now = useNow();
@@ -33,14 +57,16 @@ export function PostedBanner({ postedId, postedCount = 1, alsoPostedId, onDismis
     return <Banner tone="accent" title={title} message={t('away.postedDetail')} onDismiss={onDismiss} />;
   }
 
-  const alsoText = alsoPosted
-    ? `\n${t('myRequests.posted.also', { line: requestLine(alsoPosted, locale) })}`
-    : '';
+  const lines = [
+    t('myRequests.posted.message'),
+    alsoPosted && t('myRequests.posted.also', { line: requestLine(alsoPosted, locale) }),
+    weekly.outcome,
+  ];
   return (
     <Banner
       tone="accent"
       title={t('myRequests.posted.title')}
-      message={`${t('myRequests.posted.listed')} ${t('myRequests.posted.notCovered')}${alsoText}${weekly.outcome ? `\n${weekly.outcome}` : ''}`}
+      message={lines.filter(Boolean).join('\n')}
       action={weekly.action}
       onDismiss={onDismiss}
     />

@@ -117,6 +117,19 @@ describe('My requests', () => {
     expect(server.calls(CANCEL)).toMatchObject([{ params: { ifVersion: 2 } }]);
   });
 
+  it('says so when an absence’s last open class is taken while its cancel dialog is open', async () => {
+    const batch = { id: 'batch-1', firstDay: '2027-03-22', lastDay: '2027-03-29', classCount: 2 };
+    serve({});
+    server.on('GET /me/batches', { items: [{ ...batch, coveredCount: 1, openIds: [open.id] }] });
+    await renderScreen(MyRequestsScreen);
+    await press('Cancel the one still open');
+
+    server.on('GET /me/batches', { items: [{ ...batch, coveredCount: 2, openIds: [] }] });
+    await act(async () => refreshMeAndRequests());
+    await sees(/has just taken one of these classes/);
+    expect(screen.queryByText(/^Cancel (it|them)/)).toBeNull();
+  });
+
   it('does not call a cancelled class covered', async () => {
     serve({ cancelled: [{ ...covered, status: 'cancelled', contact: null }] });
     await renderScreen(MyRequestsScreen, { params: { segment: 'cancelled' } });
