@@ -3,11 +3,12 @@ import { readAddress } from './address';
 import { candidatesOf } from './townChoice';
 import { townsAround } from './towns';
 import type { Town } from './townTable';
-import { keyOfName } from './words';
 
 const WITHIN_M = 20_000;
 /** A little over that distance, from east to west in the north of France. */
 const WITHIN_DEGREES = 0.3;
+
+const names = new Intl.Collator('fr', { sensitivity: 'base', ignorePunctuation: true });
 
 type Venue = Point & { city?: string };
 
@@ -19,8 +20,7 @@ export function townOf(venue: Venue): Town | undefined {
     .sort((a, b) => a.metres - b.metres)
     .map(({ town }) => town);
   // The nearest centre may be a neighbour's, and many villages share one point.
-  const key = keyOfName(venue.city ?? '');
-  return near.find((town) => town.key === key) ?? near[0];
+  return near.find(({ name }) => names.compare(name, venue.city ?? '') === 0) ?? near[0];
 }
 
 /** Our own name for a venue's town, where the one that its author sent cannot be trusted. */
