@@ -136,6 +136,10 @@ export const editQuerySchema = z.object({ version: versionSchema.nonoptional('re
 /** Not `version`, which 0.1's app sends with a cancellation and expects to be ignored. */
 export const cancellationQuerySchema = z.object({ ifVersion: versionSchema });
 
+/** A requester may name the cover that they saw, so that nothing meant for one substitute reaches the next. */
+export const seenCoverSchema = z.object({ coveredAt: instantSchema.optional() });
+export type SeenCover = z.infer<typeof seenCoverSchema>;
+
 export const browseQuerySchema = pageQuerySchema
   .extend({
     radiusKm: queryInteger(radiusKmSchema).optional(),

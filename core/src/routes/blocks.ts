@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idParamsSchema } from '../api/fields';
 import { pageSchema } from '../api/lists';
+import { seenCoverSchema } from '../api/requests';
 import type { RouteTable } from './route';
 
 export const BLOCK_ROUTES = {
@@ -9,6 +10,7 @@ export const BLOCK_ROUTES = {
     path: '/requests/:id/block',
     summary: "Block a class's requester or, for its requester, the substitute",
     params: idParamsSchema,
+    query: seenCoverSchema,
   },
   listBlocks: {
     method: 'GET',

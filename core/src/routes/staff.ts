@@ -1,6 +1,7 @@
 import { certificationSchema } from '../api/certifications';
 import { idParamsSchema, reasonSchema } from '../api/fields';
 import { pageQuerySchema, pageSchema } from '../api/lists';
+import { seenCoverSchema } from '../api/requests';
 import {
   figuresSchema,
   memberDetailSchema,
@@ -19,6 +20,7 @@ export const STAFF_ROUTES = {
     path: '/requests/:id/report',
     summary: 'Report a class, or its other party',
     params: idParamsSchema,
+    query: seenCoverSchema,
     body: reasonSchema,
   },
   listReports: {

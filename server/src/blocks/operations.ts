@@ -1,4 +1,4 @@
-import { DAY_MS, dayIn, epochMs, LIMITS } from '@releve/core';
+import { DAY_MS, dayIn, epochMs, LIMITS, type SeenCover } from '@releve/core';
 import type { CallerProfile } from '../caller';
 import type { DbClient } from '../database/database';
 import type { RequestRow } from '../database/tables/requests';
@@ -28,6 +28,18 @@ export async function requireVisible(
   if (await areBlocked(db, [profileId, requesterId])) throw noSuchRequest();
 }
 
+/** Whom a block or a report is meant for: the requester or, coming from them, the substitute. */
+export function otherPartyOf(
+  { requesterId, substituteId, coveredAt }: Pick<RequestRow, 'requesterId' | 'substituteId' | 'coveredAt'>,
+  profileId: string,
+  seen: SeenCover,
+) {
+  if (profileId !== requesterId) return requesterId;
+  if (seen.coveredAt && epochMs(seen.coveredAt) !== coveredAt?.getTime())
+    throw new Refusal('outdated', 'The class has changed hands since that cover.');
+  return substituteId;
+}
+
 /** Takes each one's open requests out of the other's live list, or puts them back. */
 async function publishChange(tx: DbClient, pair: Pair, blocked: boolean, now: Date) {
   const open = await lockOpenRequestsOf(tx, pair, now);
@@ -51,11 +63,16 @@ async function requireWithinLimits(tx: DbClient, blockerId: string, count: numbe
 }
 
 /** Under both profiles' locks, so a claim by either comes wholly before the block or is refused. */
-export const blockOtherParty = ({ database, now }: Services, caller: CallerProfile, requestId: string) =>
+export const blockOtherParty = (
+  { database, now }: Services,
+  caller: CallerProfile,
+  requestId: string,
+  seen: SeenCover = {},
+) =>
   database.transaction(async (tx) => {
     const parties = await partiesTo(tx, requestId);
     if (!parties) throw noSuchRequest();
-    const otherId = parties.requesterId === caller.id ? parties.substituteId : parties.requesterId;
+    const otherId = otherPartyOf(parties, caller.id, seen);
     if (!otherId || !(await lockPair(tx, [caller.id, otherId])))
       throw new Refusal('forbidden', 'This class has nobody else to block.');
 

@@ -37,8 +37,10 @@ export const blocksBy = (db: DbClient, blockerId: string) =>
     .orderBy(desc(blocks.createdAt), blocks.id);
 
 export async function partiesTo(db: DbClient, requestId: string) {
-  const { id, requesterId, substituteId } = requests;
-  return (await db.select({ requesterId, substituteId }).from(requests).where(eq(id, requestId))).at(0);
+  const { id, requesterId, substituteId, coveredAt } = requests;
+  return (
+    await db.select({ requesterId, substituteId, coveredAt }).from(requests).where(eq(id, requestId))
+  ).at(0);
 }
 
 /** Takes both profiles' locks, in the order of ids. False if either has been deleted. */

@@ -3,7 +3,9 @@ import { serve, type Routes } from '../http/routes';
 import { blockOtherParty, liftBlock, listBlocks } from './operations';
 
 export const blockRoutes: Routes = (app, { services }, done) => {
-  serve(app, API.block, ({ caller, params }) => blockOtherParty(services, caller.profile, params.id));
+  serve(app, API.block, ({ caller, params, query }) =>
+    blockOtherParty(services, caller.profile, params.id, query),
+  );
 
   serve(app, API.listBlocks, async ({ caller }) => ({
     items: await listBlocks(services, caller.profile),

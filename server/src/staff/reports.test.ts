@@ -37,6 +37,23 @@ it('is about the class for anyone, and about the other party for each party', as
   ]);
 });
 
+it('is refused, as is a block, once the class has passed from the substitute meant to another', async () => {
+  const { coveredAt } = (await reporter.post(`/requests/${request.id}/claim`)).body;
+  await reporter.post(`/requests/${request.id}/withdraw`);
+  app.clock.advance(1);
+  const next = (await (await app.verified()).post(`/requests/${request.id}/claim`)).body;
+  const send = async (action, seen) =>
+    outcomeOf(
+      await requester.post(`/requests/${request.id}/${action}?coveredAt=${seen}`, { reason: 'Rude' }),
+    );
+
+  expect([await send('report', coveredAt), await send('block', coveredAt)]).toEqual(
+    Array(2).fill('412 outdated'),
+  );
+  expect([await listed(), (await requester.get('/me/blocks')).body.items]).toEqual([[], []]);
+  expect([await send('report', next.coveredAt), await send('block', next.coveredAt)]).toEqual(['204', '204']);
+});
+
 it('shows the text that was reported, whatever its author has made of it since', async () => {
   await report(reporter, 'Rude');
   await applyMove(app, request.id, { change: { notes: 'Kind words' } });

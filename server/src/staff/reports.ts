@@ -6,7 +6,9 @@ import {
   type PageQuery,
   type ProfileEdit,
   type Report,
+  type SeenCover,
 } from '@releve/core';
+import { otherPartyOf } from '../blocks/operations';
 import type { Caller, CallerProfile } from '../caller';
 import type { DbClient } from '../database/database';
 import type { ProfileRow } from '../database/tables/profiles';
@@ -30,12 +32,13 @@ import {
   type OpenReport,
 } from './reportRepository';
 
-function subjectOf({ requesterId, substituteId }: RequestRow, reporterId: string) {
-  if (reporterId !== requesterId) {
-    return { kind: reporterId === substituteId ? 'requester' : 'request', reportedId: requesterId } as const;
+function subjectOf(request: RequestRow, reporterId: string, seen: SeenCover) {
+  const reportedId = otherPartyOf(request, reporterId, seen);
+  if (reporterId !== request.requesterId) {
+    return { kind: reporterId === request.substituteId ? 'requester' : 'request', reportedId } as const;
   }
-  if (!substituteId) throw coverRefusal('own_request');
-  return { kind: 'substitute', reportedId: substituteId } as const;
+  if (!reportedId) throw coverRefusal('own_request');
+  return { kind: 'substitute', reportedId } as const;
 }
 
 function checkLimits(earlier: { createdAt: Date; closedAt: Date | null }[], now: Date) {
@@ -51,14 +54,20 @@ function checkLimits(earlier: { createdAt: Date; closedAt: Date | null }[], now:
 }
 
 /** The same words on the same class are a retry, even once that report is closed. */
-export const reportRequest = (services: Services, reporter: CallerProfile, id: string, reason: string) =>
+export const reportRequest = (
+  services: Services,
+  reporter: CallerProfile,
+  id: string,
+  reason: string,
+  seen: SeenCover = {},
+) =>
   services.database.transaction(async (tx) => {
     await lockProfile(tx, reporter.id);
     const request = await lockRequest(tx, id);
     const earlier = await reportsBy(tx, reporter.id);
     if (earlier.some((report) => report.requestId === id && report.reason === reason)) return;
 
-    const subject = subjectOf(request, reporter.id);
+    const subject = subjectOf(request, reporter.id, seen);
     const createdAt = services.now();
     checkLimits(earlier, createdAt);
     const requestText = requestTextSchema.parse(request);

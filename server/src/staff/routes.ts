@@ -8,8 +8,8 @@ import { revokeCertification } from './revocation';
 import { restoreMember, suspendMember } from './suspension';
 
 export const staffRoutes: Routes = (app, { services }, done) => {
-  serve(app, API.reportRequest, ({ caller, params, body }) =>
-    reportRequest(services, caller.profile, params.id, body.reason),
+  serve(app, API.reportRequest, ({ caller, params, body, query }) =>
+    reportRequest(services, caller.profile, params.id, body.reason, query),
   );
   serve(app, API.listReports, ({ caller, query }) => listReports(services, caller, query));
   serve(app, API.closeReport, ({ caller, params }) => closeReport(services, caller, params.id));
