@@ -98,6 +98,7 @@ it('leaves an assignment standing, and lasts until both have lifted theirs', asy
   expect(await listed(b)).toEqual([ofB.id]);
   expect((await b.post(`/requests/${ofA.id}/withdraw`)).status).toBe(404);
   expect((await b.post(`/requests/${ofA.id}/ask-release`)).status).toBe(404);
+  expect((await b.put(`/requests/${ofA.id}/paid`, { paid: true })).status).toBe(404);
   await unblock(b);
   expect(await listed(b)).toEqual([ofA.id, ofB.id]);
 });

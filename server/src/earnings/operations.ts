@@ -1,4 +1,5 @@
 import { earningsFileName, inZone, shiftMonth } from '@releve/core';
+import { requireVisible } from '../blocks/operations';
 import type { CallerProfile } from '../caller';
 import { publish } from '../events/events';
 import { timeZoneAt } from '../geo/timeZone';
@@ -17,6 +18,7 @@ export async function markPaid(services: Services, caller: CallerProfile, id: st
   const marked = await services.database.transaction(async (tx) => {
     const { accountId } = await lockProfile(tx, caller.id);
     const request = await lockRequest(tx, id);
+    await requireVisible(tx, request, caller.id);
     if (request.substituteId !== caller.id) throw new Refusal('forbidden', 'You do not cover this class.');
     if (paid === (request.paidAt !== null)) return request;
     if (paid && request.status !== 'covered') throw new Refusal('request_closed', 'The class was cancelled.');
