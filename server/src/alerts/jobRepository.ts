@@ -60,14 +60,14 @@ export async function recordFailure(db: DbClient, { id, failures }: AlertJob) {
 /** The job's requests that can still be claimed, soonest first. */
 export async function offersOf(db: DbClient, { requestIds }: AlertJob, now: Date) {
   const rows = await db
-    .select({ request: requests, authorStatus: profiles.verificationStatus })
+    .select({ request: requests, requesterStatus: profiles.verificationStatus })
     .from(requests)
     .innerJoin(profiles, eq(profiles.id, requests.requesterId))
     .where(and(inArray(requests.id, requestIds), eq(requests.status, 'open'), gt(requests.startsAt, now)))
     .orderBy(requests.startsAt, requests.id);
-  return rows.map(({ request, authorStatus }) => ({
+  return rows.map(({ request, requesterStatus }) => ({
     ...request,
-    authorIsVerified: authorStatus === 'verified',
+    requesterIsVerified: requesterStatus === 'verified',
   }));
 }
 export type Offer = Awaited<ReturnType<typeof offersOf>>[number];

@@ -38,7 +38,7 @@ const chunksOf = <Item>(items: Item[], size: number) =>
 
 function emptyGroupFor(request: Offer, now: Date): Group {
   const leadMs = request.startsAt.getTime() - now.getTime();
-  const mayUseReserve = request.authorIsVerified && leadMs <= LIMITS.alertReserve.withinHours * HOUR_MS;
+  const mayUseReserve = request.requesterIsVerified && leadMs <= LIMITS.alertReserve.withinHours * HOUR_MS;
   return {
     request,
     now,

@@ -13,7 +13,7 @@ const LOOK_EVERY_MS = 2 * SECOND_MS;
 export async function sendAlerts({ database, now }: Pick<Services, 'database' | 'now'>, stop?: AbortSignal) {
   let job: AlertJob | undefined;
   let turn = 0;
-  // The embedded engine blocks the process, so the post's author is answered first.
+  // The embedded engine blocks the process, so the requester is answered first.
   await setImmediate();
   do {
     // By turns, so that a large round holds up no new one, and a stream of new ones starves none.

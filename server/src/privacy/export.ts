@@ -1,14 +1,13 @@
 import { StringDecoder } from 'node:string_decoder';
-import { mailboxOf } from '../accounts/mailbox';
+import { mailboxDigestOf } from '../accounts/mailbox';
 import type { Caller } from '../caller';
 import { openFile } from '../files/operations';
-import { digestOf } from '../secrets';
 import type { Services } from '../services';
 import { rowsOfSection, SECTIONS } from './repository';
 
 /** Everything that is held about the caller, but for the content of their files. */
 export async function exportAccount({ database, now }: Services, { accountId, email, profile }: Caller) {
-  const identity = { accountId, email, profileId: profile?.id, mailboxDigest: digestOf(mailboxOf(email)) };
+  const identity = { accountId, email, profileId: profile?.id, mailboxDigest: mailboxDigestOf(email) };
   const lists: Record<string, unknown[]> = {};
   for (const [name, section] of Object.entries(SECTIONS)) {
     lists[name] = await rowsOfSection(database.db, section, identity);

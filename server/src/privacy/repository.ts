@@ -21,7 +21,7 @@ import { reports, staffActions, suspendedMailboxes } from '../database/tables/st
 import { timetableEntries } from '../database/tables/timetable';
 
 /** What a row can know a person by. */
-export interface Identity {
+interface Identity {
   accountId: string;
   profileId: string | undefined;
   email: string;

@@ -42,7 +42,7 @@ export const passesFilters = (value: SearchValue) => sql`
   and pay_cents >= ${value('minPayCents')}`;
 
 /** For the `with` clause of a statement that uses `isListed`. */
-export const blockedAuthors = (value: SearchValue) => sql`blocked as (${blockedWith(value('callerId'))})`;
+export const blockedRequesters = (value: SearchValue) => sql`blocked as (${blockedWith(value('callerId'))})`;
 
 export const metresFromCaller = (value: SearchValue) =>
   sql`${metresFrom({ lat: value('lat'), lng: value('lng') }, sql`lat`, sql`lng`)}::int`;
@@ -109,7 +109,7 @@ const cellSearch = (name: string, grid: Grid, scan: CellScan) =>
     const never = sql`'infinity'`;
     const pageEnd = sql`coalesce((select max(starts_at) from home having count(*) >= ${value('count')}), ${never})`;
     return sql`
-      with ${blockedAuthors(value)}, home as (${scan(grid, value('homeCell'), never, value)})
+      with ${blockedRequesters(value)}, home as (${scan(grid, value('homeCell'), never, value)})
       select ${cardColumns(value)} from (
         select id, starts_at as start, metres from home
         union all
@@ -137,7 +137,7 @@ export function cardsInCells(db: DbClient, search: Search & Partial<Narrowing>):
 export const cardsInBatch = preparedRows<Search & { batchId: string }, Card>(
   'browse_batch',
   (value) => sql`
-    with ${blockedAuthors(value)}
+    with ${blockedRequesters(value)}
     select ${cardColumns(value)} from (
       select *, ${metresFromCaller(value)} as metres from requests where batch_id = ${value('batchId')} offset 0
     ) requests
