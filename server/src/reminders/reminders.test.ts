@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { START, useTestApp } from '../../test/app';
 import { notificationsOf } from '../../test/notifications';
 import type { Person } from '../../test/people';
+import { sendEdit } from '../../test/requests';
 
 const app = useTestApp();
 
@@ -31,6 +32,19 @@ describe('a class that nobody covers', () => {
     expect(await remindersAt(afterStart(dueMs - 1), author, 'still_open')).toEqual([]);
     expect(await remindersAt(afterStart(dueMs), author, 'still_open')).toMatchObject([{ request: { id } }]);
     expect(await remindersAt(afterStart(dueMs + MINUTE_MS), author, 'still_open')).toHaveLength(1);
+  });
+
+  it('is recalled again once put off to another day, but not for a higher pay', async () => {
+    const author = await app.verified();
+    const request = await app.postRequest(author);
+    const countAt = async (hours) =>
+      (await remindersAt(afterStart(hours * HOUR_MS), author, 'still_open')).length;
+
+    expect(await countAt(22)).toBe(1);
+    const raised = (await sendEdit(author, request, { payCents: 5000 })).body;
+    expect(await countAt(23)).toBe(1);
+    await sendEdit(author, raised, { startsAt: afterStart(2 * DAY_MS) });
+    expect([await countAt(45), await countAt(46), await countAt(47)]).toEqual([1, 2, 2]);
   });
 
   it('is not one that is covered, cancelled or already started', async () => {

@@ -6,7 +6,7 @@ import { certifications } from '../database/tables/certifications';
 import { notifications } from '../database/tables/notifications';
 import { requests } from '../database/tables/requests';
 
-const STILL_OPEN_LEAD_MS = 2 * HOUR_MS;
+const STILL_OPEN_LEAD_HOURS = 2;
 const SECOND_ROUND = { lead: sql`interval '24 hours'`, ifPostedAhead: sql`interval '36 hours'` };
 const COVER_LEAD_HOURS = 24;
 const EXPIRY_LEAD_DAYS = 14;
@@ -19,6 +19,10 @@ const notYetGiven = (tx: DbClient, kind: NotificationKind, subject: SQL) =>
       .where(and(subject, eq(notifications.kind, kind))),
   );
 
+/** An older one was for a start that has since been put off. */
+const forPresentStart = sql`${eq(notifications.requestId, requests.id)}
+  and ${notifications.createdAt} >= ${requests.startsAt} - ${STILL_OPEN_LEAD_HOURS} * interval '1 hour'`;
+
 /** Due at the later of two hours before the start, and halfway from the post to the start. */
 export const lockRequestsStillOpen = (tx: DbClient, now: Date, count: number) =>
   tx
@@ -29,9 +33,9 @@ export const lockRequestsStillOpen = (tx: DbClient, now: Date, count: number) =>
         eq(requests.status, 'open'),
         isNotNull(requests.requesterId),
         gt(requests.startsAt, now),
-        lte(requests.startsAt, new Date(now.getTime() + STILL_OPEN_LEAD_MS)),
+        lte(requests.startsAt, new Date(now.getTime() + STILL_OPEN_LEAD_HOURS * HOUR_MS)),
         sql`${requests.createdAt} + (${requests.startsAt} - ${requests.createdAt}) / 2 <= ${now.toISOString()}`,
-        notYetGiven(tx, 'still_open', eq(notifications.requestId, requests.id)),
+        notYetGiven(tx, 'still_open', forPresentStart),
       ),
     )
     .limit(count)

@@ -60,12 +60,9 @@ export const notifications = pgTable(
     uniqueIndex('one_alert_a_day')
       .on(table.requestId, table.profileId, table.alertedOn)
       .where(sql`${table.kind} = 'new_nearby'`),
-    uniqueIndex('one_cover_reminder')
+    uniqueIndex('one_reminder_per_version')
       .on(table.requestId, table.requestVersion)
-      .where(sql`${table.kind} = 'cover_reminder'`),
-    uniqueIndex('one_still_open_notice')
-      .on(table.requestId)
-      .where(sql`${table.kind} = 'still_open'`),
+      .where(sql`${table.kind} in ('still_open', 'cover_reminder')`),
     uniqueIndex('one_notice_per_certification')
       .on(table.certificationId, table.kind)
       .where(sql`${table.certificationId} is not null`),
