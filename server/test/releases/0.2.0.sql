@@ -161,7 +161,8 @@ CREATE TABLE public.profiles (
     created_at timestamp(3) with time zone NOT NULL,
     unsubscribe_token uuid DEFAULT gen_random_uuid() NOT NULL,
     suspended_at timestamp(3) with time zone,
-    suspension_reason text
+    suspension_reason text,
+    search_text text NOT NULL
 );
 
 CREATE TABLE public.queued_mails (
@@ -386,7 +387,9 @@ INSERT INTO drizzle.__drizzle_migrations VALUES
 	(13, '99e353bdc0d84a9fd23d6cd01957be4d10690d9e2829d9a53fd0a49649d7e287', 1799271898951),
 	(14, 'f3551a7c29f34ae71abea42a24a6be6d8ea0b87bdc53173972d4ad7480358830', 1799271963204),
 	(15, '3622a61654904188afbb2544bf99531e7493b8a9d93d6d1b4d8a118dfb40944e', 1799273349615),
-	(16, '5c60f202981017c2192857fced75763dc05a835fecd73ce4b880bba45afe9e7c', 1799273865999);
+	(16, '5c60f202981017c2192857fced75763dc05a835fecd73ce4b880bba45afe9e7c', 1799273865999),
+	(17, '41e16e29108d7667f25c76a2a6ee2e52961b181fccc5c28e4b7371bceec232d9', 1799279761736),
+	(18, '8106d73ea181568163153bab00cc2f49c876802896de6f8ed5605b2a5c425aa7', 1799280610218);
 
 INSERT INTO public.access_tokens VALUES
 	('J10FJuPyKSzINOFh05kL6VqebcKzkaZIBDAf57g2hf8', '3db771fd-a7e4-456a-9a74-6d498430b9eb', '2027-03-01 09:15:00+00'),
@@ -470,10 +473,10 @@ INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES
 	('aa1309fb-afda-411a-94cc-0d653e9ba32a', 15, 'b2a3b1af-2d51-467a-a949-d6b0a540a1f8', 'suspended', NULL, NULL, NULL, NULL, NULL, '2027-03-01 09:00:00+00', '{"reason": "Posts advertisements"}', NULL, NULL, NULL, NULL, NULL);
 
 INSERT INTO public.profiles VALUES
-	('087ef65b-6110-4f2f-af55-4f1752ba5102', '9c99279f-e0ea-4a79-8ef4-348305a71486', 'Blocked', 'Sample', '+33639980003', NULL, '{yoga}', 'Paris', 48.8566, 2.3522, 15, true, 'none', 'en', true, true, NULL, '2027-02-26 09:00:00+00', 'c645c152-53f1-4fa4-9a87-cb7c00de63db', NULL, NULL),
-	('2a5e186f-24d4-4c37-9e05-f851baaf0fcd', '591cc3bc-a006-47bd-ae20-de43ec6a23ab', 'Substitute', 'Sample', '+33639980002', NULL, '{yoga,hiit}', 'Paris', 48.8566, 2.3522, 15, true, 'verified', 'en', true, true, NULL, '2027-02-26 09:00:00+00', '5eecb18b-468c-46af-8f11-0a25d7025083', NULL, NULL),
-	('31a1c7b7-c0f8-43c5-bbed-40f9c061757b', '98b33237-82a3-4d43-ab2c-1f651b189408', 'Requester', 'Sample', '+33639980001', 'afd74e7b-8794-4964-919e-4e76b08adcec', '{yoga,aqua}', 'Paris', 48.8566, 2.3522, 15, true, 'verified', 'en', true, true, NULL, '2027-02-26 09:00:00+00', '31ed80f5-625f-49c4-9542-34ef6035dec1', NULL, NULL),
-	('b2a3b1af-2d51-467a-a949-d6b0a540a1f8', '104c3e7a-b7eb-46d1-ac83-c893e57a2ddd', 'Suspended', 'Sample', '+33639980004', NULL, '{yoga}', 'Paris', 48.8566, 2.3522, 15, true, 'none', 'en', true, true, NULL, '2027-02-26 09:00:00+00', '304aedfc-d8b3-4d44-98dc-3b97bfe6cc67', '2027-03-01 09:00:00+00', 'Posts advertisements');
+	('31a1c7b7-c0f8-43c5-bbed-40f9c061757b', '98b33237-82a3-4d43-ab2c-1f651b189408', 'Requester', 'Sample', '+33639980001', 'afd74e7b-8794-4964-919e-4e76b08adcec', '{yoga,aqua}', 'Paris', 48.8566, 2.3522, 15, true, 'verified', 'en', true, true, NULL, '2027-02-26 09:00:00+00', '31ed80f5-625f-49c4-9542-34ef6035dec1', NULL, NULL, 'requester sample requester@example.org'),
+	('2a5e186f-24d4-4c37-9e05-f851baaf0fcd', '591cc3bc-a006-47bd-ae20-de43ec6a23ab', 'Substitute', 'Sample', '+33639980002', NULL, '{yoga,hiit}', 'Paris', 48.8566, 2.3522, 15, true, 'verified', 'en', true, true, NULL, '2027-02-26 09:00:00+00', '5eecb18b-468c-46af-8f11-0a25d7025083', NULL, NULL, 'substitute sample substitute@example.org'),
+	('087ef65b-6110-4f2f-af55-4f1752ba5102', '9c99279f-e0ea-4a79-8ef4-348305a71486', 'Blocked', 'Sample', '+33639980003', NULL, '{yoga}', 'Paris', 48.8566, 2.3522, 15, true, 'none', 'en', true, true, NULL, '2027-02-26 09:00:00+00', 'c645c152-53f1-4fa4-9a87-cb7c00de63db', NULL, NULL, 'blocked sample blocked@example.org'),
+	('b2a3b1af-2d51-467a-a949-d6b0a540a1f8', '104c3e7a-b7eb-46d1-ac83-c893e57a2ddd', 'Suspended', 'Sample', '+33639980004', NULL, '{yoga}', 'Paris', 48.8566, 2.3522, 15, true, 'none', 'en', true, true, NULL, '2027-02-26 09:00:00+00', '304aedfc-d8b3-4d44-98dc-3b97bfe6cc67', '2027-03-01 09:00:00+00', 'Posts advertisements', 'suspended sample suspended@example.org');
 
 INSERT INTO public.queued_mails OVERRIDING SYSTEM VALUE VALUES
 	('06854e0a-b8d7-4d23-a5d1-f7efcb5271c9', 'reviewer@example.org', 0, 0, '2027-03-01 09:00:00+00', '2027-03-01 09:10:00+00', '{"text": "Votre code de connexion : 268704\n\nIl est valable 10 minutes et ne sert qu’une fois. Ne le communiquez à personne.\nSi vous ne l’avez pas demandé, ignorez ce message.", "type": "text", "subject": "Votre code de connexion Relève"}', 21);
@@ -553,7 +556,7 @@ INSERT INTO public.users VALUES
 INSERT INTO public.withdrawals VALUES
 	('2a5e186f-24d4-4c37-9e05-f851baaf0fcd', '1031d09f-e929-4921-9aa1-4bc6e4be95ce', 5, 2);
 
-SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 16, true);
+SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 18, true);
 
 SELECT pg_catalog.setval('public.alert_jobs_id_seq', 11, true);
 
@@ -703,13 +706,11 @@ CREATE INDEX notifications_unread ON public.notifications USING btree (profile_i
 
 CREATE UNIQUE INDEX one_alert_a_day ON public.notifications USING btree (request_id, profile_id, alerted_on) WHERE (kind = 'new_nearby'::text);
 
-CREATE UNIQUE INDEX one_cover_reminder ON public.notifications USING btree (request_id, request_version) WHERE (kind = 'cover_reminder'::text);
-
 CREATE UNIQUE INDEX one_notice_per_certification ON public.notifications USING btree (certification_id, kind) WHERE (certification_id IS NOT NULL);
 
 CREATE UNIQUE INDEX one_open_name_change ON public.reports USING btree (reported_id) WHERE ((kind = 'name_change'::text) AND (closed_at IS NULL));
 
-CREATE UNIQUE INDEX one_still_open_notice ON public.notifications USING btree (request_id) WHERE (kind = 'still_open'::text);
+CREATE UNIQUE INDEX one_reminder_per_version ON public.notifications USING btree (request_id, request_version) WHERE (kind = ANY (ARRAY['still_open'::text, 'cover_reminder'::text]));
 
 CREATE INDEX profiles_by_age ON public.profiles USING btree (created_at, id);
 
