@@ -13,6 +13,8 @@ export const memberSchema = z.object({
   firstName: z.string(),
   lastName: z.string(),
   verificationStatus: z.enum(VERIFICATION_STATUSES),
+  /** The last day of their last approved certification. */
+  certifiedUntil: z.string().nullable(),
   suspended: z.boolean(),
   createdAt: z.string(),
 });

@@ -1,3 +1,4 @@
+import type { Day } from '@releve/core';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { mailboxOf } from '../accounts/mailbox';
 import type { DbClient } from '../database/database';
@@ -15,6 +16,8 @@ const MEMBER = {
   lastName: profiles.lastName,
   photoId: profiles.photoId,
   verificationStatus: profiles.verificationStatus,
+  certifiedUntil: sql<Day | null>`(
+    select max(expires_on)::text from certifications where profile_id = profiles.id and status = 'approved')`,
   suspended: sql<boolean>`${profiles.suspendedAt} is not null`,
   createdAt: profiles.createdAt,
 };

@@ -63,6 +63,13 @@ it('pages through every match once, even among members of the same instant', asy
   }
 });
 
+it("gives the last day of a member's approved certifications", async () => {
+  const member = await app.verified({ expiresOn: '2027-01-31' });
+  await app.certify(member, { status: 'pending', expiresOn: '2030-01-01' });
+  const { body } = await (await app.reviewer()).get('/review/members');
+  expect(body.items).toMatchObject([{ certifiedUntil: '2027-01-31' }]);
+});
+
 it("counts a member's posts, covers and withdrawals, but not what staff took back", async () => {
   const [reviewer, author, member] = [await app.reviewer(), await app.instructor(), await app.verified()];
   const { id } = await app.postRequest(author);
@@ -74,6 +81,7 @@ it("counts a member's posts, covers and withdrawals, but not what staff took bac
     coverCount: 0,
     withdrawalCount: 0,
     certifications: [],
+    certifiedUntil: null,
   });
   expect(await read(member)).toMatchObject({
     postCount: 0,

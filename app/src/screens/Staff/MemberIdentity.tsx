@@ -1,6 +1,7 @@
-import type { Member } from '@releve/core';
+import type { Day, Member } from '@releve/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useToday } from '@/api/me';
 import { STATUS_TONES } from '@/certifications/status';
 import { Avatar } from '@/components/Avatar';
 import { Pill } from '@/components/Pill';
@@ -8,9 +9,14 @@ import { Text } from '@/components/Text';
 import { space } from '@/theme';
 import { fullName } from '@/utils/fullName';
 
+function statusOf({ suspended, certifiedUntil, verificationStatus }: Member, today: Day) {
+  if (suspended) return 'suspended';
+  return certifiedUntil && certifiedUntil < today ? 'expired' : verificationStatus;
+}
+
 export function MemberIdentity({ member }: { member: Member & { photoUrl?: string | null } }) {
   const { t } = useTranslation();
-  const status = member.suspended ? 'suspended' : member.verificationStatus;
+  const status = statusOf(member, useToday());
   return (
     <View style={styles.row}>
       <Avatar name={member.firstName} photoUrl={member.photoUrl ?? null} />

@@ -15,6 +15,7 @@ const member = {
   ...named,
   email: 'member@example.org',
   verificationStatus: 'verified',
+  certifiedUntil: '2099-12-31',
   suspended: false,
   createdAt,
   photoUrl: null,
@@ -102,4 +103,10 @@ it('shows the figures after a failed load, with open and cancelled classes left 
   await press('Try again');
   expect(await screen.findByRole('img', { name: /Posted: 9.*Share covered: 75%/ })).toBeOnTheScreen();
   for (const text of ['3 h', AWKWARD_TEXT, '1 of 9']) await sees(text);
+});
+
+it('does not call a member verified once their certifications have expired', async () => {
+  await openMember({ ...member, certifications: [], certifiedUntil: '2020-01-01' });
+  await sees('Expired');
+  expect(screen.queryByText('Verified')).toBeNull();
 });
