@@ -1,4 +1,4 @@
-import { API } from '@releve/core';
+import { API, type RequestDetail } from '@releve/core';
 import { callApi } from './client';
 import { defineSubject } from './subject';
 
@@ -14,7 +14,8 @@ export const figuresQuery = defineSubject('figures').query(API.readFigures, {});
 
 const giving = (id: string, reason: string) => ({ params: { id }, body: { reason } });
 
-export const reportRequest = (id: string, reason: string) => callApi(API.reportRequest, giving(id, reason));
+export const reportRequest = ({ id, coveredAt }: RequestDetail, reason: string) =>
+  callApi(API.reportRequest, { ...giving(id, reason), query: { coveredAt: coveredAt ?? undefined } });
 
 export const closeReport = (id: string) => callApi(API.closeReport, { params: { id } }).then(staff.refresh);
 

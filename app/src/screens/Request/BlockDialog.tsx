@@ -6,19 +6,15 @@ import { blockOtherParty } from '@/api/blocks';
 import { Dialog } from '@/components/Dialog';
 import { FailureBanner } from '@/components/FailureBanner';
 import { IconNote } from '@/components/IconNote';
+import { otherPartyName } from '@/requests/shownStatus';
 import { announce } from '@/utils/announce';
 
-interface Props {
-  request: RequestDetail;
-  name: string;
-  onClose: () => void;
-}
-
-export function BlockDialog({ request, name, onClose }: Props) {
+export function BlockDialog({ request, onClose }: { request: RequestDetail; onClose: () => void }) {
   const { t } = useTranslation();
+  const name = otherPartyName(request);
   const navigation = useNavigation();
   const blocking = useMutation({
-    mutationFn: () => blockOtherParty(request.id),
+    mutationFn: () => blockOtherParty(request),
     onSuccess() {
       announce(t('blocks.done', { name }));
       if (request.mine || request.myCover) return;

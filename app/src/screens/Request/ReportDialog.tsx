@@ -26,7 +26,7 @@ export function ReportDialog({ request, visible, onClose }: Props) {
         title={reportLabel(request)}
         message={t('report.message')}
         confirmLabel={t('report.send')}
-        send={(reason) => reportRequest(request.id, reason).then(() => setSent(true))}
+        send={(reason) => reportRequest(request, reason).then(() => setSent(true))}
         onClose={onClose}
       />
       <Dialog

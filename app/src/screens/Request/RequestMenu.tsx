@@ -23,8 +23,9 @@ export function RequestMenu({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
-  const [isReporting, setReporting] = useState(false);
-  const [blockedName, setBlockedName] = useState<string>();
+  // Each dialog keeps the request as it was when opened, since the class may change hands meanwhile.
+  const [reported, setReported] = useState<RequestDetail>();
+  const [blocked, setBlocked] = useState<RequestDetail>();
   const otherName = otherPartyName(request);
 
   const everyItem: MenuItem[] = [
@@ -39,13 +40,13 @@ export function RequestMenu({ request }: { request: RequestDetail }) {
       icon: 'report',
       label: reportLabel(request),
       applies: hasOtherParty(request),
-      onPress: () => setReporting(true),
+      onPress: () => setReported(request),
     },
     {
       icon: 'blocked',
       label: t('blocks.action', { name: otherName }),
       applies: otherName !== undefined,
-      onPress: () => setBlockedName(otherName),
+      onPress: () => setBlocked(request),
     },
   ];
   const items = everyItem.filter(({ applies }) => applies);
@@ -66,10 +67,12 @@ export function RequestMenu({ request }: { request: RequestDetail }) {
           ))}
         </RowGroup>
       </Sheet>
-      <ReportDialog request={request} visible={isReporting} onClose={() => setReporting(false)} />
-      {blockedName !== undefined && (
-        <BlockDialog request={request} name={blockedName} onClose={() => setBlockedName(undefined)} />
-      )}
+      <ReportDialog
+        request={reported ?? request}
+        visible={reported !== undefined}
+        onClose={() => setReported(undefined)}
+      />
+      {blocked && <BlockDialog request={blocked} onClose={() => setBlocked(undefined)} />}
     </>
   );
 }
