@@ -1,5 +1,6 @@
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { Chip } from './Chip';
+import { IconAction } from './IconAction';
 import { Providers } from './Providers';
 
 const pressed = jest.fn();
@@ -14,6 +15,7 @@ beforeEach(async () => {
       <Chip label="first" onPress={() => pressed('first')} />
       <Chip label="second" onPress={() => pressed('second')} />
       <Chip label="box" selected onPress={() => pressed('box')} />
+      <IconAction icon="chevron" label="next" repeats onPress={() => pressed('next')} />
     </>,
     { wrapper: Providers },
   );
@@ -25,6 +27,7 @@ it.each([
   ['spare a button that came under the finger', ['first', 100], ['second', 110], ['first']],
   ['both count on neighbours', ['first', 100], ['second', 144], ['first', 'second']],
   ['both count on a checkbox', ['box', 100], ['box', 100], ['box', 'box']],
+  ['both count on a stepper', ['next', 100], ['next', 100], ['next', 'next']],
   ['both count from a keyboard', ['first', 0], ['second', 0], ['first', 'second']],
 ])('two quick presses %s', async (_, one, other, expected) => {
   await tap(...one);

@@ -52,5 +52,5 @@ export function DoubleTapShield() {
 
 const styles = StyleSheet.create({
   window: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
-  shield: { position: 'absolute', width: 2 * DRIFT, height: 2 * DRIFT },
+  shield: { position: 'absolute', width: 2 * DRIFT, height: 2 * DRIFT, userSelect: 'none' },
 });

@@ -8,12 +8,13 @@ interface Props {
   icon: IconName;
   label: string;
   onPress: () => void;
+  repeats?: boolean;
   ink?: Ink;
 }
 
-export function IconAction({ icon, label, onPress, ink = 'accent' }: Props) {
+export function IconAction({ icon, label, ink = 'accent', ...press }: Props) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.target}>
+    <Touchable aria-label={label} {...press} style={styles.target}>
       <Icon name={icon} size={24} ink={ink} />
     </Touchable>
   );

@@ -15,21 +15,27 @@ interface Props extends Pick<
   | 'aria-valuetext'
 > {
   onPress: () => void;
+  /** It stays where it is and every tap counts, however quick, as on a checkbox or a stepper. */
+  repeats?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Anything that can be tapped: a button unless told otherwise, with the platform's pressed state. */
-export function Touchable({ role = 'button', onPress, children, ...props }: Props) {
-  // These stay where they are, and a second tap is how the first is undone.
-  const toggles = role === 'checkbox' || role === 'switch';
+export function Touchable({
+  role = 'button',
+  repeats = role === 'checkbox' || role === 'switch',
+  onPress,
+  children,
+  ...props
+}: Props) {
   return (
     <TouchableRipple
       {...props}
       role={role}
       borderless
-      onPress={toggles ? () => onPress() : singleTap(onPress)}
+      onPress={repeats ? () => onPress() : singleTap(onPress)}
     >
       <>{children}</>
     </TouchableRipple>

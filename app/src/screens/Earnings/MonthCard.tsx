@@ -53,7 +53,13 @@ export function MonthCard({ month, lastMonth, totals, onChange }: Props) {
   return (
     <LinearGradient colors={heroGradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
       <View style={styles.stepper}>
-        <IconAction icon="previous" ink="onFill" label={t('earnings.previousMonth')} onPress={step(-1)} />
+        <IconAction
+          icon="previous"
+          ink="onFill"
+          label={t('earnings.previousMonth')}
+          repeats
+          onPress={step(-1)}
+        />
         <Text
           role="heading"
           aria-live="polite"
@@ -65,7 +71,13 @@ export function MonthCard({ month, lastMonth, totals, onChange }: Props) {
         </Text>
         <View style={styles.next}>
           {month < lastMonth && (
-            <IconAction icon="chevron" ink="onFill" label={t('earnings.nextMonth')} onPress={step(1)} />
+            <IconAction
+              icon="chevron"
+              ink="onFill"
+              label={t('earnings.nextMonth')}
+              repeats
+              onPress={step(1)}
+            />
           )}
         </View>
       </View>
