@@ -23,7 +23,7 @@ export function invalidFields(fields: Record<string, FieldCode>) {
 
 export const invalidField = (field: string, code: FieldCode) => invalidFields({ [field]: code });
 
-export const rateLimited = (message: string, waitMs: number) =>
-  new Refusal('rate_limited', message, { retryAfterSeconds: Math.ceil(waitMs / SECOND_MS) });
+export const rateLimited = (message: string, waitMs: number, code: ErrorCode = 'rate_limited') =>
+  new Refusal(code, message, { retryAfterSeconds: Math.ceil(waitMs / SECOND_MS) });
 
 export const noSuchRequest = () => new Refusal('not_found', 'There is no such request.');

@@ -33,6 +33,7 @@ export const ERROR_STATUS = {
   id_in_use: 422,
   address_ambiguous: 422,
   rate_limited: 429,
+  too_many_edits: 429,
   internal: 500,
   database_unavailable: 503,
 } as const;

@@ -177,7 +177,7 @@ describe('refusals', () => {
       request = (await sendEdit(requester, request, { notes: `Edit ${count}` })).body;
     app.clock.advance(HOUR_MS);
     const refused = await edit({ notes: 'One more' });
-    expect([outcomeOf(refused), refused.headers.get('retry-after')]).toEqual(['429 rate_limited', '82800']);
+    expect([outcomeOf(refused), refused.headers.get('retry-after')]).toEqual(['429 too_many_edits', '82800']);
     expect(outcomeOf(await edit({ notes: `Edit ${LIMITS.editsPerDay}` }))).toBe('200');
     app.clock.advance(23 * HOUR_MS);
     expect(outcomeOf(await edit({ notes: 'One more' }))).toBe('200');

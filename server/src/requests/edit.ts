@@ -13,7 +13,11 @@ function countEdit({ editCount, editsSince }: RequestRow, now: Date) {
   const waitMs = editsSince ? editsSince.getTime() + DAY_MS - now.getTime() : 0;
   if (waitMs <= 0) return { editCount: 1, editsSince: now };
   if (editCount < LIMITS.editsPerDay) return { editCount: editCount + 1 };
-  throw rateLimited(`A class may be edited ${LIMITS.editsPerDay} times in 24 hours.`, waitMs);
+  throw rateLimited(
+    `A class may be edited ${LIMITS.editsPerDay} times in 24 hours.`,
+    waitMs,
+    'too_many_edits',
+  );
 }
 
 /** New terms reopen a covered class. An edit that the class already reflects changes nothing, however late. */

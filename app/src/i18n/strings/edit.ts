@@ -1,12 +1,9 @@
-import { LIMITS } from '@releve/core';
-
 export const en = {
   action: 'Edit',
   title: 'Edit the class',
   submit: 'Save the changes',
   covered: '{{name}} covers this class. A new time, venue or discipline, or a lower pay, reopens it.',
   closed: 'This class is cancelled or has started, so it can no longer be edited.',
-  dailyLimit: `Not saved: a class can be edited ${LIMITS.editsPerDay} times in 24 hours. Try again later.`,
   notYours: 'Only the instructor who posted a class can edit it',
   reopening: {
     title: '{{name}} will no longer cover this class',
@@ -28,7 +25,6 @@ export const fr: typeof en = {
   covered:
     '{{name}} assure ce cours. Changer l’horaire, le lieu ou la discipline, ou baisser le tarif, le remet à pourvoir.',
   closed: 'Ce cours est annulé ou a commencé\u00a0: il ne peut plus être modifié.',
-  dailyLimit: `Rien n’est enregistré\u00a0: un cours peut être modifié ${LIMITS.editsPerDay} fois en 24 heures. Réessayez plus tard.`,
   notYours: 'Seule la personne qui a publié un cours peut le modifier',
   reopening: {
     title: '{{name}} n’assurera plus ce cours',

@@ -92,7 +92,7 @@ it('does not undo an edit made on another phone', async () => {
 
 it.each([
   [unreachable(), /cannot be reached/],
-  [refusal('rate_limited'), /edited 30 times in 24 hours/],
+  [refusal('too_many_edits'), /edited 30 times in 24 hours/],
 ])('says why a save failed, keeps what was typed, and asks before leaving (%#)', async (answer, message) => {
   await open(OPEN);
   await fill(PAY, '45');

@@ -1,6 +1,5 @@
 import type { RequestDetail } from '@releve/core';
 import { useTranslation } from 'react-i18next';
-import { refusalCodeOf } from '@/api/failure';
 import { Banner } from '@/components/Banner';
 import { Dialog } from '@/components/Dialog';
 import { EmptyView } from '@/components/EmptyView';
@@ -28,8 +27,6 @@ function EditForm({ request }: { request: RequestDetail }) {
 
   function footer() {
     if (!isEditable) return <Banner tone="warning" message={t('edit.closed')} />;
-    if (refusalCodeOf(submission.failure) === 'rate_limited')
-      return <Banner tone="danger" message={t('edit.dailyLimit')} onDismiss={submission.dismissFailure} />;
     return <SubmitBar label={t('edit.submit')} submission={submission} />;
   }
 
