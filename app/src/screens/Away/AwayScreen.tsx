@@ -2,9 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { timetableQuery } from '@/api/timetable';
 import { EmptyView } from '@/components/EmptyView';
-import { Failure } from '@/components/Failure';
+import { LoadingOrFailure } from '@/components/Failure';
 import { IconAction } from '@/components/IconAction';
-import { Loading } from '@/components/Loading';
 import { MainButton } from '@/components/MainButton';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackProps } from '@/navigation/routes';
@@ -12,14 +11,15 @@ import { Checklist } from './Checklist';
 
 export function AwayScreen({ navigation }: StackProps<'Away'>) {
   const { t } = useTranslation();
-  const { data: timetable, error, isFetching, refetch } = useQuery({ ...timetableQuery, staleTime: 0 });
+  const query = useQuery({ ...timetableQuery, staleTime: 0 });
+  const timetable = query.data;
   const title = t('away.title');
   const openTimetable = () => navigation.navigate('Timetable');
 
   if (!timetable) {
     return (
       <ScrollScreen title={title}>
-        {isFetching ? <Loading /> : <Failure error={error} onRetry={refetch} />}
+        <LoadingOrFailure query={query} />
       </ScrollScreen>
     );
   }

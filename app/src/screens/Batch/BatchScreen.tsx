@@ -9,8 +9,7 @@ import { refreshMeAndRequests } from '@/api/requests';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
-import { Failure } from '@/components/Failure';
-import { Loading } from '@/components/Loading';
+import { LoadingOrFailure } from '@/components/Failure';
 import { MainButton } from '@/components/MainButton';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ScheduleRow } from '@/components/ScheduleRow';
@@ -43,7 +42,8 @@ function Batch({ navigation, route }: StackProps<'Batch'>) {
   const { t } = useTranslation();
   const locale = useLocale();
   const isOnline = useOnline();
-  const { data, error, isFetching, refetch } = useQuery(batchCardsQuery(route.params.id));
+  const query = useQuery(batchCardsQuery(route.params.id));
+  const { data } = query;
   const offers = useOffers(data?.items);
   const coverable = offers.filter(({ canCover }) => canCover).map(({ card }) => card);
   const { ticked, hasLostOne, toggle, tickOnly } = useTicks(coverable);
@@ -74,7 +74,7 @@ function Batch({ navigation, route }: StackProps<'Batch'>) {
   if (!data) {
     return (
       <Screen title={t('batch.title')}>
-        {isFetching ? <Loading /> : <Failure error={error} onRetry={refetch} />}
+        <LoadingOrFailure query={query} />
       </Screen>
     );
   }

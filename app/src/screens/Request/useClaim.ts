@@ -8,7 +8,7 @@ const REFUSALS = [...COVER_BLOCKS, 'outdated'] as const;
 type ClaimRefusal = (typeof REFUSALS)[number];
 
 /** Why a claim failed. With no answer it is `unknown` until the request is fetched again. */
-export type ClaimFailure = ClaimRefusal | 'unknown' | 'notReceived';
+type ClaimFailure = ClaimRefusal | 'unknown' | 'notReceived';
 
 interface FailedTap {
   refusal: ClaimRefusal | undefined;

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Dialog } from '@/components/Dialog';
 import { EmptyView } from '@/components/EmptyView';
-import { Failure } from '@/components/Failure';
+import { LoadingOrFailure } from '@/components/Failure';
 import { FormExit } from '@/components/form/FormExit';
 import { SubmitBar } from '@/components/form/SubmitBar';
-import { Loading } from '@/components/Loading';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackProps } from '@/navigation/routes';
 import { PostFields } from '@/posting/PostFields';
@@ -67,7 +66,7 @@ export function RequestEditScreen({ route }: StackProps<'RequestEdit'>) {
 
   function placeholder() {
     if (request && !request.mine) return <EmptyView icon="blocked" title={t('edit.notYours')} />;
-    return query.error ? <Failure error={query.error} onRetry={query.refetch} /> : <Loading />;
+    return <LoadingOrFailure query={query} />;
   }
   return <ScrollScreen title={t('edit.title')}>{placeholder()}</ScrollScreen>;
 }

@@ -4,12 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteEntry, timetableQuery } from '@/api/timetable';
 import { Dialog } from '@/components/Dialog';
-import { Failure } from '@/components/Failure';
+import { LoadingOrFailure } from '@/components/Failure';
 import { FailureBanner } from '@/components/FailureBanner';
 import { FormExit } from '@/components/form/FormExit';
 import { SubmitBar } from '@/components/form/SubmitBar';
 import { IconAction } from '@/components/IconAction';
-import { Loading } from '@/components/Loading';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StackProps } from '@/navigation/routes';
 import { EntryFields } from './EntryFields';
@@ -63,12 +62,13 @@ function EntryForm({ timetable, id }: { timetable: TimetableEntry[]; id: string 
 
 export function TimetableEntryScreen({ route }: StackProps<'TimetableEntry'>) {
   const { t } = useTranslation();
-  const { data: timetable, error, isFetching, refetch } = useQuery(timetableQuery);
+  const query = useQuery(timetableQuery);
+  const timetable = query.data;
   const id = route.params?.id;
   if (timetable) return <EntryForm key={id} timetable={timetable} id={id} />;
   return (
     <ScrollScreen title={t('timetable.entry')}>
-      {isFetching ? <Loading /> : <Failure error={error} onRetry={refetch} />}
+      <LoadingOrFailure query={query} />
     </ScrollScreen>
   );
 }

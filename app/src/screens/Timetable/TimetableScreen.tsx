@@ -4,9 +4,8 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { timetableQuery } from '@/api/timetable';
 import { EmptyView } from '@/components/EmptyView';
-import { Failure } from '@/components/Failure';
+import { LoadingOrFailure } from '@/components/Failure';
 import { IconNote } from '@/components/IconNote';
-import { Loading } from '@/components/Loading';
 import { MainButton } from '@/components/MainButton';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { RowGroup } from '@/components/Rows';
@@ -42,11 +41,12 @@ function Week({ entries, onOpen }: { entries: TimetableEntry[]; onOpen: (id: str
 
 export function TimetableScreen({ navigation }: StackProps<'Timetable'>) {
   const { t } = useTranslation();
-  const { data: entries, error, isFetching, refetch } = useQuery({ ...timetableQuery, staleTime: 0 });
+  const query = useQuery({ ...timetableQuery, staleTime: 0 });
+  const entries = query.data;
   const isFull = entries !== undefined && entries.length >= LIMITS.timetableEntries;
 
   function content() {
-    if (!entries) return isFetching ? <Loading /> : <Failure error={error} onRetry={refetch} />;
+    if (!entries) return <LoadingOrFailure query={query} />;
     if (entries.length === 0)
       return <EmptyView icon="timetable" title={t('timetable.empty')} message={t('timetable.purpose')} />;
     return (
