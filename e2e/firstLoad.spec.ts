@@ -42,6 +42,7 @@ test('a linked class shows without the other screens, which survive a failed dow
   await expect(coverButton(page)).toBeEnabled();
   await button(page, 'Back').click();
   await expect(shown(page, 'This screen could not be loaded')).toBeVisible();
+  await expect(button(page, 'Back')).toHaveCount(0);
 
   await page.context().setOffline(true);
   await button(page, 'Try again').click();

@@ -13,8 +13,7 @@ import { WelcomeScreen } from '@/screens/Welcome/WelcomeScreen';
 import { useOnline } from '@/stores/connection';
 import { markLanguageSent, useLanguage } from '@/stores/language';
 import { useSession } from '@/stores/session';
-import { deferred } from './deferred';
-import { fetchAhead } from './fetchAhead';
+import { deferred, fetchAhead } from './deferred';
 import { SignedIn } from './SignedIn';
 
 const ProfileSetupScreen = deferred('ProfileSetupScreen');

@@ -1,0 +1,4 @@
+import * as screens from './deferredScreens';
+
+/** A phone has every screen from the start. */
+export const bundledScreens: typeof screens | undefined = screens;
