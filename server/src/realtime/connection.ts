@@ -1,4 +1,3 @@
-import type { Writable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import {
   clientMessageSchema,
@@ -14,8 +13,7 @@ import type { Caller } from '../caller';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import type { AccountLimits } from './accountLimits';
-import type { Delivery, Subscriber } from './deliveries';
-import { frameOf } from './frames';
+import { encode, type Delivery, type Subscriber } from './deliveries';
 
 export const CLOSE_GOING_AWAY = 1001;
 export const CLOSE_TRY_AGAIN = 1013;
@@ -53,8 +51,6 @@ export class Connection implements Subscriber {
 
   constructor(
     private readonly socket: WebSocket,
-    /** The stream under `socket`. With compression off, `ws` queues nothing, so frames cannot interleave. */
-    private readonly stream: Writable,
     private readonly services: Services,
     private readonly limits: AccountLimits<Connection>,
   ) {
@@ -67,8 +63,8 @@ export class Connection implements Subscriber {
     this.inTurn(() => (this.caller ? delivery(this, this.caller) : undefined));
   }
 
-  send(frame: Buffer) {
-    if (this.socket.readyState === this.socket.OPEN) this.stream.write(frame);
+  send(message: Buffer) {
+    if (this.socket.readyState === this.socket.OPEN) this.socket.send(message, { binary: false });
   }
 
   async reload() {
@@ -90,7 +86,7 @@ export class Connection implements Subscriber {
       this.close(CLOSE_UNAUTHENTICATED, 'The token has expired.');
     } else if (time - this.lastHeartbeatAt >= HEARTBEAT_MS) {
       this.lastHeartbeatAt = time;
-      this.send(frameOf({ type: 'heartbeat', now: now.toISOString() }));
+      this.send(encode({ type: 'heartbeat', now: now.toISOString() }));
     }
     if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
   }
@@ -120,7 +116,7 @@ export class Connection implements Subscriber {
     }
     if (this.socket.readyState !== this.socket.OPEN) return;
     this.countAs(accountId);
-    this.send(frameOf({ type: 'ready', radiusKm: profile && (this.watchedKm ?? profile.radiusKm) }));
+    this.send(encode({ type: 'ready', radiusKm: profile && (this.watchedKm ?? profile.radiusKm) }));
   }
 
   /** A later `auth` may bring another account's token. */

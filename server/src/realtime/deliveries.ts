@@ -1,7 +1,6 @@
-import { isWithinRadius, metresBetween } from '@releve/core';
+import { isWithinRadius, metresBetween, type ServerMessage } from '@releve/core';
 import type { Caller } from '../caller';
 import type { AlertsSent, LiveEvent, RequestChanged, VisibilityChanged } from '../events/events';
-import { cardFrames, frameOf } from './frames';
 
 /** A signed-in socket, as an event sees it. */
 export interface Subscriber {
@@ -9,7 +8,7 @@ export interface Subscriber {
   readonly watchedKm: number | null;
   /** The profiles whose requests a block hides from it. */
   readonly blockedIds: Set<string | null>;
-  send: (frame: Buffer) => void;
+  send: (message: Buffer) => void;
   /** Reads the token's account again, and closes the socket if the token no longer holds. */
   reload: () => Promise<unknown>;
 }
@@ -17,18 +16,28 @@ export interface Subscriber {
 /** What one event does to one socket. It is prepared once, then run for every socket of the process. */
 export type Delivery = (subscriber: Subscriber, caller: Caller) => Promise<unknown> | undefined;
 
-const ME_CHANGED = frameOf({ type: 'me.changed' });
-const REVIEW_CHANGED = frameOf({ type: 'review.changed' });
+export const encode = (message: ServerMessage) => Buffer.from(JSON.stringify(message));
+
+const ME_CHANGED = encode({ type: 'me.changed' });
+const REVIEW_CHANGED = encode({ type: 'review.changed' });
 
 function requestMessage({ status, card }: RequestChanged): (distanceM: number, mine: boolean) => Buffer {
-  if (status === 'open') return cardFrames(card);
+  if (status === 'open') {
+    // Encoded once, and left open for each caller's own fields.
+    const start = Buffer.from(JSON.stringify({ type: 'request.new', request: card })).subarray(
+      0,
+      -'}}'.length,
+    );
+    return (distanceM, mine) =>
+      Buffer.concat([start, Buffer.from(`,"distanceM":${distanceM},"mine":${String(mine)}}}`)]);
+  }
   const type = status === 'covered' ? 'request.covered' : 'request.cancelled';
-  const message = frameOf({ type, id: card.id, version: card.version });
+  const message = encode({ type, id: card.id, version: card.version });
   return () => message;
 }
 
 const removalOf = ({ card }: RequestChanged) =>
-  frameOf({ type: 'request.removed', id: card.id, version: card.version });
+  encode({ type: 'request.removed', id: card.id, version: card.version });
 
 function requestDelivery(event: RequestChanged): Delivery {
   const messageFor = requestMessage(event);
@@ -81,7 +90,7 @@ function alertsDelivery({ shared, recipients }: AlertsSent): Delivery {
     if (!recipient) return;
     const [profileId, id, distanceM, classCount] = recipient;
     const notification = { ...common, id, profileId, distanceM, classCount, openCount: classCount };
-    subscriber.send(frameOf({ type: 'notification.new', notification }));
+    subscriber.send(encode({ type: 'notification.new', notification }));
   };
 }
 
@@ -103,7 +112,7 @@ export function deliveryOf(event: LiveEvent): Delivery {
     case 'notification.sent':
       return (subscriber, { profile }) => {
         if (profile?.id !== event.notification.profileId) return;
-        subscriber.send(frameOf({ type: 'notification.new', notification: event.notification }));
+        subscriber.send(encode({ type: 'notification.new', notification: event.notification }));
       };
     case 'account.changed':
       return (subscriber, { accountId }) =>

@@ -1,4 +1,3 @@
-import type { Writable } from 'node:stream';
 import type { WebSocket } from '@fastify/websocket';
 import type { ChannelListener } from '../database/database';
 import type { LiveEvent } from '../events/events';
@@ -20,12 +19,12 @@ export class Hub implements ChannelListener {
 
   constructor(private readonly services: Services) {}
 
-  accept(socket: WebSocket, stream: Writable) {
+  accept(socket: WebSocket) {
     if (!this.listening) {
       socket.close(CLOSE_TRY_AGAIN, NOT_LISTENING);
       return;
     }
-    const connection = new Connection(socket, stream, this.services, this.limits);
+    const connection = new Connection(socket, this.services, this.limits);
     this.connections.add(connection);
     socket.on('close', () => this.connections.delete(connection));
   }

@@ -27,8 +27,6 @@ export async function serveRealtime(app: FastifyInstance, services: Services) {
     },
   });
   // The token comes in the first message, which keeps it out of URLs and logs.
-  app.get(SOCKET_PATH, { websocket: true, config: { access: 'anyone' } }, (socket, request) =>
-    hub.accept(socket, request.socket),
-  );
+  app.get(SOCKET_PATH, { websocket: true, config: { access: 'anyone' } }, (socket) => hub.accept(socket));
   await services.database.listen(LIVE_CHANNEL, hub);
 }
