@@ -15,11 +15,15 @@ export const isReviewer = async ({ reviewerEmails, database }: Services, email: 
 export async function authenticate(services: Services, token: string | undefined): Promise<Caller> {
   const holder = token && (await findTokenHolder(services.database.db, digestOf(token)));
   if (!holder || holder.tokenExpiresAt <= services.now()) throw signedOut();
-  const { profile, suspendedAt, ...account } = holder;
+  // Field by field: in Node 20, adding to a spread object is slow, and so is each later read of it.
+  const { accountId, sessionId, email, tokenExpiresAt, profile, suspendedAt } = holder;
   return {
-    ...account,
+    accountId,
+    sessionId,
+    email,
+    tokenExpiresAt,
     suspended: suspendedAt !== null,
-    role: (await isReviewer(services, account.email)) ? 'reviewer' : 'instructor',
+    role: (await isReviewer(services, email)) ? 'reviewer' : 'instructor',
     profile: profile && {
       id: profile.id,
       base: { lat: profile.lat, lng: profile.lng },
