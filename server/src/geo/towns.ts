@@ -22,6 +22,7 @@ function readIndex() {
     ...table,
     byCell,
     byPostcode,
+    everyKey: communes.map(({ key }) => ` ${key} `).join(''),
     cities: communes.filter(({ population }) => population > CITY_POPULATION),
     // A former commune often shares its code with the one that it joined, which must win.
     byCode: new Map([...formerCommunes, ...districts, ...communes].map((town) => [town.code, town])),
@@ -82,8 +83,7 @@ export function townsStartingWith(key: string): Town[] {
 }
 
 /** How many communes have these words in their name. */
-export const communesBearing = (key: string) =>
-  allTowns().filter((town) => town.key.includes(key) && ` ${town.key} `.includes(` ${key} `)).length;
+export const communesBearing = (key: string) => index().everyKey.split(` ${key} `).length - 1;
 
 const NEIGHBOURHOOD_M = 100_000;
 
