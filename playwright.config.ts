@@ -1,10 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium, PHONE_VIEWPORT } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: '75%',
+  workers: Math.ceil(availableParallelism() * 0.75),
   forbidOnly: process.env.CI === 'true',
   timeout: 180_000,
   expect: { timeout: 20_000 },

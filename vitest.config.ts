@@ -12,6 +12,7 @@ export default defineConfig({
   test: {
     // No rule may depend on the machine's zone, so tests run far from the venues.
     env: { TZ: 'America/New_York' },
+    maxWorkers: '100%',
     projects: [
       { extends: true, test: { name: 'core', include: ['core/**/*.test.ts'] } },
       {

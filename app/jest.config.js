@@ -32,4 +32,5 @@ module.exports = {
   projects: [project('ios', ['**/*.test.{ts,tsx}']), project('android', ['**/*.test.tsx'])],
   // A screen's first render compiles React Native, which is slow on a cold cache.
   testTimeout: 120_000,
+  maxWorkers: '100%',
 };
