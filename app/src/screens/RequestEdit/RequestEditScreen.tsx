@@ -24,13 +24,14 @@ function EditForm({ request }: { request: RequestDetail }) {
   const substitute = reopening?.about.seen.substitute;
   const name = substitute && fullName(substitute);
 
-  function footer() {
-    if (!isEditable) return <Banner tone="warning" message={t('edit.closed')} />;
-    return <SubmitBar label={t('edit.submit')} submission={submission} />;
-  }
+  const footer = isEditable ? (
+    <SubmitBar label={t('edit.submit')} submission={submission} />
+  ) : (
+    <Banner tone="warning" message={t('edit.closed')} />
+  );
 
   return (
-    <ScrollScreen title={t('edit.title')} footer={footer()}>
+    <ScrollScreen title={t('edit.title')} footer={footer}>
       {isEditable && request.substitute && (
         <Banner tone="accent" message={t('edit.covered', { name: request.substitute.firstName })} />
       )}

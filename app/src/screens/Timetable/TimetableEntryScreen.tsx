@@ -1,11 +1,10 @@
 import type { TimetableEntry } from '@releve/core';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteEntry, timetableQuery } from '@/api/timetable';
-import { Dialog } from '@/components/Dialog';
+import { DeletionDialog } from '@/components/DeletionDialog';
 import { LoadingOrFailure } from '@/components/Failure';
-import { FailureBanner } from '@/components/FailureBanner';
 import { FormExit } from '@/components/form/FormExit';
 import { SubmitBar } from '@/components/form/SubmitBar';
 import { IconAction } from '@/components/IconAction';
@@ -19,7 +18,7 @@ function EntryForm({ timetable, id }: { timetable: TimetableEntry[]; id: string 
   const [edited] = useState(timetable.find((entry) => entry.id === id));
   const { form, submission } = useEntryForm(timetable, edited);
   const [isAsking, setAsking] = useState(false);
-  const removal = useMutation({ mutationFn: deleteEntry, onSuccess: () => setAsking(false) });
+  const [isDeleted, setDeleted] = useState(false);
   return (
     <ScrollScreen
       title={t('timetable.entry')}
@@ -36,25 +35,15 @@ function EntryForm({ timetable, id }: { timetable: TimetableEntry[]; id: string 
       footer={<SubmitBar label={t('common.save')} submission={submission} />}
     >
       <EntryFields form={form} timetable={timetable} />
-      <FormExit submission={{ ...submission, isSaved: submission.isSaved || removal.isSuccess }} />
+      <FormExit submission={{ ...submission, isSaved: submission.isSaved || isDeleted }} />
       {edited && isAsking && (
-        <Dialog
-          visible
+        <DeletionDialog
           title={t('timetable.removeTitle')}
           message={t('timetable.removeDetail')}
-          confirm={{
-            label: t('timetable.removeConfirm'),
-            tone: 'danger',
-            busy: removal.isPending,
-            onPress: () => removal.mutate(edited.id),
-          }}
-          onDismiss={() => {
-            setAsking(false);
-            removal.reset();
-          }}
-        >
-          <FailureBanner error={removal.error} />
-        </Dialog>
+          confirmLabel={t('timetable.removeConfirm')}
+          send={() => deleteEntry(edited.id).then(() => setDeleted(true))}
+          onClose={() => setAsking(false)}
+        />
       )}
     </ScrollScreen>
   );
